@@ -1,0 +1,2 @@
+export * from './dayLog';
+export * from './habitCalendar';

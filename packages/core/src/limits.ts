@@ -1,0 +1,14 @@
+export const LIMITS = {
+  imageBytes: 8 * 1024 * 1024,
+  imagePixels: 50_000_000,
+  uploadSidePx: 1024,
+  analysisTimeoutMs: 20_000,
+  jsonBytes: 1024 * 1024,
+  changesPerCall: 500,
+  nameLength: 200,
+  queryLength: 100,
+  codeMinutes: 10,
+  triesPerCode: 5,
+  codesPerHour: 5,
+  wrongTriesPerDay: 15,
+} as const;

@@ -1,0 +1,5 @@
+export * from './age';
+export * from './calorieTarget';
+export * from './macroSplit';
+export * from './profileHistory';
+export * from './weightLossCare';

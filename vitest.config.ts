@@ -1,0 +1,13 @@
+import {defineConfig} from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: [
+      '{packages/core,apps/server}/test/**/*.test.ts',
+      'tools/**/*.test.ts',
+    ],
+    setupFiles: ['packages/core/test/seed.ts'],
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+  },
+});
