@@ -1,0 +1,40 @@
+import compression from 'compression';
+import express, {type Express} from 'express';
+import {accountRoutes} from './account/routes';
+import {authRoutes} from './auth/routes';
+import {noStore, securityHeaders} from './http/headers';
+import {logReplies, notFound, replyWithError} from './http/replies';
+import {webBuild} from './http/webBuild';
+import {mealRoutes} from './meals/routes';
+import type {Services} from './services';
+import {isProduction} from './settings';
+import {syncRoutes} from './sync/routes';
+
+export function createApp(services: Services): Express {
+  const {settings, db, log} = services;
+  const app = express();
+  app.set('trust proxy', settings.TRUSTED_PROXIES);
+
+  if (log.isLevelEnabled('debug')) app.use(logReplies(log));
+  app.use(securityHeaders(isProduction(settings)));
+  // A smaller reply fits in a connection's first flight of packets as it is.
+  app.use(compression({threshold: '12kb'}));
+  app.use(
+    ['/sync', '/auth', '/account', '/meals', '/foods', '/health'],
+    noStore,
+  );
+
+  app.use(syncRoutes(services));
+  app.use(authRoutes(services));
+  app.use(accountRoutes(services));
+  app.use(mealRoutes(services));
+  app.get('/health', async (_request, response) => {
+    await db.query('SELECT');
+    response.status(204).end();
+  });
+  app.use(webBuild(settings.WEB_DIR));
+
+  app.use(notFound);
+  app.use(replyWithError(log));
+  return app;
+}

@@ -1,0 +1,82 @@
+import type {Logger} from 'pino';
+import type {Disclosure, Locale, MealEstimate} from '@wellness/core';
+import {HttpError} from './http/errors';
+import {createSignInCodes} from './auth/codes';
+import {smtpCourier, terminalCourier} from './auth/courier';
+import {createGate} from './auth/gate';
+import {keptTrialSecret} from './auth/secret';
+import {createTokenSigner} from './auth/tokens';
+import type {Database} from './db/database';
+import type {Print} from './log';
+import type {Settings} from './settings';
+
+export interface Analysis {
+  disclosure(locale: Locale): Disclosure;
+  analyse(
+    image: Buffer,
+    locale: Locale,
+    signal?: AbortSignal,
+  ): Promise<MealEstimate | null>;
+  start(): void;
+  close(): Promise<void>;
+}
+
+const createAnalysis = (_options: object): Analysis => ({
+  disclosure: () => ({
+    version: 'none',
+    recipient: 'Nobody: this server has no analyser.',
+    retention: 'Not kept.',
+    searchGoesToUsda: false,
+  }),
+  analyse: () =>
+    Promise.reject(
+      new HttpError(503, 'model_unavailable', 'This server has no analyser.'),
+    ),
+  start() {},
+  close: () => Promise.resolve(),
+});
+
+/** What the routes work with. */
+export type Services = Awaited<ReturnType<typeof createServices>>;
+
+export function analysisFor(settings: Settings, report: Print): Analysis {
+  return createAnalysis({
+    modelDir: settings.MODEL_DIR,
+    vision:
+      settings.VISION_URL === undefined
+        ? undefined
+        : {
+            url: settings.VISION_URL,
+            model: settings.VISION_MODEL!,
+            recipient: settings.VISION_RECIPIENT!,
+            retention: settings.VISION_RETENTION!,
+            recipientAr: settings.VISION_RECIPIENT_AR,
+            retentionAr: settings.VISION_RETENTION_AR,
+          },
+    searchGoesToUsda: settings.FDC_API_KEY !== undefined,
+    report,
+  });
+}
+
+export async function createServices(base: {
+  settings: Settings;
+  db: Database;
+  analysis: Analysis;
+  log: Logger;
+  print: Print;
+}) {
+  const {settings, db, analysis, print} = base;
+  const secret = settings.TOKEN_SECRET ?? (await keptTrialSecret(db.query));
+  const signer = createTokenSigner(secret);
+  const courier = settings.SMTP_URL
+    ? smtpCourier(settings.SMTP_URL, settings.MAIL_FROM)
+    : terminalCourier(print);
+  const disclosureVersion = analysis.disclosure('en').version;
+  return {
+    ...base,
+    signer,
+    disclosureVersion,
+    codes: createSignInCodes(db, courier, secret),
+    gate: createGate(db.query, signer, disclosureVersion),
+  };
+}

@@ -1,0 +1,67 @@
+import type {Database, Query} from '../db/database';
+import {formatCursor, type Cursor} from './cursor';
+import {appendChanges, lockRecords, readSnapshot} from './records';
+import {byKey, settle, type CheckedChange} from './settle';
+
+/** Returns undefined if the account is gone, or another call wrote between the read and the write. */
+async function attempt(
+  query: Query,
+  userId: string,
+  cursor: Cursor,
+  sent: CheckedChange[],
+) {
+  const valid = sent.flatMap(checked =>
+    'change' in checked ? checked.change : [],
+  );
+  const snapshot = await readSnapshot(query, userId, cursor, valid);
+  if (!snapshot) return undefined;
+
+  const {writes, corrections, rejected} = settle(
+    sent,
+    snapshot.stored?.filter(change => change !== null) ?? [],
+  );
+  const head =
+    writes.length > 0
+      ? await appendChanges(query, userId, snapshot.seq, writes)
+      : snapshot;
+  if (!head) return undefined;
+
+  // The newest write always has a row, so a page that ends before it is not the last.
+  const pageEnd = snapshot.page_end ?? snapshot.seq;
+  const more = pageEnd < snapshot.seq;
+  const changes = byKey([...(snapshot.page ?? []), ...corrections]);
+  for (const [key, written] of byKey(writes)) {
+    if (!more || changes.has(key)) changes.set(key, written);
+  }
+  return {
+    account: snapshot,
+    cursor: formatCursor({
+      epoch: head.epoch,
+      head: head.seq,
+      position: more ? pageEnd : head.seq,
+    }),
+    changes: [...changes.values()],
+    rejected,
+    more,
+    restarted: !snapshot.resumes,
+  };
+}
+
+/**
+ * A pull is one statement and a write is two, with no transaction around them.
+ * Only a call that loses a race with the same user's other phone waits for a lock.
+ */
+export async function exchange(
+  db: Database,
+  userId: string,
+  cursor: Cursor,
+  sent: CheckedChange[],
+) {
+  return (
+    (await attempt(db.query, userId, cursor, sent)) ??
+    db.transaction(async query => {
+      await lockRecords(query, userId);
+      return attempt(query, userId, cursor, sent);
+    })
+  );
+}

@@ -1,0 +1,108 @@
+import {LIMITS, RECORD_SCHEMAS, recordKey, type Change} from '@wellness/core';
+import {ACCOUNT_COLUMNS, type AccountRow} from '../account/accounts';
+import type {Query} from '../db/database';
+import type {Cursor} from './cursor';
+
+export interface Head {
+  epoch: string;
+  seq: number;
+}
+
+export interface Snapshot extends AccountRow, Head {
+  /** Whether the cursor is a point in this database's history. */
+  resumes: boolean;
+  /** The next changes after the cursor, oldest first. */
+  page: Change[] | null;
+  page_end: number | null;
+  /** What is stored under the keys of the sent changes. */
+  stored: (Change | null)[] | null;
+}
+
+// `stored` is a subquery per key, because a join may be planned as a scan of all the user's records.
+const READ_SNAPSHOT = `
+  SELECT ${ACCOUNT_COLUMNS}, epoch, seq, resumes, page, page_end,
+    (SELECT json_agg((SELECT body FROM records r
+                      WHERE r.user_id = $1 AND r.kind = sent.kind AND r.key = sent.key))
+     FROM json_to_recordset($5) AS sent (kind text, key text)) AS stored
+  FROM users,
+    LATERAL (SELECT coalesce((seq_by_epoch ->> $2::text)::integer >= $3, false) AS resumes) AS history,
+    LATERAL (
+      SELECT json_agg(body ORDER BY seq) AS page, max(seq) AS page_end
+      FROM (SELECT body, seq FROM records
+            WHERE user_id = $1 AND seq > CASE WHEN resumes THEN $4 ELSE 0 END
+            ORDER BY seq LIMIT ${LIMITS.changesPerCall}) AS oldest
+    ) AS pulled
+  WHERE id = $1`;
+
+const APPEND = `
+  WITH head AS (
+    UPDATE users SET seq = seq + $3, epoch = current_epoch(),
+      seq_by_epoch = seq_by_epoch || jsonb_build_object(current_epoch(), seq + $3)
+    WHERE id = $1 AND seq = $2
+    RETURNING epoch, seq
+  ), written AS (
+    INSERT INTO records (user_id, kind, key, seq, body)
+    SELECT $1, w.kind, w.key, w.seq, w.body
+    FROM head, jsonb_to_recordset($4) AS w (kind text, key text, seq integer, body jsonb)
+    ON CONFLICT (user_id, kind, key) DO UPDATE SET seq = excluded.seq, body = excluded.body
+  )
+  SELECT epoch, seq FROM head`;
+
+const keyOf = (change: Change) => ({kind: change.kind, key: recordKey(change)});
+
+/** All that one sync call reads, in one statement and so from one moment. */
+export async function readSnapshot(
+  query: Query,
+  userId: string,
+  cursor: Cursor,
+  sent: Change[],
+) {
+  const [snapshot] = await query<Snapshot>(READ_SNAPSHOT, [
+    userId,
+    cursor.epoch,
+    cursor.head,
+    cursor.position,
+    JSON.stringify(sent.map(keyOf)),
+  ]);
+  return snapshot;
+}
+
+/** Writes under the user's row lock. Writes nothing, and returns undefined, if the user has moved past `seq`. */
+export async function appendChanges(
+  query: Query,
+  userId: string,
+  seq: number,
+  changes: Change[],
+) {
+  const rows = changes.map((body, index) => ({
+    ...keyOf(body),
+    seq: seq + index + 1,
+    body,
+  }));
+  const [head] = await query<Head>(APPEND, [
+    userId,
+    seq,
+    rows.length,
+    JSON.stringify(rows),
+  ]);
+  return head;
+}
+
+export async function lockRecords(query: Query, userId: string): Promise<void> {
+  await query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
+}
+
+export async function recordsByKind(query: Query, userId: string) {
+  const rows = await query<{kind: string; records: unknown[]}>(
+    `SELECT kind, json_agg(body -> 'record' ORDER BY body #>> '{record,date}', seq) AS records
+     FROM records WHERE user_id = $1 AND NOT body ? 'deleted' GROUP BY kind`,
+    [userId],
+  );
+  return Object.fromEntries<unknown[]>([
+    ...Object.keys(RECORD_SCHEMAS).map((kind): [string, unknown[]] => [
+      kind,
+      [],
+    ]),
+    ...rows.map(({kind, records}) => [kind, records] as const),
+  ]);
+}
