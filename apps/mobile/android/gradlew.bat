@@ -1,0 +1,1 @@
+@call "%~dp0..\..\..\node_modules\@react-native\gradle-plugin\gradlew.bat" %*
