@@ -1,0 +1,55 @@
+import {plainDigits} from '@wellness/core';
+
+const SAME_LETTER: Record<string, string> = {
+  ٱ: 'ا',
+  ة: 'ه',
+  ھ: 'ه',
+  ہ: 'ه',
+  ى: 'ي',
+  ی: 'ي',
+  ک: 'ك',
+  گ: 'ك',
+  ݣ: 'ك',
+  چ: 'ج',
+  پ: 'ب',
+  ڤ: 'ف',
+  ڨ: 'ق',
+};
+const LETTER_VARIANTS = new RegExp(
+  `[${Object.keys(SAME_LETTER).join('')}]`,
+  'g',
+);
+
+/** Splits text into words without case, accents, vowel marks, hamza or tatweel. */
+export function plainWords(text: string): string[] {
+  return (
+    plainDigits(text)
+      .normalize('NFKD')
+      .toLowerCase()
+      .replace(/[\p{M}\p{Lm}ء'’‘`]/gu, '')
+      .replace(LETTER_VARIANTS, letter => SAME_LETTER[letter]!)
+      .match(/[\p{L}\d]+/gu) ?? []
+  );
+}
+
+export function withoutArticle(word: string): string {
+  return word.replace(/^(و?ب?ال|لل)(?=..)/, '');
+}
+
+/** What a word shares with its plural and its feminine. */
+export function stem(word: string): string {
+  return word
+    .replace(/(?<=..)(ات|ه)$/, '')
+    .replace(/(?<=..)(ies|ie|y)$/, 'i')
+    .replace(/(?<=[al])ves$/, 'f')
+    .replace(/(?<=...)(es|e|(?<!s)s)$/, '');
+}
+
+/** The word, and each way to leave out one letter. Words one typo apart share one of these. */
+export function omissions(word: string): string[] {
+  const shorter = Array.from(
+    {length: word.length},
+    (_, at) => word.slice(0, at) + word.slice(at + 1),
+  );
+  return [word, ...shorter];
+}

@@ -1,0 +1,59 @@
+import {z} from 'zod';
+import {readTable} from '../table';
+import {plainWords, withoutArticle} from './spelling';
+
+export interface Term {
+  word: string;
+  /** How much the word says about which food is meant. */
+  weight: number;
+  /** It describes a food, as "grilled" does, and names none. */
+  describes: boolean;
+}
+
+const WEIGHT = {head: 1.25, other: 1, description: 0.45, accompaniment: 0.5};
+
+const wordsSchema = z.object({
+  role: z.enum(['synonyms', 'filler', 'description', 'link']),
+  words: z.string().transform(text => plainWords(text).map(withoutArticle)),
+});
+
+export function readWordLists(path: string) {
+  const rows = readTable(path, wordsSchema);
+  const listed = (role: z.output<typeof wordsSchema>['role']) =>
+    rows.filter(row => row.role === role).map(row => row.words);
+  return {
+    synonyms: listed('synonyms'),
+    fillers: new Set(listed('filler').flat()),
+    descriptions: new Set(listed('description').flat()),
+    links: new Set(listed('link').flat()),
+  };
+}
+
+export type WordLists = ReturnType<typeof readWordLists>;
+
+/** In "a slice of mango cake with cream", cake counts most, then mango, then cream. */
+export function weighTerms(words: string[], lists: WordLists): Term[] {
+  const terms: Term[] = [];
+  let head: Term | undefined;
+  let accompanies = false;
+  for (const written of words) {
+    const word = withoutArticle(written);
+    const links = lists.links.has(word);
+    if (head && (links || /^[وب]ال../.test(written))) accompanies = true;
+    const describes = lists.descriptions.has(word) || /^\d+(g|ml)?$/.test(word);
+    if (lists.fillers.has(word) || (links && !describes)) continue;
+    const weight =
+      (describes ? WEIGHT.description : WEIGHT.other) *
+      (accompanies ? WEIGHT.accompaniment : 1);
+    const term = {word, weight, describes};
+    terms.push(term);
+    // English ends a compound with its main noun, and Arabic starts with it.
+    if (!describes && !accompanies && (!head || /[a-z]/.test(word)))
+      head = term;
+  }
+  if (head) head.weight = WEIGHT.head;
+  // "can" alone is no filler: it is the start of "cantaloupe".
+  return terms.length > 0
+    ? terms
+    : words.map(word => ({word, weight: WEIGHT.other, describes: false}));
+}

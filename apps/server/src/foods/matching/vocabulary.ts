@@ -1,0 +1,147 @@
+import {distance} from 'fastest-levenshtein';
+import {consonants, pronounce} from './sound';
+import {omissions, stem} from './spelling';
+
+/** Known words that a typed word may mean, each with a confidence up to 1. */
+export type Readings = Map<string, number>;
+
+const CONFIDENCE = {
+  synonym: 0.97,
+  inflected: 0.94,
+  joinedParticle: 0.9,
+  unfinished: 0.7,
+  misspelt: 0.9,
+};
+const SHORTEST_MISSPELT = 3;
+const LEAST_LIKENESS = 0.5;
+
+export function groupBy<Item>(
+  items: Iterable<Item>,
+  keysOf: (item: Item) => string[],
+): Map<string, Item[]> {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
+    for (const key of new Set(keysOf(item))) {
+      const group = groups.get(key);
+      if (group) group.push(item);
+      else groups.set(key, [item]);
+    }
+  }
+  return groups;
+}
+
+const beginnings = (word: string) =>
+  Array.from({length: word.length - 1}, (_, at) => word.slice(0, at + 1));
+
+const sortedLetters = (word: string) => [...word].sort().join('');
+
+const likeness = (a: string, b: string, edits = distance(a, b)) =>
+  1 - edits / Math.max(a.length, b.length);
+
+export class Vocabulary {
+  private readonly sounds: Map<string, string>;
+  private readonly synonyms: Map<string, string[][]>;
+  private readonly byStem: Map<string, string[]>;
+  private readonly byBeginning: Map<string, string[]>;
+  private readonly byOmission: Map<string, string[]>;
+  private readonly byConsonants: Map<string, string[]>;
+
+  constructor(
+    private readonly uses: Map<string, unknown[]>,
+    synonymSets: string[][],
+  ) {
+    const words = [...new Set([...uses.keys(), ...synonymSets.flat()])];
+    this.sounds = new Map(words.map(word => [word, pronounce(word)]));
+    this.synonyms = groupBy(synonymSets, set => set);
+    this.byStem = groupBy(words, word => [stem(word)]);
+    this.byBeginning = groupBy(words, beginnings);
+    this.byOmission = groupBy(words, word => [
+      ...omissions(word),
+      ...omissions(singular(word)),
+    ]);
+    this.byConsonants = groupBy(words, word => [
+      consonants(this.sounds.get(word)!),
+    ]);
+  }
+
+  knows(word: string): boolean {
+    return this.byStem.has(stem(word));
+  }
+
+  read(typed: string, mayBeUnfinished: boolean): Readings {
+    const readings: Readings = new Map();
+    this.addInflections(readings, typed, 1);
+    const known = readings.size > 0;
+    if (/^[وب]../.test(typed) && (!known || typed.length > 3)) {
+      this.addInflections(readings, typed.slice(1), CONFIDENCE.joinedParticle);
+    }
+    if (mayBeUnfinished || !known) this.addCompletions(readings, typed, known);
+    if (!known && typed.length >= SHORTEST_MISSPELT) {
+      this.addCorrections(readings, typed);
+    }
+    return readings;
+  }
+
+  private add(readings: Readings, word: string, confidence: number) {
+    const raise = (each: string, to: number) => {
+      if (to > (readings.get(each) ?? 0)) readings.set(each, to);
+    };
+    raise(word, confidence);
+    for (const set of this.synonyms.get(word) ?? []) {
+      for (const synonym of set)
+        raise(synonym, confidence * CONFIDENCE.synonym);
+    }
+  }
+
+  private addInflections(readings: Readings, typed: string, trust: number) {
+    for (const word of this.byStem.get(stem(typed)) ?? []) {
+      const confidence = word === typed ? 1 : CONFIDENCE.inflected;
+      this.add(readings, word, trust * confidence);
+    }
+  }
+
+  /** Nearly finished words come first, and so do words that many foods use. */
+  private addCompletions(readings: Readings, typed: string, known: boolean) {
+    for (const word of this.byBeginning.get(typed) ?? []) {
+      const finished = typed.length / word.length;
+      const common = Math.min(this.uses.get(word)?.length ?? 0, 10) / 10;
+      const bonus = known ? -0.1 : 0.12 * finished + 0.08 * common;
+      this.add(readings, word, CONFIDENCE.unfinished + bonus);
+    }
+  }
+
+  /** A word that is one slip away and also sounds alike beats one that is only either. */
+  private addCorrections(readings: Readings, typed: string) {
+    const slips = new Set(
+      omissions(typed)
+        .flatMap(key => this.byOmission.get(key) ?? [])
+        .filter(word => isSlip(typed, word) || isSlip(typed, singular(word))),
+    );
+    for (const word of slips) {
+      const startsAlike = word[0] === typed[0] ? 1 : 0.9;
+      const alike = likeness(typed, word, 1) * startsAlike;
+      this.add(readings, word, CONFIDENCE.misspelt * (0.4 + 0.5 * alike));
+    }
+    const sound = pronounce(typed);
+    for (const word of this.byConsonants.get(consonants(sound)) ?? []) {
+      const alike = likeness(sound, this.sounds.get(word)!);
+      if (alike < LEAST_LIKENESS) continue;
+      const confidence = slips.has(word)
+        ? 0.8 + 0.2 * alike
+        : 0.5 + 0.4 * alike;
+      this.add(readings, word, CONFIDENCE.misspelt * confidence);
+    }
+  }
+}
+
+function singular(word: string): string {
+  return word.replace(/s$/, '');
+}
+
+/** One letter added, dropped, changed or moved. */
+function isSlip(typed: string, word: string): boolean {
+  const edits = distance(typed, word);
+  return (
+    edits === 1 || (edits === 2 && sortedLetters(typed) === sortedLetters(word))
+  );
+}
