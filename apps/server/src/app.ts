@@ -2,6 +2,7 @@ import compression from 'compression';
 import express, {type Express} from 'express';
 import {accountRoutes} from './account/routes';
 import {authRoutes} from './auth/routes';
+import {productRoutes} from './catalogue/products';
 import {noStore, securityHeaders} from './http/headers';
 import {logReplies, notFound, replyWithError} from './http/replies';
 import {webBuild} from './http/webBuild';
@@ -10,7 +11,7 @@ import type {Services} from './services';
 import {isProduction} from './settings';
 import {syncRoutes} from './sync/routes';
 
-export function createApp(services: Services): Express {
+export async function createApp(services: Services): Promise<Express> {
   const {settings, db, log} = services;
   const app = express();
   app.set('trust proxy', settings.TRUSTED_PROXIES);
@@ -28,6 +29,7 @@ export function createApp(services: Services): Express {
   app.use(authRoutes(services));
   app.use(accountRoutes(services));
   app.use(mealRoutes(services));
+  app.use(await productRoutes(settings));
   app.get('/health', async (_request, response) => {
     await db.query('SELECT');
     response.status(204).end();

@@ -42,7 +42,7 @@ export async function startServer(
   const connection = await connect(settings, log);
   try {
     const db = createDatabase(connection.pool);
-    const app = createApp(
+    const app = await createApp(
       await createServices({settings, db, analysis, log, print}),
     );
     const server = createServer({keepAliveTimeout: KEEP_ALIVE_MS}, app);

@@ -10,7 +10,7 @@ import {packagePath} from '../src/paths';
 import {startServer} from '../src/server';
 import {analysisFor, type Analysis} from '../src/services';
 import {readSettings} from '../src/settings';
-import {clientOf, printedCode} from './client';
+import {clientOf} from './client';
 
 export const scratchFolder = () => mkdtemp(join(tmpdir(), 'rifq-test-'));
 export const removeFolder = folder =>
@@ -59,7 +59,7 @@ export async function createTestDatabase(
   };
 }
 
-interface Options {
+export interface Options {
   /** Settings, by their names in the environment. */
   env?: Record<string, string | undefined>;
   /** Replaces parts of the real analyser, whose model is never loaded here. */
@@ -83,9 +83,8 @@ export async function startTestServer(options: Options = {}) {
     print,
   );
   return {
-    ...clientOf(server.url, email => printedCode(printed, email)),
+    ...clientOf(server.url, printed),
     pool: server.pool,
-    printed,
     async close() {
       await server.close();
       if (!options.database) await database.drop();

@@ -102,7 +102,7 @@ export async function patchAccount(
       patch.locale,
       patch.disclaimerAccepted,
       patch.aiConsent,
-      patch.disclosureVersion,
+      patch.aiConsent ? patch.disclosureVersion : null,
     ],
   );
   return row;
