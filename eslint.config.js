@@ -100,11 +100,11 @@ export default defineConfig(
   },
   mayNotImport(
     ['screens', 'components', 'navigation'],
-    ['api', 'diary', 'lib', 'state'],
+    ['api', 'diary', 'lib', 'session', 'state'],
   ),
   mayNotImport(['hooks'], ['screens', 'components', 'navigation']),
   mayNotImport(
-    ['diary', 'api', 'lib', 'state', 'i18n', 'themes'],
+    ['diary', 'api', 'lib', 'session', 'state', 'i18n', 'themes'],
     ['screens', 'components', 'navigation', 'hooks'],
   ),
   {

@@ -3,7 +3,7 @@ import {defineConfig} from 'vitest/config';
 export default defineConfig({
   test: {
     include: [
-      '{packages/core,apps/server}/test/**/*.test.ts',
+      '{packages,apps}/*/test/**/*.test.ts',
       'tools/**/*.test.ts',
     ],
     setupFiles: ['packages/core/test/seed.ts'],

@@ -38,6 +38,7 @@ function mergeProgress(
       ...current.map(progress => progress.watchedSec),
     ),
     positionSec: (newer.round === round ? newer : older).positionSec,
+    roundCompleted: current.some(progress => progress.roundCompleted),
     completed: older.completed || newer.completed,
     completedAt: completions.sort()[0] ?? null,
   };

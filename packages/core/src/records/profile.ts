@@ -22,6 +22,8 @@ export const PROFILE_RANGES = {
 
 export const PROFILE_DEFAULTS = {waterGoalMl: 2000, cupMl: 250, stepGoal: 8000};
 
+export const GENTLE_STEP_GOAL = 5000;
+
 export const profileNumberRules = {
   heightCm: numberWithin(PROFILE_RANGES.heightCm),
   weightKg: numberWithin(PROFILE_RANGES.weightKg),

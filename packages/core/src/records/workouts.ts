@@ -22,7 +22,8 @@ export const workoutProgressSchema = z.object({
   /** Completed in any round. It never reverts. */
   completed: z.boolean(),
   completedAt: instantSchema.nullable().default(null),
-});
+  roundCompleted: z.boolean().optional(),
+}).transform(progress => ({...progress, roundCompleted: progress.roundCompleted ?? progress.completed}));
 export type WorkoutProgress = z.infer<typeof workoutProgressSchema>;
 
 export const workoutCompletionSchema = z.object({

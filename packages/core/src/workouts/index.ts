@@ -1,2 +1,4 @@
 export * from './spans';
+export * from './unlocks';
+export * from './watching';
 export * from './workout';

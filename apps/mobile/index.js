@@ -1,0 +1,7 @@
+// uuid reads a global `crypto`, which React Native does not supply.
+import 'react-native-get-random-values';
+import {AppRegistry} from 'react-native';
+import {name} from './app.json';
+import {App} from './src/App';
+
+AppRegistry.registerComponent(name, () => App);

@@ -1,0 +1,82 @@
+import type {Tokens} from '@wellness/core';
+import axios, {type AxiosError} from 'axios';
+import {jwtDecode} from 'jwt-decode';
+import type {TokenVault} from '../lib/keychain/contract';
+import {failureCode} from './failure';
+
+declare module 'axios' {
+  interface AxiosRequestConfig {
+    /** Sent without the access token. */
+    anonymous?: boolean;
+    isRetry?: boolean;
+  }
+}
+
+export type SignInEnding = 'refresh_refused' | 'account_deleted';
+
+const RENEW_EARLY_MS = 30_000;
+
+export function createHttp(baseURL: string, vault: TokenVault) {
+  const http = axios.create({baseURL, timeout: 15_000});
+  let tokens: Tokens | null = null;
+  let renewAt = 0;
+  let renewal: Promise<void> | null = null;
+  let notifyEnded: (ending: SignInEnding) => void = () => {};
+
+  async function keep(issued: Tokens) {
+    // The lifetime is counted from now, because the phone's clock may be wrong.
+    const {exp, iat} = jwtDecode<{exp: number; iat: number}>(issued.accessToken);
+    renewAt = Date.now() + (exp - iat) * 1000 - RENEW_EARLY_MS;
+    tokens = issued;
+    await vault.write(issued);
+  }
+
+  async function exchangeRefreshToken() {
+    const spent = tokens;
+    if (!spent) return;
+    const {data} = await http.post<Tokens>('/auth/refresh', {refreshToken: spent.refreshToken}, {anonymous: true});
+    // A sign-out while the request was under way must not be undone by its reply.
+    if (tokens === spent) await keep(data);
+  }
+
+  const renew = () => (renewal ??= exchangeRefreshToken().finally(() => (renewal = null)));
+
+  http.interceptors.request.use(async request => {
+    if (request.anonymous) return request;
+    if (Date.now() >= renewAt) await renew();
+    if (!tokens) throw new Error('Not signed in');
+    request.headers.Authorization = `Bearer ${tokens.accessToken}`;
+    return request;
+  });
+
+  http.interceptors.response.use(null, async (error: AxiosError) => {
+    const code = failureCode(error);
+    const request = error.config;
+    if (code === 'refresh_refused' || code === 'account_deleted') {
+      if (tokens) notifyEnded(code);
+    } else if (error.response?.status === 401 && request && !request.anonymous && !request.isRetry) {
+      await renew();
+      return http.request({...request, isRetry: true});
+    }
+    throw error;
+  });
+
+  const credentials = {
+    keep,
+    /** Resolves to whether the keychain held any. */
+    async restore() {
+      tokens = await vault.read();
+      renewAt = tokens ? jwtDecode<{exp: number}>(tokens.accessToken).exp * 1000 - RENEW_EARLY_MS : 0;
+      return tokens !== null;
+    },
+    async forget() {
+      tokens = null;
+      await vault.remove();
+    },
+    refreshToken: () => tokens?.refreshToken,
+    onEnded(listener: typeof notifyEnded) {
+      notifyEnded = listener;
+    },
+  };
+  return {http, credentials};
+}

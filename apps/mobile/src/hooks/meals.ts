@@ -1,0 +1,40 @@
+import {servingSchema, type Day, type Meal, type MealType, type Serving} from '@wellness/core';
+import {v4 as uuid} from 'uuid';
+import {i18n} from '../i18n';
+import {showToast} from '../lib/toast';
+import {save} from './diary';
+
+export type MealDraft = Omit<Meal, 'updatedAt'>;
+
+/** New records, stamped a millisecond apart so that they keep their order. */
+export function newMeals(servings: readonly Serving[], date: Day, mealType: MealType): MealDraft[] {
+  const now = Date.now();
+  return servings.map((serving, index) => ({
+    ...servingSchema.parse(serving),
+    id: uuid(),
+    date,
+    mealType,
+    createdAt: new Date(now + index).toISOString(),
+  }));
+}
+
+/** Saving an id again edits that meal. A meal's date never changes. */
+export function saveMeals(meals: readonly MealDraft[]): Promise<boolean> {
+  return save(...meals.map(record => ({kind: 'meal' as const, record})));
+}
+
+export function removeMeals(meals: readonly MealDraft[]): Promise<boolean> {
+  return save(...meals.map(record => ({kind: 'meal' as const, record, deleted: true as const})));
+}
+
+export async function removeMealWithUndo(meal: Meal): Promise<boolean> {
+  const removed = await removeMeals([meal]);
+  if (removed) {
+    showToast(i18n.t('diary:meals.removed', {name: meal.name}), {
+      label: i18n.t('undo'),
+      // A delete beats an edit, so Undo makes a new record.
+      onPress: () => saveMeals([{...meal, id: uuid()}]),
+    });
+  }
+  return removed;
+}

@@ -1,0 +1,2 @@
+export function useStepUpkeep(): void {}
+export async function refreshSteps(): Promise<void> {}

@@ -1,0 +1,3 @@
+export type RoutineRoutes = {Routine: undefined; Fasting: undefined};
+
+export const routineScreens = {};

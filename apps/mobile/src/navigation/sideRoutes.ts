@@ -1,0 +1,3 @@
+export type SideRoutes = {Activity: undefined; Reminders: undefined; Shop: undefined};
+
+export const sideScreens = {};

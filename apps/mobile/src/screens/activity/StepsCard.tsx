@@ -1,0 +1,5 @@
+import type {Day} from '@wellness/core';
+
+export function StepsCard(_: {day: Day}) {
+  return null;
+}

@@ -1,0 +1,4 @@
+
+export function ProgressScreen() {
+  return null;
+}

@@ -1,0 +1,4 @@
+
+export function Reports() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type {Serving} from '@wellness/core';
+
+export function FavouriteButton(_: {serving: Serving}) {
+  return null;
+}

@@ -1,0 +1,4 @@
+
+export function GuidanceCard() {
+  return null;
+}

@@ -1,0 +1,4 @@
+
+export function PaceScreen() {
+  return null;
+}

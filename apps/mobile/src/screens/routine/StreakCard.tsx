@@ -1,0 +1,4 @@
+
+export function StreakCard() {
+  return null;
+}

@@ -1,0 +1,4 @@
+
+export function WorkoutOfferCard() {
+  return null;
+}

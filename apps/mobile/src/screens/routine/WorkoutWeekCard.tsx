@@ -1,0 +1,4 @@
+
+export function WorkoutWeekCard() {
+  return null;
+}

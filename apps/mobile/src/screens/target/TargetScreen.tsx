@@ -1,0 +1,20 @@
+import {useTranslation} from 'react-i18next';
+import {Button, Notice, Screen} from '../../components';
+import {useFormats} from '../../hooks/language';
+import {useProfile} from '../../hooks/profile';
+import {useToday} from '../../hooks/today';
+import type {ScreenProps} from '../../navigation/routes';
+import {TargetExplanation} from './components/TargetExplanation';
+
+export function TargetScreen({route, navigation}: ScreenProps<'Target'>) {
+  const {t} = useTranslation('target');
+  const formats = useFormats();
+  const today = useToday();
+  const day = route.params?.day ?? today;
+  return (
+    <Screen title={t('title')} footer={day === today && <Button label={t('edit.title')} onPress={() => navigation.navigate('EditProfile')} />}>
+      {day !== today && <Notice message={t('asOf', {day: formats.day(day, 'withYear')})} />}
+      <TargetExplanation body={useProfile(day)} day={day} />
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import {addDays, dayRange, startOfWeek} from '@wellness/core';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Chip, Heading, IconButton, Text} from '../../../components';
+import {useFormats} from '../../../hooks/language';
+import {useHour} from '../../../hooks/today';
+import {CalendarSheet} from './CalendarSheet';
+import {DayRow, WeekdayNames, type DayChoice} from './DayRow';
+
+const partOfDay = (hour: number) => (hour < 4 || hour >= 17 ? 'evening' : hour < 12 ? 'morning' : 'afternoon');
+
+export function DayHeader(choice: DayChoice) {
+  const {day, today, onOpen} = choice;
+  const {t} = useTranslation('today');
+  const formats = useFormats();
+  const greeting = t(`greeting.${partOfDay(useHour())}`);
+  const [browsing, setBrowsing] = useState(false);
+  const weekStart = startOfWeek(day, formats.firstWeekday);
+  const week = dayRange(weekStart, addDays(weekStart, 6));
+  return (
+    <View className="gap-2 pt-3">
+      <View className="flex-row items-center gap-1 ps-2">
+        <View className="flex-1">
+          <Text variant="label" tone="quiet">
+            {formats.day(day, day === today ? 'long' : 'withYear')}
+          </Text>
+          <Heading variant="title">{day === today ? greeting : formats.day(day, 'weekday')}</Heading>
+        </View>
+        {day !== today && <Chip label={t('backToToday')} onPress={() => onOpen(today)} className="shrink" />}
+        <IconButton variant="plain" icon={CalendarDays} label={t('openDay')} onPress={() => setBrowsing(true)} />
+      </View>
+      <View>
+        <WeekdayNames week={week} />
+        <DayRow {...choice} days={week} />
+      </View>
+      {browsing && <CalendarSheet {...choice} onClose={() => setBrowsing(false)} />}
+    </View>
+  );
+}

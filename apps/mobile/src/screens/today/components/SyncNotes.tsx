@@ -1,0 +1,45 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Icon, Notice, Text} from '../../../components';
+import {useOnline} from '../../../hooks/connection';
+import {useFormats} from '../../../hooks/language';
+import {dismissSetAside, useSetAside, useSyncFailing, useUnsentCount} from '../../../hooks/sync';
+
+function Waiting() {
+  const {t} = useTranslation('today');
+  const count = useUnsentCount();
+  return (
+    <View testID="sync-note" className="flex-row items-center gap-2 px-2">
+      <Icon of={CloudOff} tone="quiet" size={16} />
+      <Text variant="caption" tone="quiet" className="flex-1">
+        {count > 0 ? t('sync.waiting', {count}) : t('sync.offline')}
+      </Text>
+    </View>
+  );
+}
+
+export function SyncNote() {
+  const online = useOnline();
+  return (useSyncFailing() || !online) && <Waiting />;
+}
+
+export function SetAsideNote() {
+  const {t} = useTranslation(['today', 'common']);
+  const formats = useFormats();
+  const writes = useSetAside();
+  if (writes.length === 0) return null;
+  return (
+    <Notice testID="set-aside" message={t('sync.setAside')} action={{label: t('common:close'), onPress: dismissSetAside}}>
+      {writes.map(({change: {kind, record}}, index) => (
+        <Text key={index} variant="label" weight="medium">
+          {formats.list([
+            'name' in record ? record.name : t([`sync.kinds.${kind}` as 'sync.kinds.other', 'sync.kinds.other']),
+            ...('kcal' in record ? [t('common:units.kcal', {value: record.kcal})] : []),
+            ...('date' in record && record.date ? [formats.day(record.date)] : []),
+          ])}
+        </Text>
+      ))}
+    </Notice>
+  );
+}

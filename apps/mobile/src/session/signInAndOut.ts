@@ -1,0 +1,43 @@
+import {eraseAccount} from '../api/account';
+import {redeemSignInCode, revokeRefreshToken} from '../api/auth';
+import {credentials} from '../api/http';
+import {queryClient} from '../api/queryCache';
+import {diary} from '../diary';
+import {accountForgotten, signedIn, signInExpired} from '../state/account';
+import {store} from '../state/store';
+import {syncNow} from './syncing';
+
+export async function wipePhone(): Promise<void> {
+  store.dispatch(accountForgotten());
+  queryClient.clear();
+  await Promise.all([credentials.forget(), diary.wipe()]);
+}
+
+/** Back to Welcome, with the diary kept for when the same user returns. */
+export async function expireSignIn(): Promise<void> {
+  store.dispatch(signInExpired());
+  await credentials.forget();
+}
+
+export async function signInWithCode(email: string, code: string): Promise<void> {
+  const {user, accessToken, refreshToken} = await redeemSignInCode(email, code);
+  if (diary.view.head.ownerId !== user.id) {
+    await wipePhone();
+    await diary.claimFor(user.id);
+  }
+  await credentials.keep({accessToken, refreshToken});
+  store.dispatch(signedIn(user));
+  void syncNow();
+}
+
+export async function signOut(): Promise<void> {
+  const refreshToken = credentials.refreshToken();
+  // Offline, the token is left to expire: no copy of it remains.
+  if (refreshToken) revokeRefreshToken(refreshToken).catch(() => {});
+  await wipePhone();
+}
+
+export async function deleteAccount(): Promise<void> {
+  await eraseAccount();
+  await wipePhone();
+}

@@ -1,0 +1,47 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {User} from '@wellness/core';
+
+interface AccountStatus {
+  /** As the server last described them. Null when signed out. */
+  user: User | null;
+  /** When consent was withdrawn on this phone, until the server has been told. */
+  unsentRevocationAt: string | null;
+}
+
+export type ConsentState = 'unasked' | 'granted' | 'revoked';
+
+const initialState: AccountStatus = {user: null, unsentRevocationAt: null};
+
+export const account = createSlice({
+  name: 'account',
+  initialState,
+  reducers: {
+    accountRestored: (_, {payload}: PayloadAction<AccountStatus>) => payload,
+    accountForgotten: () => initialState,
+    signedIn(state, {payload}: PayloadAction<User>) {
+      state.user = payload;
+    },
+    // An unsent revocation waits, like the diary, for the same user to return.
+    signInExpired(state) {
+      state.user = null;
+    },
+    userReported(state, {payload}: PayloadAction<User>) {
+      if (state.user?.id === payload.id) Object.assign(state.user, payload);
+    },
+    consentRevoked(state, {payload}: PayloadAction<string>) {
+      state.unsentRevocationAt = payload;
+    },
+    revocationSent(state) {
+      state.unsentRevocationAt = null;
+    },
+  },
+  selectors: {
+    consentState({user, unsentRevocationAt}): ConsentState {
+      if (unsentRevocationAt ?? user?.aiConsentRevokedAt) return 'revoked';
+      return user?.aiConsent ? 'granted' : 'unasked';
+    },
+  },
+});
+
+export const {accountRestored, accountForgotten, signedIn, signInExpired, userReported, consentRevoked, revocationSent} = account.actions;
+export const {consentState} = account.selectors;

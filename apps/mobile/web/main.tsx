@@ -1,0 +1,21 @@
+import './noEval';
+import {createRoot} from 'react-dom/client';
+import {App} from '../src/App';
+import {i18n} from '../src/i18n';
+import {OtherTabNotice} from './OtherTabNotice';
+
+i18n.on('languageChanged', language => (document.documentElement.lang = language));
+
+const root = createRoot(document.getElementById('root')!);
+
+// Two tabs would overwrite each other's entries, so the newest takes over.
+// The older one reloads into a notice, which also ends whatever it had in flight.
+const pausedIn = new URLSearchParams(location.search).get('paused');
+if (pausedIn) {
+  root.render(<OtherTabNotice locale={pausedIn === 'ar' ? 'ar' : 'en'} />);
+} else {
+  const tabs = new BroadcastChannel('rifq');
+  tabs.postMessage('opened');
+  tabs.onmessage = () => location.replace(`/?paused=${i18n.language}`);
+  root.render(<App />);
+}
