@@ -8,5 +8,10 @@ export default defineConfig({
   timeout: 120_000,
   expect: {timeout: 15_000},
   reporter: 'list',
-  use: {...PHONE, launchOptions, actionTimeout: 20_000, screenshot: 'only-on-failure'},
+  use: {
+    ...PHONE,
+    launchOptions,
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
 });

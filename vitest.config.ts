@@ -2,10 +2,7 @@ import {defineConfig} from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: [
-      '{packages,apps}/*/test/**/*.test.ts',
-      'tools/**/*.test.ts',
-    ],
+    include: ['{packages,apps}/*/test/**/*.test.ts', 'tools/**/*.test.ts'],
     setupFiles: ['packages/core/test/seed.ts'],
     testTimeout: 60_000,
     hookTimeout: 120_000,

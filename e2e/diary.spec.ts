@@ -3,41 +3,74 @@ import {meal, mood, TODAY} from './support/records';
 import {expect, test} from './support/test';
 
 for (const locale of LOCALES) {
-  test(`acceptance 5: three cups are 750 ml, with 1,250 left (${locale})`, async ({newMember, phoneOf}) => {
-    const phone = await phoneOf(await newMember([meal({kcal: 1180, proteinG: 63, carbsG: 140, fatG: 40})]), {locale});
+  test(`acceptance 5: three cups are 750 ml, with 1,250 left (${locale})`, async ({
+    newMember,
+    phoneOf,
+  }) => {
+    const phone = await phoneOf(
+      await newMember([
+        meal({kcal: 1180, proteinG: 63, carbsG: 140, fatG: 40}),
+      ]),
+      {locale},
+    );
     await phone.id('add-cup').click({clickCount: 3});
-    await expect(phone.id('water-card')).toContainText(phone.t('diary:water.totalAndLeft', {total: 750, left: 1250}));
+    await expect(phone.id('water-card')).toContainText(
+      phone.t('diary:water.totalAndLeft', {total: 750, left: 1250}),
+    );
     await phone.id('mood-card').getByRole('radio').nth(3).click();
     await phone.look('home');
 
     await phone.id('water-card').click();
-    await expect(phone.id('water-summary')).toContainText(phone.t('diary:water.left', {value: 1250}));
+    await expect(phone.id('water-summary')).toContainText(
+      phone.t('diary:water.left', {value: 1250}),
+    );
     await phone.look('water');
     await phone.button('diary:water.undo').click();
     await expect(phone.id('water-entry')).toHaveCount(2);
     await phone.id('water-entry').getByRole('button').first().click();
-    await expect(phone.id('water-summary')).toContainText(phone.t('diary:water.left', {value: 1750}));
+    await expect(phone.id('water-summary')).toContainText(
+      phone.t('diary:water.left', {value: 1750}),
+    );
   });
 
-  test(`acceptance 6: three moods make 3 faces and 11 blanks (${locale})`, async ({newMember, phoneOf}) => {
-    const earlier = [3, 13, 14].map(daysAgo => mood({date: addDays(TODAY, -daysAgo), mood: 2}));
+  test(`acceptance 6: three moods make 3 faces and 11 blanks (${locale})`, async ({
+    newMember,
+    phoneOf,
+  }) => {
+    const earlier = [3, 13, 14].map(daysAgo =>
+      mood({date: addDays(TODAY, -daysAgo), mood: 2}),
+    );
     const phone = await phoneOf(await newMember(earlier), {locale});
     await phone.id('mood-card').getByRole('radio').nth(0).click();
     await phone.id('mood-card').getByRole('radio').nth(4).click();
     await phone.id('mood-card').getByRole('button').click();
     await expect(phone.id('mood-face')).toHaveCount(3);
     await expect(phone.id('mood-blank')).toHaveCount(11);
-    for (const [face, count] of [[1, 0], [2, 2], [5, 1]]) {
-      await expect(phone.id(`mood-count-${face}`)).toContainText(phone.t('diary:mood.days', {count}));
+    for (const [face, count] of [
+      [1, 0],
+      [2, 2],
+      [5, 1],
+    ]) {
+      await expect(phone.id(`mood-count-${face}`)).toContainText(
+        phone.t('diary:mood.days', {count}),
+      );
     }
     await phone.look('mood');
   });
 
-  test(`a meal is deleted by a swipe either way or by its button, and Undo brings it back (${locale})`, async ({newMember, phoneOf}) => {
-    const member = await newMember([meal({grams: 350}), meal({name: 'Ful medames', kcal: 300, mealType: 'breakfast'})]);
+  test(`a meal is deleted by a swipe either way or by its button, and Undo brings it back (${locale})`, async ({
+    newMember,
+    phoneOf,
+  }) => {
+    const member = await newMember([
+      meal({grams: 350}),
+      meal({name: 'Ful medames', kcal: 300, mealType: 'breakfast'}),
+    ]);
     const phone = await phoneOf(member, {locale});
     await phone.id('calorie-card').click();
-    await expect(phone.id('week-average')).toContainText(phone.formats.number(750));
+    await expect(phone.id('week-average')).toContainText(
+      phone.formats.number(750),
+    );
     await phone.look('meals');
 
     for (const distance of [-130, 130]) {
@@ -46,7 +79,9 @@ for (const locale of LOCALES) {
       const {x, y, width, height} = (await row.boundingBox())!;
       await phone.page.mouse.move(x + width / 2, y + height / 2);
       await phone.page.mouse.down();
-      await phone.page.mouse.move(x + width / 2 + distance, y + height / 2, {steps: 10});
+      await phone.page.mouse.move(x + width / 2 + distance, y + height / 2, {
+        steps: 10,
+      });
       await phone.page.mouse.up();
       await expect(phone.id('eaten')).toHaveText(phone.formats.number(300));
       await phone.look('meal-deleted');
@@ -58,12 +93,17 @@ for (const locale of LOCALES) {
     await phone.back();
     await expect(phone.id('eaten')).toHaveText(phone.formats.number(450));
     await phone.synced();
-    const kept = (await member.pullAll()).filter(({kind, deleted}) => kind === 'meal' && !deleted);
+    const kept = (await member.pullAll()).filter(
+      ({kind, deleted}) => kind === 'meal' && !deleted,
+    );
     expect(kept).toMatchObject([{record: {kcal: 450}}]);
   });
 }
 
-test('Home starts a new day at midnight, left open or resumed offline', async ({newMember, phoneOf}) => {
+test('Home starts a new day at midnight, left open or resumed offline', async ({
+  newMember,
+  phoneOf,
+}) => {
   const member = await newMember([meal({kcal: 1800})]);
   const open = await phoneOf(member, {now: `${TODAY}T23:50:00+02:00`});
   await expect(open.id('eaten')).toHaveText('1,800');
@@ -76,20 +116,35 @@ test('Home starts a new day at midnight, left open or resumed offline', async ({
   await expect(resumed.id('eaten')).toHaveText('0');
 });
 
-test('a cup at 00:30 in Cairo, logged in Arabic and synced days later, keeps its ASCII day', async ({newMember, phoneOf}) => {
+test('a cup at 00:30 in Cairo, logged in Arabic and synced days later, keeps its ASCII day', async ({
+  newMember,
+  phoneOf,
+}) => {
   const member = await newMember();
-  const phone = await phoneOf(member, {locale: 'ar', now: `${TODAY}T00:30:00+02:00`});
+  const phone = await phoneOf(member, {
+    locale: 'ar',
+    now: `${TODAY}T00:30:00+02:00`,
+  });
   await phone.setOffline(true);
   await phone.id('add-cup').click();
-  await expect(phone.id('sync-note')).toHaveText(phone.t('today:sync.waiting', {count: 1}));
+  await expect(phone.id('sync-note')).toHaveText(
+    phone.t('today:sync.waiting', {count: 1}),
+  );
   await phone.resumeAt('2027-02-12T09:00:00+02:00');
   await phone.setOffline(false);
   await phone.synced();
-  expect((await member.pullAll()).filter(({kind}) => kind === 'water')).toMatchObject([{record: {date: '2027-02-10'}}]);
+  expect(
+    (await member.pullAll()).filter(({kind}) => kind === 'water'),
+  ).toMatchObject([{record: {date: '2027-02-10'}}]);
 });
 
-test('any past day opens from the strip or the calendar, and today is untouched', async ({newMember, phoneOf}) => {
-  const phone = await phoneOf(await newMember([meal({date: '2026-11-03', kcal: 620})]));
+test('any past day opens from the strip or the calendar, and today is untouched', async ({
+  newMember,
+  phoneOf,
+}) => {
+  const phone = await phoneOf(
+    await newMember([meal({date: '2026-11-03', kcal: 620})]),
+  );
   await phone.page.reload();
   await phone.page.getByRole('radio', {name: 'Tuesday 9 February'}).click();
   await phone.id('add-cup').click();

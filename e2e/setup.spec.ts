@@ -4,7 +4,9 @@ import {acceptDisclaimer, answerSetup} from './support/onboarding';
 import {expect, test} from './support/test';
 
 for (const locale of LOCALES) {
-  test(`acceptance 1: Continue waits for the disclaimer's tick (${locale})`, async ({newPhone}) => {
+  test(`acceptance 1: Continue waits for the disclaimer's tick (${locale})`, async ({
+    newPhone,
+  }) => {
     const phone = await newPhone({locale});
     await expect(phone.field('signIn:email')).toBeVisible();
     await phone.look('welcome');
@@ -15,24 +17,46 @@ for (const locale of LOCALES) {
     await expect(phone.button('continue')).toBeEnabled();
   });
 
-  test(`acceptance 2: the target is 2,759, typed in the language's own digits (${locale})`, async ({newPhone, server}) => {
+  test(`acceptance 2: the target is 2,759, typed in the language's own digits (${locale})`, async ({
+    newPhone,
+    server,
+  }) => {
     const phone = await newPhone({locale});
     const email = newEmail();
-    await phone.signIn(` ${email.toUpperCase()} `, code => showDigits(`${code.slice(0, 3)} ${code.slice(3)}`, 'arabic'));
+    await phone.signIn(` ${email.toUpperCase()} `, code =>
+      showDigits(`${code.slice(0, 3)} ${code.slice(3)}`, 'arabic'),
+    );
     await acceptDisclaimer(phone);
     await answerSetup(phone, {looking: true});
-    await expect(phone.id('target')).toHaveText(locale === 'ar' ? '٢٬٧٥٩' : '2,759');
-    await expect(phone.id('target-line')).toHaveText([phone.formats.number(1780), phone.formats.signed(979), phone.formats.number(0)]);
+    await expect(phone.id('target')).toHaveText(
+      locale === 'ar' ? '٢٬٧٥٩' : '2,759',
+    );
+    await expect(phone.id('target-line')).toHaveText([
+      phone.formats.number(1780),
+      phone.formats.signed(979),
+      phone.formats.number(0),
+    ]);
     await phone.look('target');
     await phone.button('setup:start').click();
 
     const member = await server.signIn(email);
     expect(member.user.disclaimerAcceptedAt).not.toBeNull();
-    await expect.poll(async () => (await member.pullAll()).find(({kind}) => kind === 'profile')?.record).toMatchObject({birthDate: '1996-06-15', date: '2027-02-10', calorieTarget: 2759});
+    await expect
+      .poll(
+        async () =>
+          (await member.pullAll()).find(({kind}) => kind === 'profile')?.record,
+      )
+      .toMatchObject({
+        birthDate: '1996-06-15',
+        date: '2027-02-10',
+        calorieTarget: 2759,
+      });
   });
 }
 
-test('setup names each range beside its field, and survives the app closing', async ({newPhone}) => {
+test('setup names each range beside its field, and survives the app closing', async ({
+  newPhone,
+}) => {
   const phone = await newPhone();
   await phone.signIn(newEmail());
   await acceptDisclaimer(phone);
@@ -43,36 +67,59 @@ test('setup names each range beside its field, and survives the app closing', as
   await phone.button('continue').click();
   await expect(phone.text('rules.invalid_date')).toBeVisible();
   await phone.field('setup:birth.date').fill('11');
-  await expect(phone.page.getByText('Rifq is for ages 13 to 100.')).toBeVisible();
+  await expect(
+    phone.page.getByText('Rifq is for ages 13 to 100.'),
+  ).toBeVisible();
   await phone.field('setup:birth.date').fill('10');
   await phone.button('continue').click();
 
   await phone.field('setup:fields.heightCm').fill('99');
   await phone.field('setup:fields.weightKg').fill('300,5');
   await phone.button('continue').click();
-  await expect(phone.page.getByRole('alert')).toHaveText(['Enter a number from 100 to 250.', 'Enter a number from 30 to 300.']);
+  await expect(phone.page.getByRole('alert')).toHaveText([
+    'Enter a number from 100 to 250.',
+    'Enter a number from 30 to 300.',
+  ]);
   await phone.look('setup-errors');
   await phone.field('setup:fields.heightCm').fill('100');
   await phone.field('setup:fields.weightKg').fill('93,5');
   await expect(phone.page.getByRole('alert')).toHaveCount(0);
 
-  await expect.poll(async () => (await phone.stored())['draft/setup']).toContain('93,5');
+  await expect
+    .poll(async () => (await phone.stored())['draft/setup'])
+    .toContain('93,5');
   await phone.page.reload();
   await expect(phone.field('setup:fields.weightKg')).toHaveValue('93,5');
   await phone.back();
   await expect(phone.role('radio', 'setup:sex.female')).toBeChecked();
 });
 
-const girl = {sex: 'female', birthYear: 2012, heightCm: 158, weightKg: 48, activity: 'sedentary', goal: 'lose'};
+const girl = {
+  sex: 'female',
+  birthYear: 2012,
+  heightCm: 158,
+  weightKg: 48,
+  activity: 'sedentary',
+  goal: 'lose',
+};
 
-for (const [answer, target] of [['maintain', '1,484'], ['advised', '1,200']]) {
-  test(`a girl of 14 who picks "lose" and answers "${answer}" gets ${target}`, async ({newPhone}) => {
+for (const [answer, target] of [
+  ['maintain', '1,484'],
+  ['advised', '1,200'],
+]) {
+  test(`a girl of 14 who picks "lose" and answers "${answer}" gets ${target}`, async ({
+    newPhone,
+  }) => {
     const phone = await newPhone();
     await phone.signIn(newEmail());
     await acceptDisclaimer(phone);
     await answerSetup(phone, {...girl, careAnswer: answer});
     await expect(phone.id('target')).toHaveText(target);
-    await expect(phone.text('target:floor')).toBeVisible({visible: answer === 'advised'});
-    await expect(phone.text('setup:care.pregnancy')).toBeVisible({visible: answer === 'advised'});
+    await expect(phone.text('target:floor')).toBeVisible({
+      visible: answer === 'advised',
+    });
+    await expect(phone.text('setup:care.pregnancy')).toBeVisible({
+      visible: answer === 'advised',
+    });
   });
 }

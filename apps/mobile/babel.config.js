@@ -1,4 +1,9 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
-  plugins: [['transform-inline-environment-variables', {include: require('./buildSettings')}]],
+  plugins: [
+    [
+      'transform-inline-environment-variables',
+      {include: require('./buildSettings')},
+    ],
+  ],
 };

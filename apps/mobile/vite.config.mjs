@@ -4,7 +4,17 @@ import tailwindcss from 'tailwindcss';
 import {defineConfig} from 'vite';
 
 const here = import.meta.dirname;
-const extensions = ['.web.tsx', '.web.ts', '.web.mjs', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
+const extensions = [
+  '.web.tsx',
+  '.web.ts',
+  '.web.mjs',
+  '.web.js',
+  '.tsx',
+  '.ts',
+  '.mjs',
+  '.js',
+  '.json',
+];
 
 // Reanimated finds an animated style's inputs through the closure that this Babel plugin records.
 const worklets = {
@@ -20,7 +30,12 @@ const worklets = {
         babelrc: false,
         configFile: false,
         parserOpts: {plugins: ['jsx', 'typescript']},
-        plugins: [['react-native-worklets/plugin', {omitNativeOnlyData: true, disableSourceMaps: true}]],
+        plugins: [
+          [
+            'react-native-worklets/plugin',
+            {omitNativeOnlyData: true, disableSourceMaps: true},
+          ],
+        ],
       });
       return {code, map: null};
     },
@@ -33,11 +48,18 @@ export default defineConfig({
   define: {
     __DEV__: 'false',
     global: 'globalThis',
-    'process.env.RIFQ_SENTRY_DSN': JSON.stringify(process.env.RIFQ_SENTRY_DSN ?? ''),
+    'process.env.RIFQ_SENTRY_DSN': JSON.stringify(
+      process.env.RIFQ_SENTRY_DSN ?? '',
+    ),
   },
-  resolve: {extensions, alias: [{find: /^react-native$/, replacement: 'react-native-web'}]},
+  resolve: {
+    extensions,
+    alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
+  },
   oxc: {jsx: {runtime: 'automatic', importSource: 'nativewind'}},
-  css: {postcss: {plugins: [tailwindcss(path.join(here, 'tailwind.config.js'))]}},
+  css: {
+    postcss: {plugins: [tailwindcss(path.join(here, 'tailwind.config.js'))]},
+  },
   build: {
     outDir: process.env.WEB_DIR ?? path.join(here, '../../dist/web'),
     emptyOutDir: true,
@@ -46,7 +68,8 @@ export default defineConfig({
     rolldownOptions: {
       moduleTypes: {'.js': 'jsx'},
       checks: {bundlerTimings: false},
-      onLog: (level, log, next) => log.code === 'MODULE_LEVEL_DIRECTIVE' || next(level, log),
+      onLog: (level, log, next) =>
+        log.code === 'MODULE_LEVEL_DIRECTIVE' || next(level, log),
     },
   },
 });

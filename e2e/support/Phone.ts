@@ -30,13 +30,17 @@ export class Phone {
 
   button = (key: string, values?: object) => this.role('button', key, values);
   field = (key: string, values?: object) => this.role('textbox', key, values);
-  id = (testId: string) => this.page.getByTestId(testId).filter({visible: true});
+  id = (testId: string) =>
+    this.page.getByTestId(testId).filter({visible: true});
 
-  text = (key: string, values?: object) => this.page.getByText(this.t(key, values)).filter({visible: true});
+  text = (key: string, values?: object) =>
+    this.page.getByText(this.t(key, values)).filter({visible: true});
 
   /** A row or option, which has more words than its label. */
   row(key: string, role: 'button' | 'radio' | 'switch' = 'button') {
-    return this.page.getByRole(role).filter({has: this.page.getByText(this.t(key), {exact: true})});
+    return this.page
+      .getByRole(role)
+      .filter({has: this.page.getByText(this.t(key), {exact: true})});
   }
 
   openTab = (tab: string) => this.role('tab', `tabs.${tab}`).click();
@@ -49,13 +53,17 @@ export class Phone {
     await this.resume();
   }
 
-  resume = () => this.page.evaluate('document.dispatchEvent(new Event("visibilitychange"))');
+  resume = () =>
+    this.page.evaluate('document.dispatchEvent(new Event("visibilitychange"))');
 
   async signIn(email: string, asTyped = (code: string) => code) {
     await this.field('signIn:email').fill(email);
     const seen = this.terminal.length;
     await this.button('signIn:requestCode').click();
-    const printed = () => this.terminal.slice(seen).find(line => line.includes(`for ${email.trim().toLowerCase()}:`));
+    const printed = () =>
+      this.terminal
+        .slice(seen)
+        .find(line => line.includes(`for ${email.trim().toLowerCase()}:`));
     await expect.poll(printed).toBeDefined();
     await this.field('signIn:code').fill(asTyped(printed()!.slice(-6)));
     await this.button('signIn:signIn').click();
@@ -74,18 +82,38 @@ export class Phone {
 
   /** Waits until the server has every write. */
   async synced() {
-    await expect.poll(async () => JSON.parse((await this.stored())['diary/head']!).unsentByPage).toEqual({});
+    await expect
+      .poll(
+        async () =>
+          JSON.parse((await this.stored())['diary/head']!).unsentByPage,
+      )
+      .toEqual({});
   }
 
   /** Fails on a serious accessibility fault. With SHOTS set to a folder, it also saves a picture. */
   async look(name: string) {
     if (process.env.SHOTS) {
       await this.page.waitForTimeout(300);
-      await this.page.screenshot({path: `${process.env.SHOTS}/${name}-${this.locale}.png`});
+      await this.page.screenshot({
+        path: `${process.env.SHOTS}/${name}-${this.locale}.png`,
+      });
     }
     await this.page.evaluate(`if (!window.axe) {${axe.source}}`);
-    const {violations} = await this.page.evaluate<axe.AxeResults>('axe.run({resultTypes: ["violations"], preload: false})');
-    const serious = violations.filter(({impact}) => impact === 'serious' || impact === 'critical');
-    expect.soft(serious.flatMap(({id, nodes}) => nodes.map(node => `${id}: ${node.html.replace(/ class="[^"]*"/g, '')}`)), name).toEqual([]);
+    const {violations} = await this.page.evaluate<axe.AxeResults>(
+      'axe.run({resultTypes: ["violations"], preload: false})',
+    );
+    const serious = violations.filter(
+      ({impact}) => impact === 'serious' || impact === 'critical',
+    );
+    expect
+      .soft(
+        serious.flatMap(({id, nodes}) =>
+          nodes.map(
+            node => `${id}: ${node.html.replace(/ class="[^"]*"/g, '')}`,
+          ),
+        ),
+        name,
+      )
+      .toEqual([]);
   }
 }

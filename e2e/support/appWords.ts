@@ -4,4 +4,6 @@ import {createRequire} from 'node:module';
 const require = createRequire(import.meta.url);
 
 export const {createFormats} = require('../../apps/mobile/src/i18n/formats.ts');
-export const {createTranslator} = require('../../apps/mobile/src/i18n/translator.ts');
+export const {
+  createTranslator,
+} = require('../../apps/mobile/src/i18n/translator.ts');

@@ -2,7 +2,9 @@ import {existsSync} from 'node:fs';
 import {delimiter, join} from 'node:path';
 
 const onPath = (program: string) =>
-  process.env.PATH?.split(delimiter).map(folder => join(folder, program)).find(existsSync);
+  process.env.PATH?.split(delimiter)
+    .map(folder => join(folder, program))
+    .find(existsSync);
 
 /** CHROMIUM_PATH, else `chromium` on PATH, else Playwright's own download. */
 export const launchOptions = {
@@ -10,4 +12,7 @@ export const launchOptions = {
   args: ['--disable-quic', '--use-fake-device-for-media-stream'],
 };
 
-export const PHONE = {viewport: {width: 390, height: 844}, timezoneId: 'Africa/Cairo'};
+export const PHONE = {
+  viewport: {width: 390, height: 844},
+  timezoneId: 'Africa/Cairo',
+};

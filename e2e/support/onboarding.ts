@@ -8,9 +8,19 @@ export async function acceptDisclaimer(phone: Phone) {
 /** Answers every step in the language's own digits, and stops at the target. */
 export async function answerSetup(
   phone: Phone,
-  {sex = 'male', birthYear = 1996, heightCm = 180, weightKg = 80, activity = 'moderate', goal = 'maintain', careAnswer = '', looking = false} = {},
+  {
+    sex = 'male',
+    birthYear = 1996,
+    heightCm = 180,
+    weightKg = 80,
+    activity = 'moderate',
+    goal = 'maintain',
+    careAnswer = '',
+    looking = false,
+  } = {},
 ) {
-  const type = (key: string, value: number) => phone.field(`setup:${key}`).fill(phone.formats.editable(value));
+  const type = (key: string, value: number) =>
+    phone.field(`setup:${key}`).fill(phone.formats.editable(value));
   async function finish(step: string) {
     if (looking) await phone.look(`setup-${step}`);
     await phone.button('continue').click();

@@ -14,7 +14,16 @@ export const change = (kind: string, record: object) => ({
 /** A man of thirty whose target is 2,759 kcal. */
 export const profile = (fields: object = {}) =>
   change('profile', {
-    date: '2027-01-01', sex: 'male', birthDate: '1996-06-15', heightCm: 180, weightKg: 80, weighed: true,
-    activity: 'moderate', goal: 'maintain', waterGoalMl: 2000, cupMl: 250, stepGoal: 8000,
+    date: '2027-01-01',
+    sex: 'male',
+    birthDate: '1996-06-15',
+    heightCm: 180,
+    weightKg: 80,
+    weighed: true,
+    activity: 'moderate',
+    goal: 'maintain',
+    waterGoalMl: 2000,
+    cupMl: 250,
+    stepGoal: 8000,
     ...fields,
   });

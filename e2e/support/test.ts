@@ -1,7 +1,11 @@
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import {test as base, expect, type BrowserContextOptions} from '@playwright/test';
+import {
+  test as base,
+  expect,
+  type BrowserContextOptions,
+} from '@playwright/test';
 import type {Locale} from '@wellness/core';
 import {newEmail} from '../../apps/server/test/client';
 import {spawnServer} from '../../apps/server/test/serverProcess';
@@ -30,7 +34,10 @@ interface Fixtures {
 }
 
 // STRAIN=1 runs any journey on a small, dark phone with large text.
-const strained = {textScale: 1.6, context: {viewport: {width: 360, height: 720}, colorScheme: 'dark'}} as const;
+const strained = {
+  textScale: 1.6,
+  context: {viewport: {width: 360, height: 720}, colorScheme: 'dark'},
+} as const;
 const usual: PhoneOptions = process.env.STRAIN ? strained : {};
 
 export const test = base.extend<Fixtures, {server: Server}>({
@@ -38,8 +45,16 @@ export const test = base.extend<Fixtures, {server: Server}>({
     // eslint-disable-next-line no-empty-pattern
     async ({}, use) => {
       const DATA_DIR = await mkdtemp(join(tmpdir(), 'rifq-e2e-'));
-      const {HOME, XDG_CACHE_HOME, MODEL_DIR, WEB_DIR, NODE_EXTRA_CA_CERTS} = process.env;
-      const server = await spawnServer({HOME, XDG_CACHE_HOME, MODEL_DIR, WEB_DIR, NODE_EXTRA_CA_CERTS, DATA_DIR});
+      const {HOME, XDG_CACHE_HOME, MODEL_DIR, WEB_DIR, NODE_EXTRA_CA_CERTS} =
+        process.env;
+      const server = await spawnServer({
+        HOME,
+        XDG_CACHE_HOME,
+        MODEL_DIR,
+        WEB_DIR,
+        NODE_EXTRA_CA_CERTS,
+        DATA_DIR,
+      });
       await use(server);
       await server.stop();
       await rm(DATA_DIR, {recursive: true});
@@ -50,19 +65,32 @@ export const test = base.extend<Fixtures, {server: Server}>({
   async newPhone({browser, server}, use) {
     const phones: Phone[] = [];
     const crashes: string[] = [];
-    await use(async ({locale = 'en', now = NOW, textScale = usual.textScale, context} = {}) => {
-      const browserContext = await browser.newContext({locale: locale === 'ar' ? 'ar-EG' : 'en-GB', ...usual.context, ...context});
-      const page = await browserContext.newPage();
-      page.on('pageerror', error => crashes.push(error.message));
-      if (textScale) {
-        const devtools = await browserContext.newCDPSession(page);
-        await devtools.send('Page.setFontSizes', {fontSizes: {standard: Math.round(16 * textScale)}});
-      }
-      await page.clock.setSystemTime(new Date(now));
-      await page.goto(server.url);
-      phones.push(new Phone(page, locale, server.printed));
-      return phones.at(-1)!;
-    });
+    await use(
+      async ({
+        locale = 'en',
+        now = NOW,
+        textScale = usual.textScale,
+        context,
+      } = {}) => {
+        const browserContext = await browser.newContext({
+          locale: locale === 'ar' ? 'ar-EG' : 'en-GB',
+          ...usual.context,
+          ...context,
+        });
+        const page = await browserContext.newPage();
+        page.on('pageerror', error => crashes.push(error.message));
+        if (textScale) {
+          const devtools = await browserContext.newCDPSession(page);
+          await devtools.send('Page.setFontSizes', {
+            fontSizes: {standard: Math.round(16 * textScale)},
+          });
+        }
+        await page.clock.setSystemTime(new Date(now));
+        await page.goto(server.url);
+        phones.push(new Phone(page, locale, server.printed));
+        return phones.at(-1)!;
+      },
+    );
     await Promise.all(phones.map(({page}) => page.context().close()));
     expect(crashes).toEqual([]);
   },
@@ -71,9 +99,13 @@ export const test = base.extend<Fixtures, {server: Server}>({
     await use(async (changes = []) => {
       const member = await server.signIn(newEmail());
       await member.call('PATCH', '/account', {disclaimerAccepted: true});
-      const all = changes.some(({kind}) => kind === 'profile') ? changes : [profile(), ...changes];
+      const all = changes.some(({kind}) => kind === 'profile')
+        ? changes
+        : [profile(), ...changes];
       for (let from = 0; from < all.length; from += 500) {
-        expect((await member.sync(all.slice(from, from + 500))).rejected).toEqual([]);
+        expect(
+          (await member.sync(all.slice(from, from + 500))).rejected,
+        ).toEqual([]);
       }
       return member;
     });

@@ -16,26 +16,50 @@ import {store} from './state/store';
 
 function AfterStartUp() {
   const {t} = useTranslation();
-  const [phase, setPhase] = useState<'starting' | 'ready' | 'failed'>('starting');
+  const [phase, setPhase] = useState<'starting' | 'ready' | 'failed'>(
+    'starting',
+  );
   useEffect(() => {
-    if (phase === 'starting') startUp().then(() => setPhase('ready'), () => setPhase('failed'));
+    if (phase === 'starting')
+      startUp().then(
+        () => setPhase('ready'),
+        () => setPhase('failed'),
+      );
   }, [phase]);
 
   if (phase === 'failed') {
-    return <EmptyState icon={HardDrive} title={t('readFailed')} action={{label: t('retry'), onPress: () => setPhase('starting')}} />;
+    return (
+      <EmptyState
+        icon={HardDrive}
+        title={t('readFailed')}
+        action={{label: t('retry'), onPress: () => setPhase('starting')}}
+      />
+    );
   }
-  return phase === 'ready' && <CrashBoundary><Navigator /></CrashBoundary>;
+  return (
+    phase === 'ready' && (
+      <CrashBoundary>
+        <Navigator />
+      </CrashBoundary>
+    )
+  );
 }
 
 export function App() {
   return (
     <GestureHandlerRootView>
-      <StatusBar barStyle={useColorScheme() === 'dark' ? 'light-content' : 'dark-content'} />
+      <StatusBar
+        barStyle={
+          useColorScheme() === 'dark' ? 'light-content' : 'dark-content'
+        }
+      />
       <SafeAreaProvider>
         <Provider store={store}>
-          <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+          <PersistQueryClientProvider
+            client={queryClient}
+            persistOptions={persistOptions}>
             <Surface className="flex-1 justify-center bg-page">
-<AfterStartUp />
+              <AfterStartUp />
               <Toasts />
             </Surface>
           </PersistQueryClientProvider>

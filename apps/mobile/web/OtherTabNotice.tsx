@@ -16,7 +16,10 @@ export function OtherTabNotice({locale}: {locale: Locale}) {
         <EmptyState
           icon={AppWindow}
           title={t('otherTab.title')}
-          action={{label: t('otherTab.useHere'), onPress: () => location.replace('/')}}
+          action={{
+            label: t('otherTab.useHere'),
+            onPress: () => location.replace('/'),
+          }}
         />
       </Surface>
     </Provider>

@@ -4,7 +4,10 @@ import {App} from '../src/App';
 import {i18n} from '../src/i18n';
 import {OtherTabNotice} from './OtherTabNotice';
 
-i18n.on('languageChanged', language => (document.documentElement.lang = language));
+i18n.on(
+  'languageChanged',
+  language => (document.documentElement.lang = language),
+);
 
 const root = createRoot(document.getElementById('root')!);
 

@@ -1,11 +1,31 @@
-@font-face { font-family: Rubik-Regular; src: url('../src/assets/fonts/Rubik-Regular.ttf'); }
+@font-face {
+  font-family: Rubik-Regular;
+  src: url('../src/assets/fonts/Rubik-Regular.ttf');
+}
 
-@font-face { font-family: Rubik-Medium; src: url('../src/assets/fonts/Rubik-Medium.ttf'); }
+@font-face {
+  font-family: Rubik-Medium;
+  src: url('../src/assets/fonts/Rubik-Medium.ttf');
+}
 
-@font-face { font-family: Rubik-SemiBold; src: url('../src/assets/fonts/Rubik-SemiBold.ttf'); }
+@font-face {
+  font-family: Rubik-SemiBold;
+  src: url('../src/assets/fonts/Rubik-SemiBold.ttf');
+}
 
-html, body, #root { height: 100%; margin: 0 auto; overflow: hidden; }
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0 auto;
+  overflow: hidden;
+}
 
-body { background: light-dark(#dcd1c0, #14100d); }
+body {
+  background: light-dark(#dcd1c0, #14100d);
+}
 
-#root { display: flex; max-width: 480px; }
+#root {
+  display: flex;
+  max-width: 480px;
+}

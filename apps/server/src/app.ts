@@ -1,8 +1,11 @@
+import {join} from 'node:path';
 import compression from 'compression';
 import express, {type Express} from 'express';
 import {accountRoutes} from './account/routes';
 import {authRoutes} from './auth/routes';
 import {productRoutes} from './catalogue/products';
+import {workoutRoutes} from './catalogue/workouts';
+import {foodRoutes} from './foods';
 import {noStore, securityHeaders} from './http/headers';
 import {logReplies, notFound, replyWithError} from './http/replies';
 import {webBuild} from './http/webBuild';
@@ -29,6 +32,15 @@ export async function createApp(services: Services): Promise<Express> {
   app.use(authRoutes(services));
   app.use(accountRoutes(services));
   app.use(mealRoutes(services));
+  app.use(
+    foodRoutes({fdcApiKey: settings.FDC_API_KEY, fdcUrl: settings.FDC_URL}),
+  );
+  app.use(
+    workoutRoutes({
+      catalogueFile: settings.WORKOUTS_FILE,
+      cacheDir: join(settings.DATA_DIR, 'videos'),
+    }),
+  );
   app.use(await productRoutes(settings));
   app.get('/health', async (_request, response) => {
     await db.query('SELECT');

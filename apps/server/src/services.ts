@@ -1,6 +1,5 @@
 import type {Logger} from 'pino';
-import type {Disclosure, Locale, MealEstimate} from '@wellness/core';
-import {HttpError} from './http/errors';
+import {createAnalysis} from './analysis';
 import {createSignInCodes} from './auth/codes';
 import {smtpCourier, terminalCourier} from './auth/courier';
 import {createGate} from './auth/gate';
@@ -10,31 +9,7 @@ import type {Database} from './db/database';
 import type {Print} from './log';
 import type {Settings} from './settings';
 
-export interface Analysis {
-  disclosure(locale: Locale): Disclosure;
-  analyse(
-    image: Buffer,
-    locale: Locale,
-    signal?: AbortSignal,
-  ): Promise<MealEstimate | null>;
-  start(): void;
-  close(): Promise<void>;
-}
-
-const createAnalysis = (_options: object): Analysis => ({
-  disclosure: () => ({
-    version: 'none',
-    recipient: 'Nobody: this server has no analyser.',
-    retention: 'Not kept.',
-    searchGoesToUsda: false,
-  }),
-  analyse: () =>
-    Promise.reject(
-      new HttpError(503, 'model_unavailable', 'This server has no analyser.'),
-    ),
-  start() {},
-  close: () => Promise.resolve(),
-});
+export type Analysis = ReturnType<typeof createAnalysis>;
 
 /** What the routes work with. */
 export type Services = Awaited<ReturnType<typeof createServices>>;

@@ -10,5 +10,10 @@ export async function eraseAccount() {
 }
 
 export async function fetchAccountExport() {
-  return (await http.get<string>('/account/export', {responseType: 'text', timeout: 120_000})).data;
+  return (
+    await http.get<string>('/account/export', {
+      responseType: 'text',
+      timeout: 120_000,
+    })
+  ).data;
 }

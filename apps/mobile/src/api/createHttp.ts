@@ -25,7 +25,9 @@ export function createHttp(baseURL: string, vault: TokenVault) {
 
   async function keep(issued: Tokens) {
     // The lifetime is counted from now, because the phone's clock may be wrong.
-    const {exp, iat} = jwtDecode<{exp: number; iat: number}>(issued.accessToken);
+    const {exp, iat} = jwtDecode<{exp: number; iat: number}>(
+      issued.accessToken,
+    );
     renewAt = Date.now() + (exp - iat) * 1000 - RENEW_EARLY_MS;
     tokens = issued;
     await vault.write(issued);
@@ -34,12 +36,17 @@ export function createHttp(baseURL: string, vault: TokenVault) {
   async function exchangeRefreshToken() {
     const spent = tokens;
     if (!spent) return;
-    const {data} = await http.post<Tokens>('/auth/refresh', {refreshToken: spent.refreshToken}, {anonymous: true});
+    const {data} = await http.post<Tokens>(
+      '/auth/refresh',
+      {refreshToken: spent.refreshToken},
+      {anonymous: true},
+    );
     // A sign-out while the request was under way must not be undone by its reply.
     if (tokens === spent) await keep(data);
   }
 
-  const renew = () => (renewal ??= exchangeRefreshToken().finally(() => (renewal = null)));
+  const renew = () =>
+    (renewal ??= exchangeRefreshToken().finally(() => (renewal = null)));
 
   http.interceptors.request.use(async request => {
     if (request.anonymous) return request;
@@ -54,7 +61,12 @@ export function createHttp(baseURL: string, vault: TokenVault) {
     const request = error.config;
     if (code === 'refresh_refused' || code === 'account_deleted') {
       if (tokens) notifyEnded(code);
-    } else if (error.response?.status === 401 && request && !request.anonymous && !request.isRetry) {
+    } else if (
+      error.response?.status === 401 &&
+      request &&
+      !request.anonymous &&
+      !request.isRetry
+    ) {
       await renew();
       return http.request({...request, isRetry: true});
     }
@@ -66,7 +78,10 @@ export function createHttp(baseURL: string, vault: TokenVault) {
     /** Resolves to whether the keychain held any. */
     async restore() {
       tokens = await vault.read();
-      renewAt = tokens ? jwtDecode<{exp: number}>(tokens.accessToken).exp * 1000 - RENEW_EARLY_MS : 0;
+      renewAt = tokens
+        ? jwtDecode<{exp: number}>(tokens.accessToken).exp * 1000 -
+          RENEW_EARLY_MS
+        : 0;
       return tokens !== null;
     },
     async forget() {

@@ -2,7 +2,9 @@ import type {WorkoutCatalogue} from '@wellness/core';
 import {http, mediaUrl} from './http';
 
 export async function fetchWorkouts(): Promise<WorkoutCatalogue> {
-  const {data} = await http.get<WorkoutCatalogue>('/workouts', {anonymous: true});
+  const {data} = await http.get<WorkoutCatalogue>('/workouts', {
+    anonymous: true,
+  });
   return {
     ...data,
     workouts: data.workouts.map(workout => ({

@@ -29,7 +29,17 @@ interface Props extends Action {
   testID?: string;
 }
 
-export function Button({label, onPress, variant = 'primary', icon, mirror, disabled, busy, className = '', testID}: Props & {busy?: boolean}) {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  mirror,
+  disabled,
+  busy,
+  className = '',
+  testID,
+}: Props & {busy?: boolean}) {
   const {colors} = useLook();
   const {ground, tone} = VARIANTS[variant];
   return (
@@ -40,7 +50,11 @@ export function Button({label, onPress, variant = 'primary', icon, mirror, disab
       disabled={disabled || busy}
       onPress={() => onPress()}
       className={`min-h-12 flex-row items-center justify-center gap-2 rounded-control px-4 py-2 ${ground} ${disabled ? 'opacity-40' : ''} ${className}`}>
-      {busy ? <ActivityIndicator aria-hidden color={colors[tone]} /> : icon && <Icon of={icon} tone={tone} size={20} mirror={mirror} />}
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[tone]} />
+      ) : (
+        icon && <Icon of={icon} tone={tone} size={20} mirror={mirror} />
+      )}
       <Text weight="medium" tone={tone} center className="shrink">
         {label}
       </Text>
@@ -49,7 +63,18 @@ export function Button({label, onPress, variant = 'primary', icon, mirror, disab
 }
 
 /** Shows only its icon. The label is for screen readers. */
-export function IconButton({label, onPress, variant = 'neutral', icon, mirror, filled, round, disabled, className = '', testID}: Props & {icon: LucideIcon; filled?: boolean; round?: boolean}) {
+export function IconButton({
+  label,
+  onPress,
+  variant = 'neutral',
+  icon,
+  mirror,
+  filled,
+  round,
+  disabled,
+  className = '',
+  testID,
+}: Props & {icon: LucideIcon; filled?: boolean; round?: boolean}) {
   const {ground, tone} = VARIANTS[variant];
   return (
     <Touchable

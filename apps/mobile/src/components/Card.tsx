@@ -9,7 +9,9 @@ interface Props extends ViewProps {
 
 export function Card({title, main, className = '', children, ...rest}: Props) {
   return (
-    <View {...rest} className={`gap-2.5 bg-card p-4 ${main ? 'rounded-main' : 'rounded-card'} ${className}`}>
+    <View
+      {...rest}
+      className={`gap-2.5 bg-card p-4 ${main ? 'rounded-main' : 'rounded-card'} ${className}`}>
       {title !== undefined && <Heading>{title}</Heading>}
       {children}
     </View>

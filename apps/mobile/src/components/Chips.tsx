@@ -31,11 +31,26 @@ export interface ChoiceProps<Value> {
 }
 
 /** One choice among a few short ones. */
-export function Chips<Value extends string | number>({label, options, value, onChange}: ChoiceProps<Value>) {
+export function Chips<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>) {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1.5">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="flex-row flex-wrap gap-1.5">
       {options.map(option => (
-        <Chip key={option.value} role="radio" label={option.label} selected={option.value === value} onPress={() => onChange(option.value)} className="grow" />
+        <Chip
+          key={option.value}
+          role="radio"
+          label={option.label}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+          className="grow"
+        />
       ))}
     </View>
   );

@@ -8,7 +8,10 @@ import {Icon} from './Icon';
 import {RowWords} from './Row';
 import {Touchable} from './Touchable';
 
-const MARKS = {radio: [Circle, CircleCheck], checkbox: [Square, SquareCheck]} as const;
+const MARKS = {
+  radio: [Circle, CircleCheck],
+  checkbox: [Square, SquareCheck],
+} as const;
 
 interface OptionProps {
   label: string;
@@ -17,14 +20,23 @@ interface OptionProps {
   onChange: (checked: boolean) => void;
 }
 
-function Option({role, label, detail, checked, onChange}: OptionProps & {role: keyof typeof MARKS}) {
+function Option({
+  role,
+  label,
+  detail,
+  checked,
+  onChange,
+}: OptionProps & {role: keyof typeof MARKS}) {
   return (
     <Touchable
       role={role}
       aria-checked={checked}
       onPress={() => onChange(!checked)}
       className={`flex-row items-center gap-3 rounded-control border px-3 py-2.5 ${checked ? 'border-clay bg-tint' : 'border-page bg-page'}`}>
-      <Icon of={MARKS[role][checked ? 1 : 0]} tone={checked ? 'clay' : 'quiet'} />
+      <Icon
+        of={MARKS[role][checked ? 1 : 0]}
+        tone={checked ? 'clay' : 'quiet'}
+      />
       <RowWords label={label} detail={detail} />
     </Touchable>
   );
@@ -35,11 +47,23 @@ export function Checkbox(props: OptionProps) {
 }
 
 /** One choice among options that each need a line of explanation. */
-export function Choices<Value extends string>({label, options, value, onChange}: ChoiceProps<Value>) {
+export function Choices<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>) {
   return (
     <View role="radiogroup" aria-label={label} className="gap-2">
       {options.map(option => (
-        <Option key={option.value} role="radio" label={option.label} detail={option.detail} checked={option.value === value} onChange={() => onChange(option.value)} />
+        <Option
+          key={option.value}
+          role="radio"
+          label={option.label}
+          detail={option.detail}
+          checked={option.value === value}
+          onChange={() => onChange(option.value)}
+        />
       ))}
     </View>
   );

@@ -1,6 +1,11 @@
 import {LIMITS, type Range} from '@wellness/core';
 import type {Ref} from 'react';
-import {useController, type Control, type FieldPath, type FieldValues} from 'react-hook-form';
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {TextInput, View, type TextInputProps} from 'react-native';
 import {useLook} from './Surface';
@@ -36,7 +41,12 @@ export function Field({label, hint, error, className = '', ...input}: Props) {
         {...input}
         className={`min-h-12 w-full rounded-control border bg-page px-3.5 py-2 font-rubik-medium text-16 text-ink ${error ? 'border-danger' : 'border-tint'}`}
         // Unlike Text, a field's alignment is physical.
-        style={{textAlign: direction === 'rtl' && input.inputMode !== 'email' ? 'right' : 'left'}}
+        style={{
+          textAlign:
+            direction === 'rtl' && input.inputMode !== 'email'
+              ? 'right'
+              : 'left',
+        }}
       />
       <ErrorText>{error}</ErrorText>
       {hint !== undefined && !error && (
@@ -49,20 +59,34 @@ export function Field({label, hint, error, className = '', ...input}: Props) {
 }
 
 /** Puts a rule's error code into words, naming the range where there is one. */
-export function useRuleMessage(code: string | undefined, range?: Range): string | null {
+export function useRuleMessage(
+  code: string | undefined,
+  range?: Range,
+): string | null {
   const {t} = useTranslation();
   const known = `rules.${code}` as 'rules.invalid_text';
-  return code ? t([known, 'rules.invalid_text'], {...range, length: LIMITS.nameLength}) : null;
+  return code
+    ? t([known, 'rules.invalid_text'], {...range, length: LIMITS.nameLength})
+    : null;
 }
 
-interface FormFieldProps<Values extends FieldValues, Output> extends Omit<Props, 'error'> {
+interface FormFieldProps<Values extends FieldValues, Output> extends Omit<
+  Props,
+  'error'
+> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
   /** Makes it a number field, and is named in its errors. */
   range?: Range;
 }
 
-export function FormField<Values extends FieldValues, Output>({control, name, range, onChangeText, ...rest}: FormFieldProps<Values, Output>) {
+export function FormField<Values extends FieldValues, Output>({
+  control,
+  name,
+  range,
+  onChangeText,
+  ...rest
+}: FormFieldProps<Values, Output>) {
   const {field, fieldState} = useController({control, name});
   return (
     <Field

@@ -15,11 +15,24 @@ interface Props {
   filled?: boolean;
 }
 
-export const Icon = memo(function Icon({of: Glyph, tone = 'clay', size = 22, mirror, filled}: Props) {
+export const Icon = memo(function Icon({
+  of: Glyph,
+  tone = 'clay',
+  size = 22,
+  mirror,
+  filled,
+}: Props) {
   const {colors, direction} = useLook();
   return (
-    <View aria-hidden style={mirror && direction === 'rtl' ? MIRRORED : undefined}>
-      <Glyph size={size} color={colors[tone]} fill={filled ? colors[tone] : 'none'} strokeWidth={1.75} />
+    <View
+      aria-hidden
+      style={mirror && direction === 'rtl' ? MIRRORED : undefined}>
+      <Glyph
+        size={size}
+        color={colors[tone]}
+        fill={filled ? colors[tone] : 'none'}
+        strokeWidth={1.75}
+      />
     </View>
   );
 });

@@ -10,5 +10,12 @@ const LANGUAGES = [
 
 export function LanguageSwitch() {
   const {t} = useTranslation('profile');
-  return <Chips label={t('language')} options={LANGUAGES} value={useLocale()} onChange={chooseLocale} />;
+  return (
+    <Chips
+      label={t('language')}
+      options={LANGUAGES}
+      value={useLocale()}
+      onChange={chooseLocale}
+    />
+  );
 }

@@ -1,4 +1,8 @@
-import {useNavigation, usePreventRemove, type NavigationAction} from '@react-navigation/native';
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ConfirmDialog} from './Overlay';

@@ -16,10 +16,22 @@ const clamp = (share: number) => Math.min(1, Math.max(0, share));
 /** Give a `label` only when no words beside the bar say the same. */
 export function Bar({share, tone = 'clay', label}: Props & {label?: string}) {
   const percent = clamp(share) * 100;
-  const spoken = {role: 'progressbar', accessible: true, 'aria-label': label, 'aria-valuemin': 0, 'aria-valuemax': 100, 'aria-valuenow': Math.floor(percent)} as const;
+  const spoken = {
+    role: 'progressbar',
+    accessible: true,
+    'aria-label': label,
+    'aria-valuemin': 0,
+    'aria-valuemax': 100,
+    'aria-valuenow': Math.floor(percent),
+  } as const;
   return (
-    <View {...(label ? spoken : {'aria-hidden': true})} className="h-1.5 flex-row overflow-hidden rounded-full bg-tint">
-      <View className="rounded-full" style={{width: `${percent}%`, backgroundColor: useLook().colors[tone]}} />
+    <View
+      {...(label ? spoken : {'aria-hidden': true})}
+      className="h-1.5 flex-row overflow-hidden rounded-full bg-tint">
+      <View
+        className="rounded-full"
+        style={{width: `${percent}%`, backgroundColor: useLook().colors[tone]}}
+      />
     </View>
   );
 }
@@ -31,19 +43,42 @@ interface RingProps extends Props {
   children?: ReactNode;
 }
 
-export function Ring({share, tone = 'clay', size, stroke = 7, children}: RingProps) {
+export function Ring({
+  share,
+  tone = 'clay',
+  size,
+  stroke = 7,
+  children,
+}: RingProps) {
   const {colors, direction, textScale} = useLook();
   const side = size ?? 120 * textScale;
   const middle = side / 2;
-  const circle = {cx: middle, cy: middle, r: middle - stroke / 2, strokeWidth: stroke, fill: 'none'};
+  const circle = {
+    cx: middle,
+    cy: middle,
+    r: middle - stroke / 2,
+    strokeWidth: stroke,
+    fill: 'none',
+  };
   const length = 2 * Math.PI * circle.r;
   return (
-    <View className="items-center justify-center" style={{width: side, height: side}}>
-      <View aria-hidden className="absolute inset-0" style={direction === 'rtl' ? MIRRORED : undefined}>
+    <View
+      className="items-center justify-center"
+      style={{width: side, height: side}}>
+      <View
+        aria-hidden
+        className="absolute inset-0"
+        style={direction === 'rtl' ? MIRRORED : undefined}>
         <Svg width={side} height={side}>
           <Circle {...circle} stroke={colors.tint} />
           {share > 0 && (
-            <Circle {...circle} stroke={colors[tone]} strokeLinecap="round" strokeDasharray={[length * clamp(share), length]} transform={`rotate(-90 ${middle} ${middle})`} />
+            <Circle
+              {...circle}
+              stroke={colors[tone]}
+              strokeLinecap="round"
+              strokeDasharray={[length * clamp(share), length]}
+              transform={`rotate(-90 ${middle} ${middle})`}
+            />
           )}
         </Svg>
       </View>

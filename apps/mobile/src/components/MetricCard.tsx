@@ -21,10 +21,23 @@ interface Props {
 }
 
 /** One of Home's half-width cards. With large text each takes a row of its own. */
-export function MetricCard({icon, tone, title, figure, note, share, onPress, button, testID}: Props) {
+export function MetricCard({
+  icon,
+  tone,
+  title,
+  figure,
+  note,
+  share,
+  onPress,
+  button,
+  testID,
+}: Props) {
   return (
     <View className="grow basis-[9rem]">
-      <Touchable testID={testID} onPress={onPress} className="grow gap-1 rounded-card bg-card p-4">
+      <Touchable
+        testID={testID}
+        onPress={onPress}
+        className="grow gap-1 rounded-card bg-card p-4">
         <View className="flex-row items-center gap-2">
           <Icon of={icon} tone={tone} size={20} />
           <Text variant="label">{title}</Text>

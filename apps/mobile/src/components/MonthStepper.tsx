@@ -17,11 +17,22 @@ export function MonthStepper({month, latest, onChange}: Props) {
   const {t} = useTranslation();
   return (
     <View className="flex-row items-center gap-2">
-      <IconButton icon={ChevronLeft} mirror label={t('earlierMonth')} onPress={() => onChange(addMonths(month, -1))} />
+      <IconButton
+        icon={ChevronLeft}
+        mirror
+        label={t('earlierMonth')}
+        onPress={() => onChange(addMonths(month, -1))}
+      />
       <Text variant="subheading" center aria-live="polite" className="flex-1">
         {useFormats().month(month)}
       </Text>
-      <IconButton icon={ChevronRight} mirror label={t('laterMonth')} disabled={month >= latest} onPress={() => onChange(addMonths(month, 1))} />
+      <IconButton
+        icon={ChevronRight}
+        mirror
+        label={t('laterMonth')}
+        disabled={month >= latest}
+        onPress={() => onChange(addMonths(month, 1))}
+      />
     </View>
   );
 }

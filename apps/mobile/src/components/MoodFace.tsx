@@ -18,12 +18,27 @@ interface Props {
   size?: number;
 }
 
-export const MoodFace = memo(function MoodFace({mood, selected, size = 46}: Props) {
+export const MoodFace = memo(function MoodFace({
+  mood,
+  selected,
+  size = 46,
+}: Props) {
   const {colors} = useLook();
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 46 46">
-      <Circle cx={23} cy={23} r={23} fill={selected ? colors.olive : colors.tint} />
-      <Path d={EYES + MOUTHS[mood]} stroke={selected ? colors.card : colors.quiet} strokeWidth={2} strokeLinecap="round" fill="none" />
+      <Circle
+        cx={23}
+        cy={23}
+        r={23}
+        fill={selected ? colors.olive : colors.tint}
+      />
+      <Path
+        d={EYES + MOUTHS[mood]}
+        stroke={selected ? colors.card : colors.quiet}
+        strokeWidth={2}
+        strokeLinecap="round"
+        fill="none"
+      />
     </Svg>
   );
 });

@@ -19,9 +19,18 @@ interface NoticeProps {
   testID?: string;
 }
 
-export function Notice({message, icon = Info, tone = 'ochre', action, children, testID}: NoticeProps) {
+export function Notice({
+  message,
+  icon = Info,
+  tone = 'ochre',
+  action,
+  children,
+  testID,
+}: NoticeProps) {
   return (
-    <View testID={testID} className="gap-2 rounded-control border border-card bg-tint p-3">
+    <View
+      testID={testID}
+      className="gap-2 rounded-control border border-card bg-tint p-3">
       <View role="status" aria-live="polite" className="flex-row gap-2.5">
         <Icon of={icon} tone={tone} size={20} />
         <Text variant="label" className="flex-1">
@@ -34,9 +43,22 @@ export function Notice({message, icon = Info, tone = 'ochre', action, children, 
   );
 }
 
-export function OfflineBanner({message, action}: {message?: string; action?: Action}) {
+export function OfflineBanner({
+  message,
+  action,
+}: {
+  message?: string;
+  action?: Action;
+}) {
   const {t} = useTranslation();
-  return <Notice testID="offline-banner" icon={WifiOff} message={message ?? t('errors.offline')} action={action} />;
+  return (
+    <Notice
+      testID="offline-banner"
+      icon={WifiOff}
+      message={message ?? t('errors.offline')}
+      action={action}
+    />
+  );
 }
 
 interface EmptyProps {
@@ -70,7 +92,11 @@ export function Loading({label}: {label?: string}) {
   const {t} = useTranslation();
   return (
     <View role="status" className="items-center gap-3 p-6">
-      <ActivityIndicator aria-hidden size="large" color={useLook().colors.clay} />
+      <ActivityIndicator
+        aria-hidden
+        size="large"
+        color={useLook().colors.clay}
+      />
       <Text tone="quiet" center>
         {label ?? t('loading')}
       </Text>

@@ -1,7 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, Modal, Pressable, ScrollView, View} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  View,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button, IconButton, type Action} from './Button';
 import {Surface} from './Surface';
@@ -17,21 +23,50 @@ interface Props {
   children?: ReactNode;
 }
 
-function Overlay({open, title, onClose, onGone, atBottom, children}: Props & {atBottom?: boolean}) {
+function Overlay({
+  open,
+  title,
+  onClose,
+  onGone,
+  atBottom,
+  children,
+}: Props & {atBottom?: boolean}) {
   const insets = useSafeAreaInsets();
   return (
-    <Modal visible={open} transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose} onDismiss={onGone}>
+    <Modal
+      visible={open}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+      onDismiss={onGone}>
       <Surface className="flex-1">
         <KeyboardAvoidingView behavior="padding" style={{flex: 1}}>
           <View
             className={`flex-1 items-center bg-scrim ${atBottom ? 'justify-end' : 'justify-center px-3'}`}
-            style={{paddingTop: insets.top + 16, paddingBottom: atBottom ? 0 : insets.bottom + 16}}>
-            <View className={`z-10 w-full max-w-[480px] shrink overflow-hidden bg-card ${atBottom ? 'rounded-t-dialog' : 'rounded-dialog'}`}>
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{gap: 12, padding: 20, paddingBottom: 20 + (atBottom ? insets.bottom : 0)}}>
+            style={{
+              paddingTop: insets.top + 16,
+              paddingBottom: atBottom ? 0 : insets.bottom + 16,
+            }}>
+            <View
+              className={`z-10 w-full max-w-[480px] shrink overflow-hidden bg-card ${atBottom ? 'rounded-t-dialog' : 'rounded-dialog'}`}>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={{
+                  gap: 12,
+                  padding: 20,
+                  paddingBottom: 20 + (atBottom ? insets.bottom : 0),
+                }}>
                 {children}
               </ScrollView>
             </View>
-            <Pressable accessible={false} tabIndex={-1} onPress={onClose} className="absolute inset-0" />
+            <Pressable
+              accessible={false}
+              tabIndex={-1}
+              onPress={onClose}
+              className="absolute inset-0"
+            />
           </View>
         </KeyboardAvoidingView>
       </Surface>
@@ -54,7 +89,11 @@ export function Sheet({children, ...props}: Props) {
   );
 }
 
-export function Dialog({emblem, children, ...props}: Props & {emblem?: ReactNode}) {
+export function Dialog({
+  emblem,
+  children,
+  ...props
+}: Props & {emblem?: ReactNode}) {
   return (
     <Overlay {...props}>
       {emblem}
@@ -72,15 +111,30 @@ interface ConfirmProps extends Props {
 }
 
 /** A question with two answers of equal size. */
-export function ConfirmDialog({message, confirm, cancelLabel, children, ...props}: ConfirmProps) {
+export function ConfirmDialog({
+  message,
+  confirm,
+  cancelLabel,
+  children,
+  ...props
+}: ConfirmProps) {
   const {t} = useTranslation();
   return (
     <Dialog {...props}>
       <Text tone="quiet">{message}</Text>
       {children}
       <View className="flex-row flex-wrap gap-2.5">
-        <Button variant="soft" label={cancelLabel ?? t('cancel')} onPress={props.onClose} className="grow basis-[8rem]" />
-        <Button {...confirm} variant={confirm.destructive ? 'danger' : 'primary'} className="grow basis-[8rem]" />
+        <Button
+          variant="soft"
+          label={cancelLabel ?? t('cancel')}
+          onPress={props.onClose}
+          className="grow basis-[8rem]"
+        />
+        <Button
+          {...confirm}
+          variant={confirm.destructive ? 'danger' : 'primary'}
+          className="grow basis-[8rem]"
+        />
       </View>
     </Dialog>
   );

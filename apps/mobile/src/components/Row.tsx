@@ -57,19 +57,36 @@ export function Row({onPress, children, testID, ...words}: RowProps) {
 }
 
 // Drawn here because the platforms' switches mirror by the phone's language, not the app's.
-export function SwitchRow({on, onChange, ...words}: WordsProps & {on: boolean; onChange: (on: boolean) => unknown}) {
+export function SwitchRow({
+  on,
+  onChange,
+  ...words
+}: WordsProps & {on: boolean; onChange: (on: boolean) => unknown}) {
   return (
-    <Touchable role="switch" aria-checked={on} onPress={() => onChange(!on)} className={ROW}>
+    <Touchable
+      role="switch"
+      aria-checked={on}
+      onPress={() => onChange(!on)}
+      className={ROW}>
       <RowWords {...words} />
-      <View className={`w-12 rounded-full border p-1 ${on ? 'items-end border-olive bg-olive' : 'items-start border-quiet bg-page'}`}>
-        <View className={`h-5 w-5 rounded-full ${on ? 'bg-card' : 'bg-quiet'}`} />
+      <View
+        className={`w-12 rounded-full border p-1 ${on ? 'items-end border-olive bg-olive' : 'items-start border-quiet bg-page'}`}>
+        <View
+          className={`h-5 w-5 rounded-full ${on ? 'bg-card' : 'bg-quiet'}`}
+        />
       </View>
     </Touchable>
   );
 }
 
 /** Rows gathered on one card. */
-export function RowGroup({title, children}: {title?: string; children: ReactNode}) {
+export function RowGroup({
+  title,
+  children,
+}: {
+  title?: string;
+  children: ReactNode;
+}) {
   return (
     <View className="rounded-card bg-card px-4 py-2">
       {title !== undefined && <Heading className="pb-1 pt-2">{title}</Heading>}

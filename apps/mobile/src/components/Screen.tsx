@@ -3,7 +3,12 @@ import {useNavigation} from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import {useContext, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, RefreshControl, ScrollView, View} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  RefreshControl,
+  ScrollView,
+  View,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Backdrop} from './Backdrop';
 import {IconButton} from './Button';
@@ -33,7 +38,14 @@ function Header({title, onBack, headerEnd}: HeaderProps) {
   const navigation = useNavigation();
   return (
     <View className="mx-3 mt-3 min-h-16 flex-row items-center gap-2.5 rounded-card bg-card p-2.5">
-      {onBack !== null && <IconButton icon={ChevronLeft} mirror label={t('back')} onPress={onBack ?? (() => navigation.goBack())} />}
+      {onBack !== null && (
+        <IconButton
+          icon={ChevronLeft}
+          mirror
+          label={t('back')}
+          onPress={onBack ?? (() => navigation.goBack())}
+        />
+      )}
       <Heading variant="heading" className="flex-1 px-1">
         {title}
       </Heading>
@@ -56,17 +68,37 @@ export function Screen({footer, onRefresh, children, ...header}: Props) {
   return (
     <View className="flex-1 bg-page">
       <Backdrop />
-      <KeyboardAvoidingView behavior="padding" style={{flex: 1, paddingTop: insets.top}}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={{flex: 1, paddingTop: insets.top}}>
         {header.title !== undefined && <Header {...header} />}
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{flexGrow: 1, gap: 10, paddingHorizontal: 12, paddingTop: 10, paddingBottom: footer ? 10 : bottomSpace}}
-          refreshControl={onRefresh && <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={colors.clay} colors={[colors.clay]} progressBackgroundColor={colors.card} />}>
+          contentContainerStyle={{
+            flexGrow: 1,
+            gap: 10,
+            paddingHorizontal: 12,
+            paddingTop: 10,
+            paddingBottom: footer ? 10 : bottomSpace,
+          }}
+          refreshControl={
+            onRefresh && (
+              <RefreshControl
+                refreshing={refreshing}
+                onRefresh={refresh}
+                tintColor={colors.clay}
+                colors={[colors.clay]}
+                progressBackgroundColor={colors.card}
+              />
+            )
+          }>
           {children}
         </ScrollView>
         {footer ? (
-          <View className="gap-2 px-3 pt-2" style={{paddingBottom: bottomSpace}}>
+          <View
+            className="gap-2 px-3 pt-2"
+            style={{paddingBottom: bottomSpace}}>
             {footer}
           </View>
         ) : null}

@@ -6,7 +6,10 @@ import {usePalette} from '../themes';
 import {viewDirection, type Direction} from './direction';
 import {useTextScale} from './textScale';
 
-type Look = ReturnType<typeof usePalette> & {direction: Direction; textScale: number};
+type Look = ReturnType<typeof usePalette> & {
+  direction: Direction;
+  textScale: number;
+};
 
 const LookContext = createContext<Look | null>(null);
 
@@ -23,12 +26,18 @@ export function Surface({className, children}: Props) {
   const palette = usePalette();
   const direction = useDirection();
   const textScale = Math.min(2, Math.max(1, useTextScale()));
-  const look = useMemo<Look>(() => ({...palette, direction, textScale}), [palette, direction, textScale]);
+  const look = useMemo<Look>(
+    () => ({...palette, direction, textScale}),
+    [palette, direction, textScale],
+  );
   const variables = useMemo(() => vars(palette.colors), [palette]);
   const {style, ...directionProps} = viewDirection(direction);
   return (
     <LookContext value={look}>
-      <View {...directionProps} className={className} style={[variables, style]}>
+      <View
+        {...directionProps}
+        className={className}
+        style={[variables, style]}>
         {children}
       </View>
     </LookContext>

@@ -1,7 +1,9 @@
 import {useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import Swipeable, {type SwipeableMethods} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {viewDirection} from './direction';
 import {useLook} from './Surface';
 import {Text} from './Text';
@@ -37,7 +39,9 @@ export function SwipeToDelete({onDelete, children}: Props) {
         overshootRight={false}
         renderLeftActions={behind}
         renderRightActions={behind}
-        onSwipeableOpen={async () => (await onDelete()) || row.current?.close()}>
+        onSwipeableOpen={async () =>
+          (await onDelete()) || row.current?.close()
+        }>
         <View {...viewDirection(direction)}>{children}</View>
       </Swipeable>
     </View>

@@ -3,17 +3,49 @@ import type {Tone} from '../themes';
 import {textDirection} from './direction';
 import {useLook} from './Surface';
 
-const WEIGHTS = {regular: 'font-rubik', medium: 'font-rubik-medium', semibold: 'font-rubik-semibold'};
+const WEIGHTS = {
+  regular: 'font-rubik',
+  medium: 'font-rubik-medium',
+  semibold: 'font-rubik-semibold',
+};
 
 // Arabic needs taller lines, and its digits are too small in Rubik below 14.
 const VARIANTS = {
-  display: {ltr: 'text-40 leading-[3rem]', rtl: 'text-40 leading-[3.5rem]', weight: 'semibold'},
-  title: {ltr: 'text-24 leading-[1.875rem]', rtl: 'text-24 leading-9', weight: 'semibold'},
-  heading: {ltr: 'text-21 leading-7', rtl: 'text-21 leading-8', weight: 'medium'},
-  subheading: {ltr: 'text-17 leading-6', rtl: 'text-17 leading-7', weight: 'medium'},
-  body: {ltr: 'text-16 leading-[1.375rem]', rtl: 'text-16 leading-[1.625rem]', weight: 'regular'},
-  label: {ltr: 'text-14 leading-5', rtl: 'text-14 leading-[1.375rem]', weight: 'regular'},
-  caption: {ltr: 'text-12 leading-4', rtl: 'text-14 leading-[1.375rem]', weight: 'regular'},
+  display: {
+    ltr: 'text-40 leading-[3rem]',
+    rtl: 'text-40 leading-[3.5rem]',
+    weight: 'semibold',
+  },
+  title: {
+    ltr: 'text-24 leading-[1.875rem]',
+    rtl: 'text-24 leading-9',
+    weight: 'semibold',
+  },
+  heading: {
+    ltr: 'text-21 leading-7',
+    rtl: 'text-21 leading-8',
+    weight: 'medium',
+  },
+  subheading: {
+    ltr: 'text-17 leading-6',
+    rtl: 'text-17 leading-7',
+    weight: 'medium',
+  },
+  body: {
+    ltr: 'text-16 leading-[1.375rem]',
+    rtl: 'text-16 leading-[1.625rem]',
+    weight: 'regular',
+  },
+  label: {
+    ltr: 'text-14 leading-5',
+    rtl: 'text-14 leading-[1.375rem]',
+    weight: 'regular',
+  },
+  caption: {
+    ltr: 'text-12 leading-4',
+    rtl: 'text-14 leading-[1.375rem]',
+    weight: 'regular',
+  },
 } as const;
 
 interface Props extends Omit<TextProps, 'style'> {
@@ -23,7 +55,14 @@ interface Props extends Omit<TextProps, 'style'> {
   center?: boolean;
 }
 
-export function Text({variant = 'body', weight, tone = 'ink', center, className = '', ...rest}: Props) {
+export function Text({
+  variant = 'body',
+  weight,
+  tone = 'ink',
+  center,
+  className = '',
+  ...rest
+}: Props) {
   const {colors, direction} = useLook();
   const {style, ...directionProps} = textDirection(direction);
   const type = VARIANTS[variant];
@@ -33,7 +72,11 @@ export function Text({variant = 'body', weight, tone = 'ink', center, className 
       {...directionProps}
       {...rest}
       className={`${type[direction]} ${WEIGHTS[weight ?? type.weight]} ${className}`}
-      style={{...style, color: colors[tone], ...(center && {textAlign: 'center'})}}
+      style={{
+        ...style,
+        color: colors[tone],
+        ...(center && {textAlign: 'center'}),
+      }}
     />
   );
 }

@@ -22,7 +22,11 @@ export function TimeField({label, value, onChange}: TimeFieldProps) {
   const shown = useFormats().time(value);
   return (
     <>
-      <Chip label={shown} aria-label={`${label}: ${shown}`} onPress={() => setPicking(true)} />
+      <Chip
+        label={shown}
+        aria-label={`${label}: ${shown}`}
+        onPress={() => setPicking(true)}
+      />
       <DatePicker
         modal
         mode="time"

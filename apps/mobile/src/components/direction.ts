@@ -6,9 +6,13 @@ export interface DirectionProps<Style> {
   dir?: Direction;
 }
 
-export const viewDirection = (direction: Direction): DirectionProps<ViewStyle> => ({style: {direction}});
+export const viewDirection = (
+  direction: Direction,
+): DirectionProps<ViewStyle> => ({style: {direction}});
 
 // On phones "left" means the start of the line, whichever way the layout runs.
-export const textDirection = (direction: Direction): DirectionProps<TextStyle> => ({
+export const textDirection = (
+  direction: Direction,
+): DirectionProps<TextStyle> => ({
   style: {textAlign: 'left', writingDirection: direction},
 });

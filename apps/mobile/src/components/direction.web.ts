@@ -1,5 +1,11 @@
 import type * as Native from './direction';
 
-export const viewDirection: typeof Native.viewDirection = dir => ({dir, style: {}});
+export const viewDirection: typeof Native.viewDirection = dir => ({
+  dir,
+  style: {},
+});
 
-export const textDirection: typeof Native.textDirection = dir => ({dir, style: {}});
+export const textDirection: typeof Native.textDirection = dir => ({
+  dir,
+  style: {},
+});

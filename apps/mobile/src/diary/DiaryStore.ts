@@ -2,12 +2,22 @@ import type {AsyncStorage} from '@react-native-async-storage/async-storage';
 import {createTurns} from '../lib/turns';
 import {Edit} from './Edit';
 import {
-  EMPTY_HEAD, EMPTY_PAGE, HEAD_KEY, inheritedProfilePage, storageKey, STORE_FORMAT, UNDATED_PAGE,
-  type Head, type Page,
+  EMPTY_HEAD,
+  EMPTY_PAGE,
+  HEAD_KEY,
+  inheritedProfilePage,
+  storageKey,
+  STORE_FORMAT,
+  UNDATED_PAGE,
+  type Head,
+  type Page,
 } from './layout';
 import {EMPTY_VIEW, reindexed, withPages, type DiaryView} from './view';
 
-type KeyValueStore = Pick<AsyncStorage, 'getItem' | 'getMany' | 'setMany' | 'clear'>;
+type KeyValueStore = Pick<
+  AsyncStorage,
+  'getItem' | 'getMany' | 'setMany' | 'clear'
+>;
 
 /** The phone's copy of the diary, read a month at a time. Every write goes through `edit`. */
 export class DiaryStore {
@@ -32,7 +42,8 @@ export class DiaryStore {
     return this.inTurn(async () => {
       const stored = await this.storage.getItem(HEAD_KEY);
       const head = stored ? (JSON.parse(stored) as Head) : EMPTY_HEAD;
-      if (head.format !== STORE_FORMAT) throw new Error(`Unknown store format ${head.format}`);
+      if (head.format !== STORE_FORMAT)
+        throw new Error(`Unknown store format ${head.format}`);
       this.view = {...EMPTY_VIEW, head};
       await this.readMissing(names);
     });
@@ -83,12 +94,24 @@ export class DiaryStore {
 
   private async readMissing(names: string[]): Promise<DiaryView> {
     for (const name of names) this.wanted.add(name);
-    const inherited = names.flatMap(name => inheritedProfilePage(this.view.head, name) ?? []);
-    const missing = [...new Set([...this.wanted, ...inherited])].filter(name => !this.view.pages[name]);
+    const inherited = names.flatMap(
+      name => inheritedProfilePage(this.view.head, name) ?? [],
+    );
+    const missing = [...new Set([...this.wanted, ...inherited])].filter(
+      name => !this.view.pages[name],
+    );
     if (missing.length > 0) {
       const values = await this.storage.getMany(missing.map(storageKey));
-      const parse = (value?: string | null) => (value ? (JSON.parse(value) as Page) : EMPTY_PAGE);
-      this.show(withPages(this.view, Object.fromEntries(missing.map(name => [name, parse(values[storageKey(name)])]))));
+      const parse = (value?: string | null) =>
+        value ? (JSON.parse(value) as Page) : EMPTY_PAGE;
+      this.show(
+        withPages(
+          this.view,
+          Object.fromEntries(
+            missing.map(name => [name, parse(values[storageKey(name)])]),
+          ),
+        ),
+      );
     }
     return this.view;
   }

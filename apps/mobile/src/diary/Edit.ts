@@ -23,7 +23,10 @@ export class Edit {
   }
 
   enqueue(change: Change): void {
-    this.writable(pageOf(change)).entries[changeKey(change)] = {change, ticket: this.head.nextTicket++};
+    this.writable(pageOf(change)).entries[changeKey(change)] = {
+      change,
+      ticket: this.head.nextTicket++,
+    };
   }
 
   putSynced(change: Change): void {
@@ -40,12 +43,16 @@ export class Edit {
 
   private current(name: string): Page {
     const page = this.changedPages[name] ?? this.before.pages[name];
-    if (!page) throw new Error(`Diary page ${name} was edited before it was read`);
+    if (!page)
+      throw new Error(`Diary page ${name} was edited before it was read`);
     return page;
   }
 
   private writable(name: string): Page {
     const {entries, steps} = this.current(name);
-    return (this.changedPages[name] ??= {entries: {...entries}, steps: {...steps}});
+    return (this.changedPages[name] ??= {
+      entries: {...entries},
+      steps: {...steps},
+    });
   }
 }

@@ -1,4 +1,12 @@
-import {monthOf, type Change, type Day, type HabitCalendar, type Kind, type Month, type StepDay} from '@wellness/core';
+import {
+  monthOf,
+  type Change,
+  type Day,
+  type HabitCalendar,
+  type Kind,
+  type Month,
+  type StepDay,
+} from '@wellness/core';
 
 /** Raise this, and add a migration, when a stored shape changes. */
 export const STORE_FORMAT = 1;
@@ -52,14 +60,31 @@ export const UNDATED_PAGE = 'undated';
 export const storageKey = (name: string) => `diary/${name}`;
 export const HEAD_KEY = storageKey('head');
 
-const MONTHLY_KINDS = ['meal', 'water', 'mood', 'profile', 'workoutCompletion'] as const;
+const MONTHLY_KINDS = [
+  'meal',
+  'water',
+  'mood',
+  'profile',
+  'workoutCompletion',
+] as const;
 export type UndatedKind = Exclude<Kind, (typeof MONTHLY_KINDS)[number]>;
 
-export function pageOf({kind, record}: {kind: Kind; record: {id: string; date?: Day}}): string {
-  return record.date && MONTHLY_KINDS.some(monthly => monthly === kind) ? monthOf(record.date) : UNDATED_PAGE;
+export function pageOf({
+  kind,
+  record,
+}: {
+  kind: Kind;
+  record: {id: string; date?: Day};
+}): string {
+  return record.date && MONTHLY_KINDS.some(monthly => monthly === kind)
+    ? monthOf(record.date)
+    : UNDATED_PAGE;
 }
 
 /** The page holding the profile that was in force when `month` began. */
-export function inheritedProfilePage({profileMonths}: Head, month: Month): Month | undefined {
+export function inheritedProfilePage(
+  {profileMonths}: Head,
+  month: Month,
+): Month | undefined {
   return profileMonths.findLast(earlier => earlier < month) ?? profileMonths[0];
 }

@@ -6,10 +6,13 @@ import {pageOf, UNDATED_PAGE, type Entry, type Head} from './layout';
 // Well inside the server's limits on both count and bytes.
 const BATCH_SIZE = 250;
 
-export const unsentCount = (head: Head) => sum(Object.values(head.unsentByPage));
+export const unsentCount = (head: Head) =>
+  sum(Object.values(head.unsentByPage));
 
 async function nextBatch(diary: DiaryStore): Promise<Entry[]> {
-  const {head, pages} = await diary.read(Object.keys(diary.view.head.unsentByPage));
+  const {head, pages} = await diary.read(
+    Object.keys(diary.view.head.unsentByPage),
+  );
   return Object.keys(head.unsentByPage)
     .flatMap(name => Object.values(pages[name]!.entries))
     .filter(entry => entry.ticket)
@@ -24,20 +27,32 @@ function acknowledge(edit: Edit, sent: Entry[], {rejected}: SyncReply) {
     const rejection = rejected.find(candidate => candidate.index === index);
     if (!rejection) return edit.putSynced(change);
     edit.drop(change);
-    edit.head.setAside = [...edit.head.setAside, {change, code: rejection.code}];
+    edit.head.setAside = [
+      ...edit.head.setAside,
+      {change, code: rejection.code},
+    ];
     // Pulling again brings back whatever version the server does hold.
     edit.head.cursor = null;
   });
 }
 
-function settle(diary: DiaryStore, sent: Entry[], reply: SyncReply): Promise<void> {
-  const toResend = reply.restarted ? [UNDATED_PAGE, ...Object.keys(diary.view.head.calendar)] : [];
-  const touched = [...sent.map(entry => entry.change), ...reply.changes].map(pageOf);
+function settle(
+  diary: DiaryStore,
+  sent: Entry[],
+  reply: SyncReply,
+): Promise<void> {
+  const toResend = reply.restarted
+    ? [UNDATED_PAGE, ...Object.keys(diary.view.head.calendar)]
+    : [];
+  const touched = [...sent.map(entry => entry.change), ...reply.changes].map(
+    pageOf,
+  );
   return diary.edit([...new Set([...touched, ...toResend])], edit => {
     edit.head.cursor = reply.cursor;
     edit.head.caughtUp ||= !reply.more;
     acknowledge(edit, sent, reply);
-    for (const entry of toResend.flatMap(name => edit.entriesIn(name))) edit.enqueue(entry.change);
+    for (const entry of toResend.flatMap(name => edit.entriesIn(name)))
+      edit.enqueue(entry.change);
     for (const change of reply.changes) {
       // The server merges a pending write when it arrives, and answers with the result.
       if (!edit.find(change)?.ticket) edit.putSynced(change);
@@ -55,10 +70,14 @@ export async function syncDiary(
   for (;;) {
     const sent = await nextBatch(diary);
     if (wiped()) return;
-    const reply = await exchange({cursor: diary.view.head.cursor, changes: sent.map(entry => entry.change)});
+    const reply = await exchange({
+      cursor: diary.view.head.cursor,
+      changes: sent.map(entry => entry.change),
+    });
     if (wiped()) return;
     await settle(diary, sent, reply);
     const {head} = diary.view;
-    if (!reply.more && reply.rejected.length === 0 && unsentCount(head) === 0) return;
+    if (!reply.more && reply.rejected.length === 0 && unsentCount(head) === 0)
+      return;
   }
 }

@@ -1,6 +1,20 @@
 import {replaceEqualDeep} from '@tanstack/react-query';
-import {buildDayLogs, markMonth, type Day, type DayLog, type Month, type Profile, type RecordOf} from '@wellness/core';
-import {EMPTY_HEAD, UNDATED_PAGE, type Head, type Page, type UndatedKind} from './layout';
+import {
+  buildDayLogs,
+  markMonth,
+  type Day,
+  type DayLog,
+  type Month,
+  type Profile,
+  type RecordOf,
+} from '@wellness/core';
+import {
+  EMPTY_HEAD,
+  UNDATED_PAGE,
+  type Head,
+  type Page,
+  type UndatedKind,
+} from './layout';
 
 /** What screens read. Unchanged parts keep their identity, so only their readers render again. */
 export interface DiaryView {
@@ -14,10 +28,20 @@ export interface DiaryView {
   undated: {[K in UndatedKind]?: RecordOf<K>[]};
 }
 
-export const EMPTY_VIEW: DiaryView = {head: EMPTY_HEAD, pages: {}, logs: {}, profiles: [], undated: {}};
+export const EMPTY_VIEW: DiaryView = {
+  head: EMPTY_HEAD,
+  pages: {},
+  logs: {},
+  profiles: [],
+  undated: {},
+};
 
-const changesIn = (page: Page) => Object.values(page.entries).map(entry => entry.change);
-const profilesIn = (page: Page) => changesIn(page).flatMap(({kind, record}) => (kind === 'profile' ? record : []));
+const changesIn = (page: Page) =>
+  Object.values(page.entries).map(entry => entry.change);
+const profilesIn = (page: Page) =>
+  changesIn(page).flatMap(({kind, record}) =>
+    kind === 'profile' ? record : [],
+  );
 
 function groupByKind(page: Page): DiaryView['undated'] {
   const groups: Record<string, unknown[]> = {};
@@ -28,19 +52,37 @@ function groupByKind(page: Page): DiaryView['undated'] {
   return groups;
 }
 
-export function withPages(view: DiaryView, pages: Record<string, Page>): DiaryView {
+export function withPages(
+  view: DiaryView,
+  pages: Record<string, Page>,
+): DiaryView {
   let {undated, profiles} = view;
   const logs = {...view.logs};
   for (const [name, page] of Object.entries(pages)) {
     if (name === UNDATED_PAGE) {
       undated = replaceEqualDeep(undated, groupByKind(page));
     } else {
-      logs[name] = replaceEqualDeep(logs[name], buildDayLogs(changesIn(page), Object.values(page.steps)));
-      profiles = [...profiles.filter(({date}) => !date.startsWith(name)), ...profilesIn(page)];
+      logs[name] = replaceEqualDeep(
+        logs[name],
+        buildDayLogs(changesIn(page), Object.values(page.steps)),
+      );
+      profiles = [
+        ...profiles.filter(({date}) => !date.startsWith(name)),
+        ...profilesIn(page),
+      ];
     }
   }
-  profiles = replaceEqualDeep(view.profiles, [...profiles].sort((a, b) => (a.date < b.date ? -1 : 1)));
-  return {head: view.head, pages: {...view.pages, ...pages}, logs, profiles, undated};
+  profiles = replaceEqualDeep(
+    view.profiles,
+    [...profiles].sort((a, b) => (a.date < b.date ? -1 : 1)),
+  );
+  return {
+    head: view.head,
+    pages: {...view.pages, ...pages},
+    logs,
+    profiles,
+    undated,
+  };
 }
 
 /** Works the head's indexes out afresh for the named pages. */
@@ -50,12 +92,19 @@ export function reindexed(view: DiaryView, names: string[]): Head {
   const profileMonths = new Set(view.head.profileMonths);
   for (const name of names) {
     const page = view.pages[name]!;
-    unsentByPage[name] = Object.values(page.entries).filter(entry => entry.ticket).length;
+    unsentByPage[name] = Object.values(page.entries).filter(
+      entry => entry.ticket,
+    ).length;
     if (unsentByPage[name] === 0) delete unsentByPage[name];
     if (name === UNDATED_PAGE) continue;
     calendar[name] = markMonth(Object.values(view.logs[name]!), view.profiles);
     if (profilesIn(page).length > 0) profileMonths.add(name);
     else profileMonths.delete(name);
   }
-  return replaceEqualDeep(view.head, {...view.head, unsentByPage, calendar, profileMonths: [...profileMonths].sort()});
+  return replaceEqualDeep(view.head, {
+    ...view.head,
+    unsentByPage,
+    calendar,
+    profileMonths: [...profileMonths].sort(),
+  });
 }

@@ -17,7 +17,9 @@ export const acceptDisclaimer = () => changeAccount({disclaimerAccepted: true});
 /** Where the app opens, by what is still missing. */
 export function useEntryStage() {
   const signedIn = useUiState(state => state.account.user !== null);
-  const accepted = useUiState(state => Boolean(state.account.user?.disclaimerAcceptedAt));
+  const accepted = useUiState(state =>
+    Boolean(state.account.user?.disclaimerAcceptedAt),
+  );
   const caughtUp = useDiary(view => view.head.caughtUp);
   const hasProfile = useDiary(view => view.profiles.length > 0);
   const hasPace = useDiary(view => view.undated.pace !== undefined);

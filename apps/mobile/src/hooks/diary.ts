@@ -1,4 +1,12 @@
-import {dayRange, emptyDayLog, monthOf, type Day, type DayLog, type Month, type RecordOf} from '@wellness/core';
+import {
+  dayRange,
+  emptyDayLog,
+  monthOf,
+  type Day,
+  type DayLog,
+  type Month,
+  type RecordOf,
+} from '@wellness/core';
 import {useEffect, useMemo, useSyncExternalStore} from 'react';
 import {diary} from '../diary';
 import type {UndatedKind} from '../diary/layout';
@@ -21,15 +29,21 @@ export function useDiary<Part>(select: (view: DiaryView) => Part): Part {
 export function useMonthsRead(months: readonly Month[]): boolean {
   const names = [...new Set(months)].join();
   useEffect(() => {
-    if (names) diary.read(names.split(',')).catch(() => showToast(i18n.t('readFailed')));
+    if (names)
+      diary.read(names.split(',')).catch(() => showToast(i18n.t('readFailed')));
   }, [names]);
   return useDiary(view => months.every(month => view.logs[month]));
 }
 
 /** One part of one day. Its reader renders again only when that part changes. */
-export function useLogged<Part extends Exclude<keyof DayLog, 'day'>>(day: Day, part: Part): DayLog[Part] {
+export function useLogged<Part extends Exclude<keyof DayLog, 'day'>>(
+  day: Day,
+  part: Part,
+): DayLog[Part] {
   useMonthsRead([monthOf(day)]);
-  return useDiary(view => (view.logs[monthOf(day)]?.[day] ?? NOTHING_LOGGED)[part]);
+  return useDiary(
+    view => (view.logs[monthOf(day)]?.[day] ?? NOTHING_LOGGED)[part],
+  );
 }
 
 /** A log for every day of a short range, oldest first. Null until its months are read. */
@@ -38,7 +52,10 @@ export function useDayLogs(from: Day, to: Day): DayLog[] | null {
   const ready = useMonthsRead(days.map(monthOf));
   const logs = useDiary(view => view.logs);
   return useMemo(
-    () => (ready ? days.map(day => logs[monthOf(day)]?.[day] ?? emptyDayLog(day)) : null),
+    () =>
+      ready
+        ? days.map(day => logs[monthOf(day)]?.[day] ?? emptyDayLog(day))
+        : null,
     [ready, days, logs],
   );
 }

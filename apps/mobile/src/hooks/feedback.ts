@@ -7,7 +7,9 @@ export {failureCode};
 export {showToast} from '../lib/toast';
 
 /** Runs a call that needs the server, and puts its failure into words. */
-export function useServerCall<Input = void, Output = void>(call: (input: Input) => Promise<Output>) {
+export function useServerCall<Input = void, Output = void>(
+  call: (input: Input) => Promise<Output>,
+) {
   const {t} = useTranslation();
   const {mutate, isPending, error, data, reset} = useMutation({
     mutationFn: (input: Input) => call(input),
@@ -15,6 +17,8 @@ export function useServerCall<Input = void, Output = void>(call: (input: Input) 
     gcTime: 0,
   });
   const known = `errors.${failureCode(error)}` as 'errors.internal';
-  const failure = error ? t([known, 'errors.internal'], {minutes: LIMITS.codeMinutes}) : null;
+  const failure = error
+    ? t([known, 'errors.internal'], {minutes: LIMITS.codeMinutes})
+    : null;
   return {run: mutate, busy: isPending, failure, result: data, reset};
 }

@@ -1,4 +1,10 @@
-import {servingSchema, type Day, type Meal, type MealType, type Serving} from '@wellness/core';
+import {
+  servingSchema,
+  type Day,
+  type Meal,
+  type MealType,
+  type Serving,
+} from '@wellness/core';
 import {v4 as uuid} from 'uuid';
 import {i18n} from '../i18n';
 import {showToast} from '../lib/toast';
@@ -7,7 +13,11 @@ import {save} from './diary';
 export type MealDraft = Omit<Meal, 'updatedAt'>;
 
 /** New records, stamped a millisecond apart so that they keep their order. */
-export function newMeals(servings: readonly Serving[], date: Day, mealType: MealType): MealDraft[] {
+export function newMeals(
+  servings: readonly Serving[],
+  date: Day,
+  mealType: MealType,
+): MealDraft[] {
   const now = Date.now();
   return servings.map((serving, index) => ({
     ...servingSchema.parse(serving),
@@ -24,7 +34,13 @@ export function saveMeals(meals: readonly MealDraft[]): Promise<boolean> {
 }
 
 export function removeMeals(meals: readonly MealDraft[]): Promise<boolean> {
-  return save(...meals.map(record => ({kind: 'meal' as const, record, deleted: true as const})));
+  return save(
+    ...meals.map(record => ({
+      kind: 'meal' as const,
+      record,
+      deleted: true as const,
+    })),
+  );
 }
 
 export async function removeMealWithUndo(meal: Meal): Promise<boolean> {

@@ -3,4 +3,5 @@ import {v4 as uuid} from 'uuid';
 import {save} from './diary';
 
 /** Replaces that day's mood, if it has one. */
-export const saveMood = (date: Day, mood: Mood) => save({kind: 'mood', record: {id: uuid(), date, mood}});
+export const saveMood = (date: Day, mood: Mood) =>
+  save({kind: 'mood', record: {id: uuid(), date, mood}});

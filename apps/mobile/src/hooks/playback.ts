@@ -1,6 +1,11 @@
 import {
-  beginWatching, firstUnplayedSecond, playedBetween, withPlayed,
-  type PlayheadReading, type Watching, type Workout,
+  beginWatching,
+  firstUnplayedSecond,
+  playedBetween,
+  withPlayed,
+  type PlayheadReading,
+  type Watching,
+  type Workout,
 } from '@wellness/core';
 import {useEffect, useRef, useState} from 'react';
 import {AppState} from 'react-native';
@@ -13,17 +18,27 @@ import {useProgramme} from './workouts';
 const SAVE_EVERY_SEC = 5;
 
 /** Saves progress, and with it the one dated record that a completed round earns. */
-function createProgressSaver({id: workoutId, durationSec}: Workout, start: Watching) {
+function createProgressSaver(
+  {id: workoutId, durationSec}: Workout,
+  start: Watching,
+) {
   let saved = start;
   return {
     isDue: (watching: Watching) =>
-      watching.roundCompleted !== saved.roundCompleted || watching.watchedSec - saved.watchedSec >= SAVE_EVERY_SEC,
+      watching.roundCompleted !== saved.roundCompleted ||
+      watching.watchedSec - saved.watchedSec >= SAVE_EVERY_SEC,
     async save(watching: Watching) {
       if (watching === saved) return;
       const completes = watching.roundCompleted && !saved.roundCompleted;
-      const completion = {kind: 'workoutCompletion', record: {id: uuid(), workoutId, durationSec, date: currentDay()}} as const;
+      const completion = {
+        kind: 'workoutCompletion',
+        record: {id: uuid(), workoutId, durationSec, date: currentDay()},
+      } as const;
       saved = watching;
-      const stored = await save({kind: 'workoutProgress', record: watching}, ...(completes ? [completion] : []));
+      const stored = await save(
+        {kind: 'workoutProgress', record: watching},
+        ...(completes ? [completion] : []),
+      );
       if (completes && !stored) saved = {...watching, roundCompleted: false};
     },
   };
@@ -31,9 +46,13 @@ function createProgressSaver({id: workoutId, durationSec}: Workout, start: Watch
 
 export function usePlayback(workout: Workout) {
   const {progressOf} = useProgramme();
-  const [watching, setWatching] = useState(() => beginWatching(workout.id, progressOf(workout.id)));
+  const [watching, setWatching] = useState(() =>
+    beginWatching(workout.id, progressOf(workout.id)),
+  );
   const [saver] = useState(() => createProgressSaver(workout, watching));
-  const [status, setStatus] = useState<'playing' | 'paused' | 'ended' | 'failed'>('playing');
+  const [status, setStatus] = useState<
+    'playing' | 'paused' | 'ended' | 'failed'
+  >('playing');
   const [buffering, setBuffering] = useState(true);
   const [positionSec, setPositionSec] = useState(watching.positionSec);
   const video = useRef<VideoRef>(null);
@@ -56,7 +75,12 @@ export function usePlayback(workout: Workout) {
     setPositionSec(second);
     if (!span) return;
     setBuffering(false);
-    latest.current = withPlayed(latest.current, span, workout.durationSec, new Date());
+    latest.current = withPlayed(
+      latest.current,
+      span,
+      workout.durationSec,
+      new Date(),
+    );
     setWatching(latest.current);
     if (saver.isDue(latest.current)) void saver.save(latest.current);
   }
@@ -64,7 +88,8 @@ export function usePlayback(workout: Workout) {
   useEffect(() => () => void saver.save(latest.current), [saver, status]);
   useEffect(() => {
     const listening = AppState.addEventListener('change', state => {
-      if (state !== 'active') setStatus(current => (current === 'playing' ? 'paused' : current));
+      if (state !== 'active')
+        setStatus(current => (current === 'playing' ? 'paused' : current));
     });
     return () => listening.remove();
   }, []);
@@ -91,7 +116,10 @@ export function usePlayback(workout: Workout) {
     },
     pause: () => setStatus('paused'),
     play: () => {
-      if (status === 'ended') seekTo(watching.roundCompleted ? 0 : firstUnplayedSecond(watching.spans));
+      if (status === 'ended')
+        seekTo(
+          watching.roundCompleted ? 0 : firstUnplayedSecond(watching.spans),
+        );
       setStatus('playing');
     },
   };

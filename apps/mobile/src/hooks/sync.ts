@@ -8,7 +8,10 @@ import {useDiary} from './diary';
 export {syncNow} from '../session/syncing';
 
 export const useUnsentCount = () => useDiary(view => unsentCount(view.head));
-export const useSyncFailing = () => useUiState(state => state.syncHealth.failuresInARow > 0);
+export const useSyncFailing = () =>
+  useUiState(state => state.syncHealth.failuresInARow > 0);
 export const useSetAside = () => useDiary(view => view.head.setAside);
-export const dismissSetAside = () => clearSetAside(diary).catch(reportFailedSave);
-export const useRevocationUnsent = () => useUiState(state => state.account.unsentRevocationAt !== null);
+export const dismissSetAside = () =>
+  clearSetAside(diary).catch(reportFailedSave);
+export const useRevocationUnsent = () =>
+  useUiState(state => state.account.unsentRevocationAt !== null);

@@ -12,7 +12,8 @@ function onClockChange(listener: () => void) {
   let timer: ReturnType<typeof setTimeout>;
   function check() {
     clearTimeout(timer);
-    const untilMidnight = localMoment(addDays(currentDay(), 1)).getTime() - Date.now();
+    const untilMidnight =
+      localMoment(addDays(currentDay(), 1)).getTime() - Date.now();
     timer = setTimeout(check, Math.min(untilMidnight, LONGEST_WAIT_MS));
     listener();
   }

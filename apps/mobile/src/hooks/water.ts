@@ -13,8 +13,18 @@ export function useWater(day: Day) {
     cupMl,
     goalMl: waterGoalMl,
     leftMl: Math.max(0, waterGoalMl - totalMl),
-    addCup: () => save({kind: 'water', record: {id: uuid(), date: day, ml: cupMl, createdAt: new Date().toISOString()}}),
+    addCup: () =>
+      save({
+        kind: 'water',
+        record: {
+          id: uuid(),
+          date: day,
+          ml: cupMl,
+          createdAt: new Date().toISOString(),
+        },
+      }),
   };
 }
 
-export const removeWater = (record: WaterEntry) => save({kind: 'water', record, deleted: true});
+export const removeWater = (record: WaterEntry) =>
+  save({kind: 'water', record, deleted: true});

@@ -1,5 +1,10 @@
 import {useQuery} from '@tanstack/react-query';
-import {isUnfinished, nextWorkout, programmeLevels, type Workout} from '@wellness/core';
+import {
+  isUnfinished,
+  nextWorkout,
+  programmeLevels,
+  type Workout,
+} from '@wellness/core';
 import {useMemo} from 'react';
 import {KEPT_OFFLINE} from '../api/queryCache';
 import {fetchWorkouts} from '../api/workouts';
@@ -7,7 +12,12 @@ import {useRecords} from './diary';
 import {useLocale} from './language';
 
 export function useWorkoutCatalogue() {
-  return useQuery({queryKey: ['catalogue', 'workouts'], queryFn: fetchWorkouts, staleTime: 3_600_000, ...KEPT_OFFLINE});
+  return useQuery({
+    queryKey: ['catalogue', 'workouts'],
+    queryFn: fetchWorkouts,
+    staleTime: 3_600_000,
+    ...KEPT_OFFLINE,
+  });
 }
 
 /** Empty until the catalogue has been fetched once. */
@@ -15,13 +25,20 @@ export function useProgramme() {
   const workouts = useWorkoutCatalogue().data?.workouts;
   const progress = useRecords('workoutProgress');
   return useMemo(() => {
-    const progressOf = (id?: string) => progress.find(entry => entry.workoutId === id);
+    const progressOf = (id?: string) =>
+      progress.find(entry => entry.workoutId === id);
     const next = nextWorkout(workouts ?? [], progress);
-    return {levels: programmeLevels(workouts ?? [], progress), next, nextIsUnfinished: isUnfinished(progressOf(next?.id)), progressOf};
+    return {
+      levels: programmeLevels(workouts ?? [], progress),
+      next,
+      nextIsUnfinished: isUnfinished(progressOf(next?.id)),
+      progressOf,
+    };
   }, [workouts, progress]);
 }
 
 export function useWorkoutTitle() {
   const locale = useLocale();
-  return (workout: Workout) => (locale === 'ar' ? workout.titleAr : workout.titleEn);
+  return (workout: Workout) =>
+    locale === 'ar' ? workout.titleAr : workout.titleEn;
 }

@@ -18,7 +18,9 @@ export function createTranslator(locale: Locale, currentDigits: () => Digits) {
     add() {},
     addCached() {},
     format: (value: string | number) =>
-      typeof value === 'number' ? formatNumber(value, currentDigits(), {decimals: 1}) : value,
+      typeof value === 'number'
+        ? formatNumber(value, currentDigits(), {decimals: 1})
+        : value,
   };
   const translator = createInstance().use(numbers);
   void translator.init({

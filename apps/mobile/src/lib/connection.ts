@@ -12,9 +12,13 @@ export function watchConnection(): void {
     useNativeReachability: false,
   });
   NetInfo.addEventListener(({isConnected, isInternetReachable}) =>
-    onlineManager.setOnline(isConnected !== false && isInternetReachable !== false),
+    onlineManager.setOnline(
+      isConnected !== false && isInternetReachable !== false,
+    ),
   );
-  AppState.addEventListener('change', state => focusManager.setFocused(state === 'active'));
+  AppState.addEventListener('change', state =>
+    focusManager.setFocused(state === 'active'),
+  );
 }
 
 /** Returns the function that stops listening. */

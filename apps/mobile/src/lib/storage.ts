@@ -5,7 +5,8 @@ export const storage = createAsyncStorage('rifq');
 
 export function storedValue<Value>(key: string) {
   return {
-    read: async () => JSON.parse((await storage.getItem(key)) ?? 'null') as Value | null,
+    read: async () =>
+      JSON.parse((await storage.getItem(key)) ?? 'null') as Value | null,
     write: (value: Value) => storage.setItem(key, JSON.stringify(value)),
     remove: () => storage.removeItem(key),
   };

@@ -7,6 +7,11 @@ export interface ToastAction {
 }
 
 export function showToast(text: string, action?: ToastAction): void {
-  Toast.show({type: 'note', text1: text, props: {action}, visibilityTime: action ? 7000 : 4000});
+  Toast.show({
+    type: 'note',
+    text1: text,
+    props: {action},
+    visibilityTime: action ? 7000 : 4000,
+  });
   AccessibilityInfo.announceForAccessibility(text);
 }

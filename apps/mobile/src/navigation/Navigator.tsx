@@ -49,12 +49,26 @@ const SCREENS = {
 export function Navigator() {
   const stage = useEntryStage();
   const {colors, direction} = useLook();
-  const theme = useMemo(() => ({...DefaultTheme, colors: {...DefaultTheme.colors, background: colors.page}}), [colors]);
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      colors: {...DefaultTheme.colors, background: colors.page},
+    }),
+    [colors],
+  );
   return (
-    <NavigationContainer key={stage} theme={theme} direction={direction} documentTitle={{enabled: false}}>
+    <NavigationContainer
+      key={stage}
+      theme={theme}
+      direction={direction}
+      documentTitle={{enabled: false}}>
       <Stack.Navigator screenOptions={{headerShown: false}}>
         {Object.entries(SCREENS[stage]).map(([name, screen]) => (
-          <Stack.Screen key={name} name={name} component={screen as ComponentType} />
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={screen as ComponentType}
+          />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

@@ -22,7 +22,9 @@ function Upkeep() {
 export function Tabs() {
   return (
     <>
-      <Tab.Navigator screenOptions={{headerShown: false, freezeOnBlur: true}} tabBar={props => <PillBar {...props} />}>
+      <Tab.Navigator
+        screenOptions={{headerShown: false, freezeOnBlur: true}}
+        tabBar={props => <PillBar {...props} />}>
         <Tab.Screen name="Today" component={TodayScreen} />
         <Tab.Screen name="Workouts" component={WorkoutsScreen} />
         <Tab.Screen name="Progress" component={ProgressScreen} />

@@ -5,7 +5,10 @@ import type {MealRoutes} from './mealRoutes';
 import type {RoutineRoutes} from './routineRoutes';
 import type {SideRoutes} from './sideRoutes';
 
-export type TabRoutes = Record<'Today' | 'Workouts' | 'Progress' | 'Profile', undefined>;
+export type TabRoutes = Record<
+  'Today' | 'Workouts' | 'Progress' | 'Profile',
+  undefined
+>;
 
 export type Routes = MealRoutes &
   RoutineRoutes &
@@ -22,7 +25,10 @@ export type Routes = MealRoutes &
     Player: {workoutId: string};
   };
 
-export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
+  Routes,
+  Name
+>;
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace

@@ -1,3 +1,7 @@
-export type SideRoutes = {Activity: undefined; Reminders: undefined; Shop: undefined};
+export type SideRoutes = {
+  Activity: undefined;
+  Reminders: undefined;
+  Shop: undefined;
+};
 
 export const sideScreens = {};

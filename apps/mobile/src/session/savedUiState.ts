@@ -19,6 +19,7 @@ export function keepUiStateSaved(): void {
     const {account, language} = store.getState();
     const changed = account !== last.account || language !== last.language;
     last = store.getState();
-    if (changed && account.user) saved.write({account, language}).catch(reportFailedSave);
+    if (changed && account.user)
+      saved.write({account, language}).catch(reportFailedSave);
   });
 }

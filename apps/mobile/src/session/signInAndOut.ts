@@ -19,7 +19,10 @@ export async function expireSignIn(): Promise<void> {
   await credentials.forget();
 }
 
-export async function signInWithCode(email: string, code: string): Promise<void> {
+export async function signInWithCode(
+  email: string,
+  code: string,
+): Promise<void> {
   const {user, accessToken, refreshToken} = await redeemSignInCode(email, code);
   if (diary.view.head.ownerId !== user.id) {
     await wipePhone();

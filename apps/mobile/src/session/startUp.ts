@@ -12,12 +12,18 @@ import {keepSyncing} from './syncing';
 export async function startUp(): Promise<void> {
   const today = localDay(new Date());
   const recentMonths = [0, -28].map(offset => monthOf(addDays(today, offset)));
-  const [hasTokens] = await Promise.all([credentials.restore(), restoreUiState(), diary.open(recentMonths)]);
+  const [hasTokens] = await Promise.all([
+    credentials.restore(),
+    restoreUiState(),
+    diary.open(recentMonths),
+  ]);
   // The iOS keychain outlives an uninstall, so tokens count only beside a stored user.
   if (!hasTokens || !store.getState().account.user) await expireSignIn();
 
   credentials.onEnded(ending => {
-    (ending === 'account_deleted' ? wipePhone() : expireSignIn()).catch(reportFailedSave);
+    (ending === 'account_deleted' ? wipePhone() : expireSignIn()).catch(
+      reportFailedSave,
+    );
   });
   keepUiStateSaved();
   watchConnection();

@@ -37,7 +37,10 @@ async function attempt() {
     store.dispatch(syncSucceeded());
   } catch {
     store.dispatch(syncFailed());
-    const backOffMs = Math.min(1000 * 2 ** store.getState().syncHealth.failuresInARow, LONGEST_RETRY_MS);
+    const backOffMs = Math.min(
+      1000 * 2 ** store.getState().syncHealth.failuresInARow,
+      LONGEST_RETRY_MS,
+    );
     syncSoon(backOffMs * (0.5 + Math.random() / 2));
   }
 }

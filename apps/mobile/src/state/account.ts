@@ -43,5 +43,13 @@ export const account = createSlice({
   },
 });
 
-export const {accountRestored, accountForgotten, signedIn, signInExpired, userReported, consentRevoked, revocationSent} = account.actions;
+export const {
+  accountRestored,
+  accountForgotten,
+  signedIn,
+  signInExpired,
+  userReported,
+  consentRevoked,
+  revocationSent,
+} = account.actions;
 export const {consentState} = account.selectors;

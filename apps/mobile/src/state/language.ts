@@ -25,7 +25,8 @@ export const language = createSlice({
     },
   },
   selectors: {
-    shownDigits: (state): Digits => (state.locale === 'ar' ? state.arabicDigits : 'latin'),
+    shownDigits: (state): Digits =>
+      state.locale === 'ar' ? state.arabicDigits : 'latin',
   },
 });
 

@@ -5,7 +5,9 @@ import {account} from './account';
 import {language, shownDigits} from './language';
 import {syncHealth} from './syncHealth';
 
-export const store = configureStore({reducer: combineSlices(account, language, syncHealth)});
+export const store = configureStore({
+  reducer: combineSlices(account, language, syncHealth),
+});
 export type UiState = ReturnType<typeof store.getState>;
 export const useUiState = useSelector.withTypes<UiState>();
 

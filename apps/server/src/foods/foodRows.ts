@@ -44,7 +44,7 @@ export type ArabRegion = (typeof ARAB_REGIONS)[number];
 const figure = z
   .string()
   .regex(/^\d+(\.\d+)?$/, {
-    error: ({input}) => `"${input}" is not a number such as 12.5`,
+    error: ({input}) => `"${String(input)}" is not a number such as 12.5`,
   })
   .transform(Number);
 const weight = figure.pipe(z.number().positive('a weight must be above 0'));

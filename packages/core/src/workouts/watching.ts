@@ -15,16 +15,27 @@ export interface PlayheadReading {
 }
 
 /** The part played between two readings. A jump that real time cannot explain is a seek. */
-export function playedBetween(before: PlayheadReading, after: PlayheadReading): Span | null {
+export function playedBetween(
+  before: PlayheadReading,
+  after: PlayheadReading,
+): Span | null {
   const step = after.positionSec - before.positionSec;
-  const possible = Math.min((after.atMs - before.atMs) / 1000 + EVENT_SLACK_SEC, LONGEST_STEP_SEC);
-  return step > 0 && step <= possible ? [roundTo(before.positionSec, 2), roundTo(after.positionSec, 2)] : null;
+  const possible = Math.min(
+    (after.atMs - before.atMs) / 1000 + EVENT_SLACK_SEC,
+    LONGEST_STEP_SEC,
+  );
+  return step > 0 && step <= possible
+    ? [roundTo(before.positionSec, 2), roundTo(after.positionSec, 2)]
+    : null;
 }
 
 export type Watching = Omit<WorkoutProgress, 'updatedAt'>;
 
 /** Carries on with an unfinished round, or begins the next. */
-export function beginWatching(workoutId: string, stored: WorkoutProgress | undefined): Watching {
+export function beginWatching(
+  workoutId: string,
+  stored: WorkoutProgress | undefined,
+): Watching {
   if (stored && !stored.roundCompleted) return stored;
   return {
     id: workoutId,
@@ -39,13 +50,23 @@ export function beginWatching(workoutId: string, stored: WorkoutProgress | undef
   };
 }
 
-export function withPlayed(watching: Watching, span: Span, durationSec: number, now: Date): Watching {
+export function withPlayed(
+  watching: Watching,
+  span: Span,
+  durationSec: number,
+  now: Date,
+): Watching {
   const spans = joinSpans([...watching.spans, span]);
   const watchedSec = watchedSeconds(spans);
   const played = {...watching, spans, watchedSec, positionSec: span[1]};
   return watchedSec * 100 < durationSec * COMPLETE_AT_PERCENT
     ? played
-    : {...played, roundCompleted: true, completed: true, completedAt: watching.completedAt ?? now.toISOString()};
+    : {
+        ...played,
+        roundCompleted: true,
+        completed: true,
+        completedAt: watching.completedAt ?? now.toISOString(),
+      };
 }
 
 /** The start of the first stretch that is still unplayed, ignoring slivers. */

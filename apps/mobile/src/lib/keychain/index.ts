@@ -1,5 +1,11 @@
 import type {Tokens} from '@wellness/core';
-import {ACCESSIBLE, getGenericPassword, resetGenericPassword, setGenericPassword, STORAGE_TYPE} from 'react-native-keychain';
+import {
+  ACCESSIBLE,
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+  STORAGE_TYPE,
+} from 'react-native-keychain';
 import type {TokenVault} from './contract';
 
 const service = 'app.rifq.tracker.tokens';

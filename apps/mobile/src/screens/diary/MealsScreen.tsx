@@ -3,7 +3,15 @@ import Target from 'lucide-react-native/icons/target';
 import Utensils from 'lucide-react-native/icons/utensils';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card, EmptyState, Heading, Row, RowGroup, Screen, Text} from '../../components';
+import {
+  Card,
+  EmptyState,
+  Heading,
+  Row,
+  RowGroup,
+  Screen,
+  Text,
+} from '../../components';
 import {useLogged} from '../../hooks/diary';
 import {useMealTypeLabel} from '../../hooks/fasting';
 import {useFormats} from '../../hooks/language';
@@ -19,19 +27,32 @@ export function MealsScreen({route, navigation}: ScreenProps<'Meals'>) {
   const {t} = useTranslation(['diary', 'target', 'common']);
   const meals = useLogged(day, 'meals');
   const labelOf = useMealTypeLabel(day);
-  const groups = MEAL_TYPES.map(mealType => ({mealType, eaten: meals.filter(meal => meal.mealType === mealType)})).filter(({eaten}) => eaten.length > 0);
+  const groups = MEAL_TYPES.map(mealType => ({
+    mealType,
+    eaten: meals.filter(meal => meal.mealType === mealType),
+  })).filter(({eaten}) => eaten.length > 0);
   return (
-    <Screen title={useFormats().day(day)} onRefresh={syncNow} footer={<AddMealButton day={day} />}>
+    <Screen
+      title={useFormats().day(day)}
+      onRefresh={syncNow}
+      footer={<AddMealButton day={day} />}>
       <Card main>
         <CalorieSummary day={day} />
       </Card>
       {meals.length === 0 && (
         <Card>
-          <EmptyState icon={Utensils} title={t('meals.empty')} message={t('meals.emptyHint')} />
+          <EmptyState
+            icon={Utensils}
+            title={t('meals.empty')}
+            message={t('meals.emptyHint')}
+          />
         </Card>
       )}
       {groups.map(({mealType, eaten}) => (
-        <View key={mealType} testID={`meals-${mealType}`} className="overflow-hidden rounded-card bg-card pb-1.5">
+        <View
+          key={mealType}
+          testID={`meals-${mealType}`}
+          className="overflow-hidden rounded-card bg-card pb-1.5">
           <View className="flex-row flex-wrap items-center justify-between px-4 pb-1 pt-3.5">
             <Heading>{labelOf(mealType)}</Heading>
             <Text variant="label" tone="quiet">
@@ -39,13 +60,22 @@ export function MealsScreen({route, navigation}: ScreenProps<'Meals'>) {
             </Text>
           </View>
           {eaten.map(meal => (
-            <MealRow key={meal.id} meal={meal} onEdit={() => navigation.navigate('EditMeal', {meal})} />
+            <MealRow
+              key={meal.id}
+              meal={meal}
+              onEdit={() => navigation.navigate('EditMeal', {meal})}
+            />
           ))}
         </View>
       ))}
       <RowGroup>
         <WeekAverageRow day={day} />
-        <Row icon={Target} label={t('target:title')} detail={t('target:how')} onPress={() => navigation.navigate('Target', {day})} />
+        <Row
+          icon={Target}
+          label={t('target:title')}
+          detail={t('target:how')}
+          onPress={() => navigation.navigate('Target', {day})}
+        />
       </RowGroup>
     </Screen>
   );

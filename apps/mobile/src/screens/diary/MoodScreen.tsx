@@ -1,7 +1,15 @@
 import {addDays, MOODS, type DayLog} from '@wellness/core';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Bar, Card, Loading, MoodFace, Screen, Text, useLook} from '../../components';
+import {
+  Bar,
+  Card,
+  Loading,
+  MoodFace,
+  Screen,
+  Text,
+  useLook,
+} from '../../components';
 import {useDayLogs} from '../../hooks/diary';
 import {useFormats} from '../../hooks/language';
 import {useToday} from '../../hooks/today';
@@ -14,11 +22,20 @@ function MoodDay({day, mood}: DayLog) {
   const formats = useFormats();
   const feeling = mood ? t(`common:moods.${mood}`) : t('mood.blank');
   return (
-    <View testID={mood ? 'mood-face' : 'mood-blank'} accessible role="img" aria-label={`${formats.day(day)}: ${feeling}`} className="flex-1 items-center gap-0.5">
+    <View
+      testID={mood ? 'mood-face' : 'mood-blank'}
+      accessible
+      role="img"
+      aria-label={`${formats.day(day)}: ${feeling}`}
+      className="flex-1 items-center gap-0.5">
       <Text variant="caption" tone="quiet">
         {formats.weekdayColumn(day, useLook().textScale)}
       </Text>
-      {mood ? <MoodFace mood={mood} size={38} selected /> : <View className="h-[38px] w-[38px] rounded-full bg-page" />}
+      {mood ? (
+        <MoodFace mood={mood} size={38} selected />
+      ) : (
+        <View className="h-[38px] w-[38px] rounded-full bg-page" />
+      )}
       <Text variant="caption">{formats.day(day, 'date')}</Text>
     </View>
   );
@@ -41,7 +58,11 @@ function MoodHistory({logs}: {logs: DayLog[]}) {
         {[...MOODS].reverse().map(mood => {
           const count = logs.filter(log => log.mood === mood).length;
           return (
-            <View key={mood} testID={`mood-count-${mood}`} accessible className="flex-row items-center gap-3">
+            <View
+              key={mood}
+              testID={`mood-count-${mood}`}
+              accessible
+              className="flex-row items-center gap-3">
               <MoodFace mood={mood} size={34} />
               <View className="flex-1 gap-1">
                 <View className="flex-row flex-wrap justify-between">

@@ -3,7 +3,17 @@ import Trash from 'lucide-react-native/icons/trash';
 import Undo from 'lucide-react-native/icons/undo-2';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, Card, EmptyState, IconButton, Ring, Row, RowGroup, Screen, Text} from '../../components';
+import {
+  Button,
+  Card,
+  EmptyState,
+  IconButton,
+  Ring,
+  Row,
+  RowGroup,
+  Screen,
+  Text,
+} from '../../components';
 import {useFormats} from '../../hooks/language';
 import {syncNow} from '../../hooks/sync';
 import {useToday} from '../../hooks/today';
@@ -21,24 +31,60 @@ export function WaterScreen({route}: ScreenProps<'Water'>) {
   return (
     <Screen title={t('water.title')} onRefresh={syncNow}>
       <Card main>
-        <View testID="water-summary" accessible aria-live="polite" className="items-center gap-1">
+        <View
+          testID="water-summary"
+          accessible
+          aria-live="polite"
+          className="items-center gap-1">
           <Ring share={totalMl / goalMl} tone="water">
             <Text variant="title">{formats.number(totalMl)}</Text>
             <Text variant="caption" tone="quiet">
               {t('water.of', {value: goalMl})}
             </Text>
           </Ring>
-          <Text variant="heading">{t('water.cups', {count: entries.length})}</Text>
-          <Text tone="quiet">{leftMl > 0 ? t('water.left', {value: leftMl}) : t('water.reached')}</Text>
+          <Text variant="heading">
+            {t('water.cups', {count: entries.length})}
+          </Text>
+          <Text tone="quiet">
+            {leftMl > 0 ? t('water.left', {value: leftMl}) : t('water.reached')}
+          </Text>
         </View>
-        <Button variant="water" label={t('water.plusCup', {one: 1, value: cupMl})} onPress={addCup} />
-        <Button variant="quiet" icon={Undo} mirror label={t('water.undo')} disabled={!last} onPress={() => last && removeWater(last)} />
+        <Button
+          variant="water"
+          label={t('water.plusCup', {one: 1, value: cupMl})}
+          onPress={addCup}
+        />
+        <Button
+          variant="quiet"
+          icon={Undo}
+          mirror
+          label={t('water.undo')}
+          disabled={!last}
+          onPress={() => last && removeWater(last)}
+        />
       </Card>
       <RowGroup title={formats.day(day)}>
-        {!last && <EmptyState icon={GlassWater} title={t('water.empty')} message={t('water.emptyHint')} />}
+        {!last && (
+          <EmptyState
+            icon={GlassWater}
+            title={t('water.empty')}
+            message={t('water.emptyHint')}
+          />
+        )}
         {newestFirst.map(entry => (
-          <Row key={entry.id} testID="water-entry" icon={GlassWater} tone="water" label={t('common:units.ml', {value: entry.ml})} detail={formats.timeOf(entry.createdAt)}>
-            <IconButton variant="quiet" icon={Trash} label={t('water.remove', {time: formats.timeOf(entry.createdAt)})} onPress={() => removeWater(entry)} />
+          <Row
+            key={entry.id}
+            testID="water-entry"
+            icon={GlassWater}
+            tone="water"
+            label={t('common:units.ml', {value: entry.ml})}
+            detail={formats.timeOf(entry.createdAt)}>
+            <IconButton
+              variant="quiet"
+              icon={Trash}
+              label={t('water.remove', {time: formats.timeOf(entry.createdAt)})}
+              onPress={() => removeWater(entry)}
+            />
           </Row>
         ))}
       </RowGroup>

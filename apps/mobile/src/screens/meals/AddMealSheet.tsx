@@ -1,5 +1,9 @@
 import type {Day} from '@wellness/core';
 
-export function AddMealSheet(_: {day: Day; open: boolean; onClose: () => void}) {
+export function AddMealSheet(_: {
+  day: Day;
+  open: boolean;
+  onClose: () => void;
+}) {
   return null;
 }

@@ -9,7 +9,16 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import Target from 'lucide-react-native/icons/target';
 import Weight from 'lucide-react-native/icons/weight';
 import {useTranslation} from 'react-i18next';
-import {Card, Chips, LanguageSwitch, Row, RowGroup, Screen, TabTitle, Text} from '../../components';
+import {
+  Card,
+  Chips,
+  LanguageSwitch,
+  Row,
+  RowGroup,
+  Screen,
+  TabTitle,
+  Text,
+} from '../../components';
 import {chooseDigits, useDigits, useLocale} from '../../hooks/language';
 import {useProfile} from '../../hooks/profile';
 import {useToday} from '../../hooks/today';
@@ -30,15 +39,29 @@ export function ProfileScreen() {
     <Screen>
       <TabTitle>{t('common:tabs.Profile')}</TabTitle>
       <RowGroup>
-        <Row icon={Target} label={t('target:title')} detail={t('target:how')} onPress={() => navigation.navigate('Target')}>
+        <Row
+          icon={Target}
+          label={t('target:title')}
+          detail={t('target:how')}
+          onPress={() => navigation.navigate('Target')}>
           <Text weight="medium" tone="clay">
             {t('common:units.kcal', {value: profile.calorieTarget})}
           </Text>
         </Row>
-        <Row icon={Weight} label={t('target:weight.title')} onPress={() => navigation.navigate('Weight')}>
-          <Text tone="quiet">{t('common:units.kg', {value: profile.weightKg})}</Text>
+        <Row
+          icon={Weight}
+          label={t('target:weight.title')}
+          onPress={() => navigation.navigate('Weight')}>
+          <Text tone="quiet">
+            {t('common:units.kg', {value: profile.weightKg})}
+          </Text>
         </Row>
-        <Row icon={Pencil} label={t('target:edit.title')} detail={t('editDetail')} onPress={() => navigation.navigate('EditProfile')} />
+        <Row
+          icon={Pencil}
+          label={t('target:edit.title')}
+          detail={t('editDetail')}
+          onPress={() => navigation.navigate('EditProfile')}
+        />
       </RowGroup>
       <Card title={t('language')}>
         <LanguageSwitch />
@@ -47,19 +70,48 @@ export function ProfileScreen() {
             <Text variant="label" tone="quiet">
               {t('digits')}
             </Text>
-            <Chips label={t('digits')} options={DIGIT_SETS} value={digits} onChange={chooseDigits} />
+            <Chips
+              label={t('digits')}
+              options={DIGIT_SETS}
+              value={digits}
+              onChange={chooseDigits}
+            />
           </>
         )}
       </Card>
       <RowGroup>
-        <Row icon={Sprout} label={t('routine')} onPress={() => navigation.navigate('Routine')} />
-        <Row icon={Bell} label={t('reminders')} onPress={() => navigation.navigate('Reminders')} />
-        <Row icon={MoonStar} label={t('fasting')} onPress={() => navigation.navigate('Fasting')} />
+        <Row
+          icon={Sprout}
+          label={t('routine')}
+          onPress={() => navigation.navigate('Routine')}
+        />
+        <Row
+          icon={Bell}
+          label={t('reminders')}
+          onPress={() => navigation.navigate('Reminders')}
+        />
+        <Row
+          icon={MoonStar}
+          label={t('fasting')}
+          onPress={() => navigation.navigate('Fasting')}
+        />
       </RowGroup>
       <RowGroup>
-        <Row icon={ShieldCheck} label={t('privacy')} onPress={() => navigation.navigate('Privacy')} />
-        <Row icon={BookOpen} label={t('sources')} onPress={() => navigation.navigate('Sources')} />
-        <Row icon={ShoppingBag} label={t('shop')} onPress={() => navigation.navigate('Shop')} />
+        <Row
+          icon={ShieldCheck}
+          label={t('privacy')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+        <Row
+          icon={BookOpen}
+          label={t('sources')}
+          onPress={() => navigation.navigate('Sources')}
+        />
+        <Row
+          icon={ShoppingBag}
+          label={t('shop')}
+          onPress={() => navigation.navigate('Shop')}
+        />
       </RowGroup>
       <AccountRows />
     </Screen>

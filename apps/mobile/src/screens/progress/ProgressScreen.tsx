@@ -1,4 +1,3 @@
-
 export function ProgressScreen() {
   return null;
 }

@@ -1,4 +1,3 @@
-
 export function Reports() {
   return null;
 }

@@ -1,4 +1,3 @@
-
 export function GuidanceCard() {
   return null;
 }

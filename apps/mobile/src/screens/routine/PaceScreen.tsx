@@ -1,4 +1,3 @@
-
 export function PaceScreen() {
   return null;
 }

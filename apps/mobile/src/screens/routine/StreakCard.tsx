@@ -1,4 +1,3 @@
-
 export function StreakCard() {
   return null;
 }

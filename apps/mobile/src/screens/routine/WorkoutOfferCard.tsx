@@ -1,4 +1,3 @@
-
 export function WorkoutOfferCard() {
   return null;
 }

@@ -1,4 +1,3 @@
-
 export function WorkoutWeekCard() {
   return null;
 }

@@ -15,9 +15,18 @@ export function DisclaimerScreen() {
       onBack={signOut}
       footer={
         <>
-          <Checkbox label={t('notice.understand')} checked={understood} onChange={setUnderstood} />
+          <Checkbox
+            label={t('notice.understand')}
+            checked={understood}
+            onChange={setUnderstood}
+          />
           <ErrorText>{accept.failure}</ErrorText>
-          <Button label={t('common:continue')} disabled={!understood} busy={accept.busy} onPress={accept.run} />
+          <Button
+            label={t('common:continue')}
+            disabled={!understood}
+            busy={accept.busy}
+            onPress={accept.run}
+          />
         </>
       }>
       <NoticeAndSources />

@@ -16,8 +16,16 @@ export function FetchingScreen() {
       <View className="grow justify-center">
         {stalled ? (
           <Card main>
-            <EmptyState icon={CloudOff} title={t('fetchStalled')} action={{label: t('common:retry'), onPress: syncNow}} />
-            <Button variant="plain" label={t('profile:signOut.action')} onPress={signOut} />
+            <EmptyState
+              icon={CloudOff}
+              title={t('fetchStalled')}
+              action={{label: t('common:retry'), onPress: syncNow}}
+            />
+            <Button
+              variant="plain"
+              label={t('profile:signOut.action')}
+              onPress={signOut}
+            />
           </Card>
         ) : (
           <Loading label={t('fetching')} />

@@ -17,10 +17,16 @@ import {profileFormSchema, typedProfile, useProfileForm} from './profileForm';
 
 export function EditProfileScreen({navigation}: ScreenProps<'EditProfile'>) {
   const {t} = useTranslation(['target', 'common']);
-  const form = useProfileForm(typedProfile(useProfile(useToday()), useFormats().editable));
-  const facts = profileFormSchema.safeParse(useWatch({control: form.control})).data;
+  const form = useProfileForm(
+    typedProfile(useProfile(useToday()), useFormats().editable),
+  );
+  const facts = profileFormSchema.safeParse(
+    useWatch({control: form.control}),
+  ).data;
   const [saved, setSaved] = useState(false);
-  const {withCare, careDialog} = useLossCare(async checked => setSaved(await saveProfile(checked)));
+  const {withCare, careDialog} = useLossCare(async checked =>
+    setSaved(await saveProfile(checked)),
+  );
   const {isDirty, isSubmitted} = form.formState;
 
   useEffect(() => {
@@ -32,9 +38,14 @@ export function EditProfileScreen({navigation}: ScreenProps<'EditProfile'>) {
       title={t('edit.title')}
       footer={
         <>
-          <ErrorText>{isSubmitted && !facts ? t('edit.check') : null}</ErrorText>
+          <ErrorText>
+            {isSubmitted && !facts ? t('edit.check') : null}
+          </ErrorText>
           <TargetPreview changes={facts} />
-          <Button label={t('common:save')} onPress={form.handleSubmit(withCare)} />
+          <Button
+            label={t('common:save')}
+            onPress={form.handleSubmit(withCare)}
+          />
         </>
       }>
       <BodySection form={form} />

@@ -16,7 +16,12 @@ import {GoalSection} from './components/GoalSection';
 import {HabitsSection} from './components/HabitsSection';
 import {useLossCare} from './components/LossCareDialog';
 import {TargetExplanation} from './components/TargetExplanation';
-import {profileFormSchema, typedProfile, useProfileForm, type TypedProfile} from './profileForm';
+import {
+  profileFormSchema,
+  typedProfile,
+  useProfileForm,
+  type TypedProfile,
+} from './profileForm';
 
 const STEPS = [
   {Questions: AboutSection, fields: ['sex', 'birthDate']},
@@ -26,13 +31,16 @@ const STEPS = [
   {Questions: HabitsSection, fields: ['waterGoalMl', 'cupMl', 'stepGoal']},
 ] as const;
 
-const useSetupDraft = () => useStoredDraft<{stepIndex: number; typed: TypedProfile}>('setup');
+const useSetupDraft = () =>
+  useStoredDraft<{stepIndex: number; typed: TypedProfile}>('setup');
 
 function SetupSteps({draft}: {draft: ReturnType<typeof useSetupDraft>}) {
   const {t} = useTranslation(['setup', 'target', 'common']);
   const today = useToday();
   const formats = useFormats();
-  const form = useProfileForm(draft.restored?.typed ?? typedProfile({}, formats.editable));
+  const form = useProfileForm(
+    draft.restored?.typed ?? typedProfile({}, formats.editable),
+  );
   const typed = useWatch({control: form.control}) as TypedProfile;
   const [stepIndex, setStepIndex] = useState(draft.restored?.stepIndex ?? 0);
   const [correcting, setCorrecting] = useState(false);
@@ -52,7 +60,8 @@ function SetupSteps({draft}: {draft: ReturnType<typeof useSetupDraft>}) {
   });
 
   async function advance() {
-    if (step && !(await form.trigger(step.fields, {shouldFocus: true}))) setCorrecting(true);
+    if (step && !(await form.trigger(step.fields, {shouldFocus: true})))
+      setCorrecting(true);
     else if (stepIndex < STEPS.length - 1) goTo(stepIndex + 1);
     else if (!facts) goTo(0);
     else if (step) withCare(facts);
@@ -69,9 +78,18 @@ function SetupSteps({draft}: {draft: ReturnType<typeof useSetupDraft>}) {
   return (
     <Screen
       key={stepIndex}
-      title={step ? t('step', {step: stepIndex + 1, total: STEPS.length}) : t('target:title')}
+      title={
+        step
+          ? t('step', {step: stepIndex + 1, total: STEPS.length})
+          : t('target:title')
+      }
       onBack={stepBack ?? (() => setLeaving(true))}
-      footer={<Button label={step ? t('common:continue') : t('start')} onPress={advance} />}>
+      footer={
+        <Button
+          label={step ? t('common:continue') : t('start')}
+          onPress={advance}
+        />
+      }>
       {step ? (
         <>
           <View className="rounded-full bg-card p-1">

@@ -12,8 +12,19 @@ export function TargetScreen({route, navigation}: ScreenProps<'Target'>) {
   const today = useToday();
   const day = route.params?.day ?? today;
   return (
-    <Screen title={t('title')} footer={day === today && <Button label={t('edit.title')} onPress={() => navigation.navigate('EditProfile')} />}>
-      {day !== today && <Notice message={t('asOf', {day: formats.day(day, 'withYear')})} />}
+    <Screen
+      title={t('title')}
+      footer={
+        day === today && (
+          <Button
+            label={t('edit.title')}
+            onPress={() => navigation.navigate('EditProfile')}
+          />
+        )
+      }>
+      {day !== today && (
+        <Notice message={t('asOf', {day: formats.day(day, 'withYear')})} />
+      )}
       <TargetExplanation body={useProfile(day)} day={day} />
     </Screen>
   );

@@ -29,9 +29,19 @@ export function WeightScreen() {
   return (
     <Screen title={t('weight.title')}>
       <Card main>
-        <FormField control={control} name="weightKg" label={t('weight.today')} range={PROFILE_RANGES.weightKg} />
-        <TargetPreview changes={weightSchema.safeParse(useWatch({control})).data} />
-        <Button label={t('common:save')} onPress={handleSubmit(weight => withCare({...profile, ...weight}))} />
+        <FormField
+          control={control}
+          name="weightKg"
+          label={t('weight.today')}
+          range={PROFILE_RANGES.weightKg}
+        />
+        <TargetPreview
+          changes={weightSchema.safeParse(useWatch({control})).data}
+        />
+        <Button
+          label={t('common:save')}
+          onPress={handleSubmit(weight => withCare({...profile, ...weight}))}
+        />
       </Card>
       <WeightHistory />
       {careDialog}

@@ -1,6 +1,14 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {
-  ACTIVITY_LEVELS, dayParts, GOALS, LOSS_CONCERNS, PROFILE_DEFAULTS, profileNumberRules, SEXES, typedBirthDate, typedNumber,
+  ACTIVITY_LEVELS,
+  dayParts,
+  GOALS,
+  LOSS_CONCERNS,
+  PROFILE_DEFAULTS,
+  profileNumberRules,
+  SEXES,
+  typedBirthDate,
+  typedNumber,
   type ProfileFacts,
 } from '@wellness/core';
 import {useForm} from 'react-hook-form';
@@ -22,13 +30,20 @@ export const profileFormSchema = z.object({
 
 export type TypedProfile = Partial<z.input<typeof profileFormSchema>>;
 
-export function typedProfile(known: Partial<ProfileFacts>, show: (value: number) => string): TypedProfile {
+export function typedProfile(
+  known: Partial<ProfileFacts>,
+  show: (value: number) => string,
+): TypedProfile {
   const facts = {...PROFILE_DEFAULTS, ...known};
   const text = (value?: number) => (value === undefined ? '' : show(value));
   const birth = facts.birthDate ? dayParts(facts.birthDate) : undefined;
   return {
     sex: facts.sex,
-    birthDate: {date: text(birth?.date), month: text(birth?.month), year: text(birth?.year)},
+    birthDate: {
+      date: text(birth?.date),
+      month: text(birth?.month),
+      year: text(birth?.year),
+    },
     heightCm: text(facts.heightCm),
     weightKg: text(facts.weightKg),
     activity: facts.activity,
@@ -43,7 +58,10 @@ export function typedProfile(known: Partial<ProfileFacts>, show: (value: number)
 const resolver = zodResolver(profileFormSchema);
 
 export function useProfileForm(defaultValues: TypedProfile) {
-  return useForm<z.input<typeof profileFormSchema>, unknown, ProfileFacts>({resolver, defaultValues});
+  return useForm<z.input<typeof profileFormSchema>, unknown, ProfileFacts>({
+    resolver,
+    defaultValues,
+  });
 }
 
 export interface SectionProps {

@@ -23,7 +23,11 @@ export function TodayScreen() {
   const isToday = day === today;
   return (
     <Screen onRefresh={() => Promise.all([syncNow(), refreshSteps()])}>
-      <DayHeader day={day} today={today} onOpen={chosen => setOpened({day: chosen, on: today})} />
+      <DayHeader
+        day={day}
+        today={today}
+        onOpen={chosen => setOpened({day: chosen, on: today})}
+      />
       <SyncNote />
       <SetAsideNote />
       {isToday && <GuidanceCard />}

@@ -23,23 +23,58 @@ function Player({workout, moves}: {workout: Workout; moves: Move[]}) {
   const playback = usePlayback(workout);
   const {status, positionSec, watching} = playback;
   const source = useMemo(() => ({uri: workout.videoUrl}), [workout.videoUrl]);
-  const ahead = workout.segments.filter(segment => segment.endSec > positionSec);
+  const ahead = workout.segments.filter(
+    segment => segment.endSec > positionSec,
+  );
   const inProgress = status === 'playing' || status === 'paused';
   return (
-    <Screen title={useWorkoutTitle()(workout)} footer={<PlayerControls playback={playback} durationSec={workout.durationSec} />}>
+    <Screen
+      title={useWorkoutTitle()(workout)}
+      footer={
+        <PlayerControls playback={playback} durationSec={workout.durationSec} />
+      }>
       {status === 'failed' ? (
         <Card main>
-          <EmptyState icon={VideoOff} title={t('player.failed')} message={t(online ? 'player.progressKept' : 'offline')} action={{label: t('common:retry'), onPress: playback.play}} />
+          <EmptyState
+            icon={VideoOff}
+            title={t('player.failed')}
+            message={t(online ? 'player.progressKept' : 'offline')}
+            action={{label: t('common:retry'), onPress: playback.play}}
+          />
         </Card>
       ) : (
-        <View className="aspect-square self-center overflow-hidden rounded-main bg-tint" style={{width: Math.min(width - 24, height * PICTURE_SHARE_OF_HEIGHT)}}>
-          <Video ref={playback.video} {...playback.videoProps} source={source} resizeMode="contain" ignoreSilentSwitch="ignore" mixWithOthers="mix" disableFocus style={{width: '100%', height: '100%'}} />
-          {inProgress && <Countdown segment={ahead[0]} positionSec={positionSec} waiting={playback.buffering && status === 'playing'} />}
+        <View
+          className="aspect-square self-center overflow-hidden rounded-main bg-tint"
+          style={{
+            width: Math.min(width - 24, height * PICTURE_SHARE_OF_HEIGHT),
+          }}>
+          <Video
+            ref={playback.video}
+            {...playback.videoProps}
+            source={source}
+            resizeMode="contain"
+            ignoreSilentSwitch="ignore"
+            mixWithOthers="mix"
+            disableFocus
+            style={{width: '100%', height: '100%'}}
+          />
+          {inProgress && (
+            <Countdown
+              segment={ahead[0]}
+              positionSec={positionSec}
+              waiting={playback.buffering && status === 'playing'}
+            />
+          )}
         </View>
       )}
       {inProgress && <MoveGuide ahead={ahead} moves={moves} />}
       <CompletionNote completed={watching.roundCompleted} />
-      {status === 'ended' && !watching.roundCompleted && <Notice message={t('player.partsLeft')} action={{label: t('player.playRest'), onPress: playback.play}} />}
+      {status === 'ended' && !watching.roundCompleted && (
+        <Notice
+          message={t('player.partsLeft')}
+          action={{label: t('player.playRest'), onPress: playback.play}}
+        />
+      )}
     </Screen>
   );
 }

@@ -2,7 +2,16 @@ import {SEASONS, type Season} from '@wellness/core';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card, Chips, EmptyState, Loading, OfflineBanner, Screen, TabTitle, Text} from '../../components';
+import {
+  Card,
+  Chips,
+  EmptyState,
+  Loading,
+  OfflineBanner,
+  Screen,
+  TabTitle,
+  Text,
+} from '../../components';
 import {useOnline} from '../../hooks/connection';
 import {useProgramme, useWorkoutCatalogue} from '../../hooks/workouts';
 import {WorkoutWeekCard} from '../routine/WorkoutWeekCard';
@@ -16,12 +25,29 @@ function Seasons() {
   return (
     <>
       <Card>
-        <Chips label={t('seasons')} options={SEASONS.map(value => ({value, label: t('season', {season: value})}))} value={season} onChange={setChosen} />
+        <Chips
+          label={t('seasons')}
+          options={SEASONS.map(value => ({
+            value,
+            label: t('season', {season: value}),
+          }))}
+          value={season}
+          onChange={setChosen}
+        />
         <Text variant="label" tone="quiet">
           {t(`seasonAbout.${season}`)}
         </Text>
       </Card>
-      {levels.map((level, index) => level.season === season && <LevelCard key={level.level} level={level} before={levels[index - 1]} />)}
+      {levels.map(
+        (level, index) =>
+          level.season === season && (
+            <LevelCard
+              key={level.level}
+              level={level}
+              before={levels[index - 1]}
+            />
+          ),
+      )}
     </>
   );
 }
@@ -41,7 +67,11 @@ export function WorkoutsScreen() {
         <Loading />
       ) : (
         <Card>
-          <EmptyState icon={Dumbbell} title={t('unavailable')} action={{label: t('common:retry'), onPress: refetch}} />
+          <EmptyState
+            icon={Dumbbell}
+            title={t('unavailable')}
+            action={{label: t('common:retry'), onPress: refetch}}
+          />
         </Card>
       )}
     </Screen>

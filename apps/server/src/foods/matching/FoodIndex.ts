@@ -1,5 +1,6 @@
-import {sum} from '@wellness/core';
+import {LIMITS, sum} from '@wellness/core';
 import type {CatalogueFood} from '../catalogue';
+import {mendSpaces} from './spaces';
 import {plainWords, withoutArticle} from './spelling';
 import {weighTerms, type Term, type WordLists} from './terms';
 import {groupBy, Vocabulary} from './vocabulary';
@@ -21,25 +22,40 @@ interface NameMatch {
 }
 
 const MOST_WORDS = 16;
-const SHORTEST_COMPOUND_PART = 3;
 /** What a term is worth when only another name of the same food has it. */
 const FROM_OTHER_NAME = 0.7;
 /** The part of a score that goes to having no words beyond the query's. */
 const PLAINNESS = 0.3;
 const LEAST_SHARE_OF_BEST = 0.5;
 
+/** People add the kind of food to its name: "cashew nuts", "سمك سردين". */
+const GROUP_WORDS: Partial<Record<CatalogueFood['group'], string>> = {
+  fruit: 'fruit فاكهة',
+  bread: 'bread خبز',
+  meat: 'meat لحم',
+  fish: 'fish سمك',
+  nut: 'nuts مكسرات',
+  drink: 'drink مشروب شراب',
+  salad: 'salad سلطة',
+  soup: 'soup شوربة',
+  bakery: 'pastry معجنات',
+  sweet: 'dessert حلويات حلى',
+};
+
 export class FoodIndex {
   private readonly uses: Map<string, Use[]>;
   private readonly vocabulary: Vocabulary;
+  private readonly byName: Map<string, number>;
 
   constructor(
     private readonly foods: CatalogueFood[],
     private readonly lists: WordLists,
   ) {
-    const names = foods.flatMap(({nameEn, nameAr, aliases}, food) => [
+    const names = foods.flatMap(({nameEn, nameAr, aliases, group}, food) => [
       ...[nameEn, nameAr].map(text => ({text, food, worth: 1})),
       // A food's own name beats the same words as another's alias.
       ...aliases.map(text => ({text, food, worth: 0.99})),
+      {text: GROUP_WORDS[group] ?? '', food, worth: 0},
     ]);
     const uses = names.flatMap(({text, food, worth}, name) => {
       const terms = weighTerms(plainWords(text), lists);
@@ -51,34 +67,33 @@ export class FoodIndex {
         share: (worth * weight) / total,
       }));
     });
+    this.byName = new Map(
+      foods.flatMap(({nameEn, nameAr}, food) =>
+        [nameEn, nameAr].map(
+          name => [nameKey(plainWords(name)), food] as const,
+        ),
+      ),
+    );
     this.uses = groupBy(uses, use => [use.word]);
     this.vocabulary = new Vocabulary(this.uses, lists.synonyms);
   }
 
   search(query: string, limit: number): CatalogueFood[] {
-    const words = this.mendSpaces(plainWords(query).slice(0, MOST_WORDS));
-    const scores = this.scoreFoods(weighTerms(words, this.lists));
+    const words = plainWords(query.slice(0, LIMITS.nameLength)).slice(
+      0,
+      MOST_WORDS,
+    );
+    const terms = weighTerms(mendSpaces(words, this.vocabulary), this.lists);
+    const scores = this.scoreFoods(terms);
     const least = Math.max(...scores.values()) * LEAST_SHARE_OF_BEST;
+    // Only word order tells milk chocolate from chocolate milk.
+    const named = this.byName.get(nameKey(words));
+    if (named !== undefined) scores.set(named, Infinity);
     return [...scores]
       .filter(entry => entry[1] >= least)
       .sort((a, b) => b[1] - a[1] || a[0] - b[0])
       .slice(0, limit)
       .map(([food]) => this.foods[food]!);
-  }
-
-  /** Joins "water melon" and splits "icecream". */
-  private mendSpaces(words: string[]): string[] {
-    const knows = (word: string) => this.vocabulary.knows(withoutArticle(word));
-    const mended: string[] = [];
-    for (const word of words) {
-      const previous = mended.at(-1);
-      if (previous && word.length > 2 && knows(previous + word)) {
-        mended[mended.length - 1] = previous + word;
-      } else {
-        mended.push(...splitCompound(word, knows));
-      }
-    }
-    return mended;
   }
 
   private matchNames(terms: Term[]) {
@@ -130,12 +145,6 @@ export class FoodIndex {
   }
 }
 
-function splitCompound(word: string, knows: (word: string) => boolean) {
-  if (knows(word)) return [word];
-  const last = word.length - SHORTEST_COMPOUND_PART;
-  for (let at = SHORTEST_COMPOUND_PART; at <= last; at++) {
-    const parts = [word.slice(0, at), word.slice(at)];
-    if (parts.every(knows)) return parts;
-  }
-  return [word];
+function nameKey(words: string[]): string {
+  return words.map(withoutArticle).join(' ');
 }

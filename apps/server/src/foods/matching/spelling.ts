@@ -32,14 +32,18 @@ export function plainWords(text: string): string[] {
   );
 }
 
+export function isArabic(text: string): boolean {
+  return /(?=\p{L})\p{sc=Arabic}/u.test(text);
+}
+
 export function withoutArticle(word: string): string {
   return word.replace(/^(و?ب?ال|لل)(?=..)/, '');
 }
 
-/** What a word shares with its plural and its feminine. */
+/** What a word shares with its plural, dual and feminine. */
 export function stem(word: string): string {
   return word
-    .replace(/(?<=..)(ات|ه)$/, '')
+    .replace(/(?<=..)(ات|ه)$|(?<=...)(تين|تان)$/, '')
     .replace(/(?<=..)(ies|ie|y)$/, 'i')
     .replace(/(?<=[al])ves$/, 'f')
     .replace(/(?<=...)(es|e|(?<!s)s)$/, '');

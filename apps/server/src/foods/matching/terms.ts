@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {readTable} from '../table';
-import {plainWords, withoutArticle} from './spelling';
+import {isArabic, plainWords, withoutArticle} from './spelling';
 
 export interface Term {
   word: string;
@@ -48,8 +48,7 @@ export function weighTerms(words: string[], lists: WordLists): Term[] {
     const term = {word, weight, describes};
     terms.push(term);
     // English ends a compound with its main noun, and Arabic starts with it.
-    if (!describes && !accompanies && (!head || /[a-z]/.test(word)))
-      head = term;
+    if (!describes && !accompanies && (!head || !isArabic(word))) head = term;
   }
   if (head) head.weight = WEIGHT.head;
   // "can" alone is no filler: it is the start of "cantaloupe".

@@ -1,6 +1,6 @@
 import {distance} from 'fastest-levenshtein';
 import {consonants, pronounce} from './sound';
-import {omissions, stem} from './spelling';
+import {isArabic, omissions, stem} from './spelling';
 
 /** Known words that a typed word may mean, each with a confidence up to 1. */
 export type Readings = Map<string, number>;
@@ -10,10 +10,14 @@ const CONFIDENCE = {
   inflected: 0.94,
   joinedParticle: 0.9,
   unfinished: 0.7,
+  otherScript: 0.8,
   misspelt: 0.9,
+  misspeltOrUnfinished: 0.75,
 };
+/** "And", "with", and "with the" as it is spoken. */
+const JOINED_PARTICLES = ['و', 'ب', 'بل'];
 const SHORTEST_MISSPELT = 3;
-const LEAST_LIKENESS = 0.5;
+const LIKENESS = {least: 0.5, same: 0.8};
 
 export function groupBy<Item>(
   items: Iterable<Item>,
@@ -68,17 +72,24 @@ export class Vocabulary {
     return this.byStem.has(stem(word));
   }
 
+  hasLikelyReading(word: string): boolean {
+    return Math.max(...this.read(word, true).values()) >= CONFIDENCE.unfinished;
+  }
+
   read(typed: string, mayBeUnfinished: boolean): Readings {
     const readings: Readings = new Map();
     this.addInflections(readings, typed, 1);
     const known = readings.size > 0;
-    if (/^[وب]../.test(typed) && (!known || typed.length > 3)) {
-      this.addInflections(readings, typed.slice(1), CONFIDENCE.joinedParticle);
+    for (const particle of JOINED_PARTICLES) {
+      const rest = typed.slice(particle.length);
+      if (typed.startsWith(particle) && rest.length >= (known ? 3 : 2)) {
+        this.addInflections(readings, rest, CONFIDENCE.joinedParticle);
+      }
     }
     if (mayBeUnfinished || !known) this.addCompletions(readings, typed, known);
-    if (!known && typed.length >= SHORTEST_MISSPELT) {
-      this.addCorrections(readings, typed);
-    }
+    if (typed.length < SHORTEST_MISSPELT) return readings;
+    if (known) this.addOtherScript(readings, typed);
+    else this.addCorrections(readings, typed);
     return readings;
   }
 
@@ -110,8 +121,27 @@ export class Vocabulary {
     }
   }
 
+  /** "batata" is in a dish's English name, and is still the Arabic for potato. */
+  private addOtherScript(readings: Readings, typed: string) {
+    for (const {word, alike} of this.soundAlikes(typed)) {
+      if (alike >= LIKENESS.same && isArabic(word) !== isArabic(typed)) {
+        this.add(readings, word, CONFIDENCE.otherScript);
+      }
+    }
+  }
+
+  private soundAlikes(typed: string) {
+    const sound = pronounce(typed);
+    return (this.byConsonants.get(consonants(sound)) ?? [])
+      .map(word => ({word, alike: likeness(sound, this.sounds.get(word)!)}))
+      .filter(({alike}) => alike >= LIKENESS.least);
+  }
+
   /** A word that is one slip away and also sounds alike beats one that is only either. */
   private addCorrections(readings: Readings, typed: string) {
+    const trust = this.byBeginning.has(typed)
+      ? CONFIDENCE.misspeltOrUnfinished
+      : CONFIDENCE.misspelt;
     const slips = new Set(
       omissions(typed)
         .flatMap(key => this.byOmission.get(key) ?? [])
@@ -120,16 +150,13 @@ export class Vocabulary {
     for (const word of slips) {
       const startsAlike = word[0] === typed[0] ? 1 : 0.9;
       const alike = likeness(typed, word, 1) * startsAlike;
-      this.add(readings, word, CONFIDENCE.misspelt * (0.4 + 0.5 * alike));
+      this.add(readings, word, trust * (0.4 + 0.5 * alike));
     }
-    const sound = pronounce(typed);
-    for (const word of this.byConsonants.get(consonants(sound)) ?? []) {
-      const alike = likeness(sound, this.sounds.get(word)!);
-      if (alike < LEAST_LIKENESS) continue;
+    for (const {word, alike} of this.soundAlikes(typed)) {
       const confidence = slips.has(word)
         ? 0.8 + 0.2 * alike
         : 0.5 + 0.4 * alike;
-      this.add(readings, word, CONFIDENCE.misspelt * confidence);
+      this.add(readings, word, trust * confidence);
     }
   }
 }

@@ -3,7 +3,7 @@ import {LRUCache} from 'lru-cache';
 import type {Logger} from 'pino';
 import {readUsdaAnswer} from './answer';
 
-const SEARCH_URL = 'https://api.nal.usda.gov/fdc/v1/foods/search';
+const USDA_ORIGIN = 'https://api.nal.usda.gov';
 const TIMEOUT_MS = 2500;
 const PAGE_SIZE = 15;
 const FEW_RESULTS = 3;
@@ -41,7 +41,7 @@ export function createUsdaSearch({fdcApiKey, fdcUrl, log}: UsdaOptions) {
   let pausedUntil = 0;
 
   async function ask(query: string, dataType: string, signal: AbortSignal) {
-    const url = new URL(fdcUrl ?? SEARCH_URL);
+    const url = new URL('/fdc/v1/foods/search', fdcUrl ?? USDA_ORIGIN);
     url.search = `query=${encodeURIComponent(query)}&dataType=${dataType}&pageSize=${PAGE_SIZE}`;
     // A redirect would carry the key to another host.
     const response = await fetch(url, {headers, signal, redirect: 'error'});

@@ -1,6 +1,6 @@
 import type {Food, Locale, Portion} from '@wellness/core';
 import type {CatalogueFood} from '../catalogue';
-import {plainWords} from '../matching/spelling';
+import {isArabic, plainWords} from '../matching/spelling';
 
 const ARABIC_MEASURES = new Map([
   ['serving', 'حصة'],
@@ -15,9 +15,7 @@ const REFERENCE_PORTION: Portion = {name: 'serving', grams: 100};
  * Arabic query travels as the English name of our best match.
  */
 export function usdaQuery(query: string, best?: CatalogueFood): string {
-  const english = /(?=\p{L})\p{sc=Arabic}/u.test(query)
-    ? (best?.nameEn ?? '')
-    : query;
+  const english = isArabic(query) ? (best?.nameEn ?? '') : query;
   const words = plainWords(english).filter(word => /^[a-z\d]+$/.test(word));
   // The first letters of a word would spend the hourly allowance on noise.
   return words.some(word => word.length > 2 || /[a-z]\d/.test(word))

@@ -7,7 +7,8 @@ export const diary = {
     removed: 'Deleted {{name}}',
     weekAverage: 'Week’s average: {{value}} kcal',
     overDays_one: 'From {{count}} logged day, against a target of {{target}}',
-    overDays_other: 'From {{count}} logged days, against a target of {{target}}',
+    overDays_other:
+      'From {{count}} logged days, against a target of {{target}}',
   },
   water: {
     title: 'Water',

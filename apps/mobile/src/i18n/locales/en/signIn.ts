@@ -6,7 +6,8 @@ export const signIn = {
   haveCode: 'I already have a code',
   sentTo: {
     email: 'We sent a code to {{email}}',
-    terminal: 'This server sends no e-mail yet. Look in the terminal where it runs for the code for {{email}}',
+    terminal:
+      'This server sends no e-mail yet. Look in the terminal where it runs for the code for {{email}}',
   },
   code: 'Six-digit code',
   signIn: 'Sign in',
@@ -18,17 +19,31 @@ export const signIn = {
   notice: {
     title: 'Before you start',
     heading: 'A companion, not a doctor',
-    educational: 'All figures in this app are educational. They are not medical advice, a diagnosis or a treatment.',
-    estimates: 'Calorie targets and photo results are estimates, and they can be wrong. Never use them to dose insulin or other medicine, or to judge allergens.',
-    askFirst: 'Talk to a doctor or dietitian before you change how you eat or move if you are pregnant or breastfeeding, are under eighteen, live with a health condition, or have had an eating disorder.',
-    listen: 'Stop exercising if you feel pain, dizziness or unusual shortness of breath.',
+    educational:
+      'All figures in this app are educational. They are not medical advice, a diagnosis or a treatment.',
+    estimates:
+      'Calorie targets and photo results are estimates, and they can be wrong. Never use them to dose insulin or other medicine, or to judge allergens.',
+    askFirst:
+      'Talk to a doctor or dietitian before you change how you eat or move if you are pregnant or breastfeeding, are under eighteen, live with a health condition, or have had an eating disorder.',
+    listen:
+      'Stop exercising if you feel pain, dizziness or unusual shortness of breath.',
     understand: 'I understand',
   },
   sources: {
     title: 'Where the figures come from',
-    formula: {use: 'Calorie target', citation: 'The Mifflin-St Jeor formula, American Journal of Clinical Nutrition'},
-    activity: {use: 'Movement', citation: 'WHO guidelines on physical activity and sedentary behaviour'},
+    formula: {
+      use: 'Calorie target',
+      citation:
+        'The Mifflin-St Jeor formula, American Journal of Clinical Nutrition',
+    },
+    activity: {
+      use: 'Movement',
+      citation: 'WHO guidelines on physical activity and sedentary behaviour',
+    },
     nutrients: {use: 'Nutrients', citation: 'USDA FoodData Central'},
-    macros: {use: 'Protein, carbs and fat', citation: 'Dietary Reference Intakes, Institute of Medicine'},
+    macros: {
+      use: 'Protein, carbs and fat',
+      citation: 'Dietary Reference Intakes, Institute of Medicine',
+    },
   },
 };

@@ -1,14 +1,32 @@
 export const today = {
-  greeting: {morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening'},
+  greeting: {
+    morning: 'Good morning',
+    afternoon: 'Good afternoon',
+    evening: 'Good evening',
+  },
   backToToday: 'Back to today',
   openDay: 'Open another day',
   addMeal: 'Add a meal',
-  calories: {of: 'of {{target}} kcal', gramsOf: '{{eaten}} of {{target}} g', left: '{{value}} kcal left', above: '{{value}} kcal above target'},
+  calories: {
+    of: 'of {{target}} kcal',
+    gramsOf: '{{eaten}} of {{target}} g',
+    left: '{{value}} kcal left',
+    above: '{{value}} kcal above target',
+  },
   sync: {
     offline: 'Not connected. You can keep logging.',
     waiting_one: '{{count}} change saved here, waiting to sync',
     waiting_other: '{{count}} changes saved here, waiting to sync',
-    setAside: 'The server could not accept the following. Please enter it again.',
-    kinds: {meal: 'A meal', water: 'A cup of water', mood: 'A mood', profile: 'A profile change', workoutProgress: 'Workout progress', workoutCompletion: 'A workout', other: 'A setting'},
+    setAside:
+      'The server could not accept the following. Please enter it again.',
+    kinds: {
+      meal: 'A meal',
+      water: 'A cup of water',
+      mood: 'A mood',
+      profile: 'A profile change',
+      workoutProgress: 'Workout progress',
+      workoutCompletion: 'A workout',
+      other: 'A setting',
+    },
   },
 };

@@ -28,7 +28,8 @@ export const workouts = {
     easier: 'Easier: {{option}}',
     complete: 'This workout is complete. Well done for making the time.',
     opened: 'Season {{season}} {{level}} is now open.',
-    partsLeft: 'Some parts were skipped, and only time played counts. They will wait for you.',
+    partsLeft:
+      'Some parts were skipped, and only time played counts. They will wait for you.',
     playRest: 'Play what is left',
     failed: 'The video could not be played',
     progressKept: 'Your progress is saved.',

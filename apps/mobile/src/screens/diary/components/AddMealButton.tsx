@@ -10,7 +10,12 @@ export function AddMealButton({day}: {day: Day}) {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Button testID="add-meal" icon={Plus} label={t('addMeal')} onPress={() => setOpen(true)} />
+      <Button
+        testID="add-meal"
+        icon={Plus}
+        label={t('addMeal')}
+        onPress={() => setOpen(true)}
+      />
       <AddMealSheet day={day} open={open} onClose={() => setOpen(false)} />
     </>
   );

@@ -1,4 +1,10 @@
-import {MACROS, macroTarget, roundTo, totalNutrients, type Day} from '@wellness/core';
+import {
+  MACROS,
+  macroTarget,
+  roundTo,
+  totalNutrients,
+  type Day,
+} from '@wellness/core';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Bar, Ring, Text} from '../../../components';
@@ -29,14 +35,22 @@ export function CalorieSummary({day}: {day: Day}) {
             <View className="flex-row flex-wrap items-center justify-between">
               <Text variant="label">{t(`common:macros.${macro}`)}</Text>
               <Text variant="caption" tone="quiet">
-                {t('calories.gramsOf', {eaten: roundTo(eaten[macro]), target: macroTarget(macro, target)})}
+                {t('calories.gramsOf', {
+                  eaten: roundTo(eaten[macro]),
+                  target: macroTarget(macro, target),
+                })}
               </Text>
             </View>
-            <Bar share={eaten[macro] / macroTarget(macro, target)} tone={MACRO_TONES[macro]} />
+            <Bar
+              share={eaten[macro] / macroTarget(macro, target)}
+              tone={MACRO_TONES[macro]}
+            />
           </View>
         ))}
         <Text variant="label" weight="medium">
-          {t(left >= 0 ? 'calories.left' : 'calories.above', {value: Math.abs(left)})}
+          {t(left >= 0 ? 'calories.left' : 'calories.above', {
+            value: Math.abs(left),
+          })}
         </Text>
       </View>
     </View>

@@ -12,12 +12,19 @@ export function MealRow({meal, onEdit}: {meal: Meal; onEdit: () => void}) {
   const {t} = useTranslation(['diary', 'common']);
   const formats = useFormats();
   const remove = () => removeMealWithUndo(meal);
-  const amounts = [t('common:units.kcal', {value: meal.kcal}), ...(meal.grams ? [t('common:units.g', {value: meal.grams})] : [])];
+  const amounts = [
+    t('common:units.kcal', {value: meal.kcal}),
+    ...(meal.grams ? [t('common:units.g', {value: meal.grams})] : []),
+  ];
   return (
     <SwipeToDelete onDelete={remove}>
       <View testID="meal-row" className="flex-row items-center bg-card pe-1.5">
         {/* React Native's own Pressable would also fire at the end of a swipe. */}
-        <Pressable role="button" accessibilityHint={t('meals.editHint')} onPress={onEdit} style={({pressed}) => ({flex: 1, opacity: pressed ? 0.7 : 1})}>
+        <Pressable
+          role="button"
+          accessibilityHint={t('meals.editHint')}
+          onPress={onEdit}
+          style={({pressed}) => ({flex: 1, opacity: pressed ? 0.7 : 1})}>
           <View className="min-h-12 justify-center py-1.5 ps-4">
             <Text>{meal.name}</Text>
             <Text variant="label" tone="quiet">
@@ -26,7 +33,12 @@ export function MealRow({meal, onEdit}: {meal: Meal; onEdit: () => void}) {
           </View>
         </Pressable>
         <FavouriteButton serving={meal} />
-        <IconButton variant="quiet" icon={Trash} label={t('meals.remove', {name: meal.name})} onPress={remove} />
+        <IconButton
+          variant="quiet"
+          icon={Trash}
+          label={t('meals.remove', {name: meal.name})}
+          onPress={remove}
+        />
       </View>
     </SwipeToDelete>
   );

@@ -9,9 +9,17 @@ export function MoodPicker({day}: {day: Day}) {
   const {t} = useTranslation(['diary', 'common']);
   const logged = useLogged(day, 'mood');
   return (
-    <View role="radiogroup" aria-label={t('mood.title')} className="flex-row justify-between">
+    <View
+      role="radiogroup"
+      aria-label={t('mood.title')}
+      className="flex-row justify-between">
       {MOODS.map(mood => (
-        <Touchable key={mood} role="radio" aria-label={t(`common:moods.${mood}`)} aria-checked={mood === logged} onPress={() => saveMood(day, mood)}>
+        <Touchable
+          key={mood}
+          role="radio"
+          aria-label={t(`common:moods.${mood}`)}
+          aria-checked={mood === logged}
+          onPress={() => saveMood(day, mood)}>
           <MoodFace mood={mood} selected={mood === logged} />
         </Touchable>
       ))}

@@ -7,10 +7,21 @@ import {useProfileVersions} from '../../../hooks/profile';
 
 export function WeekAverageRow({day}: {day: Day}) {
   const {t} = useTranslation('diary');
-  const average = calorieAverage(useDayLogs(addDays(day, -6), day) ?? [], useProfileVersions());
+  const average = calorieAverage(
+    useDayLogs(addDays(day, -6), day) ?? [],
+    useProfileVersions(),
+  );
   return (
     average && (
-      <Row testID="week-average" icon={CalendarDays} label={t('meals.weekAverage', {value: average.eaten})} detail={t('meals.overDays', {count: average.days, target: average.target})} />
+      <Row
+        testID="week-average"
+        icon={CalendarDays}
+        label={t('meals.weekAverage', {value: average.eaten})}
+        detail={t('meals.overDays', {
+          count: average.days,
+          target: average.target,
+        })}
+      />
     )
   );
 }

@@ -11,15 +11,32 @@ import {SignOutDialog} from './SignOutDialog';
 
 export function AccountRows() {
   const {t} = useTranslation(['profile', 'common']);
-  const [confirming, setConfirming] = useState<'signOut' | 'delete' | null>(null);
+  const [confirming, setConfirming] = useState<'signOut' | 'delete' | null>(
+    null,
+  );
   const exporting = useServerCall(exportMyData);
   const close = () => setConfirming(null);
   return (
     <RowGroup>
-      <Row icon={Download} label={t('export')} detail={exporting.busy ? t('common:loading') : t('exportDetail')} onPress={() => exporting.busy || exporting.run()} />
+      <Row
+        icon={Download}
+        label={t('export')}
+        detail={exporting.busy ? t('common:loading') : t('exportDetail')}
+        onPress={() => exporting.busy || exporting.run()}
+      />
       <ErrorText>{exporting.failure}</ErrorText>
-      <Row icon={DoorOpen} label={t('signOut.action')} detail={useEmail()} onPress={() => setConfirming('signOut')} />
-      <Row icon={Trash} tone="danger" label={t('delete.action')} onPress={() => setConfirming('delete')} />
+      <Row
+        icon={DoorOpen}
+        label={t('signOut.action')}
+        detail={useEmail()}
+        onPress={() => setConfirming('signOut')}
+      />
+      <Row
+        icon={Trash}
+        tone="danger"
+        label={t('delete.action')}
+        onPress={() => setConfirming('delete')}
+      />
       {confirming === 'signOut' && <SignOutDialog onClose={close} />}
       {confirming === 'delete' && <DeleteAccountDialog onClose={close} />}
     </RowGroup>

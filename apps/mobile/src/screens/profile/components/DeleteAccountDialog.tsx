@@ -14,8 +14,18 @@ export function DeleteAccountDialog({onClose}: {onClose: () => void}) {
       title={t('delete.title')}
       message={t('delete.message')}
       onClose={onClose}
-      confirm={{label: t('delete.action'), destructive: true, disabled: !online, busy: deletion.busy, onPress: deletion.run}}>
-      {online ? <ErrorText>{deletion.failure}</ErrorText> : <OfflineBanner message={t('delete.offline')} />}
+      confirm={{
+        label: t('delete.action'),
+        destructive: true,
+        disabled: !online,
+        busy: deletion.busy,
+        onPress: deletion.run,
+      }}>
+      {online ? (
+        <ErrorText>{deletion.failure}</ErrorText>
+      ) : (
+        <OfflineBanner message={t('delete.offline')} />
+      )}
     </ConfirmDialog>
   );
 }

@@ -17,10 +17,17 @@ const RESEND_PAUSE_MS = 30_000;
 
 export type SentCode = CodeDelivery & {email: string};
 
-export function CodeForm({email, delivery, onChangeEmail}: SentCode & {onChangeEmail: () => void}) {
+export function CodeForm({
+  email,
+  delivery,
+  onChangeEmail,
+}: SentCode & {onChangeEmail: () => void}) {
   const {t} = useTranslation('signIn');
   const locale = useLocale();
-  const {control, handleSubmit, reset} = useForm({resolver, defaultValues: {code: ''}});
+  const {control, handleSubmit, reset} = useForm({
+    resolver,
+    defaultValues: {code: ''},
+  });
   const [justResent, setJustResent] = useState(false);
   const signIn = useServerCall((code: string) => signInWithCode(email, code));
   const resend = useServerCall(async () => {
@@ -40,12 +47,30 @@ export function CodeForm({email, delivery, onChangeEmail}: SentCode & {onChangeE
   return (
     <Card main>
       <Text variant="label">{t(`sentTo.${delivery}`, {email})}</Text>
-      <FormField control={control} name="code" label={t('code')} inputMode="numeric" autoComplete="one-time-code" autoFocus onSubmitEditing={() => submit()} />
+      <FormField
+        control={control}
+        name="code"
+        label={t('code')}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        onSubmitEditing={() => submit()}
+      />
       <ErrorText>{signIn.failure ?? resend.failure}</ErrorText>
       <Button label={t('signIn')} busy={signIn.busy} onPress={submit} />
       <View className="flex-row flex-wrap justify-around">
-        <Button variant="plain" label={t('resend')} busy={resend.busy} disabled={justResent} onPress={resend.run} />
-        <Button variant="plain" label={t('changeEmail')} onPress={onChangeEmail} />
+        <Button
+          variant="plain"
+          label={t('resend')}
+          busy={resend.busy}
+          disabled={justResent}
+          onPress={resend.run}
+        />
+        <Button
+          variant="plain"
+          label={t('changeEmail')}
+          onPress={onChangeEmail}
+        />
       </View>
     </Card>
   );

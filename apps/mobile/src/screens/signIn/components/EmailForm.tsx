@@ -19,8 +19,13 @@ interface Props {
 export function EmailForm({initialEmail, onSent}: Props) {
   const {t} = useTranslation('signIn');
   const locale = useLocale();
-  const {control, handleSubmit} = useForm({resolver, defaultValues: {email: initialEmail}});
-  const request = useServerCall(async (email: string) => onSent({email, ...(await requestSignInCode(email, locale))}));
+  const {control, handleSubmit} = useForm({
+    resolver,
+    defaultValues: {email: initialEmail},
+  });
+  const request = useServerCall(async (email: string) =>
+    onSent({email, ...(await requestSignInCode(email, locale))}),
+  );
   const submit = handleSubmit(({email}) => request.run(email));
   return (
     <Card main>
@@ -39,7 +44,13 @@ export function EmailForm({initialEmail, onSent}: Props) {
       <ErrorText>{request.failure}</ErrorText>
       <Button label={t('requestCode')} busy={request.busy} onPress={submit} />
       {request.failure !== null && (
-        <Button variant="plain" label={t('haveCode')} onPress={handleSubmit(({email}) => onSent({email, delivery: 'email'}))} />
+        <Button
+          variant="plain"
+          label={t('haveCode')}
+          onPress={handleSubmit(({email}) =>
+            onSent({email, delivery: 'email'}),
+          )}
+        />
       )}
     </Card>
   );

@@ -8,7 +8,11 @@ import {profileFormSchema, type SectionProps} from '../profileForm';
 import {LossCareDialog} from './LossCareDialog';
 import {Section} from './Section';
 
-const bodySchema = profileFormSchema.pick({birthDate: true, heightCm: true, weightKg: true});
+const bodySchema = profileFormSchema.pick({
+  birthDate: true,
+  heightCm: true,
+  weightKg: true,
+});
 
 export function GoalSection({form: {control, setValue}}: SectionProps) {
   const {t} = useTranslation('setup');
@@ -22,19 +26,34 @@ export function GoalSection({form: {control, setValue}}: SectionProps) {
   function choose(goal: ProfileFacts['goal']) {
     setAsking(false);
     setValue('goal', goal, {shouldDirty: true});
-    setValue('lossAdvisedFor', goal === 'lose' ? concern : null, {shouldDirty: true});
+    setValue('lossAdvisedFor', goal === 'lose' ? concern : null, {
+      shouldDirty: true,
+    });
   }
 
   return (
     <Section name="goal">
       <Choices
         label={t('sections.goal.title')}
-        options={GOALS.map(value => ({value, label: t(`goal.${value}.name`), detail: t(`goal.${value}.effect`)}))}
+        options={GOALS.map(value => ({
+          value,
+          label: t(`goal.${value}.name`),
+          detail: t(`goal.${value}.effect`),
+        }))}
         value={typed.goal}
-        onChange={goal => (goal === 'lose' && needsAdvice ? setAsking(true) : choose(goal))}
+        onChange={goal =>
+          goal === 'lose' && needsAdvice ? setAsking(true) : choose(goal)
+        }
       />
-      {typed.goal === 'lose' && typed.sex === 'female' && <Notice message={t('care.pregnancy')} />}
-      {asking && concern && <LossCareDialog concern={concern} onAnswer={advised => choose(advised ? 'lose' : 'maintain')} />}
+      {typed.goal === 'lose' && typed.sex === 'female' && (
+        <Notice message={t('care.pregnancy')} />
+      )}
+      {asking && concern && (
+        <LossCareDialog
+          concern={concern}
+          onAnswer={advised => choose(advised ? 'lose' : 'maintain')}
+        />
+      )}
     </Section>
   );
 }

@@ -1,4 +1,8 @@
-import {GENTLE_STEP_GOAL, parseTypedNumber, PROFILE_DEFAULTS} from '@wellness/core';
+import {
+  GENTLE_STEP_GOAL,
+  parseTypedNumber,
+  PROFILE_DEFAULTS,
+} from '@wellness/core';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Chips} from '../../../components';
@@ -22,7 +26,10 @@ export function HabitsSection({form}: SectionProps) {
       <ProfileNumber form={form} name="stepGoal" />
       <Chips
         label={t('stepGoals.label')}
-        options={STEP_GOALS.map(([name, value]) => ({value, label: t(`stepGoals.${name}`, {value})}))}
+        options={STEP_GOALS.map(([name, value]) => ({
+          value,
+          label: t(`stepGoals.${name}`, {value}),
+        }))}
         value={Number(parseTypedNumber(field.value))}
         onChange={steps => field.onChange(formats.editable(steps))}
       />

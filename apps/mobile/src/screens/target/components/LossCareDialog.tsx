@@ -1,4 +1,9 @@
-import {lossConcern, withLossCare, type LossConcern, type ProfileFacts} from '@wellness/core';
+import {
+  lossConcern,
+  withLossCare,
+  type LossConcern,
+  type ProfileFacts,
+} from '@wellness/core';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -13,10 +18,18 @@ interface Props {
 export function LossCareDialog({concern, onAnswer}: Props) {
   const {t} = useTranslation('setup');
   return (
-    <Dialog open title={t('care.title')} emblem={<Icon of={HeartHandshake} tone="olive" size={32} />} onClose={() => onAnswer(false)}>
+    <Dialog
+      open
+      title={t('care.title')}
+      emblem={<Icon of={HeartHandshake} tone="olive" size={32} />}
+      onClose={() => onAnswer(false)}>
       <Text tone="quiet">{t(`care.${concern}`)}</Text>
       <Button label={t('care.maintain')} onPress={() => onAnswer(false)} />
-      <Button variant="plain" label={t('care.advised')} onPress={() => onAnswer(true)} />
+      <Button
+        variant="plain"
+        label={t('care.advised')}
+        onPress={() => onAnswer(true)}
+      />
     </Dialog>
   );
 }
@@ -27,13 +40,19 @@ export function useLossCare(proceed: (facts: ProfileFacts) => unknown) {
   function withCare(facts: ProfileFacts) {
     const today = currentDay();
     const concern = lossConcern(facts, today);
-    if (!concern || withLossCare(facts, today).goal === facts.goal) return proceed(facts);
+    if (!concern || withLossCare(facts, today).goal === facts.goal)
+      return proceed(facts);
     setCareDialog(
       <LossCareDialog
         concern={concern}
         onAnswer={advised => {
           setCareDialog(null);
-          proceed(withLossCare({...facts, lossAdvisedFor: advised ? concern : null}, today));
+          proceed(
+            withLossCare(
+              {...facts, lossAdvisedFor: advised ? concern : null},
+              today,
+            ),
+          );
         }}
       />,
     );

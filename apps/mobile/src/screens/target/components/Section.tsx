@@ -22,7 +22,17 @@ export function Section({name, children}: Props) {
   );
 }
 
-export function ProfileNumber({form, name}: SectionProps & {name: keyof typeof profileNumberRules}) {
+export function ProfileNumber({
+  form,
+  name,
+}: SectionProps & {name: keyof typeof profileNumberRules}) {
   const {t} = useTranslation('setup');
-  return <FormField control={form.control} name={name} label={t(`fields.${name}`)} range={PROFILE_RANGES[name]} />;
+  return (
+    <FormField
+      control={form.control}
+      name={name}
+      label={t(`fields.${name}`)}
+      range={PROFILE_RANGES[name]}
+    />
+  );
 }

@@ -18,13 +18,31 @@ function TrendLine({weighIns}: {weighIns: WeighIn[]}) {
   const [lowest, highest] = [Math.min(...weights), Math.max(...weights)];
   const daysIn = ({date}: WeighIn) => daysBetween(weighIns[0]!.date, date);
   const points = weighIns.map(weighIn => {
-    const along = margin + (daysIn(weighIn) / daysIn(weighIns.at(-1)!)) * (width - 2 * margin);
-    const aboveMiddle = (weighIn.weightKg - (lowest + highest) / 2) / Math.max(LEAST_SPAN_KG, highest - lowest);
-    return {cx: direction === 'rtl' ? width - along : along, cy: height / 2 - aboveMiddle * (height - 2 * margin)};
+    const along =
+      margin +
+      (daysIn(weighIn) / daysIn(weighIns.at(-1)!)) * (width - 2 * margin);
+    const aboveMiddle =
+      (weighIn.weightKg - (lowest + highest) / 2) /
+      Math.max(LEAST_SPAN_KG, highest - lowest);
+    return {
+      cx: direction === 'rtl' ? width - along : along,
+      cy: height / 2 - aboveMiddle * (height - 2 * margin),
+    };
   });
   return (
-    <Svg aria-hidden width="100%" height={height} viewBox={`0 0 ${width} ${height}`}>
-      <Polyline points={points.map(({cx, cy}) => `${cx},${cy}`).join(' ')} stroke={colors.olive} strokeWidth={2.5} strokeLinejoin="round" strokeLinecap="round" fill="none" />
+    <Svg
+      aria-hidden
+      width="100%"
+      height={height}
+      viewBox={`0 0 ${width} ${height}`}>
+      <Polyline
+        points={points.map(({cx, cy}) => `${cx},${cy}`).join(' ')}
+        stroke={colors.olive}
+        strokeWidth={2.5}
+        strokeLinejoin="round"
+        strokeLinecap="round"
+        fill="none"
+      />
       <Circle {...points.at(-1)} r={4.5} fill={colors.olive} />
     </Svg>
   );
@@ -43,7 +61,13 @@ export function WeightHistory() {
           <>
             <TrendLine weighIns={weighIns} />
             <Text variant="label">
-              {t('weight.change', {change: formats.signed(roundTo(last.weightKg - first.weightKg, 1), 1), day: formats.day(first.date, 'withYear')})}
+              {t('weight.change', {
+                change: formats.signed(
+                  roundTo(last.weightKg - first.weightKg, 1),
+                  1,
+                ),
+                day: formats.day(first.date, 'withYear'),
+              })}
             </Text>
           </>
         )}
@@ -54,11 +78,22 @@ export function WeightHistory() {
       {(first || hasEarlier) && (
         <RowGroup>
           {[...weighIns].reverse().map(({date, weightKg}) => (
-            <Row key={date} testID="weigh-in" label={formats.day(date, 'withYear')}>
-              <Text weight="medium">{t('common:units.kg', {value: weightKg})}</Text>
+            <Row
+              key={date}
+              testID="weigh-in"
+              label={formats.day(date, 'withYear')}>
+              <Text weight="medium">
+                {t('common:units.kg', {value: weightKg})}
+              </Text>
             </Row>
           ))}
-          {hasEarlier && <Button variant="plain" label={t('weight.earlier')} onPress={() => setMonthCount(monthCount + MONTHS_A_PAGE)} />}
+          {hasEarlier && (
+            <Button
+              variant="plain"
+              label={t('weight.earlier')}
+              onPress={() => setMonthCount(monthCount + MONTHS_A_PAGE)}
+            />
+          )}
         </RowGroup>
       )}
     </>

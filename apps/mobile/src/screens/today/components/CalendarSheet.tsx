@@ -1,4 +1,10 @@
-import {addDays, dayRange, monthOf, startOfWeek, type Day} from '@wellness/core';
+import {
+  addDays,
+  dayRange,
+  monthOf,
+  startOfWeek,
+  type Day,
+} from '@wellness/core';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -9,11 +15,18 @@ import {DayRow, WeekdayNames, type DayChoice} from './DayRow';
 // Always six, so that the arrows stay under the thumb from month to month.
 const WEEK_OFFSETS = [0, 7, 14, 21, 28, 35];
 
-export function CalendarSheet({day, today, onOpen, onClose}: DayChoice & {onClose: () => void}) {
+export function CalendarSheet({
+  day,
+  today,
+  onOpen,
+  onClose,
+}: DayChoice & {onClose: () => void}) {
   const {t} = useTranslation('today');
   const [month, setMonth] = useState(monthOf(day));
   const first = startOfWeek(`${month}-01`, useFormats().firstWeekday);
-  const weeks = WEEK_OFFSETS.map(offset => dayRange(addDays(first, offset), addDays(first, offset + 6)));
+  const weeks = WEEK_OFFSETS.map(offset =>
+    dayRange(addDays(first, offset), addDays(first, offset + 6)),
+  );
   const openAndClose = (chosen: Day) => {
     onOpen(chosen);
     onClose();
@@ -24,7 +37,13 @@ export function CalendarSheet({day, today, onOpen, onClose}: DayChoice & {onClos
       <View>
         <WeekdayNames week={weeks[0]!} />
         {weeks.map(week => (
-          <DayRow key={week[0]} days={week.map(date => (monthOf(date) === month ? date : null))} day={day} today={today} onOpen={openAndClose} />
+          <DayRow
+            key={week[0]}
+            days={week.map(date => (monthOf(date) === month ? date : null))}
+            day={day}
+            today={today}
+            onOpen={openAndClose}
+          />
         ))}
       </View>
     </Sheet>

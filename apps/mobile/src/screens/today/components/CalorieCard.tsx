@@ -8,7 +8,9 @@ export function CalorieCard({day}: {day: Day}) {
   const navigation = useNavigation();
   return (
     <Card main>
-      <Touchable testID="calorie-card" onPress={() => navigation.navigate('Meals', {day})}>
+      <Touchable
+        testID="calorie-card"
+        onPress={() => navigation.navigate('Meals', {day})}>
         <CalorieSummary day={day} />
       </Touchable>
       <AddMealButton day={day} />

@@ -9,7 +9,8 @@ import {useHour} from '../../../hooks/today';
 import {CalendarSheet} from './CalendarSheet';
 import {DayRow, WeekdayNames, type DayChoice} from './DayRow';
 
-const partOfDay = (hour: number) => (hour < 4 || hour >= 17 ? 'evening' : hour < 12 ? 'morning' : 'afternoon');
+const partOfDay = (hour: number) =>
+  hour < 4 || hour >= 17 ? 'evening' : hour < 12 ? 'morning' : 'afternoon';
 
 export function DayHeader(choice: DayChoice) {
   const {day, today, onOpen} = choice;
@@ -26,16 +27,31 @@ export function DayHeader(choice: DayChoice) {
           <Text variant="label" tone="quiet">
             {formats.day(day, day === today ? 'long' : 'withYear')}
           </Text>
-          <Heading variant="title">{day === today ? greeting : formats.day(day, 'weekday')}</Heading>
+          <Heading variant="title">
+            {day === today ? greeting : formats.day(day, 'weekday')}
+          </Heading>
         </View>
-        {day !== today && <Chip label={t('backToToday')} onPress={() => onOpen(today)} className="shrink" />}
-        <IconButton variant="plain" icon={CalendarDays} label={t('openDay')} onPress={() => setBrowsing(true)} />
+        {day !== today && (
+          <Chip
+            label={t('backToToday')}
+            onPress={() => onOpen(today)}
+            className="shrink"
+          />
+        )}
+        <IconButton
+          variant="plain"
+          icon={CalendarDays}
+          label={t('openDay')}
+          onPress={() => setBrowsing(true)}
+        />
       </View>
       <View>
         <WeekdayNames week={week} />
         <DayRow {...choice} days={week} />
       </View>
-      {browsing && <CalendarSheet {...choice} onClose={() => setBrowsing(false)} />}
+      {browsing && (
+        <CalendarSheet {...choice} onClose={() => setBrowsing(false)} />
+      )}
     </View>
   );
 }

@@ -15,7 +15,12 @@ export function WeekdayNames({week}: {week: Day[]}) {
   return (
     <View aria-hidden className="flex-row">
       {week.map(day => (
-        <Text key={day} variant="caption" tone="quiet" center className="flex-1">
+        <Text
+          key={day}
+          variant="caption"
+          tone="quiet"
+          center
+          className="flex-1">
           {formats.weekdayColumn(day, textScale)}
         </Text>
       ))}
@@ -24,7 +29,12 @@ export function WeekdayNames({week}: {week: Day[]}) {
 }
 
 /** Seven days as circles. Null leaves a gap. */
-export function DayRow({days, day: opened, today, onOpen}: DayChoice & {days: (Day | null)[]}) {
+export function DayRow({
+  days,
+  day: opened,
+  today,
+  onOpen,
+}: DayChoice & {days: (Day | null)[]}) {
   const formats = useFormats();
   return (
     <View className="flex-row">
@@ -38,7 +48,8 @@ export function DayRow({days, day: opened, today, onOpen}: DayChoice & {days: (D
             disabled={day > today}
             onPress={() => onOpen(day)}
             className={`flex-1 items-center justify-center ${day > today ? 'opacity-50' : ''}`}>
-            <View className={`min-h-[38px] min-w-[38px] items-center justify-center rounded-full ${day === opened ? 'bg-clay' : 'bg-card'}`}>
+            <View
+              className={`min-h-[38px] min-w-[38px] items-center justify-center rounded-full ${day === opened ? 'bg-clay' : 'bg-card'}`}>
               <Text weight="medium" tone={day === opened ? 'card' : 'ink'}>
                 {formats.day(day, 'date')}
               </Text>

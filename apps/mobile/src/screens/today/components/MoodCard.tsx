@@ -11,7 +11,9 @@ export function MoodCard({day, isToday}: {day: Day; isToday: boolean}) {
   const navigation = useNavigation();
   return (
     <View testID="mood-card" className="rounded-card bg-card px-4 pb-3.5 pt-1">
-      <Touchable onPress={() => navigation.navigate('Mood')} className="flex-row items-center gap-2">
+      <Touchable
+        onPress={() => navigation.navigate('Mood')}
+        className="flex-row items-center gap-2">
         <Text variant="subheading" className="flex-1">
           {t(isToday ? 'mood.askToday' : 'mood.askPast')}
         </Text>

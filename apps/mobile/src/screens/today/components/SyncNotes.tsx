@@ -4,7 +4,12 @@ import {View} from 'react-native';
 import {Icon, Notice, Text} from '../../../components';
 import {useOnline} from '../../../hooks/connection';
 import {useFormats} from '../../../hooks/language';
-import {dismissSetAside, useSetAside, useSyncFailing, useUnsentCount} from '../../../hooks/sync';
+import {
+  dismissSetAside,
+  useSetAside,
+  useSyncFailing,
+  useUnsentCount,
+} from '../../../hooks/sync';
 
 function Waiting() {
   const {t} = useTranslation('today');
@@ -30,13 +35,25 @@ export function SetAsideNote() {
   const writes = useSetAside();
   if (writes.length === 0) return null;
   return (
-    <Notice testID="set-aside" message={t('sync.setAside')} action={{label: t('common:close'), onPress: dismissSetAside}}>
+    <Notice
+      testID="set-aside"
+      message={t('sync.setAside')}
+      action={{label: t('common:close'), onPress: dismissSetAside}}>
       {writes.map(({change: {kind, record}}, index) => (
         <Text key={index} variant="label" weight="medium">
           {formats.list([
-            'name' in record ? record.name : t([`sync.kinds.${kind}` as 'sync.kinds.other', 'sync.kinds.other']),
-            ...('kcal' in record ? [t('common:units.kcal', {value: record.kcal})] : []),
-            ...('date' in record && record.date ? [formats.day(record.date)] : []),
+            'name' in record
+              ? record.name
+              : t([
+                  `sync.kinds.${kind}` as 'sync.kinds.other',
+                  'sync.kinds.other',
+                ]),
+            ...('kcal' in record
+              ? [t('common:units.kcal', {value: record.kcal})]
+              : []),
+            ...('date' in record && record.date
+              ? [formats.day(record.date)]
+              : []),
           ])}
         </Text>
       ))}

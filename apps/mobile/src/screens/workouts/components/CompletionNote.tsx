@@ -13,10 +13,18 @@ export function CompletionNote({completed}: {completed: boolean}) {
   const opened = openLevels[openAtStart];
   return (
     completed && (
-      <Notice testID="workout-complete" icon={CircleCheck} tone="olive" message={t('player.complete')} action={{label: t('common:done'), onPress: () => navigation.goBack()}}>
+      <Notice
+        testID="workout-complete"
+        icon={CircleCheck}
+        tone="olive"
+        message={t('player.complete')}
+        action={{label: t('common:done'), onPress: () => navigation.goBack()}}>
         {opened && (
           <Text variant="label" weight="medium">
-            {t('player.opened', {level: t(`levels.${opened.level}`), season: opened.season})}
+            {t('player.opened', {
+              level: t(`levels.${opened.level}`),
+              season: opened.season,
+            })}
           </Text>
         )}
       </Notice>

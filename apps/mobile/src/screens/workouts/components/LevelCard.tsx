@@ -14,7 +14,9 @@ function WorkoutRow({workout, open}: {workout: Workout; open: boolean}) {
   const navigation = useNavigation();
   const titleOf = useWorkoutTitle();
   const progress = useProgramme().progressOf(workout.id);
-  const share = isUnfinished(progress) ? progress!.watchedSec / workout.durationSec : 0;
+  const share = isUnfinished(progress)
+    ? progress!.watchedSec / workout.durationSec
+    : 0;
   const facts = [
     t('minutes', {count: Math.round(workout.durationSec / 60)}),
     !open && t('locked'),
@@ -22,9 +24,17 @@ function WorkoutRow({workout, open}: {workout: Workout; open: boolean}) {
     share > 0 && t('played', {percent: Math.floor(share * 100)}),
   ];
   return (
-    <Touchable testID={workout.id} disabled={!open} onPress={() => navigation.navigate('Player', {workoutId: workout.id})} className="flex-row items-center gap-3">
-      <View aria-hidden className={`h-14 w-14 overflow-hidden rounded-control bg-tint ${open ? '' : 'opacity-50'}`}>
-        {workout.posterUrl !== null && <Image source={{uri: workout.posterUrl}} style={{flex: 1}} />}
+    <Touchable
+      testID={workout.id}
+      disabled={!open}
+      onPress={() => navigation.navigate('Player', {workoutId: workout.id})}
+      className="flex-row items-center gap-3">
+      <View
+        aria-hidden
+        className={`h-14 w-14 overflow-hidden rounded-control bg-tint ${open ? '' : 'opacity-50'}`}>
+        {workout.posterUrl !== null && (
+          <Image source={{uri: workout.posterUrl}} style={{flex: 1}} />
+        )}
       </View>
       <View className="flex-1 gap-0.5">
         <Text tone={open ? 'ink' : 'quiet'}>{titleOf(workout)}</Text>
@@ -33,12 +43,24 @@ function WorkoutRow({workout, open}: {workout: Workout; open: boolean}) {
         </Text>
         {share > 0 && <Bar share={share} tone="olive" />}
       </View>
-      {!open ? <Icon of={Lock} tone="quiet" size={20} /> : progress?.completed ? <Icon of={CircleCheck} tone="olive" size={26} /> : <Icon of={CirclePlay} size={26} />}
+      {!open ? (
+        <Icon of={Lock} tone="quiet" size={20} />
+      ) : progress?.completed ? (
+        <Icon of={CircleCheck} tone="olive" size={26} />
+      ) : (
+        <Icon of={CirclePlay} size={26} />
+      )}
     </Touchable>
   );
 }
 
-export function LevelCard({level, before}: {level: ProgrammeLevel; before?: ProgrammeLevel}) {
+export function LevelCard({
+  level,
+  before,
+}: {
+  level: ProgrammeLevel;
+  before?: ProgrammeLevel;
+}) {
   const {t} = useTranslation('workouts');
   return (
     <Card testID={`level-${level.level}`}>
@@ -46,8 +68,14 @@ export function LevelCard({level, before}: {level: ProgrammeLevel; before?: Prog
         <Heading>{t(`levels.${level.level}`)}</Heading>
         <Text variant="label" tone="quiet" className="shrink">
           {level.open || !before
-            ? t('doneOf', {done: level.completedCount, total: level.workouts.length})
-            : t('opensAfter', {level: t(`levels.${before.level}`), season: before.season})}
+            ? t('doneOf', {
+                done: level.completedCount,
+                total: level.workouts.length,
+              })
+            : t('opensAfter', {
+                level: t(`levels.${before.level}`),
+                season: before.season,
+              })}
         </Text>
       </View>
       {level.workouts.map(workout => (

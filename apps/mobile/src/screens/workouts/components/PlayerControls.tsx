@@ -11,7 +11,13 @@ import type {Playback} from '../../../hooks/playback';
 
 const JUMP_SEC = 10;
 
-export function PlayerControls({playback, durationSec}: {playback: Playback; durationSec: number}) {
+export function PlayerControls({
+  playback,
+  durationSec,
+}: {
+  playback: Playback;
+  durationSec: number;
+}) {
   const {t} = useTranslation('workouts');
   const formats = useFormats();
   const {status, positionSec, watching, seekBy} = playback;
@@ -21,7 +27,12 @@ export function PlayerControls({playback, durationSec}: {playback: Playback; dur
     <View className="gap-2 rounded-card bg-card px-4 py-3">
       <View className="flex-row flex-wrap justify-between gap-x-2">
         <Text variant="caption" tone="quiet" className="shrink">
-          {formats.list([t('played', {percent: Math.floor(share * 100)}), watching.roundCompleted ? t('completed') : t('player.completeAt', {percent: COMPLETE_AT_PERCENT})])}
+          {formats.list([
+            t('played', {percent: Math.floor(share * 100)}),
+            watching.roundCompleted
+              ? t('completed')
+              : t('player.completeAt', {percent: COMPLETE_AT_PERCENT}),
+          ])}
         </Text>
         <Text variant="caption" tone="quiet">
           {`${formats.duration(positionSec)} / ${formats.duration(durationSec)}`}
@@ -29,9 +40,24 @@ export function PlayerControls({playback, durationSec}: {playback: Playback; dur
       </View>
       <Bar share={share} tone="olive" label={t('player.progress')} />
       <View className="flex-row items-center gap-2.5">
-        <IconButton icon={RotateBack} mirror label={t('player.back', {seconds: JUMP_SEC})} onPress={() => seekBy(-JUMP_SEC)} />
-        <Button icon={playing ? Pause : Play} label={t(playing ? 'player.pause' : 'player.play')} onPress={playing ? playback.pause : playback.play} className="flex-1" />
-        <IconButton icon={RotateForward} mirror label={t('player.forward', {seconds: JUMP_SEC})} onPress={() => seekBy(JUMP_SEC)} />
+        <IconButton
+          icon={RotateBack}
+          mirror
+          label={t('player.back', {seconds: JUMP_SEC})}
+          onPress={() => seekBy(-JUMP_SEC)}
+        />
+        <Button
+          icon={playing ? Pause : Play}
+          label={t(playing ? 'player.pause' : 'player.play')}
+          onPress={playing ? playback.pause : playback.play}
+          className="flex-1"
+        />
+        <IconButton
+          icon={RotateForward}
+          mirror
+          label={t('player.forward', {seconds: JUMP_SEC})}
+          onPress={() => seekBy(JUMP_SEC)}
+        />
       </View>
     </View>
   );

@@ -1,0 +1,38 @@
+import {sum} from '@wellness/core';
+
+export function dot(a: Float32Array, b: Float32Array): number {
+  let total = 0;
+  for (let at = 0; at < a.length; at++) total += a[at]! * b[at]!;
+  return total;
+}
+
+export function unit(vector: Float32Array): Float32Array {
+  const length = Math.sqrt(dot(vector, vector));
+  return vector.map(value => value / length);
+}
+
+export function weightedSum(
+  vectors: Float32Array[],
+  weights: ArrayLike<number> = vectors.map(() => 1 / vectors.length),
+): Float32Array {
+  const total = new Float32Array(vectors[0]!.length);
+  vectors.forEach((vector, index) => {
+    const weight = weights[index]!;
+    for (let at = 0; at < total.length; at++)
+      total[at]! += weight * vector[at]!;
+  });
+  return total;
+}
+
+export function rowsOf(values: Float32Array, width: number): Float32Array[] {
+  return Array.from({length: values.length / width}, (_, row) =>
+    values.subarray(row * width, (row + 1) * width),
+  );
+}
+
+export function softmax(scores: number[]): number[] {
+  const top = Math.max(...scores);
+  const weights = scores.map(score => Math.exp(score - top));
+  const total = sum(weights);
+  return weights.map(weight => weight / total);
+}

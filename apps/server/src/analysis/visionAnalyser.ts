@@ -1,0 +1,149 @@
+import {LIMITS, MEAL_RANGES} from '@wellness/core';
+import {z} from 'zod';
+import {searchCatalogue} from '../foods/search';
+import {HttpError} from '../http/errors';
+import {
+  explain,
+  MOST_ALTERNATIVES,
+  type Analyser,
+  type Helping,
+  type Reading,
+} from './analyser';
+import {renderJpeg} from './photo';
+
+/** The operator's own vision-language server, with what users are told of it. */
+export interface VisionServer {
+  url: string;
+  model: string;
+  recipient: string;
+  retention: string;
+  recipientAr?: string;
+  retentionAr?: string;
+}
+
+const MOST_ITEMS = 12;
+const MOST_REPLY_TOKENS = 1000;
+const INSTRUCTION = `List each food or drink in this photo with its edible weight in grams, the main one first.
+Use short, plain English names. Give a known dish, such as koshari or pizza, as one item under its own name.
+If there is nothing to eat or drink, give no items.
+Reply with JSON only: {"items": [{"name": "...", "grams": 0}]}`;
+
+const listSchema = z.object({
+  items: z
+    .array(
+      z.object({
+        name: z.string().min(1).max(LIMITS.queryLength),
+        grams: z.number().positive().max(MEAL_RANGES.grams.max),
+      }),
+    )
+    .max(MOST_ITEMS),
+});
+const choiceSchema = z.object({message: z.object({content: z.string()})});
+const completionSchema = z.object({
+  choices: z.tuple([choiceSchema], z.unknown()),
+});
+
+/** The error never quotes the reply, which describes someone's photo. */
+function parseReply<Reply>(schema: z.ZodType<Reply>, text: string): Reply {
+  try {
+    return schema.parse(JSON.parse(text));
+  } catch {
+    throw new Error('its reply was not the JSON that was asked for');
+  }
+}
+
+/** Takes the server's root, its API's base or the endpoint itself. */
+function completionsUrl(address: string): URL {
+  const url = new URL(address);
+  const base = url.pathname.replace(/\/+$/, '') || '/v1';
+  url.pathname = base.replace(/(\/chat\/completions)?$/, '/chat/completions');
+  return url;
+}
+
+async function listFoods(
+  {url, model}: VisionServer,
+  jpeg: Buffer,
+  signal: AbortSignal,
+) {
+  const image = `data:image/jpeg;base64,${jpeg.toString('base64')}`;
+  const reply = await fetch(completionsUrl(url), {
+    method: 'POST',
+    headers: {'content-type': 'application/json'},
+    // Users agreed to this recipient and no other.
+    redirect: 'error',
+    signal,
+    body: JSON.stringify({
+      model,
+      temperature: 0,
+      max_tokens: MOST_REPLY_TOKENS,
+      messages: [
+        {
+          role: 'user',
+          content: [
+            {type: 'image_url', image_url: {url: image}},
+            {type: 'text', text: INSTRUCTION},
+          ],
+        },
+      ],
+      response_format: {
+        type: 'json_schema',
+        json_schema: {name: 'meal', schema: z.toJSONSchema(listSchema)},
+      },
+    }),
+  });
+  const body = await reply.text();
+  if (!reply.ok) throw new Error(`it answered ${reply.status}`);
+  const {content} = parseReply(completionSchema, body).choices[0].message;
+  const bare = content.replace(/^.*<\/think>|```(json)?/gs, '');
+  return parseReply(listSchema, bare).items;
+}
+
+function matchCatalogue(listed: z.infer<typeof listSchema>['items']): Reading {
+  const matches = listed
+    .map(({name, grams}) =>
+      searchCatalogue(name, MOST_ALTERNATIVES + 1).map(food => ({food, grams})),
+    )
+    .filter(hits => hits.length > 0);
+  if (!matches[0]) throw new Error('it named no food that the catalogue has');
+
+  const items = new Map<string, Helping>();
+  for (const {food, grams} of matches.map(hits => hits[0]!)) {
+    items.set(food.id, {food, grams: grams + (items.get(food.id)?.grams ?? 0)});
+  }
+  return {
+    items: [...items.values()],
+    alternatives: matches[0].filter(({food}) => !items.has(food.id)),
+    unsure: matches.length < listed.length,
+  };
+}
+
+export function visionAnalyser(
+  server: VisionServer,
+  report: (line: string) => void,
+): Analyser {
+  return {
+    concurrency: 4,
+    async read(photo, signal) {
+      const jpeg = await renderJpeg(photo);
+      const timeout = AbortSignal.timeout(LIMITS.analysisTimeoutMs);
+      try {
+        const listed = await listFoods(
+          server,
+          jpeg,
+          signal ? AbortSignal.any([signal, timeout]) : timeout,
+        );
+        return listed.length === 0 ? null : matchCatalogue(listed);
+      } catch (error) {
+        signal?.throwIfAborted();
+        report(
+          `The vision server failed: ${timeout.aborted ? 'it took too long' : explain(error)}`,
+        );
+        throw new HttpError(
+          502,
+          'analysis_failed',
+          'The vision server gave no usable answer.',
+        );
+      }
+    },
+  };
+}

@@ -1,0 +1,21 @@
+import type {Segment} from '@wellness/core';
+import {contentPath} from '../../paths';
+
+export const FRAME_RATE = 24;
+export const PREVIEW_SEC = 10;
+/** Every move's loop fits this a whole number of times, so no repetition is cut short. */
+export const WORK_STEP_SEC = 10;
+/** One breath of the resting figure. */
+export const REST_STEP_SEC = 5;
+
+const REST_CLIP = contentPath('workouts', 'clips', 'rest.mp4');
+
+export function clipPath(phase: Segment['phase'], moveId: string): string {
+  return phase === 'rest'
+    ? REST_CLIP
+    : contentPath('workouts', 'clips', `${moveId}.${phase}.mp4`);
+}
+
+export function posterPath(moveId: string): string {
+  return contentPath('workouts', 'posters', `${moveId}.jpg`);
+}

@@ -1,0 +1,71 @@
+import {dirname, extname} from 'node:path';
+import {LEVELS, type Workout, type WorkoutCatalogue} from '@wellness/core';
+import {readCatalogueFile} from '../readCatalogueFile';
+import {
+  catalogueSchema,
+  type Film,
+  type MediaSource,
+  placeOf,
+  type Routine,
+} from './catalogueSchema';
+import {clipPath, posterPath} from './clips';
+import {segmentsOf} from './timeline';
+import type {VideoCache} from './videoCache';
+
+export const MEDIA_PATH = '/media/workouts';
+
+const inProgrammeOrder = (a: Workout, b: Workout) =>
+  a.season - b.season ||
+  LEVELS.indexOf(a.level) - LEVELS.indexOf(b.level) ||
+  a.order - b.order;
+
+/** The catalogue as the app gets it, and the file behind each media name in it. */
+export function loadLibrary(catalogueFile: string, videos: VideoCache) {
+  const media = new Map<string, () => string | Promise<string>>();
+
+  function publish(name: string, source: MediaSource): string {
+    if ('url' in source) return source.url;
+    const fileName = name + extname(source.file);
+    media.set(fileName, () => source.file);
+    return `${MEDIA_PATH}/${fileName}`;
+  }
+
+  const filmed = (id: string, {video, poster, durationSec}: Film) => ({
+    videoUrl: publish(id, video),
+    posterUrl: poster ? publish(`${id}-poster`, poster) : null,
+    durationSec,
+    segments: [],
+  });
+
+  function animated(id: string, routine: Routine) {
+    const segments = segmentsOf(routine);
+    const cuts = segments.map(({phase, moveId, startSec, endSec}) => ({
+      clip: clipPath(phase, moveId),
+      seconds: endSec - startSec,
+    }));
+    media.set(`${id}.mp4`, () => videos.fileOf(cuts));
+    return {
+      // The version stops a player mixing cached ranges of an old video with a new one.
+      videoUrl: `${MEDIA_PATH}/${id}.mp4?v=${videos.versionOf(cuts)}`,
+      posterUrl: publish(`${id}-poster`, {file: posterPath(routine.poster)}),
+      durationSec: segments.at(-1)!.endSec,
+      segments,
+    };
+  }
+
+  const entries = readCatalogueFile(
+    catalogueFile,
+    catalogueSchema(dirname(catalogueFile)),
+  );
+  const catalogue: WorkoutCatalogue = {
+    workouts: entries.workouts
+      .map(({routine, film, ...entry}) => ({
+        ...entry,
+        ...placeOf(entry.id),
+        ...(film ? filmed(entry.id, film) : animated(entry.id, routine!)),
+      }))
+      .sort(inProgrammeOrder),
+    moves: entries.moves,
+  };
+  return {catalogue, media};
+}

@@ -1,0 +1,64 @@
+import fc from 'fast-check';
+import {expect, test} from 'vitest';
+import {scoreSearch} from '../../../../tools/foods/scoreSearch';
+import {loadFoodCatalogue} from '../../src/foods/catalogue';
+import {searchCatalogue} from '../../src/foods/search';
+import {packagePath} from '../../src/paths';
+
+const foods = loadFoodCatalogue();
+const first = query => searchCatalogue(query, 1)[0]?.id;
+
+test.each([
+  ['white-rice', ['أرز', 'ارز', 'رز', 'الأَرُزّ', 'ﺍﺭﺯ', '\u200fرز ', 'RICE']],
+  ['boiled-egg', ['egg', 'eggs', 'بيضة', 'بـيـض', 'بیض', 'بيضتين', '٢ بيض']],
+  ['cooked-beef', ['لحمه', 'لحمة', 'اللحوم']],
+  ['rice-pudding', ['رز بلبن', 'أرز بالحليب', 'رز بلحليب', 'pudding rice']],
+  ['tabbouleh', ['tabouli', 'taboula', 'tabb']],
+  ['tomato', ['tomatoe', 'tomatoes', 'tmoato', 'بندورة', 'tamatem']],
+  ['vanilla-ice-cream', ['icecream', 'ايسكريم']],
+  ['grilled-chicken-breast', ['grilled chicken breast with herbs']],
+])('%s comes first however it is written', (id, queries) => {
+  expect(queries.filter(query => first(query) !== id)).toEqual([]);
+});
+
+test.each(['', '  ', '?!', '🍽️', 'laptop', 'grilled xyzzy', 'constructor'])(
+  'finds nothing for %j',
+  query => expect(searchCatalogue(query, 5)).toEqual([]),
+);
+
+test('each name finds its food first, and each alias in the first three', () => {
+  const lost = foods.flatMap(food => [
+    ...[food.nameEn, food.nameAr].filter(name => first(name) !== food.id),
+    ...food.aliases.filter(alias => !searchCatalogue(alias, 3).includes(food)),
+  ]);
+  expect(lost).toEqual([]);
+});
+
+test('each tuning query has a right food in the first three', () => {
+  const results = scoreSearch(packagePath('tools/foods/queries/tuning.csv'));
+  expect(results.filter(result => result.rank === 0)).toEqual([]);
+});
+
+test('vowel marks, tatweel and casual spelling change no result', () => {
+  const mark = fc.constantFrom('\u064e', '\u0650', '\u0651', '\u0640');
+  fc.assert(
+    fc.property(fc.constantFrom(...foods), mark, ({nameAr}, extra) => {
+      const casual = nameAr
+        .replace(/[أإآ]/g, 'ا')
+        .replaceAll('ة', 'ه')
+        .replace(/\p{L}/gu, letter => letter + extra);
+      expect(searchCatalogue(casual, 5)).toEqual(searchCatalogue(nameAr, 5));
+    }),
+  );
+});
+
+test('any text gives distinct foods within the limit', () => {
+  const text = fc.oneof(fc.string(), fc.string({unit: 'binary'}));
+  fc.assert(
+    fc.property(text, fc.nat(20), (query, limit) => {
+      const found = searchCatalogue(query, limit);
+      expect(found.length).toBeLessThanOrEqual(limit);
+      expect(new Set(found).size).toBe(found.length);
+    }),
+  );
+});

@@ -1,0 +1,19 @@
+import type {Motion} from '../rig/pose';
+import {BACK} from './back';
+import {CARDIO} from './cardio';
+import {CORE} from './core';
+import {GENTLE} from './gentle';
+import {LEGS} from './legs';
+import {PUSH} from './push';
+
+export {RESTING} from './gentle';
+
+/** By the move's id in the workout catalogue. */
+export const MOTIONS: Record<string, Motion> = {
+  ...CARDIO,
+  ...LEGS,
+  ...PUSH,
+  ...CORE,
+  ...BACK,
+  ...GENTLE,
+};
