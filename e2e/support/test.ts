@@ -22,6 +22,8 @@ interface PhoneOptions {
   now?: string;
   textScale?: number;
   context?: BrowserContextOptions;
+  /** A server of the journey's own, in place of the shared one. */
+  at?: Server;
 }
 
 interface Fixtures {
@@ -45,16 +47,10 @@ export const test = base.extend<Fixtures, {server: Server}>({
     // eslint-disable-next-line no-empty-pattern
     async ({}, use) => {
       const DATA_DIR = await mkdtemp(join(tmpdir(), 'rifq-e2e-'));
-      const {HOME, XDG_CACHE_HOME, MODEL_DIR, WEB_DIR, NODE_EXTRA_CA_CERTS} =
-        process.env;
-      const server = await spawnServer({
-        HOME,
-        XDG_CACHE_HOME,
-        MODEL_DIR,
-        WEB_DIR,
-        NODE_EXTRA_CA_CERTS,
-        DATA_DIR,
-      });
+      const server = await spawnServer(
+        {DATA_DIR, WEB_DIR: process.env.WEB_DIR},
+        'e2e/support/serverWithoutModel.ts',
+      );
       await use(server);
       await server.stop();
       await rm(DATA_DIR, {recursive: true});
@@ -71,6 +67,7 @@ export const test = base.extend<Fixtures, {server: Server}>({
         now = NOW,
         textScale = usual.textScale,
         context,
+        at = server,
       } = {}) => {
         const browserContext = await browser.newContext({
           locale: locale === 'ar' ? 'ar-EG' : 'en-GB',
@@ -86,8 +83,8 @@ export const test = base.extend<Fixtures, {server: Server}>({
           });
         }
         await page.clock.setSystemTime(new Date(now));
-        await page.goto(server.url);
-        phones.push(new Phone(page, locale, server.printed));
+        await page.goto(at.url);
+        phones.push(new Phone(page, locale, at.printed));
         return phones.at(-1)!;
       },
     );
