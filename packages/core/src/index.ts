@@ -3,6 +3,7 @@ export * from './days';
 export * from './diary';
 export * from './foods';
 export * from './limits';
+export * from './meals';
 export * from './numbers';
 export * from './products';
 export * from './records';
