@@ -1,1 +1,2 @@
-export {};
+export * from './fasting';
+export * from './reminderFit';
