@@ -15,7 +15,7 @@ import {isProduction} from './settings';
 import {syncRoutes} from './sync/routes';
 
 export async function createApp(services: Services): Promise<Express> {
-  const {settings, db, log} = services;
+  const {settings, db, gate, log} = services;
   const app = express();
   app.set('trust proxy', settings.TRUSTED_PROXIES);
 
@@ -32,8 +32,13 @@ export async function createApp(services: Services): Promise<Express> {
   app.use(authRoutes(services));
   app.use(accountRoutes(services));
   app.use(mealRoutes(services));
+  app.use('/foods', gate.membersOnly);
   app.use(
-    foodRoutes({fdcApiKey: settings.FDC_API_KEY, fdcUrl: settings.FDC_URL}),
+    foodRoutes({
+      fdcApiKey: settings.FDC_API_KEY,
+      fdcUrl: settings.FDC_URL,
+      log,
+    }),
   );
   app.use(
     workoutRoutes({

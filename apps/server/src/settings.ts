@@ -1,6 +1,6 @@
-import {homedir} from 'node:os';
-import {join, resolve} from 'node:path';
+import {resolve} from 'node:path';
 import {z} from 'zod';
+import {defaultModelDir} from './analysis/modelDir';
 import {packagePath} from './paths';
 
 const text = z.string();
@@ -44,7 +44,7 @@ const settingsSchema = z.object({
   ANALYSES_PER_HOUR: whole(1, 1e9).default(60),
   FDC_API_KEY: text.optional(),
   FDC_URL: address('http', 'https').optional(),
-  MODEL_DIR: path.prefault(join(homedir(), '.cache', 'rifq', 'models')),
+  MODEL_DIR: path.prefault(defaultModelDir),
   VISION_URL: address('http', 'https').optional(),
   VISION_MODEL: text.optional(),
   VISION_RECIPIENT: text.optional(),

@@ -41,6 +41,12 @@ export async function findAccount(query: Query, id: string) {
   return row;
 }
 
+/** Like `findAccount`, for a caller that needs no column of it. */
+export async function confirmAccount(query: Query, id: string) {
+  const [row] = await query('SELECT FROM users WHERE id = $1', [id]);
+  return row;
+}
+
 /** The caller holds the lock on the address's sign-in code, so two cannot create it at once. */
 export async function findOrCreateAccount(
   query: Query,

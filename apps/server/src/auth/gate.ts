@@ -1,6 +1,7 @@
 import type {User} from '@wellness/core';
-import type {Request} from 'express';
+import type {Request, RequestHandler} from 'express';
 import {
+  confirmAccount,
   findAccount,
   presentAccount,
   wasDeleted,
@@ -57,5 +58,10 @@ export function createGate(
     return present(await asCaller(request, id => findAccount(query, id)));
   }
 
-  return {asCaller, caller, present};
+  const membersOnly: RequestHandler = async (request, _response, next) => {
+    await asCaller(request, id => confirmAccount(query, id));
+    next();
+  };
+
+  return {asCaller, caller, membersOnly, present};
 }
