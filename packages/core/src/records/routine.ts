@@ -18,6 +18,8 @@ export type Favourite = z.infer<typeof favouriteSchema>;
 export const paceSchema = z.object({
   ...recordFields,
   pace: z.enum(['starting', 'routine', 'skipped']),
+  /** Set when someone with a routine starts again: stages count from this day. */
+  restartedOn: daySchema.nullable().default(null),
 });
 export type Pace = z.infer<typeof paceSchema>['pace'];
 
@@ -36,10 +38,11 @@ export const fastingSchema = z.object({
 });
 export type Fasting = z.infer<typeof fastingSchema>;
 
-/** "Not now" for the suggestion that `id` names, last said on `date`. */
+/** The answer to the suggestion that `id` names, last given on `date`. */
 export const dismissalSchema = z.object({
   ...recordFields,
   date: daySchema,
-  times: wholeWithin({min: 1, max: 100_000}),
+  /** How often in a row the answer was "Not now". 0 once it is taken up. */
+  times: wholeWithin({min: 0, max: 100_000}),
 });
 export type Dismissal = z.infer<typeof dismissalSchema>;

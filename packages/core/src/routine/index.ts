@@ -1,2 +1,13 @@
+export * from './achievements';
 export * from './fasting';
+export * from './goalAdvice';
+export * from './guidance';
+export * from './lookBack';
+export * from './patterns';
+export * from './quickMeals';
 export * from './reminderFit';
+export {ENTERED_HABITS, hasTried} from './runs';
+export type {GuidanceFacts, SmallStep} from './smallSteps';
+export * from './stages';
+export * from './streaks';
+export * from './workoutWeek';
