@@ -1,1 +1,111 @@
-export function useReminderUpkeep(): void {}
+import {useNavigation} from '@react-navigation/native';
+import {useQuery} from '@tanstack/react-query';
+import {
+  planReminders,
+  reminderChoice,
+  type ReminderCategory,
+  type ReminderChoice,
+} from '@wellness/core';
+import {useEffect, useMemo} from 'react';
+import {queryClient} from '../api/queryCache';
+import {i18n} from '../i18n';
+import {registerThisPhone} from '../lib/push';
+import {
+  allowReminders,
+  askToRemindOnce,
+  onReminderTap,
+  reminderPermission,
+  scheduleReminders,
+} from '../lib/reminders';
+import {showToast} from '../lib/toast';
+import {store} from '../state/store';
+import {useOnline} from './connection';
+import {save, useRecords} from './diary';
+import {useLocale} from './language';
+import {currentDay} from './today';
+
+export {CAN_REMIND} from '../lib/reminders';
+
+const PERMISSION_KEY = ['device', 'notifications'];
+
+const reportFailure = () => showToast(i18n.t('reminders:notScheduled'));
+
+export function useReminder(category: ReminderCategory) {
+  const choice = reminderChoice(useRecords('reminder'), category);
+  const change = (changes: Partial<ReminderChoice>) =>
+    save({kind: 'reminder', record: {id: category, ...choice, ...changes}});
+  return {...choice, change};
+}
+
+export function useReminderRoutine() {
+  const fasting = useRecords('fasting');
+  const workoutWeekdays = useRecords('workoutWeek')[0]?.weekdays ?? null;
+  return useMemo(
+    () => ({fasting, workoutWeekdays}),
+    [fasting, workoutWeekdays],
+  );
+}
+
+/** The system asks when the first reminder is switched on, or arrives from another phone. */
+export function useReminderPermission() {
+  const wanted = useRecords('reminder').some(({enabled}) => enabled);
+  const {data, dataUpdatedAt} = useQuery({
+    queryKey: PERMISSION_KEY,
+    queryFn: () => askToRemindOnce().then(reminderPermission),
+    enabled: wanted,
+    staleTime: 0,
+    networkMode: 'always',
+  });
+  return {wanted, permission: data, checkedAt: dataUpdatedAt};
+}
+
+export function openReminderSettings(category?: ReminderCategory) {
+  return allowReminders(category).then(
+    () => queryClient.refetchQueries({queryKey: PERMISSION_KEY}),
+    reportFailure,
+  );
+}
+
+function useScheduling() {
+  const settings = useRecords('reminder');
+  const routine = useReminderRoutine();
+  const locale = useLocale();
+  const online = useOnline();
+  const {wanted, permission, checkedAt} = useReminderPermission();
+  const ringing = wanted && permission?.allowed;
+
+  // Permission is checked at each return to the app, and scheduling then mends a change of clock or zone.
+  useEffect(() => {
+    if (ringing === undefined) return;
+    scheduleReminders(() =>
+      ringing && store.getState().account.user
+        ? planReminders(settings, routine, new Date())
+        : [],
+    ).catch(reportFailure);
+  }, [settings, routine, locale, ringing, checkedAt]);
+
+  useEffect(() => {
+    // Reminders do not depend on it, and the next launch tries again.
+    if (ringing && online) registerThisPhone().catch(() => {});
+  }, [ringing, online]);
+}
+
+function useOpeningOnTap() {
+  const navigation = useNavigation();
+  useEffect(() => {
+    const openTab = (screen: 'Today' | 'Workouts') =>
+      navigation.navigate('Tabs', {screen}, {pop: true});
+    const open = {
+      water: () => navigation.navigate('Water', {}),
+      meals: () => navigation.navigate('Meals', {day: currentDay()}),
+      workouts: () => openTab('Workouts'),
+      summary: () => openTab('Today'),
+    };
+    return onReminderTap(category => open[category]());
+  }, [navigation]);
+}
+
+export function useReminderUpkeep(): void {
+  useScheduling();
+  useOpeningOnTap();
+}

@@ -1,2 +1,53 @@
-export function useStepUpkeep(): void {}
-export async function refreshSteps(): Promise<void> {}
+import {queryOptions, useQuery} from '@tanstack/react-query';
+import type {Day} from '@wellness/core';
+import {queryClient} from '../api/queryCache';
+import {i18n} from '../i18n';
+import {healthStore} from '../lib/health';
+import {askForSteps, readSteps, type StepAccess} from '../lib/health/readSteps';
+import {showToast} from '../lib/toast';
+import {useLogged} from './diary';
+import {useProfile} from './profile';
+import {currentDay, useToday} from './today';
+
+export const HEALTH_STORE_NAME = healthStore.name;
+
+const stepsQuery = queryOptions({
+  queryKey: ['device', 'steps'],
+  queryFn: () => readSteps(currentDay()),
+  networkMode: 'always',
+  refetchOnWindowFocus: 'always',
+});
+
+/** Reads steps when the app opens and whenever it comes to the front. */
+export function useStepUpkeep(): void {
+  useQuery({...stepsQuery, notifyOnChangeProps: []});
+}
+
+/** Never rejects: a failure shows through `useStepReadFailed`. */
+export function refreshSteps(): Promise<void> {
+  return queryClient.refetchQueries({queryKey: stepsQuery.queryKey});
+}
+
+export function useStepAccess(): StepAccess | 'checking' {
+  const {data, isError} = useQuery(stepsQuery);
+  return data ?? (isError ? 'noData' : 'checking');
+}
+
+export const useStepReadFailed = () => useQuery(stepsQuery).isError;
+
+/** `steps` is null when unknown. Today's count is known only while the store can be read. */
+export function useSteps(day: Day) {
+  const access = useStepAccess();
+  let steps = useLogged(day, 'steps');
+  if (day === useToday() && access !== 'checking')
+    steps = access === 'connected' ? (steps ?? 0) : null;
+  return {access, steps, goal: useProfile(day).stepGoal};
+}
+
+const reportNotOpened = () => showToast(i18n.t('activity:notOpened'));
+
+export const connectSteps = () =>
+  askForSteps().then(refreshSteps, reportNotOpened);
+
+export const openStepSettings = () =>
+  healthStore.openSettings().catch(reportNotOpened);

@@ -1,1 +1,2 @@
-export {};
+export * from './plan';
+export * from './settings';

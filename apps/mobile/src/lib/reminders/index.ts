@@ -1,0 +1,5 @@
+export * from './permission';
+export * from './schedule';
+export * from './taps';
+
+export const CAN_REMIND: boolean = true;
