@@ -6,6 +6,7 @@ import {healthStore} from '../lib/health';
 import {askForSteps, readSteps, type StepAccess} from '../lib/health/readSteps';
 import {showToast} from '../lib/toast';
 import {useLogged} from './diary';
+import {useFormats} from './language';
 import {useProfile} from './profile';
 import {currentDay, useToday} from './today';
 
@@ -35,13 +36,21 @@ export function useStepAccess(): StepAccess | 'checking' {
 
 export const useStepReadFailed = () => useQuery(stepsQuery).isError;
 
-/** `steps` is null when unknown. Today's count is known only while the store can be read. */
+/** Today's count is known only while the store can be read. Earlier days keep what was read. */
 export function useSteps(day: Day) {
   const access = useStepAccess();
+  const formats = useFormats();
+  const goal = useProfile(day).stepGoal;
   let steps = useLogged(day, 'steps');
   if (day === useToday() && access !== 'checking')
     steps = access === 'connected' ? (steps ?? 0) : null;
-  return {access, steps, goal: useProfile(day).stepGoal};
+  return {
+    access,
+    goal,
+    known: steps !== null,
+    figure: steps === null ? '—' : formats.number(steps),
+    share: (steps ?? 0) / goal,
+  };
 }
 
 const reportNotOpened = () => showToast(i18n.t('activity:notOpened'));

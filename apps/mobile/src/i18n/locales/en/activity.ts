@@ -5,8 +5,7 @@ export const activity = {
   ofGoal: 'of {{goal}}',
   goal: 'Your goal is {{goal}}',
   week: 'Last 7 days',
-  stores: {healthConnect: 'Health Connect', appleHealth: 'Apple Health'},
-  source: 'Read from {{store}}. Your steps stay on this phone.',
+  aboutChart: 'The dashed line is your goal. Your steps stay on this phone.',
   notOpened: 'That could not be opened. Please try your phone’s settings.',
   readFailed: 'Your steps could not be read just now.',
   card: {
@@ -21,7 +20,7 @@ export const activity = {
   unasked: {
     title: 'See your steps here',
     message:
-      'Rifq reads your daily step count from {{store}} to show your progress. It reads nothing else and changes nothing, and your steps stay on this phone.',
+      'Rifq reads your daily step count from your phone’s health store to show your progress. It reads nothing else and changes nothing, and your steps stay on this phone.',
     action: 'Connect steps',
   },
   denied: {

@@ -1,1 +1,42 @@
-export const reports = {};
+export const reports = {
+  week: {
+    title: 'Weekly report',
+    about: 'The last seven days. A dashed line marks your goal.',
+    empty: 'Nothing logged this week yet',
+  },
+  month: {title: 'Monthly summary', empty: 'Nothing logged in this month'},
+  emptyHint: 'Your meals, water, steps, mood and workouts add up here.',
+  nothing: 'Nothing recorded',
+  names: {
+    calories: 'Calories',
+    water: 'Water',
+    steps: 'Steps',
+    mood: 'Mood',
+    workouts: 'Workouts',
+  },
+  notes: {
+    calories: 'Average of {{days}}, against a target of {{target}}.',
+    water: 'Average of {{days}}.',
+    steps: 'Average of {{days}}.',
+    mood: 'Average of {{days}}.',
+    workouts: '{{minutes}} in all, on {{days}}.',
+  },
+  goalReached: 'Goal reached on {{days}}.',
+  counts: {
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
+    minutes_one: '{{count}} minute',
+    minutes_other: '{{count}} minutes',
+    steps_one: '{{count}} step',
+    steps_other: '{{count}} steps',
+    workouts_one: '{{count}} workout',
+    workouts_other: '{{count}} workouts',
+  },
+  spokenDay: '{{day}}: {{value}}',
+  spokenDayWithGoal: '{{day}}: {{value}} of {{goal}}',
+  crash: {
+    title: 'Something went wrong',
+    message: 'This screen could not be shown. Everything you saved is safe.',
+    action: 'Back to the start',
+  },
+};

@@ -1,0 +1,40 @@
+import {REMINDER_CATEGORIES} from '@wellness/core';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import {useTranslation} from 'react-i18next';
+import {Notice, Screen, Text} from '../../components';
+import {
+  CAN_REMIND,
+  openReminderSettings,
+  useReminderPermission,
+} from '../../hooks/reminders';
+import {ReminderCard} from './components/ReminderCard';
+
+export function RemindersScreen() {
+  const {t} = useTranslation('reminders');
+  const {wanted, permission} = useReminderPermission();
+  const denied = CAN_REMIND && wanted && permission?.allowed === false;
+  return (
+    <Screen title={t('title')}>
+      <Text variant="label" className="px-2">
+        {t('intro')}
+      </Text>
+      {!CAN_REMIND && <Notice icon={Smartphone} message={t('browser')} />}
+      {denied && (
+        <Notice
+          icon={BellOff}
+          message={t('denied')}
+          action={{label: t('allow'), onPress: openReminderSettings}}
+        />
+      )}
+      {REMINDER_CATEGORIES.map(category => (
+        <ReminderCard
+          key={category}
+          category={category}
+          denied={denied}
+          muted={!denied && permission?.muted.includes(category) === true}
+        />
+      ))}
+    </Screen>
+  );
+}
