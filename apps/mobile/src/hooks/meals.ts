@@ -33,6 +33,21 @@ export function saveMeals(meals: readonly MealDraft[]): Promise<boolean> {
   return save(...meals.map(record => ({kind: 'meal' as const, record})));
 }
 
+/** Saves each serving as a meal. The first takes the place of `replaced`, if one is being edited. */
+export function savePlate(
+  servings: readonly Serving[],
+  date: Day,
+  mealType: MealType,
+  replaced?: Meal,
+): Promise<boolean> {
+  const kept = replaced && {id: replaced.id, createdAt: replaced.createdAt};
+  return saveMeals(
+    newMeals(servings, date, mealType).map((meal, index) =>
+      index === 0 ? {...meal, ...kept} : meal,
+    ),
+  );
+}
+
 export function removeMeals(meals: readonly MealDraft[]): Promise<boolean> {
   return save(
     ...meals.map(record => ({

@@ -8,7 +8,8 @@ interface AccountStatus {
   unsentRevocationAt: string | null;
 }
 
-export type ConsentState = 'unasked' | 'granted' | 'revoked';
+/** `outdated` is a grant to a disclosure that the server has since replaced. */
+export type ConsentState = 'unasked' | 'granted' | 'outdated' | 'revoked';
 
 const initialState: AccountStatus = {user: null, unsentRevocationAt: null};
 
@@ -38,7 +39,8 @@ export const account = createSlice({
   selectors: {
     consentState({user, unsentRevocationAt}): ConsentState {
       if (unsentRevocationAt ?? user?.aiConsentRevokedAt) return 'revoked';
-      return user?.aiConsent ? 'granted' : 'unasked';
+      if (user?.aiConsent) return 'granted';
+      return user?.aiConsentAt ? 'outdated' : 'unasked';
     },
   },
 });

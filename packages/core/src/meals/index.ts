@@ -1,1 +1,6 @@
+export * from './estimateReply';
+export * from './jpeg';
 export * from './mealTime';
+export * from './photoFile';
+export * from './plate';
+export * from './plateItem';

@@ -1,0 +1,156 @@
+import {usePreventRemove} from '@react-navigation/native';
+import {
+  foodItem,
+  manualItem,
+  MEAL_TYPES,
+  type Day,
+  type Meal,
+  type PlateItem,
+  type PlateSpot,
+  type ShowNumber,
+} from '@wellness/core';
+import Plus from 'lucide-react-native/icons/plus';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Button,
+  Card,
+  Chips,
+  ErrorText,
+  LeaveGuard,
+  Screen,
+} from '../../../../components';
+import {useMealTypeLabel, useUsualMealType} from '../../../../hooks/fasting';
+import {useFormats} from '../../../../hooks/language';
+import {savePlate} from '../../../../hooks/meals';
+import type {MealPhoto} from '../../../../lib/photo/contract';
+import {FavouriteButton} from '../../../routine/FavouriteButton';
+import {FoodFinder} from '../FoodFinder';
+import {OtherDayNote} from '../OtherDayNote';
+import {AmountCard} from './AmountCard';
+import {FiguresCard} from './FiguresCard';
+import {NameCard} from './NameCard';
+import {PlateCard} from './PlateCard';
+import {SaveButton} from './SaveButton';
+import {usePlate} from './usePlate';
+import {WhichDishCard} from './WhichDishCard';
+
+interface FinderProps {
+  title: string;
+  onFound: (item: PlateItem) => void;
+  onBack: () => void;
+}
+
+/** Search in place of the form. Every kind of Back returns to the form. */
+function ItemFinder({title, onFound, onBack}: FinderProps) {
+  const {editable} = useFormats();
+  usePreventRemove(true, onBack);
+  return (
+    <FoodFinder
+      title={title}
+      onPick={food => onFound(foodItem(food, editable))}
+      onManual={name => onFound(manualItem(name))}
+    />
+  );
+}
+
+interface Props {
+  title: string;
+  day: Day;
+  start: (show: ShowNumber) => PlateSpot[];
+  photo?: MealPhoto;
+  /** Asks which dish it is before showing any figures to save. */
+  unsure?: boolean;
+  editing?: Meal;
+}
+
+export function MealForm({title, day, start, photo, unsure, editing}: Props) {
+  const {t} = useTranslation('meals');
+  const plate = usePlate(start);
+  const labelOf = useMealTypeLabel(day);
+  const usualType = useUsualMealType(day);
+  const [presetType] = useState(editing?.mealType ?? usualType);
+  const [mealType, setMealType] = useState(presetType);
+  const [searchingTo, setSearchingTo] = useState<'add' | 'swap'>();
+  const [refused, setRefused] = useState(false);
+
+  if (searchingTo) {
+    return (
+      <ItemFinder
+        title={t(`search.${searchingTo}`)}
+        onBack={() => setSearchingTo(undefined)}
+        onFound={item => {
+          plate[searchingTo](item);
+          setSearchingTo(undefined);
+          setRefused(false);
+        }}
+      />
+    );
+  }
+
+  const {current, entries} = plate;
+  const choice = {onSwap: plate.swap, onSearch: () => setSearchingTo('swap')};
+  if (photo && unsure && !plate.changed) {
+    return (
+      <Screen key="question" title={title}>
+        <WhichDishCard photo={photo} spot={current} {...choice} />
+        <LeaveGuard unsaved />
+      </Screen>
+    );
+  }
+
+  const unfinished = entries.find(entry => !entry.serving);
+  async function save() {
+    if (!unfinished) {
+      const servings = entries.map(entry => entry.serving!);
+      return savePlate(servings, day, mealType, editing);
+    }
+    setRefused(true);
+    plate.open(unfinished.place);
+    return false;
+  }
+
+  const editor = {entry: current, onEdit: plate.edit, insist: refused};
+  return (
+    <Screen
+      title={title}
+      headerEnd={
+        current.serving && <FavouriteButton serving={current.serving} />
+      }
+      footer={
+        <>
+          <ErrorText>{refused && unfinished ? t('form.mend') : null}</ErrorText>
+          <SaveButton
+            onSave={save}
+            unsaved={plate.changed || mealType !== presetType || !!photo}
+          />
+        </>
+      }>
+      <OtherDayNote day={day} />
+      {entries.length + plate.removed.length > 1 && <PlateCard plate={plate} />}
+      <NameCard {...editor} {...choice} photo={photo} />
+      {current.item.measures.length > 0 && (
+        <AmountCard
+          item={current.item}
+          onEdit={plate.edit}
+          logged={!!editing}
+        />
+      )}
+      <FiguresCard {...editor} />
+      <Card>
+        <Chips
+          label={t('form.mealType')}
+          options={MEAL_TYPES.map(value => ({value, label: labelOf(value)}))}
+          value={mealType}
+          onChange={setMealType}
+        />
+      </Card>
+      <Button
+        variant="plain"
+        icon={Plus}
+        label={t('plate.add')}
+        onPress={() => setSearchingTo('add')}
+      />
+    </Screen>
+  );
+}

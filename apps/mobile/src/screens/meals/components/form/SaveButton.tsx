@@ -1,0 +1,49 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
+import {useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, LeaveGuard} from '../../../../components';
+import type {MealRoutes} from '../../../../navigation/mealRoutes';
+
+const MEAL_FLOW: string[] = [
+  'PhotoMeal',
+  'FoodSearch',
+  'NewMeal',
+  'EditMeal',
+] satisfies (keyof MealRoutes)[];
+
+interface Props {
+  /** Resolves to whether the meal was stored. If not, the form stays as it is. */
+  onSave: () => Promise<boolean>;
+  unsaved: boolean;
+}
+
+/** Saves once, then returns to where the meal was begun. Its state is its own, so the form does not render again. */
+export function SaveButton({onSave, unsaved}: Props) {
+  const {t} = useTranslation('meals');
+  const navigation = useNavigation();
+  const taken = useRef(false);
+  const [saved, setSaved] = useState(false);
+
+  useEffect(() => {
+    if (!saved) return;
+    navigation.dispatch(({routes}) =>
+      StackActions.pop(
+        routes.filter(({name}) => MEAL_FLOW.includes(name)).length,
+      ),
+    );
+  }, [saved, navigation]);
+
+  async function saveOnce() {
+    if (taken.current) return;
+    taken.current = true;
+    taken.current = await onSave();
+    setSaved(taken.current);
+  }
+
+  return (
+    <>
+      <Button testID="save-meal" label={t('form.save')} onPress={saveOnce} />
+      <LeaveGuard unsaved={unsaved && !saved} />
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button, Dialog, Icon, Notice, Text} from '../../components';
+import {
+  agreeToDisclosure,
+  useConsent,
+  useDisclosure,
+} from '../../hooks/consent';
+import {useServerCall} from '../../hooks/feedback';
+import {PhotoFacts} from './components/PhotoFacts';
+
+interface Answers {
+  onAgreed: () => void;
+  /** Also called by Back and by a tap outside. It sends nothing. */
+  onDecline: () => void;
+}
+
+function Question({onAgreed, onDecline}: Answers) {
+  const {t} = useTranslation(['privacy', 'common']);
+  const outdated = useConsent() === 'outdated';
+  const query = useDisclosure({fresh: outdated});
+  // After a change, the kept copy may be the very one that was replaced.
+  const mayBeOld = outdated && !(query.isFetchedAfterMount && query.isSuccess);
+  const disclosure = mayBeOld ? undefined : query.data;
+  const agree = useServerCall(agreeToDisclosure);
+  return (
+    <>
+      <Text variant="label" tone="quiet">
+        {t(outdated ? 'ask.whyAgain' : 'ask.why')}
+      </Text>
+      <PhotoFacts
+        disclosure={disclosure}
+        failed={query.isError}
+        onRetry={query.refetch}
+      />
+      <Text variant="label" tone="quiet">
+        {t('ask.withdraw')}
+      </Text>
+      {agree.failure !== null && <Notice message={agree.failure} />}
+      <View className="flex-row flex-wrap gap-2.5">
+        <Button
+          variant="soft"
+          label={t('common:notNow')}
+          onPress={onDecline}
+          className="grow basis-[8rem]"
+        />
+        <Button
+          label={t('ask.agree')}
+          disabled={!disclosure}
+          busy={agree.busy}
+          onPress={() => agree.run(disclosure!.version, {onSuccess: onAgreed})}
+          className="grow basis-[8rem]"
+        />
+      </View>
+    </>
+  );
+}
+
+export function PhotoConsentDialog({
+  open,
+  onGone,
+  ...answers
+}: Answers & {open: boolean; onGone?: () => void}) {
+  const {t} = useTranslation('privacy');
+  const consent = useConsent();
+  // Read ahead, so that opening the dialog needs no request.
+  useDisclosure();
+  return (
+    <Dialog
+      open={open}
+      title={t(`ask.title.${consent === 'granted' ? 'unasked' : consent}`)}
+      emblem={<Icon of={ShieldCheck} tone="olive" size={34} />}
+      onClose={answers.onDecline}
+      onGone={onGone}>
+      <Question {...answers} />
+    </Dialog>
+  );
+}
