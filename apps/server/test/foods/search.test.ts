@@ -15,6 +15,9 @@ test.each([
   ['rice-pudding', ['رز بلبن', 'أرز بالحليب', 'رز بلحليب', 'pudding rice']],
   ['tabbouleh', ['tabouli', 'taboula', 'tabb']],
   ['tomato', ['tomatoe', 'tomatoes', 'tmoato', 'بندورة', 'tamatem']],
+  ['luqaimat', ['lgeimat', 'lugaimat']],
+  ['rice-with-vermicelli', ['رز بشعرية']],
+  ['almond-milk', ['حليبا للوز', 'حليب اللز', 'almon dmilk']],
   ['vanilla-ice-cream', ['icecream', 'ايسكريم']],
   ['grilled-chicken-breast', ['grilled chicken breast with herbs']],
 ])('%s comes first however it is written', (id, queries) => {
@@ -25,6 +28,23 @@ test.each(['', '  ', '?!', '🍽️', 'laptop', 'grilled xyzzy', 'constructor'])
   'finds nothing for %j',
   query => expect(searchCatalogue(query, 5)).toEqual([]),
 );
+
+test('a query that names two foods offers both in the first three', () => {
+  expect(searchCatalogue('rice and saloona', 3).map(food => food.id)).toEqual(
+    expect.arrayContaining(['white-rice', 'saloona']),
+  );
+});
+
+test('a search leaves nothing behind for the next', () => {
+  const name = fc.constantFrom(...foods.map(food => food.nameEn));
+  fc.assert(
+    fc.property(name, name, (query, other) => {
+      const before = searchCatalogue(query, 20);
+      searchCatalogue(other, 20);
+      expect(searchCatalogue(query, 20)).toEqual(before);
+    }),
+  );
+});
 
 test('each name finds its food first, and each alias in the first three', () => {
   const lost = foods.flatMap(food => [

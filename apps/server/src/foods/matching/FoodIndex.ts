@@ -1,32 +1,22 @@
 import {LIMITS, sum} from '@wellness/core';
 import type {CatalogueFood} from '../catalogue';
+import {groupBy} from './groupBy';
+import {Scoreboard, type MatchedTerm, type Use} from './Scoreboard';
 import {mendSpaces} from './spaces';
-import {plainWords, withoutArticle} from './spelling';
+import {plainWords} from './spelling';
 import {weighTerms, type Term, type WordLists} from './terms';
-import {groupBy, Vocabulary} from './vocabulary';
+import {Vocabulary} from './vocabulary';
+import {WholeNames} from './wholeNames';
 
-/** A word in one of a food's names or aliases. Foods and names are numbered. */
-interface Use {
-  word: string;
-  food: number;
-  name: number;
-  /** The word's part of the name's weight. */
-  share: number;
-}
-
-interface NameMatch {
-  food: number;
-  /** For each query term, how sure the match is, and how much of the name it explains. */
-  confidences: number[];
-  shares: number[];
-}
-
-const MOST_WORDS = 16;
-/** What a term is worth when only another name of the same food has it. */
-const FROM_OTHER_NAME = 0.7;
-/** The part of a score that goes to having no words beyond the query's. */
-const PLAINNESS = 0.3;
+const MOST_WORDS = 10;
+const LEADERS = 2;
 const LEAST_SHARE_OF_BEST = 0.5;
+/** A food's own name beats the same words as another's alias. */
+const ALIAS_WORTH = 0.99;
+/** Only word order tells milk chocolate from chocolate milk. */
+const OWN_NAME_WORTH = 1.01;
+/** A name one slip from the query moves this far towards this share of a perfect score. */
+const NEAR_NAME = {pull: 0.7, likeness: 0.88};
 
 /** People add the kind of food to its name: "cashew nuts", "سمك سردين". */
 const GROUP_WORDS: Partial<Record<CatalogueFood['group'], string>> = {
@@ -42,109 +32,124 @@ const GROUP_WORDS: Partial<Record<CatalogueFood['group'], string>> = {
   sweet: 'dessert حلويات حلى',
 };
 
+const weightOf = (terms: Term[]) => sum(terms.map(term => term.weight));
+
 export class FoodIndex {
   private readonly uses: Map<string, Use[]>;
   private readonly vocabulary: Vocabulary;
-  private readonly byName: Map<string, number>;
+  private readonly wholeNames: WholeNames;
+  private readonly scoreboard: Scoreboard;
 
   constructor(
     private readonly foods: CatalogueFood[],
     private readonly lists: WordLists,
   ) {
-    const names = foods.flatMap(({nameEn, nameAr, aliases, group}, food) => [
-      ...[nameEn, nameAr].map(text => ({text, food, worth: 1})),
-      // A food's own name beats the same words as another's alias.
-      ...aliases.map(text => ({text, food, worth: 0.99})),
-      {text: GROUP_WORDS[group] ?? '', food, worth: 0},
-    ]);
-    const uses = names.flatMap(({text, food, worth}, name) => {
-      const terms = weighTerms(plainWords(text), lists);
-      const total = sum(terms.map(term => term.weight));
+    const names = foods.flatMap(({nameEn, nameAr, aliases}, food) =>
+      [nameEn, nameAr, ...aliases].map((text, at) => ({
+        food,
+        words: plainWords(text),
+        isAlias: at > 1,
+      })),
+    );
+    const texts = [
+      ...names.map(name => ({...name, worth: name.isAlias ? ALIAS_WORTH : 1})),
+      ...foods.map(({group}, food) => ({
+        food,
+        words: plainWords(GROUP_WORDS[group] ?? ''),
+        worth: 0,
+      })),
+    ];
+    const uses = texts.flatMap(({words, food, worth}, name) => {
+      const terms = weighTerms(words, lists);
       return terms.map(({word, weight}) => ({
         word,
         food,
         name,
-        share: (worth * weight) / total,
+        share: (worth * weight) / weightOf(terms),
       }));
     });
-    this.byName = new Map(
-      foods.flatMap(({nameEn, nameAr}, food) =>
-        [nameEn, nameAr].map(
-          name => [nameKey(plainWords(name)), food] as const,
-        ),
-      ),
-    );
     this.uses = groupBy(uses, use => [use.word]);
     this.vocabulary = new Vocabulary(this.uses, lists.synonyms);
+    this.wholeNames = new WholeNames(names);
+    this.scoreboard = new Scoreboard(foods.length, texts.length);
   }
 
-  search(query: string, limit: number): CatalogueFood[] {
-    const words = plainWords(query.slice(0, LIMITS.nameLength)).slice(
-      0,
-      MOST_WORDS,
+  search(text: string, limit: number): CatalogueFood[] {
+    const words = plainWords(text.slice(0, LIMITS.nameLength));
+    const terms = weighTerms(
+      mendSpaces(words.slice(0, MOST_WORDS), this.vocabulary),
+      this.lists,
     );
-    const terms = weighTerms(mendSpaces(words, this.vocabulary), this.lists);
-    const scores = this.scoreFoods(terms);
-    const least = Math.max(...scores.values()) * LEAST_SHARE_OF_BEST;
-    // Only word order tells milk chocolate from chocolate milk.
-    const named = this.byName.get(nameKey(words));
-    if (named !== undefined) scores.set(named, Infinity);
-    return [...scores]
-      .filter(entry => entry[1] >= least)
-      .sort((a, b) => b[1] - a[1] || a[0] - b[0])
+    const query = terms.map(term => ({
+      ...term,
+      matches: this.match(term.word, term === terms.at(-1)),
+    }));
+    const ranked = this.rankFoods(words, query, limit);
+    const leaders = ranked.splice(0, LEADERS);
+    return [
+      ...new Set([...leaders, ...this.passedOver(query, leaders), ...ranked]),
+    ]
       .slice(0, limit)
-      .map(([food]) => this.foods[food]!);
+      .map(food => this.foods[food]!);
   }
 
-  private matchNames(terms: Term[]) {
-    const names = new Map<number, NameMatch>();
-    const foods = new Map<number, number[]>();
-    const zeros = () => terms.map(() => 0);
-    terms.forEach((term, at) => {
-      const readings = this.vocabulary.read(term.word, at === terms.length - 1);
-      for (const [word, confidence] of readings) {
-        for (const {food, name, share} of this.uses.get(word) ?? []) {
-          let match = names.get(name);
-          if (!match) {
-            match = {food, confidences: zeros(), shares: zeros()};
-            names.set(name, match);
-          }
-          if (confidence <= match.confidences[at]!) continue;
-          match.confidences[at] = confidence;
-          match.shares[at] = share;
-          const best = foods.get(food) ?? zeros();
-          best[at] = Math.max(best[at]!, confidence);
-          foods.set(food, best);
-        }
-      }
-    });
-    return {names, foods};
-  }
-
-  private scoreFoods(terms: Term[]): Map<number, number> {
-    const {names, foods} = this.matchNames(terms);
-    const onlyDescribes = terms.every(term => term.describes);
-    const scores = new Map<number, number>();
-    for (const {food, confidences, shares} of names.values()) {
-      const inAnyName = foods.get(food)!;
-      let found = 0;
-      let namesTheFood = onlyDescribes;
-      terms.forEach(({weight, describes}, at) => {
-        const confidence = confidences[at]!;
-        found +=
-          weight * Math.max(confidence, FROM_OTHER_NAME * inAnyName[at]!);
-        namesTheFood ||= confidence > 0 && !describes;
-      });
-      const unexplained = Math.max(0, 1 - sum(shares));
-      const score = found * (1 - PLAINNESS * unexplained);
-      if (namesTheFood && score > (scores.get(food) ?? 0)) {
-        scores.set(food, score);
-      }
+  private rankFoods(words: string[], query: MatchedTerm[], limit: number) {
+    const scores = this.scoreboard.score(query);
+    const perfect = weightOf(query);
+    const spelt = this.wholeNames.spelt(words);
+    if (spelt.length === 0) this.raiseNearNames(scores, words, perfect);
+    for (const {food, isAlias} of spelt) {
+      const worth = isAlias ? ALIAS_WORTH : OWN_NAME_WORTH;
+      scores[food] = Math.max(scores[food]!, worth * perfect);
     }
-    return scores;
+    return rank(scores, limit);
+  }
+
+  /** The best food for the words that the leaders lack: "rice and saloona" must offer more than rice. */
+  private passedOver(query: MatchedTerm[], leaders: number[]): number[] {
+    const lacking = query.filter(
+      ({describes, matches}) =>
+        !describes &&
+        !matches.some(({uses}) => uses.some(use => leaders.includes(use.food))),
+    );
+    return lacking.length > 0 ? rank(this.scoreboard.score(lacking), 1) : [];
+  }
+
+  private match(typed: string, mayBeUnfinished: boolean) {
+    return [...this.vocabulary.read(typed, mayBeUnfinished)]
+      .map(([word, confidence]) => ({
+        uses: this.uses.get(word) ?? [],
+        confidence,
+      }))
+      .sort((a, b) => b.confidence - a.confidence);
+  }
+
+  private raiseNearNames(
+    scores: Float64Array,
+    words: string[],
+    perfect: number,
+  ) {
+    const likeness = 1 - 1 / words.join('').length;
+    const goal = perfect * Math.min(likeness, NEAR_NAME.likeness);
+    const near = this.wholeNames.withinOneSlip(words).map(name => name.food);
+    for (const food of new Set(near)) {
+      scores[food]! += NEAR_NAME.pull * Math.max(0, goal - scores[food]!);
+    }
   }
 }
 
-function nameKey(words: string[]): string {
-  return words.map(withoutArticle).join(' ');
+/** Food numbers, best first. A tie goes to the earlier food, which is the plainer. */
+function rank(scores: Float64Array, limit: number): number[] {
+  const ranked: number[] = [];
+  let toBeat = 0;
+  for (let food = 0; food < scores.length; food++) {
+    const score = scores[food]!;
+    if (score <= toBeat) continue;
+    const place = ranked.findLastIndex(other => scores[other]! >= score) + 1;
+    ranked.splice(place, 0, food);
+    if (ranked.length > limit) toBeat = scores[ranked.pop()!]!;
+  }
+  return ranked.filter(
+    food => scores[food]! >= scores[ranked[0]!]! * LEAST_SHARE_OF_BEST,
+  );
 }

@@ -1,4 +1,7 @@
 import {plainDigits} from '@wellness/core';
+import {distance} from 'fastest-levenshtein';
+
+export const SHORTEST_MISSPELT = 3;
 
 const SAME_LETTER: Record<string, string> = {
   ٱ: 'ا',
@@ -56,4 +59,14 @@ export function omissions(word: string): string[] {
     (_, at) => word.slice(0, at) + word.slice(at + 1),
   );
   return [word, ...shorter];
+}
+
+const sortedLetters = (word: string) => [...word].sort().join('');
+
+/** One letter added, dropped, changed or moved. */
+export function isSlip(typed: string, word: string): boolean {
+  const edits = distance(typed, word);
+  return (
+    edits === 1 || (edits === 2 && sortedLetters(typed) === sortedLetters(word))
+  );
 }

@@ -1,6 +1,7 @@
 import {distance} from 'fastest-levenshtein';
+import {groupBy} from './groupBy';
 import {consonants, pronounce} from './sound';
-import {isArabic, omissions, stem} from './spelling';
+import {isArabic, isSlip, omissions, SHORTEST_MISSPELT, stem} from './spelling';
 
 /** Known words that a typed word may mean, each with a confidence up to 1. */
 export type Readings = Map<string, number>;
@@ -10,34 +11,18 @@ const CONFIDENCE = {
   inflected: 0.94,
   joinedParticle: 0.9,
   unfinished: 0.7,
-  otherScript: 0.8,
+  sameSound: 0.8,
   misspelt: 0.9,
   misspeltOrUnfinished: 0.75,
+  otherAccent: 0.6,
 };
 /** "And", "with", and "with the" as it is spoken. */
 const JOINED_PARTICLES = ['و', 'ب', 'بل'];
-const SHORTEST_MISSPELT = 3;
+const SHORTEST_IN_OTHER_ACCENT = 6;
 const LIKENESS = {least: 0.5, same: 0.8};
-
-export function groupBy<Item>(
-  items: Iterable<Item>,
-  keysOf: (item: Item) => string[],
-): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    for (const key of new Set(keysOf(item))) {
-      const group = groups.get(key);
-      if (group) group.push(item);
-      else groups.set(key, [item]);
-    }
-  }
-  return groups;
-}
 
 const beginnings = (word: string) =>
   Array.from({length: word.length - 1}, (_, at) => word.slice(0, at + 1));
-
-const sortedLetters = (word: string) => [...word].sort().join('');
 
 const likeness = (a: string, b: string, edits = distance(a, b)) =>
   1 - edits / Math.max(a.length, b.length);
@@ -49,6 +34,7 @@ export class Vocabulary {
   private readonly byBeginning: Map<string, string[]>;
   private readonly byOmission: Map<string, string[]>;
   private readonly byConsonants: Map<string, string[]>;
+  private readonly bySoundOmission: Map<string, string[]>;
 
   constructor(
     private readonly uses: Map<string, unknown[]>,
@@ -66,6 +52,9 @@ export class Vocabulary {
     this.byConsonants = groupBy(words, word => [
       consonants(this.sounds.get(word)!),
     ]);
+    this.bySoundOmission = groupBy(words, word =>
+      omissions(this.sounds.get(word)!),
+    );
   }
 
   knows(word: string): boolean {
@@ -84,12 +73,18 @@ export class Vocabulary {
       const rest = typed.slice(particle.length);
       if (typed.startsWith(particle) && rest.length >= (known ? 3 : 2)) {
         this.addInflections(readings, rest, CONFIDENCE.joinedParticle);
+        if (!known)
+          this.addSameSounds(readings, rest, CONFIDENCE.joinedParticle);
       }
     }
-    if (mayBeUnfinished || !known) this.addCompletions(readings, typed, known);
-    if (typed.length < SHORTEST_MISSPELT) return readings;
-    if (known) this.addOtherScript(readings, typed);
+    const isShort = typed.length < SHORTEST_MISSPELT;
+    if (mayBeUnfinished || !(known || isShort)) {
+      this.addCompletions(readings, typed, known);
+    }
+    if (isShort) return readings;
+    if (known) this.addSameSounds(readings, typed, 1);
     else this.addCorrections(readings, typed);
+    if (readings.size === 0) this.addOtherAccents(readings, typed);
     return readings;
   }
 
@@ -121,11 +116,29 @@ export class Vocabulary {
     }
   }
 
-  /** "batata" is in a dish's English name, and is still the Arabic for potato. */
-  private addOtherScript(readings: Readings, typed: string) {
+  /**
+   * "batata" is in a dish's English name, and is still the Arabic for potato.
+   * "بوريه" looks like a form of "بوري", mullet, and is still a purée.
+   */
+  private addSameSounds(readings: Readings, typed: string, trust: number) {
+    const listed = this.sounds.has(typed);
     for (const {word, alike} of this.soundAlikes(typed)) {
-      if (alike >= LIKENESS.same && isArabic(word) !== isArabic(typed)) {
-        this.add(readings, word, CONFIDENCE.otherScript);
+      if (alike < LIKENESS.same) continue;
+      if (!listed || isArabic(word) !== isArabic(typed)) {
+        this.add(readings, word, trust * CONFIDENCE.sameSound);
+      }
+    }
+  }
+
+  /** The last resort: one sound differs, as in the Gulf's "lgeimat" for "لقيمات". */
+  private addOtherAccents(readings: Readings, typed: string) {
+    const sound = pronounce(typed);
+    if (sound.length < SHORTEST_IN_OTHER_ACCENT) return;
+    for (const key of omissions(sound)) {
+      for (const word of this.bySoundOmission.get(key) ?? []) {
+        if (isSlip(sound, this.sounds.get(word)!)) {
+          this.addInflections(readings, word, CONFIDENCE.otherAccent);
+        }
       }
     }
   }
@@ -150,25 +163,17 @@ export class Vocabulary {
     for (const word of slips) {
       const startsAlike = word[0] === typed[0] ? 1 : 0.9;
       const alike = likeness(typed, word, 1) * startsAlike;
-      this.add(readings, word, trust * (0.4 + 0.5 * alike));
+      this.addInflections(readings, word, trust * (0.4 + 0.5 * alike));
     }
     for (const {word, alike} of this.soundAlikes(typed)) {
       const confidence = slips.has(word)
         ? 0.8 + 0.2 * alike
         : 0.5 + 0.4 * alike;
-      this.add(readings, word, trust * confidence);
+      this.addInflections(readings, word, trust * confidence);
     }
   }
 }
 
 function singular(word: string): string {
   return word.replace(/s$/, '');
-}
-
-/** One letter added, dropped, changed or moved. */
-function isSlip(typed: string, word: string): boolean {
-  const edits = distance(typed, word);
-  return (
-    edits === 1 || (edits === 2 && sortedLetters(typed) === sortedLetters(word))
-  );
 }
