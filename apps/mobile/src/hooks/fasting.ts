@@ -1,12 +1,52 @@
-import {mealTypeAt, type Day, type MealType} from '@wellness/core';
+import {
+  FAST_MEAL_NAMES,
+  fastMealTypeAt,
+  fastOn,
+  fastSettingDates,
+  localClockTime,
+  mealTypeAt,
+  NO_FAST,
+  type Day,
+  type FastSetting,
+  type MealType,
+} from '@wellness/core';
 import {useTranslation} from 'react-i18next';
-import {useHour} from './today';
+import {diary} from '../diary';
+import {save, useRecords} from './diary';
+import {currentDay, useHour} from './today';
 
-export function useMealTypeLabel(_day: Day): (mealType: MealType) => string {
-  const {t} = useTranslation();
-  return mealType => t(`mealTypes.${mealType}`);
+export const useFast = (day: Day) => fastOn(useRecords('fasting'), day);
+
+/** The switch and its times, as last set. */
+export const useFastSetting = (): FastSetting =>
+  useRecords('fasting').at(-1) ?? NO_FAST;
+
+export function saveFastSetting(setting: FastSetting): Promise<boolean> {
+  const dates = fastSettingDates(
+    diary.view.undated.fasting ?? [],
+    setting,
+    currentDay(),
+    localClockTime(new Date()),
+  );
+  return save(
+    ...dates.map(date => ({
+      kind: 'fasting' as const,
+      record: {...setting, id: date, date},
+    })),
+  );
 }
 
-export function useUsualMealType(_day: Day): MealType {
-  return mealTypeAt(useHour());
+export function useMealTypeLabel(day: Day): (mealType: MealType) => string {
+  const {t} = useTranslation(['common', 'routine']);
+  const fast = useFast(day);
+  return mealType => {
+    const name = fast && FAST_MEAL_NAMES[mealType];
+    return name ? t(`routine:fasting.${name}`) : t(`mealTypes.${mealType}`);
+  };
+}
+
+export function useUsualMealType(day: Day): MealType {
+  const fast = useFast(day);
+  const hour = useHour();
+  return fast ? fastMealTypeAt(fast, hour) : mealTypeAt(hour);
 }

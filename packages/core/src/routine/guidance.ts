@@ -46,6 +46,9 @@ const isSmallStep = (id: string): id is SmallStep =>
 export const isInvitation = (id: string) =>
   INVITATIONS.some(invitation => invitation === id);
 
+export const habitOfDailyStep = (id: Suggestion) =>
+  DAILY_STEPS.find(([step]) => step === id)?.[1];
+
 export function isStepDone(
   id: Suggestion,
   facts: GuidanceFacts,

@@ -1,3 +1,25 @@
+import {useTranslation} from 'react-i18next';
+import {Screen, TabTitle} from '../../components';
+import {refreshSteps} from '../../hooks/steps';
+import {syncNow} from '../../hooks/sync';
+import {Reports} from '../reports/Reports';
+import {Achievements} from './components/Achievements';
+import {LookBack} from './components/LookBack';
+import {Patterns} from './components/Patterns';
+import {StageCard} from './components/StageCard';
+import {Streaks} from './components/Streaks';
+
 export function ProgressScreen() {
-  return null;
+  const {t} = useTranslation();
+  return (
+    <Screen onRefresh={() => Promise.all([syncNow(), refreshSteps()])}>
+      <TabTitle>{t('tabs.Progress')}</TabTitle>
+      <StageCard />
+      <Streaks />
+      <Achievements />
+      <LookBack />
+      <Patterns />
+      <Reports />
+    </Screen>
+  );
 }

@@ -1,3 +1,49 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useState} from 'react';
+import {View} from 'react-native';
+import {useGuidance} from '../../hooks/guidance';
+import {useToday} from '../../hooks/today';
+import {AddMealSheet} from '../meals/AddMealSheet';
+import {FinishedStep} from './components/FinishedStep';
+import {MoodSheet} from './components/MoodSheet';
+import {SuggestionOffer, type StepSheet} from './components/SuggestionOffer';
+import {WorkoutDaysSheet} from './components/WorkoutDaysSheet';
+
+/** Home's one suggestion. */
 export function GuidanceCard() {
-  return null;
+  const today = useToday();
+  const {suggestion, finished, moveOn} = useGuidance();
+  const [sheet, setSheet] = useState<StepSheet>();
+  const [offerHeight, setOfferHeight] = useState<number>();
+  const closeSheet = () => setSheet(undefined);
+
+  // Leaving Home clears a finished step. One that is done elsewhere shows as finished on return.
+  useFocusEffect(useCallback(() => moveOn, [moveOn]));
+
+  return (
+    <>
+      {(finished ?? suggestion) && (
+        <View
+          testID="guidance"
+          onLayout={({nativeEvent}) =>
+            finished ?? setOfferHeight(nativeEvent.layout.height)
+          }
+          style={{height: finished && offerHeight}}
+          className="justify-center rounded-card bg-card pe-2.5 ps-4 pt-2.5">
+          {finished ? (
+            <FinishedStep
+              step={finished}
+              hasNext={Boolean(suggestion)}
+              onMoveOn={moveOn}
+            />
+          ) : (
+            <SuggestionOffer suggestion={suggestion!} onOpenSheet={setSheet} />
+          )}
+        </View>
+      )}
+      <AddMealSheet day={today} open={sheet === 'meal'} onClose={closeSheet} />
+      {sheet === 'mood' && <MoodSheet day={today} onClose={closeSheet} />}
+      {sheet === 'workoutDays' && <WorkoutDaysSheet onClose={closeSheet} />}
+    </>
+  );
 }

@@ -1,3 +1,96 @@
+import {useNavigation} from '@react-navigation/native';
+import {leadingStreak, localDay, type Streak} from '@wellness/core';
+import Award from 'lucide-react-native/icons/award';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Sprout from 'lucide-react-native/icons/sprout';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Icon, Text, Touchable} from '../../components';
+import {useAchievementName, useAchievements} from '../../hooks/achievements';
+import {useFormats} from '../../hooks/language';
+import {useStreakNotes, useStreaks} from '../../hooks/streaks';
+import {useToday} from '../../hooks/today';
+import {HABIT_MARKS} from '../progress/components/habitMarks';
+
+function useHeadline(lead: Streak | undefined): [title: string, note: string] {
+  const {t} = useTranslation('progress');
+  const formats = useFormats();
+  const notesOn = useStreakNotes();
+  if (!lead) return [t('streaks.first'), t('streaks.firstHint')];
+  if (lead.current === 0) return [t('streaks.fresh'), notesOn(lead).at(-1)!];
+  return [
+    t('streaks.going', {habit: t(`habits.${lead.habit}`), count: lead.current}),
+    lead.best === 1 && lead.recent === 1
+      ? t('streaks.begun')
+      : formats.list(notesOn(lead)),
+  ];
+}
+
+function OtherStreak({habit, current}: Streak) {
+  const {t} = useTranslation('progress');
+  const days = t('days', {count: current});
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${t(`habits.${habit}`)}: ${days}`}
+      className="flex-row items-center gap-1.5 rounded-full bg-page px-2.5 py-1">
+      <Icon {...HABIT_MARKS[habit]} size={16} />
+      <Text variant="caption">{days}</Text>
+    </View>
+  );
+}
+
+function EarnedToday() {
+  const {t} = useTranslation('progress');
+  const formats = useFormats();
+  const today = useToday();
+  const names = useAchievements()
+    .filter(({earnedAt}) => earnedAt && localDay(new Date(earnedAt)) === today)
+    .map(useAchievementName());
+  return (
+    names.length > 0 && (
+      <View className="flex-row items-center gap-3">
+        <Icon of={Award} tone="ochre" />
+        <Text variant="label" tone="ochre" className="flex-1">
+          {t('achievements.new', {names: formats.list(names)})}
+        </Text>
+      </View>
+    )
+  );
+}
+
 export function StreakCard() {
-  return null;
+  const navigation = useNavigation();
+  const streaks = useStreaks();
+  const lead = leadingStreak(streaks);
+  const [title, note] = useHeadline(lead);
+  const others = streaks.filter(
+    streak => streak !== lead && streak.current > 0,
+  );
+  return (
+    <Touchable
+      testID="streak-card"
+      onPress={() => navigation.navigate('Tabs', {screen: 'Progress'})}
+      className="gap-2 rounded-card bg-card px-4 py-3">
+      <View className="flex-row items-center gap-3">
+        <Icon of={Sprout} tone="olive" />
+        <View className="flex-1">
+          <Text weight="medium">{title}</Text>
+          <Text variant="label" tone="quiet">
+            {note}
+          </Text>
+        </View>
+        <Icon of={ChevronRight} tone="quiet" size={18} mirror />
+      </View>
+      {others.length > 0 && (
+        <View className="flex-row flex-wrap gap-1.5 ps-8">
+          {others.map(streak => (
+            <OtherStreak key={streak.habit} {...streak} />
+          ))}
+        </View>
+      )}
+      <EarnedToday />
+    </Touchable>
+  );
 }

@@ -1,0 +1,68 @@
+import {localDay, type AchievementStanding} from '@wellness/core';
+import Mountain from 'lucide-react-native/icons/mountain';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Card, Icon, Ring, Text} from '../../../components';
+import {useAchievementName, useAchievements} from '../../../hooks/achievements';
+import {useFormats} from '../../../hooks/language';
+import {useToday} from '../../../hooks/today';
+import {HABIT_MARKS} from './habitMarks';
+
+const EMBLEMS = {
+  firstMeal: HABIT_MARKS.meals.of,
+  waterWeek: HABIT_MARKS.water.of,
+  tenWorkouts: HABIT_MARKS.workouts.of,
+  season: Mountain,
+};
+
+function Badge({standing}: {standing: AchievementStanding}) {
+  const {t} = useTranslation('progress');
+  const formats = useFormats();
+  const today = useToday();
+  const {code, kind, earned, earnedAt, done, needed} = standing;
+  const earnedOn = earnedAt ? localDay(new Date(earnedAt)) : today;
+  const nearness =
+    needed > 0 ? t('outOf', {done, total: needed}) : t('achievements.ahead');
+  return (
+    <View
+      testID={`achievement-${code}`}
+      className="shrink grow basis-[5.5rem] items-center gap-1">
+      {earned ? (
+        <View className="h-14 w-14 items-center justify-center rounded-full bg-olive">
+          <Icon of={EMBLEMS[kind]} tone="card" size={26} />
+        </View>
+      ) : (
+        <Ring
+          size={56}
+          stroke={4}
+          tone="olive"
+          share={needed > 0 ? done / needed : 0}>
+          <Icon of={EMBLEMS[kind]} tone="quiet" size={24} />
+        </Ring>
+      )}
+      <Text variant="label" weight="medium" center>
+        {useAchievementName()(standing)}
+      </Text>
+      <Text variant="caption" tone="quiet" center>
+        {earned
+          ? t('achievements.earnedOn', {
+              date: formats.day(earnedOn, 'withYear'),
+            })
+          : nearness}
+      </Text>
+    </View>
+  );
+}
+
+export function Achievements() {
+  const {t} = useTranslation('progress');
+  return (
+    <Card title={t('achievements.title')}>
+      <View className="flex-row flex-wrap gap-x-2 gap-y-4">
+        {useAchievements().map(standing => (
+          <Badge key={standing.code} standing={standing} />
+        ))}
+      </View>
+    </Card>
+  );
+}

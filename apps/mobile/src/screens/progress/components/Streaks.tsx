@@ -1,0 +1,42 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Card, Icon, Text} from '../../../components';
+import {useFormats} from '../../../hooks/language';
+import {useStreakNotes, useStreaks} from '../../../hooks/streaks';
+import {HABIT_MARKS} from './habitMarks';
+
+export function Streaks() {
+  const {t} = useTranslation('progress');
+  const formats = useFormats();
+  const notesOn = useStreakNotes();
+  return (
+    <Card title={t('streaks.title')}>
+      {useStreaks().map(streak => (
+        <View
+          key={streak.habit}
+          testID={`streak-${streak.habit}`}
+          className="flex-row items-center gap-3">
+          <Icon {...HABIT_MARKS[streak.habit]} />
+          <View className="flex-1">
+            <View className="flex-row flex-wrap justify-between gap-x-2">
+              <Text>{t(`habits.${streak.habit}`)}</Text>
+              {streak.current > 0 && (
+                <Text testID="current-streak" weight="medium" tone="olive">
+                  {t('days', {count: streak.current})}
+                </Text>
+              )}
+            </View>
+            <Text variant="label" tone="quiet">
+              {streak.best > 0
+                ? formats.list(notesOn(streak))
+                : t('streaks.notYet')}
+            </Text>
+          </View>
+        </View>
+      ))}
+      <Text variant="caption" tone="quiet">
+        {t('streaks.rule')}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,84 @@
+import {useTranslation} from 'react-i18next';
+import {
+  Button,
+  Card,
+  Choices,
+  Row,
+  RowGroup,
+  Screen,
+  Text,
+} from '../../components';
+import {useRecords} from '../../hooks/diary';
+import {useFavourites} from '../../hooks/favourites';
+import {showToast} from '../../hooks/feedback';
+import {bringBack, savePace, usePace} from '../../hooks/routine';
+import {usePortionWords} from './components/usePortionWords';
+import {FavouriteButton} from './FavouriteButton';
+import {WorkoutWeekCard} from './WorkoutWeekCard';
+
+const PACES = ['starting', 'routine'] as const;
+
+function GuidanceSettings() {
+  const {t} = useTranslation('routine');
+  const postponed = useRecords('dismissal').filter(({times}) => times > 0);
+  return (
+    <Card main title={t('pace.title')}>
+      <Choices
+        label={t('pace.question')}
+        options={PACES.map(value => ({
+          value,
+          label: t(`pace.${value}.name`),
+          detail: t(`pace.${value}.detail`),
+        }))}
+        value={usePace().pace}
+        onChange={savePace}
+      />
+      <Text variant="label" tone="quiet">
+        {t('pace.sameFeatures')}
+      </Text>
+      {postponed.length > 0 && (
+        <Button
+          variant="soft"
+          label={t('pace.bringBack')}
+          onPress={async () =>
+            (await bringBack(postponed)) && showToast(t('pace.broughtBack'))
+          }
+        />
+      )}
+    </Card>
+  );
+}
+
+function Favourites() {
+  const {t} = useTranslation('routine');
+  const favourites = useFavourites();
+  const portionOf = usePortionWords();
+  return (
+    <RowGroup title={t('quick.favourites')}>
+      {favourites.length === 0 && (
+        <Text variant="label" tone="quiet" className="pb-2">
+          {t('favourites.empty')}
+        </Text>
+      )}
+      {favourites.map(favourite => (
+        <Row
+          key={favourite.id}
+          label={favourite.name}
+          detail={portionOf([favourite])}>
+          <FavouriteButton serving={favourite} />
+        </Row>
+      ))}
+    </RowGroup>
+  );
+}
+
+export function RoutineScreen() {
+  const {t} = useTranslation('profile');
+  return (
+    <Screen title={t('routine')}>
+      <GuidanceSettings />
+      <WorkoutWeekCard />
+      <Favourites />
+    </Screen>
+  );
+}
