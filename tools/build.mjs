@@ -1,3 +1,4 @@
+// Builds dist/server and dist/web, or only the one that is named as an argument.
 import {execSync} from 'node:child_process';
 import {createHash} from 'node:crypto';
 import fs from 'node:fs';
@@ -29,6 +30,7 @@ function describeFiles(path) {
 }
 
 async function buildIfStale(name, sources, make) {
+  if ((process.argv[2] ?? name) !== name) return;
   const output = join('dist', name);
   const stamp = join(output, '.inputs');
   const inputs = createHash('sha256')
@@ -42,9 +44,7 @@ async function buildIfStale(name, sources, make) {
   fs.writeFileSync(stamp, inputs);
 }
 
-const {dependencies, optionalDependencies} = JSON.parse(
-  fs.readFileSync('package.json', 'utf8'),
-);
+const {dependencies} = JSON.parse(fs.readFileSync('package.json', 'utf8'));
 
 await buildIfStale('server', 'apps/server/src', outdir =>
   build({
@@ -60,7 +60,7 @@ await buildIfStale('server', 'apps/server/src', outdir =>
     format: 'esm',
     target: 'node20',
     charset: 'utf8',
-    external: Object.keys({...dependencies, ...optionalDependencies}),
+    external: [...Object.keys(dependencies), 'onnxruntime-node'],
   }),
 );
 
