@@ -69,6 +69,7 @@ export async function startThrowAwayPostgres() {
   await start();
   return {
     url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`,
+    programs,
     run,
     start,
     stop,

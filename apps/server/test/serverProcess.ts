@@ -4,12 +4,15 @@ import {createInterface} from 'node:readline';
 import {packagePath} from '../src/paths';
 import {clientOf} from './client';
 
+export const BUILT_SERVER = 'dist/server/main.js';
+
 /** Runs a server in its own process, with only the given settings. Rejects with its output if it ends first. */
 export async function spawnServer(
   env: NodeJS.ProcessEnv,
   entry = 'apps/server/src/main.ts',
 ) {
-  const child = spawn(process.execPath, ['--import', 'tsx', entry], {
+  const loader = entry.endsWith('.ts') ? ['--import', 'tsx'] : [];
+  const child = spawn(process.execPath, [...loader, entry], {
     cwd: packagePath(),
     env: {PORT: '0', ...env},
   });

@@ -1,10 +1,24 @@
 import {RECORD_SCHEMAS} from '@wellness/core';
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
-import {serverForFile} from './servers';
+import {createApp} from '../../src/app';
+import {createLog} from '../../src/log';
+import {readSettings} from '../../src/settings';
 import {at, meal} from '../samples';
+import {plainPhoto, visionThatSeesNoFood} from '../standIns';
+import {serverForFile} from './servers';
 
-const server = serverForFile({analysis: {analyse: async () => null}});
+const {env} = await visionThatSeesNoFood();
+const server = serverForFile({env: {...env, ANALYSES_PER_HOUR: '1000'}});
+
+function expectNoServerError({status, body}) {
+  expect(status).toBeLessThan(500);
+  if (status >= 400)
+    expect(body.error).toEqual({
+      code: expect.any(String),
+      message: expect.any(String),
+    });
+}
 
 const awkward = fc.oneof(
   fc.jsonValue({maxDepth: 2}),
@@ -66,7 +80,7 @@ const suffix = fc.oneof(
     .map(text => `?locale=en&query=${encodeURIComponent(text)}`),
 );
 
-test.each([
+const ROUTES = [
   ['POST', '/auth/code', {email: 'a@example.com', locale: 'ar'}],
   ['POST', '/auth/verify', {email: 'a@example.com', code: '123456'}],
   ['POST', '/auth/refresh', {refreshToken: 'a.b.c'}],
@@ -96,10 +110,36 @@ test.each([
     '/foods/search',
     '/workouts',
     '/products',
-    '/media/products/a',
-    '/media/workouts/a',
+    '/media/products/:name',
+    '/media/workouts/:name',
   ].map(path => ['GET', path, undefined]),
-])(
+];
+
+const routesOf = ({stack = []}) =>
+  stack.flatMap(({route, handle}) =>
+    route
+      ? Object.keys(route.methods).map(method => [
+          method.toUpperCase(),
+          route.path,
+        ])
+      : routesOf(handle),
+  );
+
+test('the list of routes to spoil is complete', async () => {
+  const app = await createApp({
+    settings: readSettings({}),
+    log: createLog('silent', () => {}),
+    gate: {membersOnly() {}},
+  });
+  const served = routesOf(app.router);
+  expect(served).toContainEqual(['POST', '/sync']);
+  for (const route of served)
+    expect(ROUTES.map(([method, path]) => [method, path])).toContainEqual(
+      route,
+    );
+});
+
+test.each(ROUTES)(
   'malformed requests to %s %s never give a 5xx',
   async (method, path, good) => {
     const member = await server.signIn();
@@ -118,17 +158,57 @@ test.each([
     ]);
     await fc.assert(
       fc.asyncProperty(suffix, body, headers, async (end, sent, extra) => {
-        const reply = await member.call(method, path + end, sent, {
-          headers: extra,
-        });
-        expect(reply.status).toBeLessThan(500);
-        if (reply.status >= 400)
-          expect(reply.body.error).toEqual({
-            code: expect.any(String),
-            message: expect.any(String),
-          });
+        expectNoServerError(
+          await member.call(method, path + end, sent, {headers: extra}),
+        );
       }),
       {numRuns: good ? 80 : 40, examples: withNul},
+    );
+  },
+);
+
+test('odd ranges and conditions on real media never give a 5xx', async () => {
+  const [workout] = (await server.call('GET', '/workouts')).body.workouts;
+  const [product] = (await server.call('GET', '/products')).body.products;
+  const path = fc.constantFrom(
+    workout.videoUrl,
+    workout.posterUrl,
+    product.imageUrl,
+  );
+  const range = fc.record({range: fc.stringMatching(/^bytes=[\d,-]{0,14}$/)});
+  await fc.assert(
+    fc.asyncProperty(path, range, headers, async (address, asked, extra) =>
+      expectNoServerError(
+        await server.call('GET', address, undefined, {
+          headers: {...asked, ...extra},
+        }),
+      ),
+    ),
+    {numRuns: 60},
+  );
+});
+
+test.each(['jpeg', 'png', 'webp'])(
+  'a damaged %s never gives a 5xx',
+  async format => {
+    const member = await server.signIn();
+    await member.consent();
+    const photo = await plainPhoto(format);
+    const place = fc.nat(photo.length);
+    const damage = fc.array(fc.tuple(place, fc.nat(255)), {maxLength: 4});
+    await fc.assert(
+      fc.asyncProperty(
+        damage,
+        fc.option(place, {freq: 2, nil: undefined}),
+        async (bytes, end) => {
+          const damaged = Buffer.from(photo.subarray(0, end));
+          for (const [index, byte] of bytes) damaged[index] = byte;
+          expectNoServerError(
+            await member.call('POST', '/meals/analyze', damaged),
+          );
+        },
+      ),
+      {numRuns: 30},
     );
   },
 );

@@ -75,6 +75,13 @@ test.each([
   });
 });
 
+test('pasted text becomes one line', () => {
+  const pasted = {...dates, nameEn: 'Dates\r\n', priceText: '30\u00a0\tSAR'};
+  expect(productsFileSchema.parse({products: [pasted]})).toEqual({
+    products: [dates],
+  });
+});
+
 test.each([
   [
     'a local number',

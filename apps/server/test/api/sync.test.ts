@@ -29,6 +29,29 @@ test('a record comes back as sent, on the phone’s own day', async () => {
   });
 });
 
+test('each kind is accepted with only its required fields', async () => {
+  const date = '2027-02-10';
+  const changes = Object.entries({
+    profile: {
+      sex: 'male',
+      birthDate: '1997-01-01',
+      heightCm: 180,
+      weightKg: 80,
+      activity: 'moderate',
+      goal: 'maintain',
+      waterGoalMl: 2000,
+    },
+    water: {id: 'cup', date, ml: 250},
+    mood: {id: 'face', date, mood: 4},
+    workoutProgress: {workoutId: 'w', watchedSec: 12.5, completed: false},
+    achievement: {id: 'badge', code: 'first_meal', earnedAt: at(0)},
+    reminder: {category: 'water', enabled: true, times: ['09:00']},
+  }).map(([kind, record]) => ({kind, record}));
+  changes.push({kind: 'meal', record: {id: 'lunch'}, deleted: true});
+  expect((await member.sync(changes)).rejected).toEqual([]);
+  expect(await member.pullAll()).toMatchObject(changes);
+});
+
 test('a replay changes nothing', async () => {
   const gone = water();
   const changes = [meal(), ...cups(3), gone, deletionOf(gone)];

@@ -2,15 +2,11 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import {expect, onTestFinished} from 'vitest';
 import {createTestDatabase} from '../harness';
 import {water} from '../samples';
-import {spawnServer} from '../serverProcess';
+import {BUILT_SERVER, spawnServer} from '../serverProcess';
+import {visionThatSeesNoFood} from '../standIns';
 
-// With an outside analyser set, no model is downloaded. No photo is sent, so it is never called.
-const NO_MODEL = {
-  VISION_URL: 'http://vision.invalid/v1',
-  VISION_MODEL: 'none',
-  VISION_RECIPIENT: 'Nobody',
-  VISION_RETENTION: 'None',
-};
+// With an outside analyser set, no model is loaded.
+const vision = await visionThatSeesNoFood();
 
 export async function emptyDatabase(adminUrl = '') {
   const {env, drop} = await createTestDatabase(adminUrl);
@@ -19,7 +15,7 @@ export async function emptyDatabase(adminUrl = '') {
 }
 
 export async function launch(env) {
-  const server = await spawnServer({...NO_MODEL, ...env});
+  const server = await spawnServer({...vision.env, ...env}, BUILT_SERVER);
   onTestFinished(async () => void (await server.stop('SIGKILL')));
   return server;
 }

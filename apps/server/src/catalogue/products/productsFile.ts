@@ -14,11 +14,13 @@ const whatsAppNumber = z
   )
   .pipe(z.string().regex(/^[1-9]\d{7,14}$/, NUMBER_HELP));
 
+const oneLine = nameSchema.transform(text => text.replace(/\s+/g, ' '));
+
 const listedProduct = z.object({
   id: z.preprocess(id => (typeof id === 'number' ? String(id) : id), idSchema),
-  nameAr: nameSchema,
-  nameEn: nameSchema,
-  priceText: nameSchema,
+  nameAr: oneLine,
+  nameEn: oneLine,
+  priceText: oneLine,
   imageUrl: z
     .string()
     .trim()
