@@ -1,0 +1,105 @@
+import {DEVICES, deviceTest} from './support/deviceTest';
+import {change, meal, mood, profile, water} from './support/records';
+import {expect} from './support/test';
+
+const on = (day: string) => ({date: `2027-${day}`});
+const workout = (day: string, durationSec: number) =>
+  change('workoutCompletion', {...on(day), workoutId: 'any', durationSec});
+
+const diary = () => [
+  profile(),
+  profile({...on('01-15'), goal: 'lose', waterGoalMl: 2500, stepGoal: 9000}),
+  meal({...on('01-03'), kcal: 1200}),
+  meal({...on('01-03'), kcal: 900}),
+  meal({...on('01-14'), kcal: 2900}),
+  meal({...on('01-15'), kcal: 1700}),
+  meal({...on('01-31'), kcal: 2100}),
+  water({...on('01-14'), ml: 2000}),
+  water({...on('01-15'), ml: 2000}),
+  water({...on('01-20'), ml: 500}),
+  mood({...on('01-05'), mood: 2}),
+  mood({...on('01-25'), mood: 4}),
+  workout('01-09', 300),
+  workout('01-09', 420),
+  workout('01-22', 600),
+
+  meal({...on('02-03'), kcal: 4000}),
+  meal({...on('02-04'), kcal: 2400}),
+  meal({...on('02-07'), kcal: 2000}),
+  meal({...on('02-10'), kcal: 1300}),
+  water({...on('02-04'), ml: 2500}),
+  water({...on('02-05'), ml: 1000}),
+  mood({...on('02-06'), mood: 3}),
+  mood({...on('02-09'), mood: 5}),
+  workout('02-08', 480),
+];
+const totals = {
+  '2027-01-14': 8500,
+  '2027-01-16': 8700,
+  '2027-02-08': 12_400,
+  '2027-02-09': 10_100,
+  '2027-02-10': 4200,
+};
+
+for (const {os, locale} of DEVICES) {
+  deviceTest(
+    `reports average the logged days, each against the goals that held then (${os}, ${locale})`,
+    async ({newMember, deviceOf}) => {
+      const phone = await deviceOf(await newMember(diary()), {
+        os,
+        locale,
+        health: {totals},
+      });
+      await phone.id('steps-card').click();
+      await phone.button('activity:unasked.action').click();
+      await phone.back();
+      await phone.openTab('Progress');
+
+      const {t} = phone;
+      const days = (count: number) => t('reports:counts.days', {count});
+      const reached = (count: number) =>
+        t('reports:goalReached', {days: days(count)});
+      async function expectFigures(card: string, figures: object) {
+        for (const [measure, parts] of Object.entries(figures))
+          for (const part of parts)
+            await expect(
+              phone.id(card).getByTestId(`report-${measure}`),
+            ).toContainText(
+              typeof part === 'number' ? phone.formats.number(part) : part,
+            );
+        await phone.id(card).evaluate(element => element.scrollIntoView());
+        await phone.look(card);
+      }
+
+      await expectFigures('weekly-report', {
+        calories: [1900, days(3), 2259],
+        water: [1750, days(2), reached(1)],
+        steps: [8900, days(3), reached(2)],
+        mood: [t('moods.4')],
+        workouts: [t('reports:counts.minutes', {count: 8})],
+      });
+      // Water is on the week's first two days, so its bars are where reading starts.
+      const waterBars = await phone
+        .id('weekly-report')
+        .getByTestId('bars')
+        .nth(1)
+        .boundingBox();
+      expect(waterBars!.x > 180).toBe(locale === 'ar');
+
+      await phone.button('earlierMonth').click();
+      await expectFigures('monthly-summary', {
+        calories: [2200, days(4), 2509],
+        water: [1500, days(3), reached(1)],
+        steps: [8600, days(2), reached(1)],
+        mood: [t('moods.3')],
+        workouts: [t('reports:counts.workouts', {count: 3}), 22, days(2)],
+      });
+
+      const arrow = await phone.button('earlierMonth').boundingBox();
+      await phone.button('earlierMonth').click();
+      await expect(phone.text('reports:month.empty')).toBeVisible();
+      expect(await phone.button('earlierMonth').boundingBox()).toEqual(arrow);
+      await phone.look('month-empty');
+    },
+  );
+}
