@@ -1,4 +1,4 @@
-import {readFileSync, writeFileSync} from 'node:fs';
+import {writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {nutrientsFor} from '@wellness/core';
 import {z} from 'zod';
@@ -7,6 +7,7 @@ import {
   figuresSchema,
   readFoodRows,
 } from '../../apps/server/src/foods/foodRows';
+import {loadFoodIndex} from '../../apps/server/src/foods/search';
 import {
   contentError,
   keyedBy,
@@ -16,6 +17,9 @@ import {contentPath} from '../../apps/server/src/paths';
 
 const FIGURES_FILE = contentPath('foods', 'nutrients.csv');
 const COLUMNS = figuresSchema.keyof().options;
+
+const lineOf = (row: z.output<typeof figuresSchema>) =>
+  COLUMNS.map(column => row[column]).join();
 
 function readUsda(folder: string) {
   const schema = figuresSchema.extend({description: z.string()});
@@ -32,24 +36,32 @@ function figureLines(usda: Usda): string[] {
     if (row.source.kind === 'recipe') return [];
     const food = usda.get(row.source.fdcId);
     if (!food) throw contentError(row, `USDA has no fdcId ${row.source.fdcId}`);
-    return COLUMNS.map(column => food[column]).join();
+    return lineOf(food);
   });
-  return [COLUMNS.join(), ...new Set(lines.sort())];
+  return [...new Set(lines.sort())];
 }
 
 function fill(usda: Usda) {
-  writeFileSync(FIGURES_FILE, figureLines(usda).join('\n') + '\n');
+  writeFileSync(
+    FIGURES_FILE,
+    [COLUMNS.join(), ...figureLines(usda), ''].join('\n'),
+  );
   console.log(`Filled in the figures of ${loadFoodCatalogue().length} foods.`);
 }
 
-function check(usda: Usda) {
+function list(usda?: Usda) {
   for (const {id, fdcId, per100g, portions} of loadFoodCatalogue()) {
-    const grams = portions[0]?.grams ?? 100;
+    const grams = portions[0]!.grams;
     const serving = `${nutrientsFor(per100g, grams).kcal} in ${grams} g`;
-    const origin = usda.get(String(fdcId))?.description ?? 'recipe';
+    const origin = usda?.get(String(fdcId))?.description ?? fdcId ?? 'recipe';
     console.log([id, `${per100g.kcal} kcal/100 g`, serving, origin].join('\t'));
   }
-  const stored = new Set(readFileSync(FIGURES_FILE, 'utf8').split(/\r?\n/));
+  loadFoodIndex();
+  console.log(`The files of ${loadFoodCatalogue().length} foods are valid.`);
+}
+
+function compare(usda: Usda) {
+  const stored = new Set(readTable(FIGURES_FILE, figuresSchema).map(lineOf));
   const wanted = figureLines(usda).filter(line => !stored.has(line));
   if (wanted.length > 0) {
     throw new Error(`nutrients.csv should say:\n${wanted.join('\n')}`);
@@ -59,8 +71,14 @@ function check(usda: Usda) {
 
 try {
   const [action, folder] = process.argv.slice(2);
-  if (!folder) throw new Error("Name the folder that holds USDA's foods.csv.");
-  (action === 'fill' ? fill : check)(readUsda(folder));
+  const usda = folder ? readUsda(folder) : undefined;
+  if (action === 'fill') {
+    if (!usda) throw new Error("Name the folder that holds USDA's foods.csv.");
+    fill(usda);
+  } else {
+    list(usda);
+    if (usda) compare(usda);
+  }
 } catch (error) {
   console.error((error as Error).message);
   process.exitCode = 1;

@@ -1,6 +1,6 @@
 import {readdirSync} from 'node:fs';
 import {join} from 'node:path';
-import {LIMITS, type Nutrients} from '@wellness/core';
+import {LIMITS, plainDigits, type Nutrients} from '@wellness/core';
 import {z} from 'zod';
 import {contentError, keyedBy, readTable} from './table';
 
@@ -43,7 +43,9 @@ export type ArabRegion = (typeof ARAB_REGIONS)[number];
 
 const figure = z
   .string()
-  .regex(/^\d+(\.\d+)?$/, {
+  // Three digits after a comma could be thousands, so they are refused.
+  .overwrite(text => plainDigits(text).replace(/٫|,(?=\d\d?$)/, '.'))
+  .regex(/^\d+(\.\d+)?(e[+-]?\d+)?$/i, {
     error: ({input}) => `"${String(input)}" is not a number such as 12.5`,
   })
   .transform(Number);
@@ -107,7 +109,7 @@ const foodSchema = namedSchema.extend({
   aliases: z.string().transform(text => split(text, '|')),
   region: z
     .string()
-    .transform(text => text || null)
+    .transform(text => text.toLowerCase() || null)
     .pipe(z.enum(ARAB_REGIONS).nullable()),
   source,
   portions: weighedList('|'),
@@ -122,9 +124,12 @@ export const figuresSchema = z.object({
   fat_g: figure.pipe(z.number().max(100)),
 });
 
+/** Leaves out editors' lock files, and allows the ".txt" that Notepad adds. */
+const GROUP_FILE = /^[^.~].*\.csv(\.txt)?$/i;
+
 export function readFoodRows(folder: string) {
   return readdirSync(join(folder, 'groups'))
-    .filter(file => /^\w.*\.csv$/i.test(file))
+    .filter(file => GROUP_FILE.test(file))
     .sort()
     .flatMap(file => {
       const path = join(folder, 'groups', file);

@@ -18,7 +18,7 @@ export function per100gOf(
     if (nutrients) return nutrients;
     throw contentError(
       row,
-      `fdcId ${source.fdcId} is not in nutrients.csv; run npm run foods:fill`,
+      `fdcId ${source.fdcId} is not in nutrients.csv; add its figures from FoodData Central`,
     );
   }
   if (within.includes(row)) {

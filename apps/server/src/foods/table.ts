@@ -11,10 +11,23 @@ export function contentError({where}: Located, cause: string): Error {
   return new Error(`${where}: ${cause}`);
 }
 
+function readText(path: string): string {
+  const text = new TextDecoder().decode(readFileSync(path));
+  const broken = text.split('\n').findIndex(line => /[\ufffd\0]/.test(line));
+  if (broken < 0) return text;
+  throw contentError(
+    {where: `${path}, line ${broken + 1}`},
+    'this is not UTF-8 text; save the file as "CSV UTF-8"',
+  );
+}
+
 function readLines(path: string): (Located & {cells: string[]})[] {
+  const text = readText(path);
   const lines: (Located & {cells: string[]})[] = [];
   try {
-    parse(new TextDecoder('utf-8', {fatal: true}).decode(readFileSync(path)), {
+    parse(text, {
+      // Excel separates with semicolons where the comma is the decimal mark.
+      delimiter: /[,;\t]/.exec(text)?.[0],
       trim: true,
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
@@ -25,8 +38,10 @@ function readLines(path: string): (Located & {cells: string[]})[] {
       },
     });
   } catch (error) {
+    // An unclosed quote is noticed only lines later, so name the last good row.
+    const where = lines.at(-1)?.where ?? path;
     const {message} = error as Error;
-    throw contentError({where: path}, `unreadable as UTF-8 CSV. ${message}`);
+    throw contentError({where}, `the next row is not valid CSV. ${message}`);
   }
   return lines;
 }
@@ -38,13 +53,13 @@ export function readTable<Shape extends z.ZodRawShape>(
 ): (z.output<typeof schema> & Located)[] {
   const [header = {cells: [], where: path}, ...lines] = readLines(path);
   const columns = header.cells.map(cell => cell.toLowerCase());
-  const missing = Object.keys(schema.shape).filter(
-    field => !columns.includes(field),
+  const unclear = Object.keys(schema.shape).filter(
+    field => columns.filter(column => column === field).length !== 1,
   );
-  if (missing.length > 0) {
+  if (unclear.length > 0) {
     throw contentError(
       header,
-      `the header lacks these comma-separated columns: ${missing.join(',')}`,
+      `the first row must name each of these columns once: ${unclear.join(', ')}`,
     );
   }
   return lines.map(({cells, where}) => {

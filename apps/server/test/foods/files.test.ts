@@ -65,6 +65,7 @@ test.each([
   [pilaf('rice 100 = 0'), 'source: a weight must be above 0'],
   [pilaf('1', 'mug 200'), '"mug" is not in units.csv'],
   [pilaf('1', 'cup lots'), 'portions: "lots" is not a number'],
+  [pilaf('1', '"cup 1,200"'), 'portions: "1,200" is not a number'],
   [pilaf('1', ''), 'portions: give at least one'],
   ['oil,Oil,زيت,,,2,cup 218,', '"oil" is already in'],
   ['ghee,Ghee,???,,,2,cup 205,', 'arabic: needs a name in Arabic letters'],
@@ -73,9 +74,36 @@ test.each([
   expect(() => read(STAPLES + line)).toThrow(`dish.csv, line 4: ${cause}`);
 });
 
-test('refuses other separators and encodings by name', () => {
-  expect(() => read(STAPLES.replaceAll(',', ';'))).toThrow('comma-separated');
+test.each([';', '\t'])('reads %j as a separator, with decimal commas', mark => {
+  const row = pilaf('rice 100 + oil 2.5 = 300');
+  const saved = (STAPLES + row)
+    .replace(/,(?! )/g, mark)
+    .replaceAll('"', '')
+    .replace('2.5', '2,5');
+  expect(read(saved)).toEqual(read(STAPLES + row));
+});
+
+test('reads Arabic digits in a weight', () => {
+  expect(read(STAPLES + pilaf('1', 'cup ١٢٫٥'))[2].portions[0].grams).toBe(
+    12.5,
+  );
+});
+
+test('names the first line that is not UTF-8', () => {
+  const windowsArabic = Buffer.from([0xd3, 0xe3, 0xe4]);
+  expect(() =>
+    read(Buffer.concat([Buffer.from(STAPLES), windowsArabic])),
+  ).toThrow('dish.csv, line 4: this is not UTF-8');
   expect(() => read(Buffer.from('\ufeff' + STAPLES, 'utf16le'))).toThrow(
-    'UTF-8',
+    'dish.csv, line 1: this is not UTF-8',
+  );
+});
+
+test('names a repeated column, and the row before an unclosed quote', () => {
+  expect(() => read(STAPLES.replace('looks', 'looks,source'))).toThrow(
+    'line 1: the first row must name each of these columns once: source',
+  );
+  expect(() => read(STAPLES.replace('Rice', '"Rice'))).toThrow(
+    'line 1: the next row is not valid CSV',
   );
 });

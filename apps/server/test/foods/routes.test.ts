@@ -111,7 +111,7 @@ test.each([
   ['sends a page', response => response.send('<html>')],
   ['redirects', response => response.redirect('/fdc/v1/foods/search')],
   ['hangs up', response => response.destroy()],
-  ['stalls in mid-answer', response => response.write('{"foods":[')],
+  ['echoes the key', response => response.send('test-key is invalid')],
 ])('keeps our results when USDA %s', async (_, answer) => {
   const {usda, logged, search} = await start();
   usda.answer = answer;
@@ -120,6 +120,27 @@ test.each([
   expect(usda.asked).toHaveLength(1);
   expect(logged.join()).toContain('usda_unavailable');
   expect(logged.join()).not.toMatch(/apple|test-key/);
+  expect(JSON.stringify(reply)).not.toContain('test-key');
+});
+
+test('keeps our results when USDA is slow, and its late answer for the next try', async () => {
+  const {usda, search} = await start();
+  let held;
+  usda.answer = response => (held = response).write('{"foods":');
+  const reply = await search('apple');
+  expect([reply.foods[0].id, reply.usdaUnavailable]).toEqual(['apple', true]);
+
+  held.end(`${JSON.stringify(HITS)}}`);
+  await expect
+    .poll(async () => (await search('apple')).foods.at(-1).fdcId)
+    .toBe(1);
+  expect(usda.asked).toHaveLength(1);
+});
+
+test('a key that no header can carry stays out of the log', async () => {
+  const {logged, search} = await start({fdcApiKey: 'test-key\nsecond line'});
+  expect((await search('apple')).usdaUnavailable).toBe(true);
+  expect(logged.join()).not.toContain('test-key');
 });
 
 test('after a 429, serves the cache and waits as long as USDA asks', async () => {

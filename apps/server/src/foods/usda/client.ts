@@ -4,7 +4,9 @@ import type {Logger} from 'pino';
 import {readUsdaAnswer} from './answer';
 
 const USDA_ORIGIN = 'https://api.nal.usda.gov';
-const TIMEOUT_MS = 2500;
+/** A search waits only so long, and a late answer still fills the cache for the next try. */
+const WAIT_MS = 2000;
+const TIMEOUT_MS = 8000;
 const PAGE_SIZE = 15;
 const FEW_RESULTS = 3;
 const CACHE = {max: 2000, ttl: 24 * 3600_000};
@@ -70,8 +72,11 @@ export function createUsdaSearch({fdcApiKey, fdcUrl, log}: UsdaOptions) {
     ...CACHE,
     fetchMethod: lookUp,
     ignoreFetchAbort: true,
+    allowStaleOnFetchAbort: true,
   });
-  return async (query: string): Promise<Food[] | null> =>
-    (Date.now() < pausedUntil ? cache.get(query) : await cache.fetch(query)) ??
-    null;
+  return async (query: string): Promise<Food[] | null> => {
+    if (Date.now() < pausedUntil) return cache.get(query) ?? null;
+    const signal = AbortSignal.timeout(WAIT_MS);
+    return (await cache.fetch(query, {signal})) ?? null;
+  };
 }
