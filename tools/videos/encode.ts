@@ -1,5 +1,6 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
+import {rename} from 'node:fs/promises';
 import {pipeline} from 'node:stream/promises';
 import sharp from 'sharp';
 import {FRAME_RATE} from '../../apps/server/src/catalogue/workouts/clips';
@@ -14,7 +15,7 @@ const FFMPEG_OPTIONS = `
   -colorspace bt709 -color_primaries bt709 -color_trc iec61966-2-1 -color_range tv
   -c:v libx264 -profile:v main -level 3.1 -preset slow -tune animation -crf 26
   -refs 4 -bf 0 -g ${5 * FRAME_RATE} -x264-params stitchable=1:scenecut=0 -threads 1
-  -bsf:v filter_units=remove_types=6 -fflags +bitexact`
+  -bsf:v filter_units=remove_types=6 -fflags +bitexact -f mp4`
   .trim()
   .split(/\s+/);
 
@@ -31,9 +32,12 @@ export async function encodeClip(
         .toBuffer();
     }
   }
-  const ffmpeg = spawn('ffmpeg', [...FFMPEG_OPTIONS, path], {
+  // A running server may read the old clip meanwhile.
+  const draft = `${path}.part`;
+  const ffmpeg = spawn('ffmpeg', [...FFMPEG_OPTIONS, draft], {
     stdio: ['pipe', 'inherit', 'inherit'],
   });
   await Promise.all([once(ffmpeg, 'close'), pipeline(pixels, ffmpeg.stdin)]);
   if (ffmpeg.exitCode !== 0) throw new Error(`ffmpeg could not write ${path}.`);
+  await rename(draft, path);
 }

@@ -1,10 +1,15 @@
 import {describe, expect, it} from 'vitest';
-import {MOTIONS, RESTING} from './moves';
+import {MOTIONS, RESTS} from './moves';
 import {BONES} from './rig/limbs';
+import {wayIn} from './rig/pose';
 import {jointsOf, skeletonAt} from './rig/skeleton';
 import {distance} from './rig/vectors';
 
-describe.each(Object.entries({...MOTIONS, rest: RESTING}))(
+const waysIn = Object.entries(MOTIONS)
+  .filter(([, motion]) => motion.entry)
+  .map(([id, motion]) => [`the way into ${id}`, wayIn(motion)]);
+
+describe.each([...Object.entries({...MOTIONS, ...RESTS}), ...waysIn])(
   '%s',
   (_id, motion) => {
     const count = 240 / motion.loops;

@@ -8,9 +8,9 @@ import {
 } from '../../apps/server/src/catalogue/workouts/clips';
 import {writeContactSheet} from './contactSheet';
 import {encodeClip} from './encode';
-import {MOTIONS, RESTING} from './moves';
+import {MOTIONS, RESTS} from './moves';
 import {sceneFor} from './picture/scene';
-import type {Motion} from './rig/pose';
+import {type Motion, wayIn} from './rig/pose';
 import {skeletonAt, skeletonOf} from './rig/skeleton';
 
 const POSTER_PX = 480;
@@ -24,27 +24,25 @@ async function renderLoop(id: string, motion: Motion, phase: 'work' | 'rest') {
   );
 }
 
-/** Shows the move a little slower, then waits in its first pose. */
+/** Shows the move a little slower, or the way into a held one, then waits where the work begins. */
 async function renderPreview(id: string, motion: Motion) {
   const draw = sceneFor(motion, 'preview');
-  const trips = Math.max(1, Math.floor(motion.loops * 0.7));
+  const entering = wayIn(motion);
+  const trips = entering ? 1.5 : Math.max(1, Math.floor(motion.loops * 0.7));
   const shownSec = Math.max(
     PREVIEW_SEC - GET_READY_SEC,
     WORK_STEP_SEC / motion.loops,
   );
   await encodeClip(clipPath('preview', id), PREVIEW_SEC, second =>
     draw(
-      skeletonAt(motion, trips * Math.min(1, second / shownSec)),
-      second / PREVIEW_SEC,
+      skeletonAt(entering ?? motion, trips * Math.min(1, second / shownSec)),
     ),
   );
 }
 
 async function renderPoster(id: string, motion: Motion) {
-  const svg = sceneFor(
-    motion,
-    'work',
-  )(skeletonOf(motion.keys[motion.posterKey ?? 1]!));
+  const draw = sceneFor(motion, 'work');
+  const svg = draw(skeletonOf(motion.keys[motion.posterKey ?? 1]!));
   await sharp(Buffer.from(svg))
     .resize(POSTER_PX)
     .jpeg({quality: 84, mozjpeg: true, chromaSubsampling: '4:4:4'})
@@ -55,7 +53,7 @@ const {values, positionals} = parseArgs({
   allowPositionals: true,
   options: {sheet: {type: 'string'}},
 });
-const known = new Map(Object.entries({...MOTIONS, rest: RESTING}));
+const known = new Map(Object.entries({...MOTIONS, ...RESTS}));
 const chosen = (positionals.length > 0 ? positionals : [...known.keys()]).map(
   id => {
     const motion = known.get(id);
@@ -74,7 +72,7 @@ if (values.sheet) {
   );
 } else {
   for (const {id, motion} of chosen) {
-    if (motion === RESTING) {
+    if (id in RESTS) {
       await renderLoop(id, motion, 'rest');
     } else {
       await Promise.all([

@@ -68,9 +68,9 @@ export const BACK = {
       {
         ...FACE_DOWN,
         pelvis: [85, 0, 0],
-        chest: [-30, 0, 0],
+        chest: [-24, 0, 0],
         head: [14, 0, 0],
-        feet: both(foot([10, 21, -94], 160)),
+        feet: both(foot([10, 14, -95], 158)),
         arms: both(arm([0.22, -1, -0.7])),
         hold: 0.7,
       },

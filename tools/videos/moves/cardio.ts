@@ -24,7 +24,7 @@ const stepAt = (x: number) => foot([x, 0, 13], 0, 9);
 export const CARDIO = {
   march: {
     loops: 6,
-    view: 58,
+    view: 68,
     fists: true,
     keys: alternating(
       {...STANDING, arms: both(ARMS.bent), pace: 'slowing'},
@@ -106,7 +106,7 @@ export const CARDIO = {
   },
   'high-knees': {
     loops: 10,
-    view: 62,
+    view: 70,
     fists: true,
     keys: alternating(
       {
@@ -140,7 +140,7 @@ export const CARDIO = {
         ...HIGH_PLANK,
         hips: [0, 52, -5.6],
         pelvis: [87, 0, 0],
-        feet: [ON_TOES, foot([9, 7, -23], 105)],
+        feet: [ON_TOES, foot([9, 7, -29], 105)],
         pace: 'speeding',
       },
     ),

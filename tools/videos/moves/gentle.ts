@@ -8,7 +8,6 @@ import {
   foot,
   handOnFloor,
   handOnWall,
-  HANDS_ON_HIPS,
   kneeling,
   STANDING,
 } from './stances';
@@ -23,21 +22,23 @@ const AT_WALL: Key = {
   arms: both(handOnWall(122, WALL)),
 };
 const CALF_STRETCH: Motion = {
-  loops: 1,
+  loops: 2,
   view: 90,
   wall: WALL,
+  entry: AT_WALL,
   keys: [
-    AT_WALL,
-    {...AT_WALL, hips: [0, 76.5, 5.5], pelvis: [24, 0, 0], hold: 3},
+    {...AT_WALL, hips: [0, 77, 4.5], pelvis: [23, 0, 0]},
+    {...AT_WALL, hips: [0, 76.5, 5.5], pelvis: [24, 0, 0]},
   ],
 };
 
+const REACHING = handOnFloor(19, 52.5, [1, 0.2, 0]);
 const FOLDED: Key = {
-  ...kneeling(-62, 72, handOnFloor(19, 52.5, [1, 0.2, 0])),
+  ...kneeling(-62, 72, REACHING),
   chest: [32, 0, 0],
   head: [-16, 0, 0],
 };
-const ELBOWS_OUT = both(arm([1, -0.5, 0.75], [-1, 0.08, 0.22]));
+const ELBOWS_OUT = both(arm([0.85, -0.9, 0.6], [-1, 0.02, 0.3]));
 const AKIMBO: Key = {...FEET_APART, arms: both(ARMS.onHip)};
 
 export const GENTLE = {
@@ -122,7 +123,7 @@ export const GENTLE = {
     keys: [
       {
         ...ALL_FOURS,
-        pelvis: [104, 0, 0],
+        pelvis: [102, 0, 0],
         chest: [-45, 0, 0],
         head: [-14, 0, 0],
         hold: 0.35,
@@ -142,18 +143,3 @@ export const GENTLE = {
     keys: [FOLDED, {...FOLDED, pelvis: [66, 0, 0], chest: [38, 0, 0]}],
   },
 } satisfies Record<string, Motion>;
-
-export const RESTING: Motion = {
-  loops: 2,
-  view: 18,
-  keys: [
-    {...HANDS_ON_HIPS, chest: [7, 0, 0], head: [7, 0, 0]},
-    {
-      ...HANDS_ON_HIPS,
-      hips: [0, 89, 0],
-      chest: [-7, 0, 0],
-      head: [-9, 0, 0],
-      travel: 1.3,
-    },
-  ],
-};

@@ -6,7 +6,7 @@ import {GENTLE} from './gentle';
 import {LEGS} from './legs';
 import {PUSH} from './push';
 
-export {RESTING} from './gentle';
+export {RESTS} from './rests';
 
 /** By the move's id in the workout catalogue. */
 export const MOTIONS: Record<string, Motion> = {

@@ -35,7 +35,7 @@ const STRAIGHT = foot([11, 0, 13]);
 export const LEGS = {
   'half-squat': {
     loops: 3,
-    view: 62,
+    view: 72,
     keys: [
       {...FEET_APART, hold: 0.3},
       {
@@ -50,7 +50,7 @@ export const LEGS = {
   },
   squat: {
     loops: 3,
-    view: 62,
+    view: 72,
     keys: [
       {...FEET_APART, hold: 0.25},
       {...SQUATTING, hold: 0.12},
@@ -58,7 +58,7 @@ export const LEGS = {
   },
   'jump-squat': {
     loops: 4,
-    view: 62,
+    view: 72,
     keys: [
       {...FEET_APART, hold: 0.2, travel: 0.7},
       {
@@ -116,7 +116,7 @@ export const LEGS = {
       ...(
         [
           [79, -26],
-          [52, -36],
+          [56, -36],
           [79, -26],
         ] as const
       ).map(([y, z]): Key => ({

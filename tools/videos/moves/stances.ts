@@ -37,9 +37,9 @@ export const ARMS = {
   bent: arm([0.2, -1, -0.05], [0, -0.25, 1]),
   onHip: {
     on: 'pelvis',
-    wrist: [19.5, 13, 3],
+    wrist: [21, 13, -1],
     elbow: [1, 0.2, -0.3],
-    fingers: [-0.75, -0.4, 0.55],
+    fingers: [-0.6, -0.4, 0.7],
   },
 } satisfies Record<string, Arm>;
 

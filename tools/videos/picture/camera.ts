@@ -1,11 +1,13 @@
 import type {Motion} from '../rig/pose';
-import {jointsOf, skeletonAt} from '../rig/skeleton';
+import {jointsOf, skeletonAt, skeletonOf} from '../rig/skeleton';
 import {add, rotate, type Vec} from '../rig/vectors';
 
 export const PICTURE_PX = 720;
 const LOOK_DOWN_DEGREES = 9;
 const CLOSEST_PX_PER_CM = 4;
 const MARGIN_PX = {top: 30, side: 48, bottom: 66};
+// The app lays its countdown over a top corner.
+const HEADROOM_PX = 92;
 
 export type Point = readonly [x: number, y: number];
 
@@ -23,16 +25,19 @@ export interface Camera {
 /** A still camera, as close as the whole motion allows. */
 export function cameraFor(motion: Motion): Camera {
   const toView = (v: Vec) => rotate(v, [LOOK_DOWN_DEGREES, motion.view, 0]);
-  const seen = Array.from({length: 48}, (_, i) =>
-    skeletonAt(motion, i / 48),
-  ).flatMap(skeleton => {
-    const head = toView(skeleton.head.at);
-    return [
-      ...jointsOf(skeleton).map(toView),
-      add(head, [12, 14, 0]),
-      add(head, [-12, 14, 0]),
-    ].map(v => add(v, [0, skeleton.airborne, 0]));
-  });
+  const skeletons = [
+    ...Array.from({length: 48}, (_, i) => skeletonAt(motion, i / 48)),
+    ...(motion.entry ? [skeletonOf(motion.entry)] : []),
+  ];
+  const crowns = skeletons.flatMap(({head, airborne}) =>
+    [-12, 12].map(x => add(toView(head.at), [x, 14 + airborne, 0])),
+  );
+  const seen = [
+    ...crowns,
+    ...skeletons.flatMap(skeleton =>
+      jointsOf(skeleton).map(v => add(toView(v), [0, skeleton.airborne, 0])),
+    ),
+  ];
   const left = Math.min(...seen.map(v => v[0]));
   const right = Math.max(...seen.map(v => v[0]));
   const height = Math.max(...seen.map(v => v[1]));
@@ -41,6 +46,7 @@ export function cameraFor(motion: Motion): Camera {
   const pxPerCm = Math.min(
     CLOSEST_PX_PER_CM,
     (lowestFloor - MARGIN_PX.top) / height,
+    (lowestFloor - HEADROOM_PX) / Math.max(...crowns.map(v => v[1])),
     (PICTURE_PX - 2 * MARGIN_PX.side) / (right - left),
   );
   const origin: Point = [

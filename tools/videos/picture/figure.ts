@@ -76,17 +76,17 @@ function drawArm(
     : end + cloth;
 }
 
+const hemRound = ({hip, knee}: LegJoints, camera: Camera) =>
+  solidsFor(camera).cuff(hip, mix(hip, knee, HEM), 10.4);
+
 function tunicOutline({spine, chest, legs, arms}: Skeleton, camera: Camera) {
-  const {ball, slice, cuff} = solidsFor(camera);
+  const {ball, slice} = solidsFor(camera);
   const slices = TUNIC.map(([width, depth], link) =>
     slice(spine[link]!, width, depth),
   );
   const skirt = wrap(
     ...slices.slice(0, 3),
-    ...legs.flatMap(({hip, knee}) => [
-      ball(hip, 9.4),
-      cuff(hip, mix(hip, knee, HEM), 10.4),
-    ]),
+    ...legs.flatMap(leg => [ball(leg.hip, 9.4), hemRound(leg, camera)]),
   );
   const yoke = wrap(
     slices.at(-1)!,
@@ -128,16 +128,18 @@ export function drawFigure(
       camera.nearness(knee) > camera.nearness(hip) && !(sideOn && side === far)
     );
   });
+  const throughHem = (side: 0 | 1) =>
+    fill(wrap(hemRound(skeleton.legs[side], camera)), OUTFIT.seam) +
+    leg(side, 'knee');
+  const head = drawHead(skeleton, camera);
 
   const layers = [
     sideOn ? arm(far) : '',
     leg(far),
     leg(near),
     shaded('tunic', tunic, OUTFIT.tunic, 11),
-    inside('knees', tunic, knees.map(side => leg(side, 'knee')).join('')),
-    drawHead(skeleton, camera),
-    sideOn ? '' : arm(far),
-    arm(near),
+    inside('knees', tunic, knees.map(throughHem).join('')),
+    sideOn ? head + arm(near) : arm(far) + arm(near) + head,
   ];
   return `<g transform="translate(0 ${-skeleton.airborne * camera.pxPerCm})">${layers.join('')}</g>`;
 }

@@ -25,6 +25,13 @@ const curve = ([across, up]: Point, halfWidth: number, curl: number) =>
     return [across + t * halfWidth, up + t * t * curl];
   });
 
+/** Higher at the inner end, or a bowed head would seem to frown. */
+const brow = (side: number) =>
+  curve([23, 14], 8, -2).map(([across, up]): Point => [
+    side * across,
+    up - 0.25 * (across - 23),
+  ]);
+
 export function drawHead({head, chest}: Skeleton, camera: Camera): string {
   const {ball, slice} = solidsFor(camera);
   const surface = (spot: Point): Vec => {
@@ -76,7 +83,7 @@ export function drawHead({head, chest}: Skeleton, camera: Camera): string {
       side =>
         fill(patch([side * 33, -19], 10, 6.5), OUTFIT.cheek) +
         fill(patch([side * 22, -2], 5.4, 5.4), OUTFIT.eyes) +
-        line(curve([side * 23, 13], 9, -2.5), OUTFIT.eyes, 0.5),
+        line(brow(side), OUTFIT.brows, 0.5),
     );
 
   return [

@@ -13,6 +13,7 @@ export const OUTFIT = {
   cheek: '#D3856A',
   lips: '#8E3F2B',
   eyes: '#33281F',
+  brows: '#6B4A35',
   cuff: '#E5BF70',
   shoe: ['#FFFCF7', '#D8C6B0'],
   sole: '#8A7562',

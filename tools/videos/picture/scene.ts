@@ -59,9 +59,9 @@ function drawRoom(room: Room, {wall, view}: Motion, camera: Camera) {
   const mat = `M${middle - half + 16} ${ground - 30}H${middle + half - 16}L${middle + half} ${ground + 34}H${middle - half}Z`;
   const layers = [
     fill(`M0 0H${PICTURE_PX}V${PICTURE_PX}H0Z`, room.wall),
-    `<circle cx="${middle}" cy="${Math.min(370, horizon - 70)}" r="272" fill="${room.glow}"/>`,
+    `<circle cx="${middle}" cy="${Math.min(352, horizon - 70)}" r="296" fill="${room.glow}"/>`,
     fill(`M0 ${horizon}H${PICTURE_PX}V${PICTURE_PX}H0Z`, room.floor),
-    camera.halfWidth < 250 ? drawPlant(62, horizon + 14, room) : '',
+    camera.halfWidth < 225 ? drawPlant(62, horizon + 14, room) : '',
     fill(mat, room.mat) + stroke(mat, room.mat, 18),
   ];
   if (wall !== undefined) {
@@ -96,36 +96,19 @@ function drawShadow({legs, pelvis, head}: Skeleton, camera: Camera) {
   return `<ellipse cx="${(left + right) / 2}" cy="${camera.origin[1] + 3}" rx="${(right - left) / 2 + 30}" ry="21" fill="#33281F" fill-opacity="0.12"/>`;
 }
 
-/** An eye in a ring that runs down during a preview, and a cup during a rest. */
-function drawBadge(phase: Phase, elapsed: number) {
-  if (phase === 'work') return '';
-  const {ink} = ROOMS[phase];
-  const round = 2 * Math.PI * 46;
-  const sign =
-    phase === 'rest'
-      ? fill('M-17 -4H17L14 26H-14Z', ROOMS.rest.mat) +
-        stroke('M-21 -26H21L14 26H-14Z', ink, 6)
-      : stroke('M-28 0Q0 -34 28 0Q0 34 -28 0Z', ink, 5) +
-        `<circle r="8" fill="${ink}"/>` +
-        `<circle r="46" transform="rotate(-90)" fill="none" stroke="${ink}" stroke-width="8" stroke-dasharray="${round * (1 - elapsed)} ${round}"/>`;
-  return `<g transform="translate(82 82)"><circle r="56" fill="#FFFCF7"/>${sign}</g>`;
-}
-
-/** Draws a motion's frames as SVG. `elapsed` is the share of a preview that has gone by. */
+/** Draws a motion's frames as SVG. The room's colour tells the phase from across a real room. */
 export function sceneFor(motion: Motion, phase: Phase) {
   const camera = cameraFor(motion);
   const room = drawRoom(ROOMS[phase], motion, camera);
   const trails = motion.trails ? drawTrails(ROOMS[phase], motion, camera) : '';
 
-  return (skeleton: Skeleton, elapsed = 0): string => {
-    return [
+  return (skeleton: Skeleton) =>
+    [
       `<svg xmlns="http://www.w3.org/2000/svg" width="${PICTURE_PX}" height="${PICTURE_PX}">`,
       room,
       trails,
       drawShadow(skeleton, camera),
-      drawBadge(phase, elapsed),
       drawFigure(skeleton, motion, camera),
       '</svg>',
     ].join('');
-  };
 }

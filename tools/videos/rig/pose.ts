@@ -50,6 +50,8 @@ export interface Motion {
   /** Degrees round the figure: 0 sees its front, 90 its right side. */
   view: number;
   keys: Key[];
+  /** Where a held pose is entered from. Its preview shows the way in. */
+  entry?: Pose;
   /** The key that shows the move best, if not the second. */
   posterKey?: number;
   fists?: boolean;
@@ -86,4 +88,12 @@ export const otherSide = (motion: Motion): Motion => ({
   ...motion,
   view: -motion.view,
   keys: motion.keys.map(mirror),
+  entry: motion.entry && mirror(motion.entry),
 });
+
+/** Into a held pose and out again. */
+export const wayIn = (motion: Motion): Motion | undefined =>
+  motion.entry && {
+    ...motion,
+    keys: [motion.entry, motion.keys[0]!].map(pose => ({...pose, hold: 1})),
+  };

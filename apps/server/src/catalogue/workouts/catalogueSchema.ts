@@ -2,7 +2,7 @@ import {existsSync, statSync} from 'node:fs';
 import {resolve} from 'node:path';
 import {LEVELS, LIMITS, SEASONS} from '@wellness/core';
 import {z} from 'zod';
-import {clipPath, REST_STEP_SEC, WORK_STEP_SEC} from './clips';
+import {clipPath, POSITIONS, REST_STEP_SEC, WORK_STEP_SEC} from './clips';
 
 const LONGEST_FILM_SEC = 2 * 60 * 60;
 const LONGEST_TURN_SEC = 120;
@@ -35,6 +35,7 @@ const moveSchema = z.strictObject({
     error: issue =>
       `No clip has been rendered for the move "${String(issue.input)}"`,
   }),
+  position: z.enum(POSITIONS),
   nameEn: text,
   nameAr: text,
   cueEn: text,

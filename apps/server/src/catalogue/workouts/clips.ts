@@ -8,12 +8,12 @@ export const WORK_STEP_SEC = 10;
 /** One breath of the resting figure. */
 export const REST_STEP_SEC = 5;
 
-const REST_CLIP = contentPath('workouts', 'clips', 'rest.mp4');
+export const POSITIONS = ['standing', 'floor'] as const;
+export type Position = (typeof POSITIONS)[number];
 
-export function clipPath(phase: Segment['phase'], moveId: string): string {
-  return phase === 'rest'
-    ? REST_CLIP
-    : contentPath('workouts', 'clips', `${moveId}.${phase}.mp4`);
+/** `name` is a move's id, or for a rest the position that it is taken in. */
+export function clipPath(phase: Segment['phase'], name: string): string {
+  return contentPath('workouts', 'clips', `${name}.${phase}.mp4`);
 }
 
 export function posterPath(moveId: string): string {

@@ -21,6 +21,13 @@ const inProgrammeOrder = (a: Workout, b: Workout) =>
 
 /** The catalogue as the app gets it, and the file behind each media name in it. */
 export function loadLibrary(catalogueFile: string, videos: VideoCache) {
+  const entries = readCatalogueFile(
+    catalogueFile,
+    catalogueSchema(dirname(catalogueFile)),
+  );
+  const positions = new Map(
+    entries.moves.map(move => [move.id, move.position]),
+  );
   const media = new Map<string, () => string | Promise<string>>();
 
   function publish(name: string, source: MediaSource): string {
@@ -40,7 +47,7 @@ export function loadLibrary(catalogueFile: string, videos: VideoCache) {
   function animated(id: string, routine: Routine) {
     const segments = segmentsOf(routine);
     const cuts = segments.map(({phase, moveId, startSec, endSec}) => ({
-      clip: clipPath(phase, moveId),
+      clip: clipPath(phase, phase === 'rest' ? positions.get(moveId)! : moveId),
       seconds: endSec - startSec,
     }));
     media.set(`${id}.mp4`, () => videos.fileOf(cuts));
@@ -53,10 +60,6 @@ export function loadLibrary(catalogueFile: string, videos: VideoCache) {
     };
   }
 
-  const entries = readCatalogueFile(
-    catalogueFile,
-    catalogueSchema(dirname(catalogueFile)),
-  );
   const catalogue: WorkoutCatalogue = {
     workouts: entries.workouts
       .map(({routine, film, ...entry}) => ({
