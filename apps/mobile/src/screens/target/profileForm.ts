@@ -16,11 +16,11 @@ import {z} from 'zod';
 import {currentDay} from '../../hooks/today';
 
 export const profileFormSchema = z.object({
-  sex: z.enum(SEXES, 'choose_one'),
+  sex: z.enum(SEXES, 'not_chosen'),
   birthDate: typedBirthDate(currentDay),
   heightCm: typedNumber(profileNumberRules.heightCm),
   weightKg: typedNumber(profileNumberRules.weightKg),
-  activity: z.enum(ACTIVITY_LEVELS, 'choose_one'),
+  activity: z.enum(ACTIVITY_LEVELS, 'not_chosen'),
   goal: z.enum(GOALS),
   lossAdvisedFor: z.enum(LOSS_CONCERNS).nullable(),
   waterGoalMl: typedNumber(profileNumberRules.waterGoalMl),

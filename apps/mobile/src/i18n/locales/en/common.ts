@@ -46,7 +46,7 @@ export const common = {
   otherTab: {title: 'Rifq is open in another tab', useHere: 'Use it here'},
   rules: {
     required: 'Please fill this in.',
-    choose_one: 'Please choose one.',
+    not_chosen: 'Please choose one.',
     not_a_number: 'Enter a number from {{min}} to {{max}}, in digits only.',
     ambiguous_number:
       'That point could mean thousands or a fraction. Leave it out, or use fewer decimals.',

@@ -1,0 +1,88 @@
+import {describe, expect, test} from 'vitest';
+import {arabicDigitsIn, createFormats} from '../src/i18n/formats';
+import * as ar from '../src/i18n/locales/ar';
+import * as en from '../src/i18n/locales/en';
+import {createTranslator} from '../src/i18n/translator';
+
+const PLURAL_FORM = /_(zero|one|two|few|many|other)$/;
+
+const flatten = (words, prefix = ''): [string, string][] =>
+  Object.entries(words).flatMap(([key, value]) =>
+    typeof value === 'string'
+      ? [[prefix + key, value]]
+      : flatten(value, `${prefix}${key}.`),
+  );
+
+/** Each message with its plural forms, and the values that it names. */
+function messagesOf(words) {
+  const messages = new Map<string, {forms: string[]; values: Set<string>}>();
+  for (const [key, text] of flatten(words)) {
+    const [name, form] = key.split(PLURAL_FORM);
+    const message = messages.get(name) ?? {forms: [], values: new Set()};
+    if (form) message.forms.push(form);
+    for (const [, value] of text.matchAll(/{{(\w+)/g))
+      if (value !== 'count') message.values.add(value);
+    messages.set(name, message);
+  }
+  return messages;
+}
+
+const messages = {ar: messagesOf(ar), en: messagesOf(en)};
+
+test('both languages have the same messages, naming the same values', () => {
+  const outline = language =>
+    Object.fromEntries(
+      [...language].map(([name, {values}]) => [name, [...values].sort()]),
+    );
+  expect(outline(messages.ar)).toEqual(outline(messages.en));
+});
+
+test.each(['ar', 'en'])(
+  'a message that counts has every plural form of %s',
+  locale => {
+    const needed = new Intl.PluralRules(locale).resolvedOptions()
+      .pluralCategories;
+    const incomplete = [...messages[locale]].filter(
+      ([name, {forms}]) =>
+        (forms.length > 0 || messages.en.get(name)!.forms.length > 0) &&
+        needed.some(form => !forms.includes(form)),
+    );
+    expect(incomplete.map(([name]) => name)).toEqual([]);
+  },
+);
+
+test('Arabic messages hold no fixed digits, and none is left in English', () => {
+  const faulty = flatten(ar).filter(([, text]) => {
+    const words = text.replace(/{{.*?}}|\$t\(.*?\)/g, '');
+    return (
+      /[\d٠-٩]/.test(words) ||
+      (/[a-z]/i.test(words) && !/\p{Script=Arabic}/u.test(words))
+    );
+  });
+  expect(faulty).toEqual([]);
+});
+
+describe('digits', () => {
+  test.each([
+    ['EG', 'arabic'],
+    ['SA', 'arabic'],
+    ['MA', 'latin'],
+    ['AE', 'latin'],
+    ['US', 'arabic'],
+  ])('Arabic on a phone from %s uses %s digits', (region, digits) => {
+    expect(arabicDigitsIn(region)).toBe(digits);
+  });
+
+  test('sentences, dates and times follow the chosen set', () => {
+    const {t} = createTranslator('ar', () => 'arabic');
+    expect([2, 3, 11].map(count => t('diary:water.cups', {count}))).toEqual([
+      'كوبان',
+      '٣ أكواب',
+      '١١ كوبًا',
+    ]);
+    expect(createFormats('ar', 'arabic').day('2027-02-10')).toBe(
+      'الأربعاء ١٠ فبراير',
+    );
+    expect(createFormats('ar', 'latin').time('00:30')).toBe('12:30 ص');
+  });
+});
