@@ -29,3 +29,7 @@ body {
   display: flex;
   max-width: 480px;
 }
+
+:focus-visible {
+  outline-color: var(--clay);
+}

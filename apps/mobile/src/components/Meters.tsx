@@ -36,8 +36,11 @@ export function Bar({share, tone = 'clay', label}: Props & {label?: string}) {
   );
 }
 
+// Arabic captions are larger, and would touch the ring.
+const RING_SIDE = {ltr: 120, rtl: 132};
+
 interface RingProps extends Props {
-  /** In pixels. Without it the ring is 120 wide and grows with the text inside. */
+  /** In pixels. Without it the ring grows with the text inside. */
   size?: number;
   stroke?: number;
   children?: ReactNode;
@@ -51,7 +54,7 @@ export function Ring({
   children,
 }: RingProps) {
   const {colors, direction, textScale} = useLook();
-  const side = size ?? 120 * textScale;
+  const side = size ?? RING_SIDE[direction] * textScale;
   const middle = side / 2;
   const circle = {
     cx: middle,

@@ -12,7 +12,7 @@ import {WorkoutOfferCard} from '../routine/WorkoutOfferCard';
 import {CalorieCard} from './components/CalorieCard';
 import {DayHeader} from './components/DayHeader';
 import {MoodCard} from './components/MoodCard';
-import {SetAsideNote, SyncNote} from './components/SyncNotes';
+import {SetAsideNote} from './components/SyncNotes';
 import {WaterCard} from './components/WaterCard';
 
 export function TodayScreen() {
@@ -28,7 +28,6 @@ export function TodayScreen() {
         today={today}
         onOpen={chosen => setOpened({day: chosen, on: today})}
       />
-      <SyncNote />
       <SetAsideNote />
       {isToday && <GuidanceCard />}
       <CalorieCard day={day} />

@@ -14,9 +14,9 @@ export const today = {
     above: '{{value}} kcal above target',
   },
   sync: {
-    offline: 'Not connected. You can keep logging.',
-    waiting_one: '{{count}} change saved here, waiting to sync',
-    waiting_other: '{{count}} changes saved here, waiting to sync',
+    offline: 'Offline. You can keep logging.',
+    waiting_one: '{{count}} change waiting to sync',
+    waiting_other: '{{count}} changes waiting to sync',
     setAside:
       'The server could not accept the following. Please enter it again.',
     kinds: {

@@ -8,6 +8,7 @@ import {useFormats} from '../../../hooks/language';
 import {useHour} from '../../../hooks/today';
 import {CalendarSheet} from './CalendarSheet';
 import {DayRow, WeekdayNames, type DayChoice} from './DayRow';
+import {SyncNote} from './SyncNotes';
 
 const partOfDay = (hour: number) =>
   hour < 4 || hour >= 17 ? 'evening' : hour < 12 ? 'morning' : 'afternoon';
@@ -21,7 +22,8 @@ export function DayHeader(choice: DayChoice) {
   const weekStart = startOfWeek(day, formats.firstWeekday);
   const week = dayRange(weekStart, addDays(weekStart, 6));
   return (
-    <View className="gap-2 pt-3">
+    <View className="gap-2 pt-4">
+      <SyncNote />
       <View className="flex-row items-center gap-1 ps-2">
         <View className="flex-1">
           <Text variant="label" tone="quiet">

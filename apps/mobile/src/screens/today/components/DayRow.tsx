@@ -37,7 +37,7 @@ export function DayRow({
 }: DayChoice & {days: (Day | null)[]}) {
   const formats = useFormats();
   return (
-    <View className="flex-row">
+    <View className="min-h-11 flex-row">
       {days.map((day, column) =>
         day ? (
           <Touchable

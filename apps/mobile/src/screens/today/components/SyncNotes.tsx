@@ -15,15 +15,18 @@ function Waiting() {
   const {t} = useTranslation('today');
   const count = useUnsentCount();
   return (
-    <View testID="sync-note" className="flex-row items-center gap-2 px-2">
+    <View
+      testID="sync-note"
+      className="absolute -top-1.5 end-2 start-2 flex-row items-center gap-2">
       <Icon of={CloudOff} tone="quiet" size={16} />
-      <Text variant="caption" tone="quiet" className="flex-1">
+      <Text variant="caption" tone="quiet" numberOfLines={1} className="flex-1">
         {count > 0 ? t('sync.waiting', {count}) : t('sync.offline')}
       </Text>
     </View>
   );
 }
 
+/** It floats in the header's margin, so that no card moves under a thumb when it appears. */
 export function SyncNote() {
   const online = useOnline();
   return (useSyncFailing() || !online) && <Waiting />;
