@@ -154,7 +154,7 @@ test('any past day opens from the strip or the calendar, and today is untouched'
   await phone.button('today:openDay').click();
   await phone.button('earlierMonth').click({clickCount: 3, delay: 50});
   await phone.look('calendar');
-  await phone.page.getByRole('radio', {name: '3 November 2026'}).click();
+  await phone.page.getByRole('radio', {name: 'Tuesday 3 November'}).click();
   await expect(phone.id('eaten')).toHaveText('620');
 
   await phone.button('today:backToToday').click();

@@ -35,6 +35,9 @@ interface Fixtures {
   phoneOf: (member: Member, options?: PhoneOptions) => Promise<Phone>;
 }
 
+// react-native-video's browser player leaves a refused play() unhandled.
+const REFUSED_PLAY = /no supported source|play\(\) request was interrupted/;
+
 // STRAIN=1 runs any journey on a small, dark phone with large text.
 const strained = {
   textScale: 1.6,
@@ -89,7 +92,7 @@ export const test = base.extend<Fixtures, {server: Server}>({
       },
     );
     await Promise.all(phones.map(({page}) => page.context().close()));
-    expect(crashes).toEqual([]);
+    expect(crashes.filter(message => !REFUSED_PLAY.test(message))).toEqual([]);
   },
 
   async newMember({server}, use) {
