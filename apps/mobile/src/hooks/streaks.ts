@@ -2,6 +2,7 @@ import {HABITS, streakOf, WEEK_DAYS, type Streak} from '@wellness/core';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useHabitCalendar} from './diary';
+import {useFormats} from './language';
 import {useToday} from './today';
 
 export function useStreaks(): Streak[] {
@@ -14,12 +15,15 @@ export function useStreaks(): Streak[] {
 }
 
 /** What stands beside a streak. An empty week goes unmentioned. */
-export function useStreakNotes() {
+export function useStreakNote() {
   const {t} = useTranslation('progress');
-  return ({best, recent}: Streak) => [
-    ...(recent > 0
-      ? [t('streaks.recent', {done: recent, total: WEEK_DAYS})]
-      : []),
-    t('streaks.best', {days: t('days', {count: best})}),
-  ];
+  const formats = useFormats();
+  return ({current, best, recent}: Streak) => {
+    if (best === 0) return t('streaks.notYet');
+    if ([current, best, recent].every(days => days === 1))
+      return t('streaks.begun');
+    const bestRun = t('streaks.best', {days: t('days', {count: best})});
+    const lately = t('streaks.recent', {done: recent, total: WEEK_DAYS});
+    return recent > 0 ? formats.list([bestRun, lately]) : bestRun;
+  };
 }

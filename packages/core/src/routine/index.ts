@@ -1,5 +1,6 @@
 export * from './achievements';
 export * from './fasting';
+export * from './favourites';
 export * from './goalAdvice';
 export * from './guidance';
 export * from './lookBack';

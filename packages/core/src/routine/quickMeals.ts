@@ -1,6 +1,6 @@
 import {addDays, daysBetween, type Day} from '../days';
 import type {DayLog} from '../diary';
-import {plainDigits, sum} from '../numbers';
+import {sum} from '../numbers';
 import {
   MEAL_TYPES,
   type Favourite,
@@ -9,6 +9,7 @@ import {
   type Serving,
 } from '../records';
 import {hoursApart} from './fasting';
+import {distinctFavourites, servingKey} from './favourites';
 
 export const USUAL_MEAL_DAYS = 28;
 const USUAL_MEALS_SHOWN = 4;
@@ -28,30 +29,6 @@ interface Occasion {
   mealType: MealType;
   /** Null when an earlier day is being filled in: the clock says nothing about that. */
   hour: number | null;
-}
-
-/** The same for names that differ only in case, spacing, vowel marks or common Arabic spellings. */
-export function servingKey({name}: Pick<Serving, 'name'>): string {
-  return plainDigits(name)
-    .toLowerCase()
-    .replace(/[\u064b-\u0652\u0640]/g, '')
-    .replace(/[أإآ]/g, 'ا')
-    .replace(/ى/g, 'ي')
-    .replace(/ة/g, 'ه')
-    .replace(/\s+/g, ' ')
-    .trim();
-}
-
-/** One of each food, as last saved: two phones may have starred the same one. */
-export function distinctFavourites(
-  favourites: readonly Favourite[],
-): Favourite[] {
-  const oldestFirst = [...favourites].sort(
-    (a, b) => Date.parse(a.updatedAt) - Date.parse(b.updatedAt),
-  );
-  return [
-    ...new Map(oldestFirst.map(one => [servingKey(one), one])).values(),
-  ].reverse();
 }
 
 /** Each food's meals, oldest first. */
@@ -105,6 +82,33 @@ function repeatsOf(logs: readonly DayLog[], occasion: Occasion): QuickMeal[] {
     });
 }
 
+/**
+ * The foods most often eaten together at this meal, other than yesterday's and
+ * today's. Nothing if a single food on its own is more usual.
+ */
+function usualPlate(
+  logs: readonly DayLog[],
+  {day, mealType}: Occasion,
+): QuickMeal[] {
+  const plates = new Map<string, {servings: Meal[]; times: number}>();
+  for (const log of logs) {
+    const servings = log.meals.filter(meal => meal.mealType === mealType);
+    const key = servings.map(servingKey).sort().join('\n');
+    plates.set(key, {servings, times: (plates.get(key)?.times ?? 0) + 1});
+  }
+  const [commonest] = [...plates.values()]
+    .filter(
+      ({servings, times}) =>
+        times >= TIMES_TO_BE_USUAL &&
+        (servings.length === 1 ||
+          servings.some(({date}) => date < addDays(day, -1))),
+    )
+    .sort((a, b) => b.times - a.times);
+  return commonest && commonest.servings.length > 1
+    ? [{servings: commonest.servings, mealType}]
+    : [];
+}
+
 /** From the logs of the last few weeks, oldest first and ending on the occasion's day. */
 export function quickMeals(
   logs: readonly DayLog[],
@@ -128,16 +132,20 @@ export function quickMeals(
         return {servings: [portion], mealType};
       });
   const starred = new Set(favourites.map(servingKey));
+  const usualFoods = ranked(
+    [...history]
+      .filter(
+        ([key, eaten]) =>
+          eaten.length >= TIMES_TO_BE_USUAL && !starred.has(key),
+      )
+      .map(([, eaten]) => ({eaten})),
+  );
   return {
     yesterday: repeatsOf(logs, occasion),
-    usual: ranked(
-      [...history]
-        .filter(
-          ([key, eaten]) =>
-            eaten.length >= TIMES_TO_BE_USUAL && !starred.has(key),
-        )
-        .map(([, eaten]) => ({eaten})),
-    ).slice(0, USUAL_MEALS_SHOWN),
+    usual: [...usualPlate(logs, occasion), ...usualFoods].slice(
+      0,
+      USUAL_MEALS_SHOWN,
+    ),
     favourites: ranked(
       distinctFavourites(favourites).map(saved => ({
         saved,

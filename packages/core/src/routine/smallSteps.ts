@@ -33,6 +33,7 @@ const enteredToday =
     habits.some(habit => dayCounts(calendar, habit, today));
 
 const anyTime: Check = () => true;
+const notAtNight: Check = ({hour}) => hour >= 6 && hour < 23;
 const notFasting: Check = ({fast, hour}) =>
   !fast || !fastTouchesHour(fast, hour);
 
@@ -44,7 +45,8 @@ export const SMALL_STEPS = {
   firstMeal: {isDone: tried('meals'), isPossible: notFasting},
   firstWorkout: {
     isDone: tried('workouts'),
-    isPossible: facts => facts.canPlayWorkout && notFasting(facts),
+    isPossible: facts =>
+      facts.canPlayWorkout && notAtNight(facts) && notFasting(facts),
   },
   reminder: {
     isDone: ({reminders}) => reminders === 'on',

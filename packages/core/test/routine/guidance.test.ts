@@ -38,6 +38,7 @@ test.each([
   ['day 1, during a fast', {}, {fast: fast(0)}, 'firstMood'],
   ['day 2', basics([1]), {}, 'firstWorkout'],
   ['day 2, offline', basics([1]), {canPlayWorkout: false}, 'dailyCup'],
+  ['day 2, late at night', basics([1]), {hour: 23}, 'dailyCup'],
   ['day 3', all([2, 1]), {}, 'reminder'],
   ['day 4', all(span(3, 1)), {reminders: 'on'}, 'connectSteps'],
   [

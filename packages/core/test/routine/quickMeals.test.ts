@@ -107,3 +107,14 @@ test('a favourite starred on two phones shows once, at its saved portion, and no
   expect(favourites).toEqual(['lunch: Rice 250']);
   expect(usual.join()).not.toContain('rice');
 });
+
+test('foods usually eaten together are one usual meal, unless "same as yesterday" has them', () => {
+  const firstUsual = (days: number[]) =>
+    offers(
+      [eat('egg', 'breakfast', days), eat('bread', 'breakfast', days)],
+      'breakfast',
+      8,
+    ).usual[0];
+  expect(firstUsual([5, 3])).toBe('breakfast: egg 100, bread 100');
+  expect(firstUsual([5, 1])).toBe('breakfast: egg 100');
+});

@@ -11,11 +11,7 @@ export function LookBackScreen() {
     <Screen
       title={t('lookBack.title')}
       footer={
-        <Button
-          variant="soft"
-          label={t('common:done')}
-          onPress={() => navigation.goBack()}
-        />
+        <Button label={t('common:done')} onPress={() => navigation.goBack()} />
       }>
       <StageCard />
       <LookBack />

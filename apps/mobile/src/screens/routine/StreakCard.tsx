@@ -8,22 +8,19 @@ import {View} from 'react-native';
 import {Icon, Text, Touchable} from '../../components';
 import {useAchievementName, useAchievements} from '../../hooks/achievements';
 import {useFormats} from '../../hooks/language';
-import {useStreakNotes, useStreaks} from '../../hooks/streaks';
+import {useStreakNote, useStreaks} from '../../hooks/streaks';
 import {useToday} from '../../hooks/today';
 import {HABIT_MARKS} from '../progress/components/habitMarks';
 
 function useHeadline(lead: Streak | undefined): [title: string, note: string] {
   const {t} = useTranslation('progress');
-  const formats = useFormats();
-  const notesOn = useStreakNotes();
+  const noteOn = useStreakNote();
   if (!lead) return [t('streaks.first'), t('streaks.firstHint')];
-  if (lead.current === 0) return [t('streaks.fresh'), notesOn(lead).at(-1)!];
-  return [
-    t('streaks.going', {habit: t(`habits.${lead.habit}`), count: lead.current}),
-    lead.best === 1 && lead.recent === 1
-      ? t('streaks.begun')
-      : formats.list(notesOn(lead)),
-  ];
+  // After time away, Home says nothing of the days between.
+  if (lead.current === 0)
+    return [t('streaks.fresh'), noteOn({...lead, recent: 0})];
+  const habit = t(`habits.${lead.habit}`);
+  return [t('streaks.going', {habit, count: lead.current}), noteOn(lead)];
 }
 
 function OtherStreak({habit, current}: Streak) {

@@ -33,9 +33,12 @@ const StartWorkout = memo(function StartWorkout({
 }: StartProps) {
   const {t} = useTranslation(['routine', 'workouts']);
   const navigation = useNavigation();
+  const count = Math.max(
+    1,
+    Math.round((workout.durationSec * (1 - played)) / 60),
+  );
   const details = [
-    t(`workout.${occasion}`),
-    t('workouts:minutes', {count: Math.round(workout.durationSec / 60)}),
+    t(`workout.${occasion}`, {length: t('workouts:minutes', {count})}),
     ...(useOnline() ? [] : [t('workout.needsConnection')]),
   ];
   return (

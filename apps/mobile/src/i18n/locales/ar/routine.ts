@@ -7,7 +7,7 @@ export const routine = {
     skip: 'تخطّي',
     starting: {
       name: 'أنا في البداية',
-      detail: 'خطوة صغيرة في كل مرة، على مهل ودون ضغط.',
+      detail: 'خطوة صغيرة في كل مرة، على مهل.',
     },
     routine: {
       name: 'لديّ روتين',
@@ -18,7 +18,7 @@ export const routine = {
   },
   guidance: {
     next: 'الخطوة التالية',
-    enough: 'هذا يكفي لليوم.',
+    noMore: 'تمّت خطوة اليوم الصغيرة.',
     oneMore: 'هناك خطوة صغيرة أخرى، عند الرغبة.',
     makesARun_zero: 'اليوم بداية سلسلة جديدة.',
     makesARun_one: 'اليوم بداية سلسلة جديدة.',
@@ -42,7 +42,7 @@ export const routine = {
     },
     firstCup: {
       title: 'لنبدأ بكوب ماء',
-      reason: 'أسهل العادات كلها: لمسة واحدة لكل كوب.',
+      reason: 'أسهل عادة: لمسة لكل كوب.',
       action: 'تسجيل كوب',
       done: 'سجّلنا كوبك الأول',
     },
@@ -123,9 +123,9 @@ export const routine = {
     },
   },
   workout: {
-    next: 'التمرين التالي',
-    today: 'تمرين اليوم',
-    unfinished: 'لنكمل من حيث توقّفنا',
+    next: 'التمرين التالي، {{length}}',
+    today: 'تمرين اليوم، {{length}}',
+    unfinished: 'لنكمل، المتبقي {{length}}',
     needsConnection: 'يحتاج إلى اتصال',
     done: 'اكتمل تمرين اليوم',
     rest: 'يوم راحة',

@@ -56,7 +56,7 @@ export const progress = {
     title: 'Looking back',
     first: 'Your first week',
     latest: 'Your past week',
-    range: '{{from}} to {{to}}',
+    range: 'What went well from {{from}} to {{to}}',
     waiting: 'A week after your first entry, you will see here what went well.',
     newWeek:
       'A new week has begun. What goes well in it will be here at its end.',

@@ -18,7 +18,7 @@ export const routine = {
   },
   guidance: {
     next: 'Next step',
-    enough: 'That is plenty for today.',
+    noMore: 'That was today’s small step.',
     oneMore: 'There is one more small step, if you feel like it.',
     makesARun_one: 'Today would start a new streak.',
     makesARun_other: 'Today would make it {{count}} days in a row.',
@@ -49,7 +49,7 @@ export const routine = {
       done: 'Your first mood is noted',
     },
     firstMeal: {
-      title: 'Log just one meal',
+      title: 'Log your first meal',
       reason: 'Whatever you ate last will do. A rough figure is enough.',
       action: 'Log a meal',
       done: 'Your first meal is in',
@@ -97,7 +97,7 @@ export const routine = {
       done: 'Today’s mood is noted',
     },
     dailyMeal: {
-      title: 'One meal for today',
+      title: 'Note one of today’s meals',
       reason: 'Log a food twice, and from then on it takes a single tap.',
       action: 'Log a meal',
       done: 'Today counts for meals',
@@ -109,7 +109,8 @@ export const routine = {
     },
     settled: {
       title: 'This is your routine now',
-      reason: 'You have logged on {{days}} days. The small steps end here.',
+      reason:
+        '{{days}} days of looking after yourself. The small steps end here.',
       action: 'See progress',
     },
     ramadan: {
@@ -119,9 +120,9 @@ export const routine = {
     },
   },
   workout: {
-    next: 'Next workout',
-    today: 'Today’s workout',
-    unfinished: 'Carry on where you stopped',
+    next: 'Next workout, {{length}}',
+    today: 'Today’s workout, {{length}}',
+    unfinished: 'Carry on, with {{length}} left',
     needsConnection: 'needs a connection',
     done: 'Today’s workout is done',
     rest: 'A rest day',

@@ -1,4 +1,4 @@
-import {localDay, type AchievementStanding} from '@wellness/core';
+import {dayParts, localDay, type AchievementStanding} from '@wellness/core';
 import Mountain from 'lucide-react-native/icons/mountain';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -21,6 +21,7 @@ function Badge({standing}: {standing: AchievementStanding}) {
   const today = useToday();
   const {code, kind, earned, earnedAt, done, needed} = standing;
   const earnedOn = earnedAt ? localDay(new Date(earnedAt)) : today;
+  const thisYear = dayParts(earnedOn).year === dayParts(today).year;
   const nearness =
     needed > 0 ? t('outOf', {done, total: needed}) : t('achievements.ahead');
   return (
@@ -46,7 +47,7 @@ function Badge({standing}: {standing: AchievementStanding}) {
       <Text variant="caption" tone="quiet" center>
         {earned
           ? t('achievements.earnedOn', {
-              date: formats.day(earnedOn, 'withYear'),
+              date: formats.day(earnedOn, thisYear ? 'short' : 'withYear'),
             })
           : nearness}
       </Text>

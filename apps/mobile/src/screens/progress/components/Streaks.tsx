@@ -1,14 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card, Icon, Text} from '../../../components';
-import {useFormats} from '../../../hooks/language';
-import {useStreakNotes, useStreaks} from '../../../hooks/streaks';
+import {useStreakNote, useStreaks} from '../../../hooks/streaks';
 import {HABIT_MARKS} from './habitMarks';
 
 export function Streaks() {
   const {t} = useTranslation('progress');
-  const formats = useFormats();
-  const notesOn = useStreakNotes();
+  const noteOn = useStreakNote();
   return (
     <Card title={t('streaks.title')}>
       {useStreaks().map(streak => (
@@ -27,9 +25,7 @@ export function Streaks() {
               )}
             </View>
             <Text variant="label" tone="quiet">
-              {streak.best > 0
-                ? formats.list(notesOn(streak))
-                : t('streaks.notYet')}
+              {noteOn(streak)}
             </Text>
           </View>
         </View>

@@ -13,6 +13,8 @@ export const DAY_MARKS = {
   rest: {of: Armchair, tone: 'quiet'},
 } as const;
 
+const RING_SIZE = 34;
+
 interface Props {
   day: Day;
   state: WorkoutDayState;
@@ -25,6 +27,7 @@ export function DayRing({day, state, isToday, played}: Props) {
   const {t} = useTranslation('routine');
   const formats = useFormats();
   const {textScale} = useLook();
+  const mark = state !== 'free' && <Icon {...DAY_MARKS[state]} size={16} />;
   return (
     <View
       testID={`workout-day-${state}`}
@@ -35,13 +38,19 @@ export function DayRing({day, state, isToday, played}: Props) {
       <Text variant="caption" tone={isToday ? 'clay' : 'quiet'} center>
         {formats.weekdayColumn(day, textScale)}
       </Text>
-      <Ring
-        size={34}
-        stroke={3}
-        tone="olive"
-        share={state === 'done' ? 1 : played}>
-        {state !== 'free' && <Icon {...DAY_MARKS[state]} size={16} />}
-      </Ring>
+      {state === 'rest' && played === 0 ? (
+        <View className="justify-center" style={{height: RING_SIZE}}>
+          {mark}
+        </View>
+      ) : (
+        <Ring
+          size={RING_SIZE}
+          stroke={3}
+          tone="olive"
+          share={state === 'done' ? 1 : played}>
+          {mark}
+        </Ring>
+      )}
     </View>
   );
 }

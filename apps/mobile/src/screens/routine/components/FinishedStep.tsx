@@ -19,7 +19,7 @@ export function FinishedStep({step, hasNext, onMoveOn}: Props) {
     <GuidanceLayout
       testID="finished-step"
       title={title}
-      note={t(hasNext ? 'guidance.oneMore' : 'guidance.enough')}>
+      note={t(hasNext ? 'guidance.oneMore' : 'guidance.noMore')}>
       <View className="h-11 grow basis-[5.5rem] items-center justify-center">
         <Icon of={CircleCheck} tone="olive" size={32} />
       </View>
