@@ -3,6 +3,9 @@ import {redeemSignInCode, revokeRefreshToken} from '../api/auth';
 import {credentials} from '../api/http';
 import {queryClient} from '../api/queryCache';
 import {diary} from '../diary';
+import {sweepPhotoCopies} from '../lib/photo/sweep';
+import {pushRegistry} from '../lib/push';
+import {cancelAllReminders} from '../lib/reminders';
 import {accountForgotten, signedIn, signInExpired} from '../state/account';
 import {store} from '../state/store';
 import {syncNow} from './syncing';
@@ -10,7 +13,12 @@ import {syncNow} from './syncing';
 export async function wipePhone(): Promise<void> {
   store.dispatch(accountForgotten());
   queryClient.clear();
-  await Promise.all([credentials.forget(), diary.wipe()]);
+  await Promise.all([
+    credentials.forget(),
+    diary.wipe(),
+    cancelAllReminders(),
+    sweepPhotoCopies(),
+  ]);
 }
 
 /** Back to Welcome, with the diary kept for when the same user returns. */
@@ -34,6 +42,7 @@ export async function signInWithCode(
 }
 
 export async function signOut(): Promise<void> {
+  await pushRegistry.unregister();
   const refreshToken = credentials.refreshToken();
   // Offline, the token is left to expire: no copy of it remains.
   if (refreshToken) revokeRefreshToken(refreshToken).catch(() => {});

@@ -2,6 +2,7 @@ import {addDays, localDay, monthOf} from '@wellness/core';
 import {credentials} from '../api/http';
 import {diary} from '../diary';
 import {watchConnection} from '../lib/connection';
+import {sweepPhotoCopies} from '../lib/photo/sweep';
 import {store} from '../state/store';
 import {reportFailedSave} from './failedSave';
 import {keepUiStateSaved, restoreUiState} from './savedUiState';
@@ -28,4 +29,5 @@ export async function startUp(): Promise<void> {
   keepUiStateSaved();
   watchConnection();
   keepSyncing();
+  void sweepPhotoCopies();
 }
