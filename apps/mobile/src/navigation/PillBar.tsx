@@ -18,12 +18,16 @@ const LARGEST_LABEL_SCALE = 1.35;
 
 export function PillBar({state, navigation, insets}: BottomTabBarProps) {
   const {t} = useTranslation();
-  const labelsFit = useLook().textScale <= LARGEST_LABEL_SCALE;
+  const {colors, textScale} = useLook();
+  const labelsFit = textScale <= LARGEST_LABEL_SCALE;
   return (
     <View
       role="tablist"
       className="absolute end-4 start-4 h-16 flex-row rounded-[40px] border border-tint bg-card px-1"
-      style={{bottom: insets.bottom + 16}}>
+      style={{
+        bottom: insets.bottom + 16,
+        boxShadow: `0 4px 14px -6px ${colors.scrim}`,
+      }}>
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabRoutes;
         const selected = index === state.index;

@@ -4,13 +4,13 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import Video from 'react-native-video';
-import {Card, EmptyState, Notice, Screen} from '../../components';
+import {Card, EmptyState, Notice, Screen, Text} from '../../components';
 import {useOnline} from '../../hooks/connection';
 import {usePlayback} from '../../hooks/playback';
 import {useWorkoutCatalogue, useWorkoutTitle} from '../../hooks/workouts';
 import type {ScreenProps} from '../../navigation/routes';
 import {CompletionNote} from './components/CompletionNote';
-import {Countdown, MoveGuide} from './components/MoveGuide';
+import {MoveGuide} from './components/MoveGuide';
 import {PlayerControls} from './components/PlayerControls';
 
 // Leaves room for the move's name and cue on a short screen.
@@ -23,9 +23,6 @@ function Player({workout, moves}: {workout: Workout; moves: Move[]}) {
   const playback = usePlayback(workout);
   const {status, positionSec, watching} = playback;
   const source = useMemo(() => ({uri: workout.videoUrl}), [workout.videoUrl]);
-  const ahead = workout.segments.filter(
-    segment => segment.endSec > positionSec,
-  );
   const inProgress = status === 'playing' || status === 'paused';
   return (
     <Screen
@@ -58,16 +55,20 @@ function Player({workout, moves}: {workout: Workout; moves: Move[]}) {
             disableFocus
             style={{width: '100%', height: '100%'}}
           />
-          {inProgress && (
-            <Countdown
-              segment={ahead[0]}
-              positionSec={positionSec}
-              waiting={playback.buffering && status === 'playing'}
-            />
+          {playback.buffering && status === 'playing' && (
+            <View className="absolute bottom-2.5 self-center rounded-control bg-card px-3 py-1">
+              <Text variant="label">{t('common:loading')}</Text>
+            </View>
           )}
         </View>
       )}
-      {inProgress && <MoveGuide ahead={ahead} moves={moves} />}
+      {inProgress && (
+        <MoveGuide
+          segments={workout.segments}
+          moves={moves}
+          positionSec={positionSec}
+        />
+      )}
       <CompletionNote completed={watching.roundCompleted} />
       {status === 'ended' && !watching.roundCompleted && (
         <Notice
