@@ -86,7 +86,8 @@ export function AddMealSheet({day, open, onClose}: Props) {
   function begin(way: Way) {
     onClose();
     setStep('ways');
-    navigation.navigate(way, {day});
+    // The sheet holds the focus until it has gone, and the next screen's field needs it.
+    requestAnimationFrame(() => navigation.navigate(way, {day}));
   }
 
   return (

@@ -19,7 +19,7 @@ export const meals = {
   camera: {
     title: 'تصوير الوجبة',
     starting: 'جارٍ فتح الكاميرا…',
-    hint: 'أفضل صورة: الطبق كله داخل الدائرة، من الأعلى وفي إضاءة جيدة.',
+    hint: 'الطبق كله داخل الدائرة، والتصوير من الأعلى.',
     shoot: 'التقاط الصورة',
     gallery: 'المعرض',
     refused: {
@@ -171,7 +171,7 @@ export const meals = {
   origin: {
     usda: 'من قاعدة أغذية USDA، الصنف رقم {{id}}.',
     recipe: 'من وصفة مكوّناتها من قاعدة أغذية USDA.',
-    yours: 'هذه أرقامك، وتتغيّر مع تغيّر الكمية.',
+    scaling: 'تتغيّر هذه الأرقام مع تغيّر الكمية.',
     manual: 'يكفي الاسم والسعرات، والباقي اختياري.',
   },
   amount: {
@@ -180,6 +180,7 @@ export const meals = {
     measures: 'الحصة',
     // A middle dot would be read as the Arabic zero.
     measure: '{{name}} ({{grams}} غ)',
+    only: 'الحصة الواحدة: {{measure}}',
     photo: 'كما في الصورة',
     logged: 'كما سُجّلت',
     search: 'حصة',
@@ -192,7 +193,7 @@ export const meals = {
   plate: {
     title: 'في الطبق',
     choose: 'الصنف المراد تعديله',
-    add: 'إضافة صنف جانبي',
+    add: 'صنف آخر',
     remove: 'إزالة {{name}}',
     putBack: 'إعادة {{name}}',
     unnamed: 'صنف بلا اسم',

@@ -19,7 +19,7 @@ export const meals = {
   camera: {
     title: 'Photograph your meal',
     starting: 'Opening the camera…',
-    hint: 'Fit the whole plate in the circle, from above and in good light.',
+    hint: 'Fit the whole plate in the circle, from above.',
     shoot: 'Take photo',
     gallery: 'Gallery',
     refused: {
@@ -179,7 +179,7 @@ export const meals = {
   origin: {
     usda: 'From USDA FoodData Central, food {{id}}.',
     recipe: 'From a recipe of USDA FoodData Central ingredients.',
-    yours: 'Your own figures. They scale when the amount changes.',
+    scaling: 'These figures scale when you change the amount.',
     manual: 'Only the name and the calories are needed.',
   },
   amount: {
@@ -187,6 +187,7 @@ export const meals = {
     count: 'Number of portions',
     measures: 'Portion',
     measure: '{{name}} · {{grams}} g',
+    only: 'One portion: {{measure}}',
     photo: 'as pictured',
     logged: 'as logged',
     search: 'serving',
@@ -199,7 +200,7 @@ export const meals = {
   plate: {
     title: 'On the plate',
     choose: 'The food to edit',
-    add: 'Add something on the side',
+    add: 'Add a side',
     remove: 'Remove {{name}}',
     putBack: 'Put back {{name}}',
     unnamed: 'Unnamed food',

@@ -37,6 +37,13 @@ export function AmountCard({item, onEdit, logged}: Props) {
     return fraction ? t(`amount.${fraction}`) : formats.number(value, 2);
   };
   const unnamed = item.source === 'photo' ? 'amount.photo' : 'amount.search';
+  const measures = item.measures.map(({name, grams}, value) => ({
+    value,
+    label: t('amount.measure', {
+      name: name ?? t(logged ? 'amount.logged' : unnamed),
+      grams,
+    }),
+  }));
 
   return (
     <Card>
@@ -70,20 +77,20 @@ export function AmountCard({item, onEdit, logged}: Props) {
         value={count}
         onChange={setCount}
       />
-      <Chips
-        label={t('amount.measures')}
-        options={item.measures.map(({name, grams}, value) => ({
-          value,
-          label: t('amount.measure', {
-            name: name ?? t(logged ? 'amount.logged' : unnamed),
-            grams,
-          }),
-        }))}
-        value={item.measureIndex}
-        onChange={index =>
-          onEdit((edited, show) => withMeasure(edited, index, show))
-        }
-      />
+      {measures.length > 1 ? (
+        <Chips
+          label={t('amount.measures')}
+          options={measures}
+          value={item.measureIndex}
+          onChange={index =>
+            onEdit((edited, show) => withMeasure(edited, index, show))
+          }
+        />
+      ) : (
+        <Text variant="label" tone="quiet">
+          {t('amount.only', {measure: measures[0]?.label})}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -7,7 +7,7 @@ import {ItemInput, type EditorProps} from './ItemInput';
 
 function originOf({fromCatalogue, fdcId, measures}: PlateItem) {
   if (fromCatalogue) return fdcId ? 'usda' : 'recipe';
-  return measures.length > 0 ? 'yours' : 'manual';
+  return measures.length > 0 ? 'scaling' : 'manual';
 }
 
 export function FiguresCard(editor: EditorProps) {

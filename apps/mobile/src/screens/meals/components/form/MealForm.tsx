@@ -12,6 +12,7 @@ import {
 import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {
   Button,
   Card,
@@ -110,6 +111,8 @@ export function MealForm({title, day, start, photo, unsure, editing}: Props) {
     return false;
   }
 
+  const pictured =
+    current.item.source === 'photo' || current.alternatives.length > 0;
   const editor = {entry: current, onEdit: plate.edit, insist: refused};
   return (
     <Screen
@@ -120,15 +123,24 @@ export function MealForm({title, day, start, photo, unsure, editing}: Props) {
       footer={
         <>
           <ErrorText>{refused && unfinished ? t('form.mend') : null}</ErrorText>
-          <SaveButton
-            onSave={save}
-            unsaved={plate.changed || mealType !== presetType || !!photo}
-          />
+          <View className="flex-row flex-wrap gap-2.5">
+            <Button
+              variant="soft"
+              icon={Plus}
+              label={t('plate.add')}
+              onPress={() => setSearchingTo('add')}
+              className="grow border border-clay"
+            />
+            <SaveButton
+              onSave={save}
+              unsaved={plate.changed || mealType !== presetType || !!photo}
+            />
+          </View>
         </>
       }>
       <OtherDayNote day={day} />
       {entries.length + plate.removed.length > 1 && <PlateCard plate={plate} />}
-      <NameCard {...editor} {...choice} photo={photo} />
+      <NameCard {...editor} {...choice} photo={pictured ? photo : undefined} />
       {current.item.measures.length > 0 && (
         <AmountCard
           item={current.item}
@@ -145,12 +157,6 @@ export function MealForm({title, day, start, photo, unsure, editing}: Props) {
           onChange={setMealType}
         />
       </Card>
-      <Button
-        variant="plain"
-        icon={Plus}
-        label={t('plate.add')}
-        onPress={() => setSearchingTo('add')}
-      />
     </Screen>
   );
 }

@@ -42,7 +42,12 @@ export function SaveButton({onSave, unsaved}: Props) {
 
   return (
     <>
-      <Button testID="save-meal" label={t('form.save')} onPress={saveOnce} />
+      <Button
+        testID="save-meal"
+        label={t('form.save')}
+        onPress={saveOnce}
+        className="grow-[4]"
+      />
       <LeaveGuard unsaved={unsaved && !saved} />
     </>
   );

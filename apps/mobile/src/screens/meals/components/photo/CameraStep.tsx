@@ -39,7 +39,7 @@ export function CameraStep({onPhoto, onManual}: Props) {
           )}
           <View className="flex-row flex-wrap gap-2.5">
             <Button
-              variant="soft"
+              variant={running ? 'soft' : 'primary'}
               icon={Images}
               label={t('camera.gallery')}
               disabled={busy}
@@ -84,15 +84,18 @@ export function CameraStep({onPhoto, onManual}: Props) {
             </Text>
           </>
         ) : (
-          <EmptyState
-            icon={CameraOff}
-            title={t(`camera.${status}.title`)}
-            message={t(`camera.${status}.message`)}
-            action={{
-              label: t(`camera.${status}.action`),
-              onPress: camera.recover,
-            }}
-          />
+          <>
+            <EmptyState
+              icon={CameraOff}
+              title={t(`camera.${status}.title`)}
+              message={t(`camera.${status}.message`)}
+            />
+            <Button
+              variant="soft"
+              label={t(`camera.${status}.action`)}
+              onPress={camera.recover}
+            />
+          </>
         )}
       </Card>
     </Screen>
