@@ -32,11 +32,13 @@ export const PUSH = {
     ),
   },
   'knee-push-up': {
+    posterKey: 0,
     loops: 3,
     view: 78,
     keys: pressing(bow => kneeling(bow, bow, handOnFloor(21, 74)), 56.5, 78),
   },
   'push-up': {
+    posterKey: 0,
     loops: 3,
     view: 78,
     keys: pressing(

@@ -1,5 +1,5 @@
 import {existsSync, statSync} from 'node:fs';
-import {resolve} from 'node:path';
+import {extname, resolve} from 'node:path';
 import {LEVELS, LIMITS, SEASONS} from '@wellness/core';
 import {z} from 'zod';
 import {clipPath, POSITIONS, REST_STEP_SEC, WORK_STEP_SEC} from './clips';
@@ -58,7 +58,7 @@ const routineSchema = z.strictObject({
 /** An address elsewhere, or a file that this server sends. */
 export type MediaSource = {url: string} | {file: string};
 
-const mediaSchema = (folder: string) =>
+const mediaSchema = (folder: string, endings: string[]) =>
   z
     .string()
     .trim()
@@ -71,6 +71,8 @@ const mediaSchema = (folder: string) =>
         context.addIssue(
           `"${value}" is neither an https:// address nor a file in ${folder}`,
         );
+      } else if (!endings.includes(extname(file).toLowerCase())) {
+        context.addIssue(`"${value}" must end in ${endings.join(' or ')}`);
       }
       return {file};
     });
@@ -87,8 +89,13 @@ const workoutSchema = (folder: string) =>
       routine: routineSchema.optional(),
       film: z
         .strictObject({
-          video: mediaSchema(folder),
-          poster: mediaSchema(folder).optional(),
+          video: mediaSchema(folder, ['.mp4', '.m4v', '.mov']),
+          poster: mediaSchema(folder, [
+            '.jpg',
+            '.jpeg',
+            '.png',
+            '.webp',
+          ]).optional(),
           durationSec: z.int().positive().max(LONGEST_FILM_SEC),
         })
         .optional(),

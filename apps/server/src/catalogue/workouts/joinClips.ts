@@ -4,10 +4,10 @@ import {isDeepStrictEqual} from 'node:util';
 import {sum} from '@wellness/core';
 import {
   BufferSource,
+  BufferTarget,
   type EncodedPacket,
   EncodedPacketSink,
   EncodedVideoPacketSource,
-  FilePathTarget,
   Input,
   MP4,
   Mp4OutputFormat,
@@ -62,22 +62,20 @@ async function copyFrames(cuts: Cut[], track: EncodedVideoPacketSource) {
 }
 
 /** Copies the clips' compressed frames into one fast-start MP4, without decoding them. */
-export async function joinClips(cuts: Cut[], path: string): Promise<void> {
+export async function joinClips(cuts: Cut[]): Promise<Buffer> {
   const track = new EncodedVideoPacketSource('avc');
   const output = new Output({
     format: new Mp4OutputFormat({fastStart: 'reserve'}),
-    target: new FilePathTarget(path),
+    target: new BufferTarget(),
   });
   output.addVideoTrack(track, {
     frameRate: FRAME_RATE,
     maximumPacketCount: sum(cuts.map(cut => cut.seconds)) * FRAME_RATE,
   });
-  try {
-    await output.start();
-    await copyFrames(cuts, track);
-    await output.finalize();
-  } catch (error) {
-    await output.cancel();
-    throw error;
-  }
+  // Undated, so that ranges from different servers belong to the same file.
+  output.setMetadataTags({creationTime: null});
+  await output.start();
+  await copyFrames(cuts, track);
+  await output.finalize();
+  return Buffer.from(output.target.buffer!);
 }
