@@ -4,8 +4,12 @@ import sharp from 'sharp';
 import {useMealCamera} from '../../src/lib/photo/camera';
 import {cameraFactory, imageOf, photoOutput, undisposed} from './nativePhotos';
 
-jest.unmock('react-native-nitro-image');
-jest.unmock('react-native-vision-camera');
+jest.mock('react-native-nitro-image', () =>
+  require('react-native-nitro-image/src'),
+);
+jest.mock('react-native-vision-camera', () =>
+  require('react-native-vision-camera/src'),
+);
 jest.mock('react-native-nitro-modules', () => require('./nativePhotos').nitro);
 
 const answerNextRequest = (status: string) =>

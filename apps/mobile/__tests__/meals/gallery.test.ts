@@ -13,7 +13,9 @@ jest.mock('react-native-file-access', () => {
     require('./nativePhotos').fileAccess;
   return jest.requireActual('react-native-file-access');
 });
-jest.unmock('react-native-nitro-image');
+jest.mock('react-native-nitro-image', () =>
+  require('react-native-nitro-image/src'),
+);
 jest.mock('react-native-nitro-modules', () => require('./nativePhotos').nitro);
 
 const drawing = (width: number, height: number, shapes: string) =>

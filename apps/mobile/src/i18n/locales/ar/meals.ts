@@ -179,7 +179,7 @@ export const meals = {
     count: 'عدد الحصص',
     measures: 'الحصة',
     // A middle dot would be read as the Arabic zero.
-    measure: '{{name}} ({{grams}} غ)',
+    measure: '{{name}} ({{grams}}\u00a0غ)',
     only: 'الحصة الواحدة: {{measure}}',
     photo: 'كما في الصورة',
     logged: 'كما سُجّلت',

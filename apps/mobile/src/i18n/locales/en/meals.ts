@@ -186,7 +186,7 @@ export const meals = {
     title: 'How much did you eat?',
     count: 'Number of portions',
     measures: 'Portion',
-    measure: '{{name}} · {{grams}} g',
+    measure: '{{name}} · {{grams}}\u00a0g',
     only: 'One portion: {{measure}}',
     photo: 'as pictured',
     logged: 'as logged',

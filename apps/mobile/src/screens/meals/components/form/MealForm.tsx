@@ -1,20 +1,14 @@
-import {usePreventRemove} from '@react-navigation/native';
 import {
-  foodItem,
-  manualItem,
   MEAL_TYPES,
   type Day,
   type Meal,
-  type PlateItem,
   type PlateSpot,
   type ShowNumber,
 } from '@wellness/core';
-import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
-  Button,
   Card,
   Chips,
   ErrorText,
@@ -22,38 +16,19 @@ import {
   Screen,
 } from '../../../../components';
 import {useMealTypeLabel, useUsualMealType} from '../../../../hooks/fasting';
-import {useFormats} from '../../../../hooks/language';
 import {savePlate} from '../../../../hooks/meals';
 import type {MealPhoto} from '../../../../lib/photo/contract';
 import {FavouriteButton} from '../../../routine/FavouriteButton';
-import {FoodFinder} from '../FoodFinder';
 import {OtherDayNote} from '../OtherDayNote';
+import {AddItemButton} from './AddItemButton';
 import {AmountCard} from './AmountCard';
 import {FiguresCard} from './FiguresCard';
+import {ItemFinder} from './ItemFinder';
 import {NameCard} from './NameCard';
 import {PlateCard} from './PlateCard';
 import {SaveButton} from './SaveButton';
 import {usePlate} from './usePlate';
 import {WhichDishCard} from './WhichDishCard';
-
-interface FinderProps {
-  title: string;
-  onFound: (item: PlateItem) => void;
-  onBack: () => void;
-}
-
-/** Search in place of the form. Every kind of Back returns to the form. */
-function ItemFinder({title, onFound, onBack}: FinderProps) {
-  const {editable} = useFormats();
-  usePreventRemove(true, onBack);
-  return (
-    <FoodFinder
-      title={title}
-      onPick={food => onFound(foodItem(food, editable))}
-      onManual={name => onFound(manualItem(name))}
-    />
-  );
-}
 
 interface Props {
   title: string;
@@ -124,13 +99,7 @@ export function MealForm({title, day, start, photo, unsure, editing}: Props) {
         <>
           <ErrorText>{refused && unfinished ? t('form.mend') : null}</ErrorText>
           <View className="flex-row flex-wrap gap-2.5">
-            <Button
-              variant="soft"
-              icon={Plus}
-              label={t('plate.add')}
-              onPress={() => setSearchingTo('add')}
-              className="grow border border-clay"
-            />
+            <AddItemButton onPress={() => setSearchingTo('add')} />
             <SaveButton
               onSave={save}
               unsaved={plate.changed || mealType !== presetType || !!photo}

@@ -73,8 +73,10 @@ export function CameraStep({onPhoto, onManual}: Props) {
               {status === 'ready' ? (
                 <View
                   style={{pointerEvents: 'none'}}
-                  className="absolute aspect-square w-5/6 rounded-full border-2 border-card opacity-80"
-                />
+                  className="absolute aspect-square w-5/6 rounded-full border-2 border-card opacity-70">
+                  {/* Light beside dark, so that it shows on any table. */}
+                  <View className="flex-1 rounded-full border-2 border-ink" />
+                </View>
               ) : (
                 <Loading label={t('camera.starting')} />
               )}
