@@ -9,12 +9,12 @@ import {
   posterPath,
 } from '../../src/catalogue/workouts/clips';
 import {loadLibrary} from '../../src/catalogue/workouts/library';
-import {VideoCache} from '../../src/catalogue/workouts/videoCache';
+import {JoinedVideos} from '../../src/catalogue/workouts/joinedVideos';
 import {contentPath} from '../../src/paths';
 
 const {workouts, moves} = loadLibrary(
   contentPath('workouts', 'catalogue.json'),
-  new VideoCache('unused'),
+  new JoinedVideos('unused'),
 ).catalogue;
 
 const JUMPS = ['jumping-jack', 'high-knees', 'jump-squat'];

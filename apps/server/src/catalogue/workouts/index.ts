@@ -2,7 +2,7 @@ import {Router} from 'express';
 import {HttpError} from '../../http/errors';
 import {contentPath} from '../../paths';
 import {loadLibrary, MEDIA_PATH} from './library';
-import {VideoCache} from './videoCache';
+import {JoinedVideos} from './joinedVideos';
 
 interface WorkoutOptions {
   catalogueFile?: string;
@@ -15,7 +15,7 @@ export function workoutRoutes({
 }: WorkoutOptions): Router {
   const {catalogue, media} = loadLibrary(
     catalogueFile,
-    new VideoCache(cacheDir),
+    new JoinedVideos(cacheDir),
   );
   const router = Router();
 

@@ -10,7 +10,7 @@ import {
 } from './catalogueSchema';
 import {clipPath, posterPath} from './clips';
 import {segmentsOf} from './timeline';
-import type {VideoCache} from './videoCache';
+import type {JoinedVideos} from './joinedVideos';
 
 export const MEDIA_PATH = '/media/workouts';
 
@@ -20,7 +20,7 @@ const inProgrammeOrder = (a: Workout, b: Workout) =>
   a.order - b.order;
 
 /** The catalogue as the app gets it, and the file behind each media name in it. */
-export function loadLibrary(catalogueFile: string, videos: VideoCache) {
+export function loadLibrary(catalogueFile: string, videos: JoinedVideos) {
   const entries = readCatalogueFile(
     catalogueFile,
     catalogueSchema(dirname(catalogueFile)),

@@ -13,7 +13,7 @@ const digest = (content: string | Buffer) =>
   createHash('sha256').update(content).digest('hex').slice(0, 16);
 
 /** Joined videos on disk, named by what they are made from. */
-export class VideoCache {
+export class JoinedVideos {
   private readonly clipDigests = new Map<string, string>();
   private readonly underWay = new Map<string, Promise<void>>();
   private readonly versions = new Set<string>();
