@@ -7,6 +7,7 @@ process.chdir(join(import.meta.dirname, '../..'));
 
 // A tarball may go to any system. An install from git is built where it will run.
 const isTarball = ['pack', 'publish'].includes(process.env.npm_command);
+const COPY = 'dist/server/node_modules';
 const BINARIES = 'onnxruntime-node/bin/napi-v6';
 const PARTS = [
   'onnxruntime-common/package.json',
@@ -17,9 +18,9 @@ const PARTS = [
   isTarball ? BINARIES : join(BINARIES, process.platform),
 ];
 
-fs.rmSync('dist/node_modules', {recursive: true, force: true});
+fs.rmSync(COPY, {recursive: true, force: true});
 for (const part of PARTS) {
-  fs.cpSync(join('node_modules', part), join('dist/node_modules', part), {
+  fs.cpSync(join('node_modules', part), join(COPY, part), {
     recursive: true,
   });
 }
