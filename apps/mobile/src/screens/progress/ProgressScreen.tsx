@@ -1,3 +1,5 @@
+import {useIsFocused} from '@react-navigation/native';
+import {Activity} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Screen, TabTitle} from '../../components';
 import {refreshSteps} from '../../hooks/steps';
@@ -9,7 +11,7 @@ import {Patterns} from './components/Patterns';
 import {StageCard} from './components/StageCard';
 import {Streaks} from './components/Streaks';
 
-export function ProgressScreen() {
+function Progress() {
   const {t} = useTranslation();
   return (
     <Screen onRefresh={() => Promise.all([syncNow(), refreshSteps()])}>
@@ -21,5 +23,14 @@ export function ProgressScreen() {
       <Patterns />
       <Reports />
     </Screen>
+  );
+}
+
+/** A browser does not freeze hidden tabs, and this one would otherwise slow every tap on Home. */
+export function ProgressScreen() {
+  return (
+    <Activity mode={useIsFocused() ? 'visible' : 'hidden'}>
+      <Progress />
+    </Activity>
   );
 }

@@ -1,5 +1,5 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useState} from 'react';
+import {memo, useCallback, useState} from 'react';
 import {View} from 'react-native';
 import {useGuidance} from '../../hooks/guidance';
 import {useToday} from '../../hooks/today';
@@ -9,13 +9,15 @@ import {MoodSheet} from './components/MoodSheet';
 import {SuggestionOffer, type StepSheet} from './components/SuggestionOffer';
 import {WorkoutDaysSheet} from './components/WorkoutDaysSheet';
 
+const MealSheet = memo(AddMealSheet);
+
 /** Home's one suggestion. */
 export function GuidanceCard() {
   const today = useToday();
   const {suggestion, finished, moveOn} = useGuidance();
   const [sheet, setSheet] = useState<StepSheet>();
   const [offerHeight, setOfferHeight] = useState<number>();
-  const closeSheet = () => setSheet(undefined);
+  const closeSheet = useCallback(() => setSheet(undefined), []);
 
   // Leaving Home clears a finished step. One that is done elsewhere shows as finished on return.
   useFocusEffect(useCallback(() => moveOn, [moveOn]));
@@ -29,7 +31,7 @@ export function GuidanceCard() {
             finished ?? setOfferHeight(nativeEvent.layout.height)
           }
           style={{height: finished && offerHeight}}
-          className="justify-center rounded-card bg-card pe-2.5 ps-4 pt-2.5">
+          className="justify-center rounded-card bg-card pe-2.5 py-2.5 ps-4">
           {finished ? (
             <FinishedStep
               step={finished}
@@ -41,7 +43,7 @@ export function GuidanceCard() {
           )}
         </View>
       )}
-      <AddMealSheet day={today} open={sheet === 'meal'} onClose={closeSheet} />
+      <MealSheet day={today} open={sheet === 'meal'} onClose={closeSheet} />
       {sheet === 'mood' && <MoodSheet day={today} onClose={closeSheet} />}
       {sheet === 'workoutDays' && <WorkoutDaysSheet onClose={closeSheet} />}
     </>

@@ -2,24 +2,26 @@ import type {Day} from '@wellness/core';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, Heading} from '../../components';
+import {Button, Heading, useLook} from '../../components';
 import {useMealTypeLabel} from '../../hooks/fasting';
 import {useQuickMeals} from '../../hooks/quickMeals';
 import {useToday} from '../../hooks/today';
 import {QuickMealTile} from './components/QuickMealTile';
 
 const GROUPS = ['usual', 'favourites', 'yesterday'] as const;
-const TILES_AT_FIRST = 4;
 
 export function QuickMeals({day, onLogged}: {day: Day; onLogged: () => void}) {
   const {t} = useTranslation('routine');
   const isToday = day === useToday();
   const labelOf = useMealTypeLabel(day);
   const {offers, picked, log} = useQuickMeals(day, onLogged);
-  const [limit, setLimit] = useState(TILES_AT_FIRST);
+  const [showingAll, setShowingAll] = useState(false);
+  // Two rows each, so that the sheet's three options stay near. Large text fits one tile in a row.
+  const twoRows = useLook().textScale > 1.15 ? 2 : 4;
   return GROUPS.map(group => {
     const meals = offers?.[group] ?? [];
     const whole = group === 'yesterday';
+    const limit = showingAll || whole ? Infinity : twoRows;
     return (
       meals.length > 0 && (
         <View key={group} className="gap-1">
@@ -42,7 +44,7 @@ export function QuickMeals({day, onLogged}: {day: Day; onLogged: () => void}) {
             <Button
               variant="plain"
               label={t('quick.showAll')}
-              onPress={() => setLimit(Infinity)}
+              onPress={() => setShowingAll(true)}
             />
           )}
         </View>

@@ -3,6 +3,7 @@ import {leadingStreak, localDay, type Streak} from '@wellness/core';
 import Award from 'lucide-react-native/icons/award';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Sprout from 'lucide-react-native/icons/sprout';
+import {memo, useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Icon, Text, Touchable} from '../../components';
@@ -57,9 +58,12 @@ function EarnedToday() {
   );
 }
 
-export function StreakCard() {
+const StreakSummary = memo(function StreakSummary({
+  streaks,
+}: {
+  streaks: Streak[];
+}) {
   const navigation = useNavigation();
-  const streaks = useStreaks();
   const lead = leadingStreak(streaks);
   const [title, note] = useHeadline(lead);
   const others = streaks.filter(
@@ -90,4 +94,9 @@ export function StreakCard() {
       <EarnedToday />
     </Touchable>
   );
+});
+
+/** It follows a frame later, so that the tapped cup or face is painted first. */
+export function StreakCard() {
+  return <StreakSummary streaks={useDeferredValue(useStreaks())} />;
 }

@@ -163,7 +163,7 @@ export const routine = {
     dayBefore: 'مثل اليوم السابق',
     usual: 'وجباتك المعتادة',
     favourites: 'المفضّلة',
-    showAll: 'عرض كل المفضّلة',
+    showAll: 'عرض الكل',
     added: '{{meal}}: أضفنا {{names}}',
   },
   favourites: {

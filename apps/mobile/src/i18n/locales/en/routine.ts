@@ -152,7 +152,7 @@ export const routine = {
     dayBefore: 'Same as the day before',
     usual: 'Your usual',
     favourites: 'Favourites',
-    showAll: 'Show all favourites',
+    showAll: 'Show all',
     added: '{{meal}}: added {{names}}',
   },
   favourites: {

@@ -7,6 +7,7 @@ import {useAchievementName, useAchievements} from '../../../hooks/achievements';
 import {useFormats} from '../../../hooks/language';
 import {useToday} from '../../../hooks/today';
 import {HABIT_MARKS} from './habitMarks';
+import {useTextWidth} from '../../routine/components/useTextWidth';
 
 const EMBLEMS = {
   firstMeal: HABIT_MARKS.meals.of,
@@ -27,7 +28,8 @@ function Badge({standing}: {standing: AchievementStanding}) {
   return (
     <View
       testID={`achievement-${code}`}
-      className="shrink grow basis-[5.5rem] items-center gap-1">
+      style={useTextWidth(88)}
+      className="shrink grow items-center gap-1">
       {earned ? (
         <View className="h-14 w-14 items-center justify-center rounded-full bg-olive">
           <Icon of={EMBLEMS[kind]} tone="card" size={26} />

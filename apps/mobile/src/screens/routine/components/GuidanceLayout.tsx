@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {Text, Touchable, type Action} from '../../../components';
+import {useTextWidth} from './useTextWidth';
 
 interface Props {
   title: string;
@@ -15,13 +16,16 @@ export function GuidanceLayout({title, note, testID, children}: Props) {
     <View testID={testID} className="flex-row flex-wrap items-center gap-x-3">
       <View
         aria-live="polite"
-        className="shrink grow-[99] basis-[11rem] gap-0.5 pb-2.5">
+        style={useTextWidth(176)}
+        className="shrink grow-[99] gap-0.5">
         <Text weight="medium">{title}</Text>
         <Text variant="label" tone="quiet">
           {note}
         </Text>
       </View>
-      <View className="grow basis-[7rem] flex-row flex-wrap">{children}</View>
+      <View style={useTextWidth(112)} className="grow flex-row flex-wrap">
+        {children}
+      </View>
     </View>
   );
 }
@@ -39,7 +43,8 @@ export function GuidanceButton({
       testID={testID}
       aria-label={`${label}: ${about}`}
       onPress={() => onPress()}
-      className={`grow basis-[5.5rem] justify-center rounded-control px-2 ${main ? 'bg-olive' : ''}`}>
+      style={useTextWidth(88)}
+      className={`grow justify-center rounded-control px-2 ${main ? 'bg-olive' : '-mb-2.5 self-start'}`}>
       <Text
         variant="label"
         weight="medium"

@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {Icon, Text, Touchable} from '../../../components';
 import {useFormats} from '../../../hooks/language';
 import {usePortionWords} from './usePortionWords';
+import {useTextWidth} from './useTextWidth';
 
 interface Props {
   meal: QuickMeal;
@@ -22,7 +23,8 @@ export function QuickMealTile({meal, title, picked, onPress, testID}: Props) {
     <Touchable
       testID={testID}
       onPress={onPress}
-      className={`shrink grow basis-[9rem] flex-row items-center gap-1 rounded-control border py-1.5 pe-2 ps-3 ${picked ? 'border-olive bg-tint' : 'border-page bg-page'}`}>
+      style={useTextWidth(144)}
+      className={`shrink grow flex-row items-center gap-1 rounded-control border py-1.5 pe-2 ps-3 ${picked ? 'border-olive bg-tint' : 'border-page bg-page'}`}>
       <View className="flex-1">
         <Text variant="label" weight="medium" numberOfLines={2}>
           {title ?? foods}
