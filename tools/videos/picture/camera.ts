@@ -6,7 +6,7 @@ export const PICTURE_PX = 720;
 const LOOK_DOWN_DEGREES = 9;
 const CLOSEST_PX_PER_CM = 4;
 const MARGIN_PX = {top: 30, side: 48, bottom: 66};
-// The app lays its countdown over a top corner.
+// Keeps the figure much the same size whether or not its arms are raised.
 const HEADROOM_PX = 92;
 
 export type Point = readonly [x: number, y: number];
