@@ -6,6 +6,7 @@ import {beginMeal, pickFromGallery, saveMeal} from './support/meals';
 import {drawPizza} from './support/mealsPictures';
 import {test} from './support/mealsServer';
 import {acceptDisclaimer, answerSetup} from './support/onboarding';
+import type {Phone} from './support/Phone';
 import {expect} from './support/test';
 
 const {HOME, XDG_CACHE_HOME, MODEL_DIR, NODE_EXTRA_CA_CERTS, PHOTOS_DIR} =
@@ -26,68 +27,78 @@ async function mealToPhotograph() {
   };
 }
 
-// One model in memory at a time.
-test.describe.configure({mode: 'default', timeout: MODEL_WAIT_MS + 120_000});
+async function joinAndOpenCamera(phone: Phone, email: string) {
+  await phone.signIn(email);
+  await acceptDisclaimer(phone);
+  await answerSetup(phone);
+  await phone.button('setup:start').click();
+  await phone.id('skip-pace').click();
+  await beginMeal(phone, 'photo');
+  await phone.button('privacy:ask.agree').click();
+}
 
-for (const locale of LOCALES) {
-  test(`a new user's photo is named by the real model, and the meal outlasts a restart (${locale})`, async ({
-    runServer,
-    newPhone,
-  }) => {
-    const server = await runServer({
-      HOME,
-      XDG_CACHE_HOME,
-      MODEL_DIR,
-      NODE_EXTRA_CA_CERTS,
-    });
+/** Takes the model's first answer without any sides, and returns its calories. */
+async function acceptMainDish(phone: Phone, named: RegExp) {
+  const likeliest = phone.id('food-row').first();
+  await expect(phone.id('meal-name').or(likeliest)).toBeVisible({
+    timeout: 25_000,
+  });
+  await phone.look('real-model');
+  if (await likeliest.isVisible()) await likeliest.click();
+  await expect(phone.id('meal-name')).toHaveValue(named);
+
+  const removers = phone.id('plate-item').getByRole('button');
+  while (await removers.count()) await removers.last().click();
+  const [kcal, proteinG, carbsG, fatG] = await Promise.all(
+    ['kcal', 'proteinG', 'carbsG', 'fatG'].map(async field =>
+      Number(parseTypedNumber(await phone.id(`meal-${field}`).inputValue())),
+    ),
+  );
+  expect(kcal).toBeGreaterThan(100);
+  expect(kcal).toBeLessThan(2500);
+  const fromMacros = 4 * (proteinG + carbsG) + 9 * fatG;
+  expect(Math.abs(fromMacros - kcal)).toBeLessThan(0.1 * kcal);
+  return kcal;
+}
+
+// Both languages share one journey, so that the model loads once.
+test('in each language the real model names a new user’s photo, and the meal outlasts a restart', async ({
+  runServer,
+  newPhone,
+}) => {
+  test.setTimeout(MODEL_WAIT_MS + 180_000);
+  const server = await runServer({
+    HOME,
+    XDG_CACHE_HOME,
+    MODEL_DIR,
+    NODE_EXTRA_CA_CERTS,
+  });
+  const {photo, named} = await mealToPhotograph();
+
+  const users = [];
+  for (const locale of LOCALES) {
     const email = newEmail();
     const phone = await newPhone({locale, at: server});
-    await phone.signIn(email);
-    await acceptDisclaimer(phone);
-    await answerSetup(phone);
-    await phone.button('setup:start').click();
-    await phone.id('skip-pace').click();
-
-    await beginMeal(phone, 'photo');
-    await phone.button('privacy:ask.agree').click();
+    await joinAndOpenCamera(phone, email);
     await expect
       .poll(() => server.printed.join('\n'), {timeout: MODEL_WAIT_MS})
       .toContain('Photo model: ready');
-    const {photo, named} = await mealToPhotograph();
     await pickFromGallery(phone, photo);
-
-    const likeliest = phone.id('food-row').first();
-    await expect(phone.id('meal-name').or(likeliest)).toBeVisible({
-      timeout: 25_000,
-    });
-    await phone.look('real-model');
-    if (await likeliest.isVisible()) await likeliest.click();
-    await expect(phone.id('meal-name')).toHaveValue(named);
-
-    const sides = phone.id('plate-item').getByRole('button');
-    while (await sides.count()) await sides.last().click();
-    const [kcal, proteinG, carbsG, fatG] = await Promise.all(
-      ['kcal', 'proteinG', 'carbsG', 'fatG'].map(async field =>
-        Number(parseTypedNumber(await phone.id(`meal-${field}`).inputValue())),
-      ),
-    );
-    expect(kcal).toBeGreaterThan(100);
-    expect(kcal).toBeLessThan(2500);
-    expect(Math.abs(4 * (proteinG + carbsG) + 9 * fatG - kcal)).toBeLessThan(
-      0.1 * kcal,
-    );
+    const kcal = await acceptMainDish(phone, named);
     await saveMeal(phone, kcal);
+    await phone.page.reload();
+    await expect(phone.id('eaten')).toHaveText(phone.formats.number(kcal));
     await phone.synced();
+    users.push({phone, email, kcal});
+  }
 
-    const total = phone.formats.number(kcal);
+  const restarted = await runServer({}, 'e2e/support/serverWithoutModel.ts');
+  for (const {phone, email, kcal} of users) {
     await phone.page.reload();
-    await expect(phone.id('eaten')).toHaveText(total);
-
-    const restarted = await runServer({}, 'e2e/support/serverWithoutModel.ts');
-    await phone.page.reload();
-    await expect(phone.id('eaten')).toHaveText(total);
-    const second = await newPhone({locale, at: restarted});
-    await second.signIn(email);
-    await expect(second.id('eaten')).toHaveText(total);
-  });
-}
+    await expect(phone.id('eaten')).toHaveText(phone.formats.number(kcal));
+    const kept = await (await restarted.signIn(email)).pullAll();
+    expect(kept.filter(({kind}) => kind === 'meal')).toMatchObject([
+      {record: {kcal, source: 'photo'}},
+    ]);
+  }
+});

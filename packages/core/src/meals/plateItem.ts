@@ -148,13 +148,16 @@ export function foodItem(
   show: ShowNumber,
 ): PlateItem {
   const {name, fdcId, per100g, portions, grams} = food;
-  const unnamed = grams || portions.length === 0 ? [{grams: grams ?? 100}] : [];
+  const weight = grams ?? portions[0]?.grams ?? 100;
+  const first = portions.find(portion => portion.grams === weight) ?? {
+    grams: weight,
+  };
   const item: PlateItem = {
     ...manualItem(name),
     source: grams ? 'photo' : 'search',
     fdcId,
     per100g,
-    measures: [...unnamed, ...portions],
+    measures: [first, ...portions.filter(portion => portion !== first)],
     fromCatalogue: true,
   };
   return withCount(item, 1, show);

@@ -195,6 +195,12 @@ describe('an estimate', () => {
     }
   });
 
+  test('that weighs the same as a household portion goes by that name', () => {
+    expect(
+      foodItem({...toast, grams: 500}, show).measures.map(({name}) => name),
+    ).toEqual(['loaf', 'slice']);
+  });
+
   test('with no items is one item of its totals', () => {
     expect(plateOf(totals).map(({item}) => saved(item))).toEqual([
       {...totals, source: 'photo', fdcId: null, grams: null},

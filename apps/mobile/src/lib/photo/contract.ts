@@ -34,7 +34,7 @@ export class UnreadablePhoto extends Error {
   }
 }
 
-export type CameraTrouble =
+type CameraTrouble =
   /** Permission can be asked for again. */
   | 'refused'
   /** Only the phone's settings can allow it. */
