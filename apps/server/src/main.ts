@@ -1,7 +1,12 @@
 #!/usr/bin/env node
+import {packagePath} from './paths';
 import {startServer} from './server';
 import {analysisFor} from './services';
 import {readSettings} from './settings';
+
+const USAGE = `rifq serves the Rifq API and browser app. It takes no arguments.
+Settings are environment variables, as in: PORT=8080 HOST=0.0.0.0 rifq
+They are listed in ${packagePath('docs', 'server.md')}`;
 
 async function serve(): Promise<void> {
   const settings = readSettings(process.env);
@@ -21,6 +26,12 @@ async function serve(): Promise<void> {
 
   await stopRequested;
   await server.close();
+}
+
+const [argument] = process.argv.slice(2);
+if (argument) {
+  console.log(USAGE);
+  process.exit(['--help', '-h'].includes(argument) ? 0 : 2);
 }
 
 try {

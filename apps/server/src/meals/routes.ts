@@ -3,7 +3,7 @@ import {Router, type Request} from 'express';
 import {z} from 'zod';
 import {HttpError} from '../http/errors';
 import {parseInput, readImage} from '../http/input';
-import {spendOn, type Allowance} from '../limits/allowance';
+import {refuseIfSpent, spendOn, type Allowance} from '../limits/allowance';
 import type {Services} from '../services';
 
 const localeQuery = z.object({locale: localeSchema.optional()});
@@ -40,6 +40,7 @@ export function mealRoutes({db, gate, analysis, settings}: Services): Router {
 
     const user = await consentingCaller(request);
     const {locale = user.locale} = parseInput(localeQuery, request.query);
+    await refuseIfSpent(db.query, analyses, user.id);
     const image = await readImage(request);
     // An upload can be slow, and a revocation acts at once.
     await consentingCaller(request);

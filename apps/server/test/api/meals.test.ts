@@ -124,6 +124,7 @@ test('the hourly limit does not count the times that the model was down', async 
     '200',
     '429 too_many_analyses',
   ]);
+  expect(await openUpload().status).toBe(429);
 });
 
 test('the analyser is told when the client leaves', async () => {
