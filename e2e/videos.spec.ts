@@ -1,3 +1,4 @@
+import {LEVELS, SEASONS} from '@wellness/core';
 import {expect, test} from './support/test';
 
 test('every video loads at its stated length, and plays across a join and after a far seek', async ({
@@ -5,6 +6,7 @@ test('every video loads at its stated length, and plays across a join and after 
   server,
 }) => {
   const {workouts} = (await server.call('GET', '/workouts')).body;
+  expect(workouts).toHaveLength(SEASONS.length * LEVELS.length * 3);
   // Any page of the server's own will do: its media may not be embedded elsewhere.
   await page.goto(server.url + workouts[0].posterUrl);
   await page.evaluate(() => {
