@@ -1,4 +1,5 @@
 import {
+  addressFor,
   changeDevice,
   DEVICES,
   deviceTest,
@@ -88,6 +89,8 @@ deviceTest(
     await openReminders(phone);
     await expect(toggle(phone, 'water')).toContainText('your fast: 12:00 pm');
     await expect(phone.text('reminders:muted')).toHaveCount(1);
+    await phone.button('reminders:allow').click();
+    expect(await readDevice(phone, 'notifications.settingsOpened')).toBe(1);
     await phone.look('reminders-routine');
 
     const selectedTab = phone.page.getByRole('tab', {selected: true});
@@ -102,6 +105,15 @@ deviceTest(
       );
       await expect(landmark).toBeVisible();
     }
+
+    const launchedBy = {data: {category: 'water'}};
+    await phone.page.goto(
+      addressFor(phone.page.url(), {
+        os: 'android',
+        notifications: {launchedBy},
+      }),
+    );
+    await expect(phone.id('water-summary')).toBeVisible();
   },
 );
 
@@ -115,7 +127,7 @@ test('a browser edits reminders for the phone', async ({
   await expect(phone.text('reminders:browser')).toBeVisible();
   await toggle(phone, 'summary').click();
   const name = 'Daily summary';
-  await phone.button('reminders:addTime', {name}).click();
+  await phone.button('reminders:addTime').click();
   await phone.field('reminders:time', {name, place: 2}).fill('22:15');
   await phone.look('reminders-browser');
   await phone.button('reminders:removeTime', {name, time: '9:00 pm'}).click();

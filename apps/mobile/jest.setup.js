@@ -34,7 +34,10 @@ jest.mock('react-native-keychain', () => {
 jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('@sentry/react-native', () => ({}));
 jest.mock('react-native-date-picker', () => 'DatePicker');
-jest.mock('react-native-file-access', () => ({}));
+jest.mock('react-native-file-access', () => ({
+  Dirs: {CacheDir: '/app/Caches', DocumentDir: '/app/Documents'},
+  FileSystem: {ls: async () => []},
+}));
 jest.mock('react-native-image-picker', () => ({}));
 jest.mock('react-native-nitro-image', () => ({}));
 jest.mock('react-native-video', () => 'Video');

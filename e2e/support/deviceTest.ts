@@ -45,16 +45,17 @@ export const deviceTest = base.extend<Fixtures>({
   ],
 
   async deviceOf({phoneOf, server}, use) {
-    await use((member, {locale, now, ...setUp}) => {
-      const query = new URLSearchParams({device: JSON.stringify(setUp)});
-      return phoneOf(member, {
+    await use((member, {locale, ...setUp}) =>
+      phoneOf(member, {
         locale,
-        now,
-        at: {...server, url: `${server.url}/?${query}`},
-      });
-    });
+        at: {...server, url: addressFor(server.url, setUp)},
+      }),
+    );
   },
 });
+
+export const addressFor = (site: string, setUp: object) =>
+  new URL(`/?device=${encodeURIComponent(JSON.stringify(setUp))}`, site).href;
 
 export const readDevice = (phone: Phone, path: string) =>
   phone.page.evaluate<any>(`device.${path}`);

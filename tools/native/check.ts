@@ -16,6 +16,9 @@ import {appDir, modulesDir} from './paths';
 const PLATFORMS = ['android', 'ios'] as const;
 type Platform = (typeof PLATFORMS)[number];
 
+// react-native.config.js leaves Sentry's native half out.
+const NOT_AUTOLINKED = ['react-native', '@sentry/react-native'];
+
 interface Autolinking {
   project: Record<Platform, object | null>;
   dependencies: Record<
@@ -63,7 +66,7 @@ function autolink(): string {
   return PLATFORMS.map(platform => {
     assert(project[platform], `The ${platform} project was not found`);
     const native = Object.keys(app.dependencies).filter(
-      name => hasNativeCode(name, platform) && name !== 'react-native',
+      name => hasNativeCode(name, platform) && !NOT_AUTOLINKED.includes(name),
     );
     const missed = native.filter(
       name => !dependencies[name]?.platforms[platform],

@@ -13,7 +13,7 @@ export const activity = {
     connected: 'لا خطوات مسجّلة',
     unasked: 'ربط الخطوات',
     denied: 'الإذن متوقف',
-    notInstalled: 'يلزم Health Connect',
+    notInstalled: 'يلزم Health\u00a0Connect',
     noData: 'لم نجد خطوات',
     unsupported: 'غير متاحة هنا',
   },
@@ -26,19 +26,19 @@ export const activity = {
   denied: {
     title: 'إذن قراءة الخطوات متوقف',
     message:
-      'ليس لدى رِفق إذن بقراءة خطواتك. يمكن منحه من Health Connect: أذونات التطبيقات، ثم رِفق، ثم الخطوات. بقية التطبيق تعمل من دونه.',
+      'ليس لدى رِفق إذن بقراءة خطواتك. يمكن منحه من Health\u00a0Connect: أذونات التطبيقات، ثم رِفق، ثم الخطوات. بقية التطبيق تعمل من دونه.',
     action: 'فتح الإعدادات',
   },
   notInstalled: {
-    title: 'يلزم تطبيق Health Connect',
+    title: 'يلزم تطبيق Health\u00a0Connect',
     message:
-      'يحفظ أندرويد الخطوات في Health Connect، وهو غير مثبّت على هذا الهاتف أو يحتاج إلى تحديث. بقية التطبيق تعمل من دونه.',
-    action: 'تنزيل Health Connect',
+      'يحفظ أندرويد الخطوات في Health\u00a0Connect، وهو غير مثبّت على هذا الهاتف أو يحتاج إلى تحديث. بقية التطبيق تعمل من دونه.',
+    action: 'تنزيل Health\u00a0Connect',
   },
   noSource: {
     title: 'لا خطوات بعد',
     message:
-      'الإذن ممنوح، لكن لا خطوات في Health Connect خلال الأسبوع الأخير. إن لم تظهر بعد المشي، فيلزم ربط ساعتك أو تطبيق عدّ الخطوات به.',
+      'الإذن ممنوح، لكن لا خطوات في Health\u00a0Connect خلال الأسبوع الأخير. إن لم تظهر بعد المشي، فيلزم ربط ساعتك أو تطبيق عدّ الخطوات به.',
     action: 'فتح الإعدادات',
   },
   noneOrHidden: {

@@ -23,7 +23,7 @@ export const reminders = {
   },
   time: '{{name}}، الوقت {{place}}',
   removeTime: '{{name}}: حذف {{time}}',
-  addTime: '{{name}}: إضافة وقت',
+  addTime: 'إضافة وقت',
   workoutDaysOnly: 'في أيام تمرينك فقط',
   quietWhileFasting: 'صامت أثناء الصيام: {{times}}',
   denied: 'إشعارات رِفق متوقفة، لذلك لن تصلك هذه التذكيرات.',

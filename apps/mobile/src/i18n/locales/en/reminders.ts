@@ -23,7 +23,7 @@ export const reminders = {
   },
   time: '{{name}}, time {{place}}',
   removeTime: '{{name}}: remove {{time}}',
-  addTime: '{{name}}: add a time',
+  addTime: 'Add a time',
   workoutDaysOnly: 'On your workout days only',
   quietWhileFasting: 'Silent during your fast: {{times}}',
   denied: 'Notifications are off for Rifq, so these reminders cannot ring.',

@@ -7,7 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {IconButton, TimeField} from '../../../components';
+import {Button, IconButton, TimeField} from '../../../components';
 import {useFormats} from '../../../hooks/language';
 
 interface Props {
@@ -44,10 +44,10 @@ export function ReminderTimes({category, times, onChange}: Props) {
         </View>
       ))}
       {times.length < mostReminderTimes(category) && (
-        <IconButton
-          variant="soft"
+        <Button
+          variant="plain"
           icon={Plus}
-          label={t('addTime', {name})}
+          label={t('addTime')}
           onPress={() => onChange([...times, anotherReminderTime(times)])}
         />
       )}

@@ -1,27 +1,22 @@
 import {roundTo, type Measure, type Mood, type Report} from '@wellness/core';
-import Droplet from 'lucide-react-native/icons/droplet';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import Footprints from 'lucide-react-native/icons/footprints';
-import Heart from 'lucide-react-native/icons/heart';
-import Utensils from 'lucide-react-native/icons/utensils';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Icon, MoodFace, Text} from '../../../components';
 import {BarChart} from '../../../components/BarChart';
+import {HABIT_MARKS} from '../../progress/components/habitMarks';
 
 const LOOKS = {
-  calories: {icon: Utensils, tone: 'clay'},
-  water: {icon: Droplet, tone: 'water'},
-  steps: {icon: Footprints, tone: 'olive'},
+  calories: HABIT_MARKS.meals,
+  water: HABIT_MARKS.water,
+  steps: HABIT_MARKS.steps,
   mood: {
-    icon: Heart,
-    tone: 'ochre',
+    ...HABIT_MARKS.mood,
     fullAt: 5,
     mark: (mood: number) => <MoodFace mood={mood as Mood} size={28} />,
   },
-  workouts: {icon: Dumbbell, tone: 'clay', fullAt: 2},
-} as const;
+  workouts: {...HABIT_MARKS.workouts, fullAt: 2},
+};
 
 interface Props {
   measure: Measure;
@@ -67,7 +62,7 @@ export const MeasureSection = memo(function MeasureSection({
   report,
 }: Props) {
   const {name, describe, figure, note, reached} = useWords({measure, report});
-  const {icon, ...look} = LOOKS[measure];
+  const {of: icon, ...look} = LOOKS[measure];
   const {days, loggedDays} = report[measure];
   return (
     <View
