@@ -1,5 +1,15 @@
 require('react-native-reanimated').setUpTests();
 
+// Hermes lacks these, so the app and its libraries must manage without them here too.
+for (const name of Object.getOwnPropertyNames(Intl)) {
+  if (
+    !/^(Collator|DateTimeFormat|NumberFormat|getCanonicalLocales)$/.test(name)
+  )
+    delete Intl[name];
+}
+delete Array.prototype.toSorted;
+delete globalThis.structuredClone;
+
 // Each library's own stand-in for its native half.
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {StyleSheet} from 'react-native';
+import {i18n} from '../src/i18n';
 import {openApp, press} from './support/app';
 
 jest.mock('react-native-localize', () => ({
@@ -24,4 +25,20 @@ test('an Arabic phone starts in Arabic, and runs left to right once the app is s
     textAlign: 'left',
     writingDirection: 'ltr',
   });
+});
+
+test('Arabic has all six plural forms with only the Intl that Hermes has', () => {
+  const forms = [0, 1, 2, 3, 11, 100].map(count =>
+    i18n
+      .t('reports:counts.workouts', {count, lng: 'ar'})
+      .replace(/\p{N}+ /u, ''),
+  );
+  expect(forms).toEqual([
+    'لا تمارين',
+    'تمرين واحد',
+    'تمرينان',
+    'تمارين',
+    'تمرينًا',
+    'تمرين',
+  ]);
 });
