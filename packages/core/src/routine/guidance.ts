@@ -78,7 +78,7 @@ function welcome(lastEntry: Day, facts: GuidanceFacts) {
   const steps = ['welcomeCup', 'welcomeMood'] as const;
   return steps.some(step => answeredAfter(lastEntry, step, facts))
     ? undefined
-    : steps.find(step => canDo(step, facts));
+    : steps.find(step => canDo(step, facts) && !isPutOff(step, facts));
 }
 
 function invitation(practiceDay: number, facts: GuidanceFacts) {

@@ -39,12 +39,12 @@ export function GoalIdea({week}: {week: PastWeek}) {
           variant="soft"
           label={t('goals.keep', {value: current})}
           onPress={() => putOff(goal)}
-          className="grow basis-[7rem]"
+          className="grow"
         />
         <Button
           label={t('goals.take', {value: proposed})}
           onPress={() => takeGoalAdvice(advice)}
-          className="grow basis-[7rem]"
+          className="grow"
         />
       </View>
     </View>

@@ -14,10 +14,12 @@ import {useHabitCalendar} from '../../../hooks/diary';
 import {usePace} from '../../../hooks/routine';
 import {useToday} from '../../../hooks/today';
 import {Plant} from './Plant';
+import {useTextWidth} from '../../routine/components/useTextWidth';
 
 function Firsts() {
   const {t} = useTranslation('progress');
   const calendar = useHabitCalendar();
+  const width = useTextWidth(128);
   return (
     <View className="flex-row flex-wrap gap-2">
       {ENTERED_HABITS.map(habit => {
@@ -29,7 +31,8 @@ function Firsts() {
             accessible
             role="img"
             aria-label={`${name}: ${t(tried ? 'stage.tried' : 'stage.untried')}`}
-            className="grow basis-[8rem] flex-row items-center gap-2">
+            style={width}
+            className="grow flex-row items-center gap-2">
             <Icon
               of={tried ? CircleCheck : Circle}
               tone={tried ? 'olive' : 'quiet'}
@@ -55,7 +58,7 @@ export function StageCard() {
     <Card main testID="stage">
       <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">
         <Plant stage={stage} />
-        <View className="shrink grow basis-[10rem]">
+        <View style={useTextWidth(160)} className="shrink grow">
           <Text variant="caption" tone="quiet">
             {t('stage.place', {
               number: STAGES.indexOf(stage) + 1,
