@@ -93,12 +93,13 @@ deviceTest(
     expect(await readDevice(phone, 'notifications.settingsOpened')).toBe(1);
     await phone.look('reminders-routine');
 
-    const selectedTab = phone.page.getByRole('tab', {selected: true});
+    const selectedTab = (name: string) =>
+      phone.page.getByRole('tab', {name, selected: true});
     for (const [id, landmark] of [
       ['water/20:00', phone.id('water-summary')],
-      ['workouts/17:00/4', selectedTab.getByText('Workouts')],
+      ['workouts/17:00/4', selectedTab('Workouts')],
       ['meals/19:00', phone.text('diary:meals.empty')],
-      ['summary/21:00', selectedTab.getByText('Today')],
+      ['summary/21:00', selectedTab('Today')],
     ] as const) {
       await phone.page.evaluate(
         `device.events.emit('app.notifee.notification-event', {type: 1, detail: device.notifications.pending['${id}']})`,

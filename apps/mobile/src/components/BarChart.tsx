@@ -1,4 +1,4 @@
-import type {MeasuredDay} from '@wellness/core';
+import type {Day, MeasuredDay} from '@wellness/core';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -25,7 +25,7 @@ interface Props {
 // About a phone's width. The drawing is stretched to fit, so it needs no measuring.
 const WIDTH = 336;
 const LEAST_BAR = 3;
-// Above this text size, seven numbers no longer fit side by side.
+// Above this text size, seven numbers no longer fit side by side, and are listed instead.
 const LARGEST_NUMBERED_SCALE = 1.1;
 
 const isWeek = (days: MeasuredDay[]) => days.length <= 7;
@@ -87,21 +87,39 @@ function Bars({days, tone, fullAt = 1}: Props) {
 function WeekAxis({days, mark}: Props) {
   const formats = useFormats();
   const {textScale} = useLook();
-  const numbered = (value: number) =>
-    textScale <= LARGEST_NUMBERED_SCALE && (
-      <Text variant="caption">{formats.number(value)}</Text>
-    );
+  const listed = !mark && textScale > LARGEST_NUMBERED_SCALE;
+  const numbered = (value: number) => (
+    <Text variant="caption">{formats.number(value)}</Text>
+  );
+  const weekday = (day: Day, scale: number) => (
+    <Text variant="caption" tone="quiet">
+      {formats.weekdayColumn(day, scale)}
+    </Text>
+  );
   return (
-    <View className="flex-row">
-      {days.map(({day, value}) => (
-        <View key={day} className="flex-1 items-center gap-0.5">
-          <Text variant="caption" tone="quiet">
-            {formats.weekdayColumn(day, textScale)}
-          </Text>
-          {value !== null && (mark ?? numbered)(value)}
+    <>
+      <View className="flex-row">
+        {days.map(({day, value}) => (
+          <View key={day} className="flex-1 items-center gap-0.5">
+            {weekday(day, textScale)}
+            {value !== null && !listed && (mark ?? numbered)(value)}
+          </View>
+        ))}
+      </View>
+      {listed && (
+        <View className="flex-row flex-wrap gap-x-4">
+          {days.map(
+            ({day, value}) =>
+              value !== null && (
+                <View key={day} className="flex-row gap-1.5">
+                  {weekday(day, 1)}
+                  {numbered(value)}
+                </View>
+              ),
+          )}
         </View>
-      ))}
-    </View>
+      )}
+    </>
   );
 }
 
