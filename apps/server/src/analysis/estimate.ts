@@ -39,6 +39,8 @@ export function presentReading(reading: Reading, locale: Locale): MealEstimate {
     grams: sum(items.map(item => item.grams)),
     items,
     alternatives: reading.alternatives.map(weigh),
-    unsure: reading.unsure,
+    unsure:
+      reading.unsure ||
+      reading.items.some(({food, grams}) => grams > heaviest(food.per100g)),
   };
 }

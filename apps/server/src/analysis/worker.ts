@@ -4,7 +4,8 @@ import {explain} from './analyser';
 import {openImageEncoder} from './model/encoders';
 import {ModelFolder} from './model/ModelFolder';
 import type {WorkerMessage} from './ModelProcess';
-import {LabelBook} from './recognition/LabelBook';
+import {loadLabels} from './recognition/labels';
+import {loadPlateFit} from './recognition/plateFit';
 import {recognise} from './recognition/recognise';
 
 const tell = (message: WorkerMessage, then = () => {}) =>
@@ -18,29 +19,23 @@ async function serve(modelDir: string): Promise<void> {
   setPriority(
     Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL),
   );
-  const folder = new ModelFolder(modelDir, report);
-  const book = new LabelBook(loadFoodCatalogue(), folder);
-  const see = await openImageEncoder(folder);
-  let labels = book.labels();
+  const labels = loadLabels(loadFoodCatalogue());
+  if (labels.unlearnt.length > 0) {
+    report(
+      `${labels.unlearnt.length} new or changed labels are left out until \`npm run photo:labels\` is run`,
+    );
+  }
+  const fit = loadPlateFit();
+  const see = await openImageEncoder(new ModelFolder(modelDir, report));
 
   process.on('message', (pixels: Uint8Array) => {
     see(pixels)
-      .then(sight => tell({type: 'reading', reading: recognise(sight, labels)}))
+      .then(sight =>
+        tell({type: 'reading', reading: recognise(sight, labels, fit)}),
+      )
       .catch(fail);
   });
   tell({type: 'ready'});
-
-  if (book.unlearnt().length === 0) return;
-  try {
-    report('learning the foods that were added or changed');
-    await book.learn();
-    labels = book.labels();
-    report('knows every food in the catalogue');
-  } catch (error) {
-    report(
-      `could not learn the new foods, and will try at the next start: ${explain(error)}`,
-    );
-  }
 }
 
 // Ctrl+C reaches this process too, but the server decides when it ends.

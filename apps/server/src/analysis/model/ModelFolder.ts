@@ -3,7 +3,7 @@ import {mkdir, open, rename, rm, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {setTimeout as pause} from 'node:timers/promises';
 import {tryLock} from 'fs-native-extensions';
-import {download, hasChecksum} from './download';
+import {download, hasChecksum, type Download} from './download';
 import {OnnxGraph} from './onnxGraph';
 import {openTensors, type ReadTensor, type Slice} from './safetensors';
 import {MODEL_NAME, PARTS} from './siglip';
@@ -12,7 +12,7 @@ import {Transformer} from './transformer';
 
 // Raise a file's number when its graph changes, so that it is built again.
 const TOWERS = {
-  vision: {file: 'vision-0', build: visionTower},
+  vision: {file: 'vision-1', build: visionTower},
   text: {file: 'text-1', build: textTower},
 };
 const LOCK_POLL_MS = 500;
@@ -31,8 +31,8 @@ export class ModelFolder {
   }
 
   /** Uses the publisher's whole file if the operator has put it here. */
-  async part(name: keyof typeof PARTS): Promise<Slice> {
-    const part = PARTS[name];
+  async part(part: Download): Promise<Slice> {
+    const {name} = part;
     const whole = this.path(part.url.split('/').at(-1));
     if (existsSync(whole)) {
       if (await hasChecksum(whole, part)) return {path: whole, start: 0};
@@ -56,8 +56,8 @@ export class ModelFolder {
   }
 
   async tensors(tower: Tower): Promise<ReadTensor> {
-    const header = await this.part('header');
-    const read = openTensors(header.path, await this.part(tower));
+    const header = await this.part(PARTS.header);
+    const read = openTensors(header.path, await this.part(PARTS[tower]));
     return (name, part) => read(`${tower}_model.${name}`, part);
   }
 
@@ -98,7 +98,10 @@ export class ModelFolder {
     await mkdir(this.path(), {recursive: true});
     const lock = await open(this.path(`.${file}.lock`), 'a+');
     try {
-      while (!tryLock(lock.fd)) await pause(LOCK_POLL_MS);
+      for (let tries = 0; !tryLock(lock.fd); tries++) {
+        if (tries === 0) this.report('waiting for another process to fetch it');
+        await pause(LOCK_POLL_MS);
+      }
       if (!existsSync(path)) await make(path);
       return path;
     } finally {

@@ -5,6 +5,7 @@ import {pipeline} from 'node:stream/promises';
 
 /** Bytes `start` up to, but not including, `end` of a remote file. */
 export interface Download {
+  name: string;
   url: string;
   start: number;
   end: number;

@@ -21,18 +21,17 @@ const ModelMessage = protobuf
   )
   .root.lookupType('Model');
 
-const ELEMENT = {float: 1, uint8: 2, int8: 3, int64: 7};
+const ELEMENT = {float: 1, int8: 3, int64: 7};
 const ATTRIBUTE = {float: 1, int: 2, ints: 7};
 const RUNTIME_DOMAIN = 'com.microsoft';
 const LARGEST_INLINE_BYTES = 1024;
 
-type Values = Float32Array | Uint8Array | Int8Array | BigInt64Array;
+type Values = Float32Array | Int8Array | BigInt64Array;
 type Attributes = Record<string, number | number[]>;
 
 function elementType(values: Values): number {
   if (values instanceof Float32Array) return ELEMENT.float;
-  if (values instanceof BigInt64Array) return ELEMENT.int64;
-  return values instanceof Int8Array ? ELEMENT.int8 : ELEMENT.uint8;
+  return values instanceof Int8Array ? ELEMENT.int8 : ELEMENT.int64;
 }
 
 function encodeAttribute([name, value]: [string, number | number[]]) {
@@ -93,7 +92,8 @@ export class OnnxGraph {
     return this.op(op, inputs, attributes, RUNTIME_DOMAIN);
   }
 
-  encode(inputs: string[], outputs: Record<string, string>): Uint8Array {
+  /** The finished model, whose one input is named "input". */
+  encode(outputs: Record<string, string>): Uint8Array {
     const renames = Object.entries(outputs).map(([name, source]) => ({
       op: 'Identity',
       inputs: [source],
@@ -109,7 +109,7 @@ export class OnnxGraph {
         name: this.weightsFile,
         nodes: [...this.nodes, ...renames],
         constants: this.constants,
-        inputs: inputs.map(floatPort),
+        inputs: [floatPort('input')],
         outputs: Object.keys(outputs).map(floatPort),
       },
     }).finish();

@@ -68,7 +68,7 @@ export class Transformer {
     };
   }
 
-  attend(query: string, key: string, value: string, mask?: string): string {
+  attend(query: string, key: string, value: string): string {
     const {graph} = this;
     const headShape = graph.integers(0, 0, HEADS, HEAD_WIDTH);
     const byHead = (input: string, perm = [0, 2, 1, 3]) =>
@@ -78,9 +78,7 @@ export class Transformer {
       [byHead(query), byHead(key, [0, 2, 3, 1])],
       {alpha: HEAD_WIDTH ** -0.5},
     );
-    const shares = graph.op('Softmax', [
-      mask ? graph.op('Add', [scores, mask]) : scores,
-    ]);
+    const shares = graph.op('Softmax', [scores]);
     const mixed = graph.op('MatMul', [shares, byHead(value)]);
     return graph.op('Reshape', [
       graph.op('Transpose', [mixed], {perm: [0, 2, 1, 3]}),
@@ -95,15 +93,15 @@ export class Transformer {
     return graph.op('Add', [input, this.byteDense(active)(`${mlp}.fc2`)]);
   }
 
-  /** Adds positions to the tokens, and returns them after each layer in turn. */
-  encoder(embedded: string): string[] {
+  /** Adds positions to the tokens, then runs every layer. */
+  encoder(embedded: string): string {
     const {graph} = this;
     const positions = this.read('embeddings.position_embedding.weight');
     let tokens = graph.op('Add', [
       embedded,
       graph.constant(positions, [positions.length / WIDTH, WIDTH]),
     ]);
-    return Array.from({length: DEPTH}, (_, depth) => {
+    for (let depth = 0; depth < DEPTH; depth++) {
       const name = `encoder.layers.${depth}`;
       const project = this.byteDense(
         this.normalise(tokens, `${name}.layer_norm1`),
@@ -119,7 +117,7 @@ export class Transformer {
         `${name}.layer_norm2`,
         `${name}.mlp`,
       );
-      return tokens;
-    });
+    }
+    return tokens;
   }
 }

@@ -1,8 +1,9 @@
 import {sum} from '@wellness/core';
 
 export function dot(a: Float32Array, b: Float32Array): number {
+  const {length} = a;
   let total = 0;
-  for (let at = 0; at < a.length; at++) total += a[at]! * b[at]!;
+  for (let at = 0; at < length; at++) total += a[at]! * b[at]!;
   return total;
 }
 
@@ -36,3 +37,17 @@ export function softmax(scores: number[]): number[] {
   const total = sum(weights);
   return weights.map(weight => weight / total);
 }
+
+export const indexOfMax = (values: number[]) =>
+  values.indexOf(Math.max(...values));
+
+export const clamp = (value: number, least = 0, most = 1) =>
+  Math.min(Math.max(value, least), most);
+
+export interface Linear {
+  weights: Float32Array;
+  bias: number;
+}
+
+export const predict = ({weights, bias}: Linear, input: Float32Array) =>
+  dot(weights, input) + bias;

@@ -1,0 +1,55 @@
+import {createHash} from 'node:crypto';
+import sharp from 'sharp';
+import {SIDE_PX} from '../../apps/server/src/analysis/model/siglip';
+
+/** Where Nutrition5k's fixed camera has the plate, as shares of the width. */
+const PLATE = {left: 0.18, width: 0.78};
+/** The least and most of the frame's side that the plate takes in each view. */
+const DISTANCES = [
+  [0.7, 1],
+  [0.4, 0.75],
+] as const;
+
+/**
+ * Sets a Nutrition5k plate on plain tables, nearer and farther, in brighter light.
+ * Without these a fit reads the weight from how much of the frame the food fills.
+ */
+export async function otherViews(photo: Buffer): Promise<Buffer[]> {
+  const size = await sharp(photo).metadata();
+  const dice = [...createHash('sha256').update(photo).digest()];
+  const between = (least: number, most: number) =>
+    least + ((most - least) * dice.pop()!) / 255;
+
+  return Promise.all(
+    DISTANCES.map(async ([least, most]) => {
+      const width = Math.round(SIDE_PX * between(least, most));
+      const height = Math.round(SIDE_PX * between(least, most));
+      const grey = between(20, 220);
+      const background = {
+        r: grey + between(-5, 35),
+        g: grey,
+        b: grey + between(-20, 15),
+      };
+      const outline = `<svg width="${width}" height="${height}"><rect width="100%" height="100%" rx="42%" ry="42%"/></svg>`;
+      const plate = await sharp(photo)
+        .extract({
+          left: Math.round(size.width * PLATE.left),
+          width: Math.round(size.width * PLATE.width),
+          top: 0,
+          height: size.height,
+        })
+        .resize(width, height, {fit: 'fill'})
+        .flip(between(0, 1) < 0.5)
+        .modulate({brightness: between(1, 1.5)})
+        .composite([{input: Buffer.from(outline), blend: 'dest-in'}])
+        .png()
+        .toBuffer();
+      return sharp({
+        create: {width: SIDE_PX, height: SIDE_PX, channels: 3, background},
+      })
+        .composite([{input: plate}])
+        .png()
+        .toBuffer();
+    }),
+  );
+}
