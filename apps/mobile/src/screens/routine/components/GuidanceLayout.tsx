@@ -13,7 +13,9 @@ interface Props {
 /** Words beside two stacked buttons. With large text the buttons share a row underneath. */
 export function GuidanceLayout({title, note, testID, children}: Props) {
   return (
-    <View testID={testID} className="flex-row flex-wrap items-center gap-x-3">
+    <View
+      testID={testID}
+      className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
       <View
         aria-live="polite"
         style={useTextWidth(176)}
