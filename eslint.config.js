@@ -22,7 +22,8 @@ const mayNotImport = (folders, forbidden) => ({
         ],
         patterns: [
           {
-            regex: `^(\\.\\./)+(${forbidden.join('|')})(/|$)`,
+            // `diary/components` is the diary's screens, not its store.
+            regex: `^(\\.\\./)+(?!diary/components)(${forbidden.join('|')})(/|$)`,
             allowTypeImports: true,
             message:
               'Imports run one way: screens → hooks → diary, api, lib → core.',

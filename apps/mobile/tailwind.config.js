@@ -1,5 +1,6 @@
 const {spacing} = require('tailwindcss/defaultTheme');
 const palettes = require('./src/themes/palettes.json');
+const wordWidths = require('./src/themes/wordWidths.json');
 
 const mapKeys = (object, valueOf) =>
   Object.fromEntries(Object.keys(object).map(key => [key, valueOf(key)]));
@@ -26,6 +27,10 @@ module.exports = {
       'rubik-semibold': 'Rubik-SemiBold',
     },
     extend: {
+      // Room for words, which <Surface> widens with the text size so that rows wrap. On phones `rem` would not grow.
+      flexBasis: Object.fromEntries(
+        wordWidths.map(px => [`words-${px}`, `var(--words-${px})`]),
+      ),
       borderRadius: {
         control: '14px',
         card: '17px',

@@ -39,7 +39,7 @@ export function Field({label, hint, error, className = '', ...input}: Props) {
         placeholderTextColor={colors.quiet}
         cursorColor={colors.clay}
         {...input}
-        className={`min-h-12 w-full rounded-control border bg-page px-3.5 py-2 font-rubik-medium text-16 text-ink ${error ? 'border-danger' : 'border-tint'}`}
+        className={`min-h-12 w-full rounded-control border bg-page px-3.5 py-2 font-rubik-medium text-16 text-ink web:leading-7 ${error ? 'border-danger' : 'border-tint'}`}
         // Unlike Text, a field's alignment is physical.
         style={{
           textAlign:

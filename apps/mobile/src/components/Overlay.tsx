@@ -128,12 +128,12 @@ export function ConfirmDialog({
           variant="soft"
           label={cancelLabel ?? t('cancel')}
           onPress={props.onClose}
-          className="grow basis-[8rem]"
+          className="grow basis-words-128"
         />
         <Button
           {...confirm}
           variant={confirm.destructive ? 'danger' : 'primary'}
-          className="grow basis-[8rem]"
+          className="grow basis-words-128"
         />
       </View>
     </Dialog>

@@ -3,6 +3,7 @@ import {createContext, useContext, useMemo, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {useDirection} from '../hooks/language';
 import {usePalette} from '../themes';
+import wordWidths from '../themes/wordWidths.json';
 import {viewDirection, type Direction} from './direction';
 import {useTextScale} from './textScale';
 
@@ -30,7 +31,12 @@ export function Surface({className, children}: Props) {
     () => ({...palette, direction, textScale}),
     [palette, direction, textScale],
   );
-  const variables = useMemo(() => vars(palette.colors), [palette]);
+  const variables = useMemo(() => {
+    const widths = wordWidths.map(
+      px => [`words-${px}`, `${px * textScale}px`] as const,
+    );
+    return vars({...palette.colors, ...Object.fromEntries(widths)});
+  }, [palette, textScale]);
   const {style, ...directionProps} = viewDirection(direction);
   return (
     <LookContext value={look}>

@@ -43,14 +43,14 @@ function Question({onAgreed, onDecline}: Answers) {
           variant="soft"
           label={t('common:notNow')}
           onPress={onDecline}
-          className="grow basis-[8rem]"
+          className="grow basis-words-128"
         />
         <Button
           label={t('ask.agree')}
           disabled={!disclosure}
           busy={agree.busy}
           onPress={() => agree.run(disclosure!.version, {onSuccess: onAgreed})}
-          className="grow basis-[8rem]"
+          className="grow basis-words-128"
         />
       </View>
     </>

@@ -29,7 +29,7 @@ export function CalorieSummary({day}: {day: Day}) {
           {t('calories.of', {target})}
         </Text>
       </Ring>
-      <View className="shrink grow basis-[10rem] gap-2">
+      <View className="shrink grow basis-words-160 gap-2">
         {MACROS.map(macro => (
           <View key={macro} className="gap-0.5">
             <View className="flex-row flex-wrap items-center justify-between">

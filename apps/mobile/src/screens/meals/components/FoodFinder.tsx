@@ -126,7 +126,7 @@ export function FoodFinder({title, onPick, onManual}: Props) {
                 key={name}
                 label={name}
                 onPress={() => setTyped(name)}
-                className="grow basis-[4.5rem]"
+                className="grow basis-words-72"
               />
             ))}
           </View>

@@ -13,7 +13,7 @@ export function WayTile({icon, label, leading, onPress, testID}: Props) {
     <Touchable
       testID={testID}
       onPress={() => onPress()}
-      className={`grow basis-[5.5rem] items-center justify-center gap-1.5 rounded-card px-1.5 py-4 ${leading ? 'bg-clay' : 'bg-tint'}`}>
+      className={`grow basis-words-88 items-center justify-center gap-1.5 rounded-card px-1.5 py-4 ${leading ? 'bg-clay' : 'bg-tint'}`}>
       <Icon of={icon} tone={leading ? 'card' : 'clay'} size={28} />
       <Text
         variant="label"

@@ -7,7 +7,6 @@ import {useAchievementName, useAchievements} from '../../../hooks/achievements';
 import {useFormats} from '../../../hooks/language';
 import {useToday} from '../../../hooks/today';
 import {HABIT_MARKS} from './habitMarks';
-import {useTextWidth} from '../../routine/components/useTextWidth';
 
 const EMBLEMS = {
   firstMeal: HABIT_MARKS.meals.of,
@@ -28,8 +27,7 @@ function Badge({standing}: {standing: AchievementStanding}) {
   return (
     <View
       testID={`achievement-${code}`}
-      style={useTextWidth(88)}
-      className="shrink grow items-center gap-1">
+      className="basis-words-88 shrink grow items-center gap-1">
       {earned ? (
         <View className="h-14 w-14 items-center justify-center rounded-full bg-olive">
           <Icon of={EMBLEMS[kind]} tone="card" size={26} />

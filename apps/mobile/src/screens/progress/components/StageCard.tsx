@@ -14,12 +14,10 @@ import {useHabitCalendar} from '../../../hooks/diary';
 import {usePace} from '../../../hooks/routine';
 import {useToday} from '../../../hooks/today';
 import {Plant} from './Plant';
-import {useTextWidth} from '../../routine/components/useTextWidth';
 
 function Firsts() {
   const {t} = useTranslation('progress');
   const calendar = useHabitCalendar();
-  const width = useTextWidth(128);
   return (
     <View className="flex-row flex-wrap gap-2">
       {ENTERED_HABITS.map(habit => {
@@ -31,8 +29,7 @@ function Firsts() {
             accessible
             role="img"
             aria-label={`${name}: ${t(tried ? 'stage.tried' : 'stage.untried')}`}
-            style={width}
-            className="grow flex-row items-center gap-2">
+            className="basis-words-128 grow flex-row items-center gap-2">
             <Icon
               of={tried ? CircleCheck : Circle}
               tone={tried ? 'olive' : 'quiet'}
@@ -58,7 +55,7 @@ export function StageCard() {
     <Card main testID="stage">
       <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">
         <Plant stage={stage} />
-        <View style={useTextWidth(160)} className="shrink grow">
+        <View className="basis-words-160 shrink grow">
           <Text variant="caption" tone="quiet">
             {t('stage.place', {
               number: STAGES.indexOf(stage) + 1,

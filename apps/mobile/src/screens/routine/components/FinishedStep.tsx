@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Icon} from '../../../components';
 import {GuidanceButton, GuidanceLayout} from './GuidanceLayout';
-import {useTextWidth} from './useTextWidth';
 
 interface Props {
   step: SmallStep;
@@ -21,9 +20,7 @@ export function FinishedStep({step, hasNext, onMoveOn}: Props) {
       testID="finished-step"
       title={title}
       note={t(hasNext ? 'guidance.oneMore' : 'guidance.noMore')}>
-      <View
-        style={useTextWidth(88)}
-        className="h-11 grow items-center justify-center">
+      <View className="basis-words-88 h-11 grow items-center justify-center">
         <Icon of={CircleCheck} tone="olive" size={32} />
       </View>
       <GuidanceButton

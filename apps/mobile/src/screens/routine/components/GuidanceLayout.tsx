@@ -1,7 +1,6 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {Text, Touchable, type Action} from '../../../components';
-import {useTextWidth} from './useTextWidth';
 
 interface Props {
   title: string;
@@ -18,14 +17,13 @@ export function GuidanceLayout({title, note, testID, children}: Props) {
       className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
       <View
         aria-live="polite"
-        style={useTextWidth(176)}
-        className="shrink grow-[99] gap-0.5">
+        className="basis-words-176 shrink grow-[99] gap-0.5">
         <Text weight="medium">{title}</Text>
         <Text variant="label" tone="quiet">
           {note}
         </Text>
       </View>
-      <View style={useTextWidth(112)} className="grow flex-row flex-wrap">
+      <View className="basis-words-112 grow flex-row flex-wrap">
         {children}
       </View>
     </View>
@@ -45,8 +43,7 @@ export function GuidanceButton({
       testID={testID}
       aria-label={`${label}: ${about}`}
       onPress={() => onPress()}
-      style={useTextWidth(88)}
-      className={`grow justify-center rounded-control px-2 ${main ? 'bg-olive' : '-mb-2.5 self-start'}`}>
+      className={`basis-words-88 grow justify-center rounded-control px-2 ${main ? 'bg-olive' : '-mb-2.5 self-start'}`}>
       <Text
         variant="label"
         weight="medium"

@@ -5,7 +5,6 @@ import {View} from 'react-native';
 import {Icon, Text, Touchable} from '../../../components';
 import {useFormats} from '../../../hooks/language';
 import {usePortionWords} from './usePortionWords';
-import {useTextWidth} from './useTextWidth';
 
 interface Props {
   meal: QuickMeal;
@@ -23,8 +22,7 @@ export function QuickMealTile({meal, title, picked, onPress, testID}: Props) {
     <Touchable
       testID={testID}
       onPress={onPress}
-      style={useTextWidth(144)}
-      className={`shrink grow flex-row items-center gap-1 rounded-control border py-1.5 pe-2 ps-3 ${picked ? 'border-olive bg-tint' : 'border-page bg-page'}`}>
+      className={`basis-words-144 shrink grow flex-row items-center gap-1 rounded-control border py-1.5 pe-2 ps-3 ${picked ? 'border-olive bg-tint' : 'border-page bg-page'}`}>
       <View className="flex-1">
         <Text variant="label" weight="medium" numberOfLines={2}>
           {title ?? foods}

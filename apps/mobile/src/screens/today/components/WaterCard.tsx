@@ -17,10 +17,14 @@ export function WaterCard({day, isToday}: {day: Day; isToday: boolean}) {
       tone="water"
       title={t('water.title')}
       figure={t('water.cups', {count: entries.length})}
-      note={t(leftMl > 0 ? 'water.totalAndLeft' : 'water.totalAndReached', {
-        total: totalMl,
-        left: leftMl,
-      })}
+      note={
+        totalMl === 0
+          ? t('water.left', {value: leftMl})
+          : t(leftMl > 0 ? 'water.totalAndLeft' : 'water.totalAndReached', {
+              total: totalMl,
+              left: leftMl,
+            })
+      }
       share={totalMl / goalMl}
       onPress={() => navigation.navigate('Water', isToday ? undefined : {day})}
       button={

@@ -24,7 +24,7 @@ export function FiguresCard(editor: EditorProps) {
               {...editor}
               field={field}
               label={t(`fields.${field}`)}
-              className="shrink grow basis-[6rem]"
+              className="shrink grow basis-words-96"
             />
           ))}
         </View>

@@ -34,7 +34,7 @@ export function NameCard({
           )}
           placeholder={t('form.namePlaceholder')}
           autoFocus={item.typed.name === ''}
-          className="shrink grow basis-[8rem]"
+          className="shrink grow basis-words-128"
         />
       </View>
       {photo && (
