@@ -53,8 +53,14 @@ export class Phone {
     await this.resume();
   }
 
+  /** Sends the app to the background and brings it back. */
   resume = () =>
-    this.page.evaluate('document.dispatchEvent(new Event("visibilitychange"))');
+    this.page.evaluate(`
+      Object.defineProperty(document, 'visibilityState', {value: 'hidden', configurable: true});
+      document.dispatchEvent(new Event('visibilitychange'));
+      delete document.visibilityState;
+      document.dispatchEvent(new Event('visibilitychange'));
+    `);
 
   async signIn(email: string, asTyped = (code: string) => code) {
     await this.field('signIn:email').fill(email);

@@ -69,10 +69,5 @@ export async function changeDevice(
   await phone.page.evaluate(
     `Object.assign(device.${part}, ${JSON.stringify(changes)})`,
   );
-  for (const value of ['hidden', 'visible']) {
-    await phone.page.evaluate(
-      `void Object.defineProperty(document, 'visibilityState', {value: '${value}', configurable: true})`,
-    );
-    await phone.resume();
-  }
+  await phone.resume();
 }

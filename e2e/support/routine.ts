@@ -7,18 +7,8 @@ import {change, meal} from './records';
 export const clockAt = (day: string, time = '09:00') =>
   `${day}T${time}:00+02:00`;
 
-/** Sends the app to the background, and opens it again at that time. */
-export async function reopenAt(phone: Phone, day: string, time?: string) {
-  await phone.page.evaluate(() => {
-    Object.defineProperty(document, 'visibilityState', {
-      value: 'hidden',
-      configurable: true,
-    });
-    document.dispatchEvent(new Event('visibilitychange'));
-    Reflect.deleteProperty(document, 'visibilityState');
-  });
-  await phone.resumeAt(clockAt(day, time));
-}
+export const reopenAt = (phone: Phone, day: string, time?: string) =>
+  phone.resumeAt(clockAt(day, time));
 
 export const daysBefore = (day: string, count: number) =>
   Array.from({length: count}, (_, index) => addDays(day, index - count));
