@@ -29,7 +29,7 @@ import {fitRidge} from './ridge';
 import {otherViews} from './views';
 
 const FOLDS = 10;
-const PENALTY = {patches: 0.1, totals: 1};
+const PENALTY = {patches: 0.1, totals: 2};
 const PLATES_FOR_PATCHES = 64;
 const LEAST_PATCH_LEAD = 1.5;
 

@@ -6,7 +6,7 @@ import {
 } from '../../apps/server/src/analysis/model/vectors';
 
 const MOST_STEPS = 200;
-const TOLERANCE = 1e-7;
+const TOLERANCE = 1e-6;
 
 /** Solves `apply(x) = goal` by conjugate gradients. */
 function solve(

@@ -38,6 +38,7 @@ const ON_A_PLATE = {lead: 2, share: 0.07};
 const BESIDE_A_DISH = {lead: 4, share: 0.14};
 const FEWEST_PATCHES = 3;
 const DECISIVE_LEAD = 3;
+const LOOKALIKE_ODDS = 0.1;
 /** How much the whole photo counts in naming one part of it. */
 const CONTEXT = 0.3;
 /** One part of a mixed plate is more often a plain food than a dish. */
@@ -93,7 +94,7 @@ function nameRegions(chosen: Candidate[], candidates: Candidate[]): Item[] {
     );
     return {
       guesses: rank(candidates, scores),
-      share: region.length / owners.length,
+      share: region.length / (owners.length || 1),
     };
   });
 }
@@ -112,16 +113,21 @@ function canAccompany(dish: CatalogueFood, side: CatalogueFood): boolean {
   );
 }
 
+const chanceOf = (food: CatalogueFood, guesses: Guess[]) =>
+  guesses.find(guess => guess.food === food)?.chance ?? 0;
+
+/** Joins each item to an earlier one that it could well be more of. */
 function merge(items: Item[]): Item[] {
-  const merged = new Map<CatalogueFood, Item>();
+  const merged: Item[] = [];
   for (const item of items) {
-    const same = merged.get(foodOf(item));
-    merged.set(
-      foodOf(item),
-      same ? {...same, share: same.share + item.share} : item,
+    const least = LOOKALIKE_ODDS * item.guesses[0]!.chance;
+    const same = merged.find(
+      other => chanceOf(foodOf(other), item.guesses) >= least,
     );
+    if (same) same.share += item.share;
+    else merged.push({...item});
   }
-  return [...merged.values()];
+  return merged;
 }
 
 /**
@@ -164,14 +170,16 @@ export function findItems(
     return {items: merge([{guesses, share}, ...sides]), isDish: true};
   }
 
+  const plated = candidates.filter(
+    each => each.food.group !== 'drink' || each.side,
+  );
   const standing = (item: Item) =>
-    item.share *
-    guesses.find(({food}) => food === foodOf(item))!.chance ** CONTEXT;
+    item.share * chanceOf(foodOf(item), guesses) ** CONTEXT;
   const parts = merge(
-    nameRegions(gather(first, candidates, ON_A_PLATE), candidates),
-  )
-    .filter(item => item.share >= ON_A_PLATE.share)
-    .sort((a, b) => standing(b) - standing(a));
+    nameRegions(gather(first, plated, ON_A_PLATE), plated).sort(
+      (a, b) => standing(b) - standing(a),
+    ),
+  ).filter(item => item.share >= ON_A_PLATE.share);
   return {
     items: parts.length > 1 ? parts : [{guesses, share: 1}],
     isDish: false,

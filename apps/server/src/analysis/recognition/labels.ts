@@ -19,6 +19,8 @@ export interface FoodLabel {
 export interface Labels {
   foods: FoodLabel[];
   others: {vector: Float32Array; isPlate: boolean}[];
+  /** Foods that a photo cannot tell from a plainer one. */
+  unseen: CatalogueFood[];
 }
 
 export const LABEL_VECTORS = contentPath('analysis', 'label-vectors.bin');
@@ -72,6 +74,7 @@ export function loadLabels(
   return {
     foods: foods.flatMap(withVector),
     others: others.flatMap(withVector),
+    unseen: catalogue.filter(food => food.looks === null),
     unlearnt,
   };
 }

@@ -9,27 +9,41 @@ import type {PlateTotals} from './plateFit';
 /** How far the photo outweighs the usual serving, with no plate and with a whole one. */
 const TRUST = {
   mixed: [0.6, 1],
-  plain: [0.1, 0.9],
-  dish: [0.2, 0.7],
+  plain: [0.05, 0.9],
+  dish: [0.1, 0.55],
+  fruit: [0.05, 0.4],
 } as const;
 const PLATE_PATCHES = {none: 8, whole: 26};
 const CROPPED_SHARE = {none: 0.15, all: 0.45};
 /** Small servings are of light or thin foods, so the same area weighs less. */
-const HEFT = 0.3;
+const HEFT = 0.5;
 /** The most that the plate's calories may move an item from its share of the weight. */
 const MOST_CORRECTION = 2;
-const MOST_SERVINGS = 6;
+/** Below this, the fit's own error outweighs what its calories could correct. */
+const FIT_NOISE_KCAL = 150;
+const MOST_SERVINGS = 5;
+/** A photo cannot tell a smaller difference from the usual serving. */
+const NEAR_USUAL = 0.1;
 
 const usualGrams = (food: CatalogueFood) => food.portions[0]!.grams;
 
+function kindOfPlate(items: Item[]) {
+  if (items.length > 1) return 'mixed';
+  return foodOf(items[0]!).group === 'fruit' ? 'fruit' : 'plain';
+}
+
 /** A plate gives the scale. Without one, a close-up and a feast look alike. */
-export function trustInPhoto(layout: Layout, kind: keyof typeof TRUST): number {
+export function trustInPhoto(
+  layout: Layout,
+  items: Item[],
+  isDish: boolean,
+): number {
   const between = (value: number, zero: number, one: number) =>
     clamp((value - zero) / (one - zero));
   const plateInView =
     between(layout.plate, PLATE_PATCHES.none, PLATE_PATCHES.whole) *
     between(croppedShare(layout), CROPPED_SHARE.all, CROPPED_SHARE.none);
-  const [least, most] = TRUST[kind];
+  const [least, most] = TRUST[isDish ? 'dish' : kindOfPlate(items)];
   return least + (most - least) * plateInView;
 }
 
@@ -44,8 +58,10 @@ export function sharePlate(items: Item[], totals: PlateTotals): Helping[] {
   });
   const kcal = sum(parts.map(part => part.kcal));
   const meanRichness = sum(parts.map(part => part.kcal * part.richness)) / kcal;
+  const pull = kcal ** 2 / (kcal ** 2 + FIT_NOISE_KCAL ** 2);
   return parts.map(({food, grams, richness}) => {
-    const correction = (totals.kcal / kcal) ** (richness / meanRichness);
+    const correction =
+      (totals.kcal / kcal) ** ((pull * richness) / meanRichness);
     return {
       food,
       grams: grams * clamp(correction, 1 / MOST_CORRECTION, MOST_CORRECTION),
@@ -64,6 +80,7 @@ export function offer(
   if (food.group === 'drink') return {food, grams: usual};
   const seenGrams = seen.grams * (usual / usualGrams(seen.food)) ** HEFT;
   const grams = usual * Math.min(seenGrams / usual, MOST_SERVINGS) ** trust;
+  if (Math.abs(grams / usual - 1) < NEAR_USUAL) return {food, grams: usual};
   const step = grams < 30 ? 1 : 5;
   return {food, grams: Math.max(step * Math.round(grams / step), 1)};
 }
