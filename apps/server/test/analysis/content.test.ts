@@ -32,5 +32,5 @@ test.each(['common-foods.csv', 'sides.csv'])(
 
 test("the plate fit has the model's width", () => {
   const widths = Object.values(loadPlateFit()).map(fit => fit.weights.length);
-  expect(widths).toEqual([WIDTH, 2 * WIDTH, 2 * WIDTH]);
+  expect(widths).toEqual([WIDTH, 3 * WIDTH, 3 * WIDTH]);
 });

@@ -26,13 +26,20 @@ export function loadPlateFit(): PlateFit {
   ) as PlateFit;
 }
 
-/** The mean token of the whole photo, then of its food alone. */
-export function plateFeatures({tokens}: Sight, {food}: Layout): Float32Array {
+/** The photo's meaning, its mean token, and the mean token of its food alone. */
+export function plateFeatures(
+  {whole, tokens}: Sight,
+  {food}: Layout,
+): Float32Array {
   const units = tokens.map(unit);
   const onFood = units.map(
     (_, at) => Number(food.includes(at)) / (food.length + 1),
   );
-  return Float32Array.of(...weightedSum(units), ...weightedSum(units, onFood));
+  return Float32Array.of(
+    ...whole,
+    ...weightedSum(units),
+    ...weightedSum(units, onFood),
+  );
 }
 
 export function plateTotals(
