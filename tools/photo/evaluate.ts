@@ -81,6 +81,7 @@ async function scoreDishes() {
   const rows = await analyseAll(
     readSet(folders, 'dishes', {dish: z.string(), arab: z.stringbool()}),
   );
+  if (rows.length === 0) return [];
   const dishes = rows.map(row => {
     const {ids, bySearch} = foodsNamed(row.dish);
     const offered = row.meal

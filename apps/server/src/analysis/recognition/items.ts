@@ -37,6 +37,7 @@ const MOST_ITEMS = 6;
 const ON_A_PLATE = {lead: 2, share: 0.07};
 const BESIDE_A_DISH = {lead: 4, share: 0.14};
 const FEWEST_PATCHES = 3;
+/** A patch counts in full once it is this far past that lead. */
 const DECISIVE_LEAD = 3;
 const LOOKALIKE_ODDS = 0.1;
 /** How much the whole photo counts in naming one part of it. */

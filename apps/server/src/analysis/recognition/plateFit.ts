@@ -8,6 +8,7 @@ import type {Layout} from './layout';
 export interface PlateFit {
   /** Above zero for the token of a patch that shows food. */
   foodPatch: Linear;
+  /** Square roots, so that the heaviest plates do not rule the fit. */
   rootKcal: Linear;
   rootGrams: Linear;
 }
