@@ -102,6 +102,7 @@ test('signing out during a sync leaves nothing, and revokes the refresh token', 
 for (const [who, cups] of [
   ['the same user', 5],
   ['another user', 0],
+  ['a user who then deleted the account', 0],
 ] as const) {
   test(`after a refused refresh, ${who} signs in to ${cups} cups`, async ({
     newMember,
@@ -118,7 +119,12 @@ for (const [who, cups] of [
     await phone.resumeAt('2027-02-10T18:00:00+02:00');
     await phone.setOffline(false);
 
-    const next = cups ? member : await newMember();
+    await expect(phone.field('signIn:email')).toBeVisible();
+    const deletes = who.includes('deleted');
+    if (deletes) await member.call('DELETE', '/account');
+    const next = cups
+      ? member
+      : await newMember([], deletes ? member.user.email : undefined);
     await phone.signIn(next.user.email);
     await expect(phone.id('water-card')).toContainText(`${cups} cups`);
     await phone.synced();

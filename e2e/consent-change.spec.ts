@@ -1,11 +1,11 @@
 import {once} from 'node:events';
 import {createServer} from 'node:http';
+import {WITHOUT_MODEL} from '../apps/server/test/serverProcess';
 import {beginMeal, pickFromGallery} from './support/meals';
-import {test} from './support/mealsServer';
+import {test} from './support/ownServer';
 import {profile} from './support/records';
 import {expect} from './support/test';
 
-const WITHOUT_MODEL = 'e2e/support/serverWithoutModel.ts';
 const RECIPIENT = 'The clinic’s own vision server.';
 
 test('when the operator changes who receives photos, none reaches them until the user agrees again', async ({

@@ -2,9 +2,10 @@ import {readdir, readFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {LOCALES, parseTypedNumber} from '@wellness/core';
 import {newEmail} from '../apps/server/test/client';
+import {WITHOUT_MODEL} from '../apps/server/test/serverProcess';
 import {beginMeal, pickFromGallery, saveMeal} from './support/meals';
 import {drawPizza} from './support/mealsPictures';
-import {test} from './support/mealsServer';
+import {test} from './support/ownServer';
 import {acceptDisclaimer, answerSetup} from './support/onboarding';
 import type {Phone} from './support/Phone';
 import {expect} from './support/test';
@@ -92,7 +93,7 @@ test('in each language the real model names a new user’s photo, and the meal o
     users.push({phone, email, kcal});
   }
 
-  const restarted = await runServer({}, 'e2e/support/serverWithoutModel.ts');
+  const restarted = await runServer({}, WITHOUT_MODEL);
   for (const {phone, email, kcal} of users) {
     await phone.page.reload();
     await expect(phone.id('eaten')).toHaveText(phone.formats.number(kcal));

@@ -11,7 +11,7 @@ export class Phone {
   constructor(
     readonly page: Page,
     public locale: Locale,
-    private readonly terminal: string[],
+    public terminal: string[],
   ) {
     this.reads(locale);
   }

@@ -3,7 +3,7 @@ import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {promisify} from 'node:util';
-import {spawnServer} from '../../apps/server/test/serverProcess';
+import {spawnServer, WITHOUT_MODEL} from '../../apps/server/test/serverProcess';
 import type {Phone} from './Phone';
 import {test as base} from './test';
 
@@ -35,7 +35,7 @@ export const deviceTest = base.extend<Fixtures>({
       );
       const server = await spawnServer(
         {WEB_DIR, DATA_DIR: join(folder, 'data')},
-        'e2e/support/serverWithoutModel.ts',
+        WITHOUT_MODEL,
       );
       await use(server);
       await server.stop();

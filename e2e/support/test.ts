@@ -8,7 +8,7 @@ import {
 } from '@playwright/test';
 import type {Locale} from '@wellness/core';
 import {newEmail} from '../../apps/server/test/client';
-import {spawnServer} from '../../apps/server/test/serverProcess';
+import {spawnServer, WITHOUT_MODEL} from '../../apps/server/test/serverProcess';
 import {Phone} from './Phone';
 import {NOW, profile} from './records';
 
@@ -30,7 +30,7 @@ interface Fixtures {
   /** A phone at Welcome. */
   newPhone: (options?: PhoneOptions) => Promise<Phone>;
   /** An account made through the API, past the disclaimer and holding `changes`, with a profile unless they bring one. */
-  newMember: (changes?: any[]) => Promise<Member>;
+  newMember: (changes?: any[], email?: string) => Promise<Member>;
   /** A phone signed in as `member`, at Home. */
   phoneOf: (member: Member, options?: PhoneOptions) => Promise<Phone>;
 }
@@ -52,7 +52,7 @@ export const test = base.extend<Fixtures, {server: Server}>({
       const DATA_DIR = await mkdtemp(join(tmpdir(), 'rifq-e2e-'));
       const server = await spawnServer(
         {DATA_DIR, WEB_DIR: process.env.WEB_DIR},
-        'e2e/support/serverWithoutModel.ts',
+        WITHOUT_MODEL,
       );
       await use(server);
       await server.stop();
@@ -96,8 +96,8 @@ export const test = base.extend<Fixtures, {server: Server}>({
   },
 
   async newMember({server}, use) {
-    await use(async (changes = []) => {
-      const member = await server.signIn(newEmail());
+    await use(async (changes = [], email = newEmail()) => {
+      const member = await server.signIn(email);
       await member.call('PATCH', '/account', {disclaimerAccepted: true});
       const all = changes.some(({kind}) => kind === 'profile')
         ? changes

@@ -5,6 +5,7 @@ import {packagePath} from '../src/paths';
 import {clientOf} from './client';
 
 export const BUILT_SERVER = 'dist/server/main.js';
+export const WITHOUT_MODEL = 'apps/server/test/serverWithoutModel.ts';
 
 /** Runs a server in its own process, with only the given settings. Rejects with its output if it ends first. */
 export async function spawnServer(

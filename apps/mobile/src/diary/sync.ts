@@ -41,22 +41,27 @@ function settle(
   sent: Entry[],
   reply: SyncReply,
 ): Promise<void> {
-  const toResend = reply.restarted
-    ? [UNDATED_PAGE, ...Object.keys(diary.view.head.calendar)]
-    : [];
   const touched = [...sent.map(entry => entry.change), ...reply.changes].map(
     pageOf,
   );
-  return diary.edit([...new Set([...touched, ...toResend])], edit => {
+  return diary.edit([...new Set(touched)], edit => {
     edit.head.cursor = reply.cursor;
     edit.head.caughtUp ||= !reply.more;
     acknowledge(edit, sent, reply);
-    for (const entry of toResend.flatMap(name => edit.entriesIn(name)))
-      edit.enqueue(entry.change);
     for (const change of reply.changes) {
       // The server merges a pending write when it arrives, and answers with the result.
       if (!edit.find(change)?.ticket) edit.putSynced(change);
     }
+  });
+}
+
+/** For a server that has lost what it once acknowledged. */
+export function queueEverything(diary: DiaryStore): Promise<void> {
+  const names = [UNDATED_PAGE, ...Object.keys(diary.view.head.calendar)];
+  return diary.edit(names, edit => {
+    edit.head.cursor = null;
+    for (const {change} of names.flatMap(name => edit.entriesIn(name)))
+      edit.enqueue(change);
   });
 }
 
@@ -75,9 +80,10 @@ export async function syncDiary(
       changes: sent.map(entry => entry.change),
     });
     if (wiped()) return;
-    await settle(diary, sent, reply);
+    await (reply.restarted
+      ? queueEverything(diary)
+      : settle(diary, sent, reply));
     const {head} = diary.view;
-    if (!reply.more && reply.rejected.length === 0 && unsentCount(head) === 0)
-      return;
+    if (!reply.more && head.cursor !== null && unsentCount(head) === 0) return;
   }
 }

@@ -3,11 +3,13 @@ import {redeemSignInCode, revokeRefreshToken} from '../api/auth';
 import {credentials} from '../api/http';
 import {queryClient} from '../api/queryCache';
 import {diary} from '../diary';
+import {queueEverything} from '../diary/sync';
 import {sweepPhotoCopies} from '../lib/photo/sweep';
 import {pushRegistry} from '../lib/push';
 import {cancelAllReminders} from '../lib/reminders';
 import {accountForgotten, signedIn, signInExpired} from '../state/account';
 import {store} from '../state/store';
+import {noteRefusedSignIn, serverLostAccountOf} from './lostAccount';
 import {syncNow} from './syncing';
 
 export async function wipePhone(): Promise<void> {
@@ -23,8 +25,9 @@ export async function wipePhone(): Promise<void> {
 
 /** Back to Welcome, with the diary kept for when the same user returns. */
 export async function expireSignIn(): Promise<void> {
+  const noting = noteRefusedSignIn();
   store.dispatch(signInExpired());
-  await credentials.forget();
+  await Promise.all([noting, credentials.forget()]);
 }
 
 export async function signInWithCode(
@@ -33,7 +36,8 @@ export async function signInWithCode(
 ): Promise<void> {
   const {user, accessToken, refreshToken} = await redeemSignInCode(email, code);
   if (diary.view.head.ownerId !== user.id) {
-    await wipePhone();
+    if (await serverLostAccountOf(user.email)) await queueEverything(diary);
+    else await wipePhone();
     await diary.claimFor(user.id);
   }
   await credentials.keep({accessToken, refreshToken});

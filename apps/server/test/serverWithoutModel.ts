@@ -1,7 +1,7 @@
 // The real server, which never starts its photo model: most journeys take no photo.
-import {startServer} from '../../apps/server/src/server';
-import {analysisFor} from '../../apps/server/src/services';
-import {readSettings} from '../../apps/server/src/settings';
+import {startServer} from '../src/server';
+import {analysisFor} from '../src/services';
+import {readSettings} from '../src/settings';
 
 const settings = readSettings(process.env);
 const analysis = analysisFor(settings, console.log);
