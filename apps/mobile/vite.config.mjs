@@ -48,9 +48,6 @@ export default defineConfig({
   define: {
     __DEV__: 'false',
     global: 'globalThis',
-    'process.env.RIFQ_SENTRY_DSN': JSON.stringify(
-      process.env.RIFQ_SENTRY_DSN ?? '',
-    ),
   },
   resolve: {
     extensions,

@@ -33,3 +33,8 @@ body {
 :focus-visible {
   outline-color: var(--clay);
 }
+
+/* The navigator leaves other tabs underneath, where they would be laid out and take the keyboard's focus. */
+[aria-hidden='true'] .screen {
+  content-visibility: hidden;
+}

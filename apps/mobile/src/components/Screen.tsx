@@ -66,7 +66,7 @@ export function Screen({footer, onRefresh, children, ...header}: Props) {
   const bottomSpace = insets.bottom + (isTab ? TAB_BAR_SPACE : 16);
 
   return (
-    <View className="flex-1 bg-page">
+    <View className="screen flex-1 bg-page">
       <Backdrop />
       <KeyboardAvoidingView
         behavior="padding"

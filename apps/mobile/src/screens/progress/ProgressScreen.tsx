@@ -1,5 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {Activity} from 'react';
+import {useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Screen, TabTitle} from '../../components';
 import {refreshSteps} from '../../hooks/steps';
@@ -13,15 +14,21 @@ import {Streaks} from './components/Streaks';
 
 function Progress() {
   const {t} = useTranslation();
+  // The tap shows the top of the tab at once, and what lies below follows.
+  const opened = useDeferredValue(true, false);
   return (
     <Screen onRefresh={() => Promise.all([syncNow(), refreshSteps()])}>
       <TabTitle>{t('tabs.Progress')}</TabTitle>
       <StageCard />
       <Streaks />
       <Achievements />
-      <LookBack />
-      <Patterns />
-      <Reports />
+      {opened && (
+        <>
+          <LookBack />
+          <Patterns />
+          <Reports />
+        </>
+      )}
     </Screen>
   );
 }
