@@ -6,6 +6,7 @@ import {authRoutes} from './auth/routes';
 import {productRoutes} from './catalogue/products';
 import {workoutRoutes} from './catalogue/workouts';
 import {foodRoutes} from './foods';
+import {usdaShare} from './foods/usda/share';
 import {noStore, securityHeaders} from './http/headers';
 import {logReplies, notFound, replyWithError} from './http/replies';
 import {webBuild} from './http/webBuild';
@@ -37,6 +38,7 @@ export async function createApp(services: Services): Promise<Express> {
     foodRoutes({
       fdcApiKey: settings.FDC_API_KEY,
       fdcUrl: settings.FDC_URL,
+      mayAskUsda: usdaShare(services),
       log,
     }),
   );

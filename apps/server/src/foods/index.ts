@@ -1,5 +1,5 @@
 import {LIMITS, localeSchema, type FoodSearchReply} from '@wellness/core';
-import {Router} from 'express';
+import {Router, type Request} from 'express';
 import {z} from 'zod';
 import {HttpError} from '../http/errors';
 import {parseInput} from '../http/input';
@@ -15,7 +15,12 @@ const searchSchema = z.object({
   locale: localeSchema.default('en'),
 });
 
-export function foodRoutes(options: UsdaOptions): Router {
+interface FoodOptions extends UsdaOptions {
+  /** Called before each look-up that the cache cannot answer. */
+  mayAskUsda: (request: Request) => Promise<boolean>;
+}
+
+export function foodRoutes(options: FoodOptions): Router {
   const index = loadFoodIndex();
   const searchUsda = createUsdaSearch(options);
 
@@ -30,7 +35,9 @@ export function foodRoutes(options: UsdaOptions): Router {
     }
     const found = index.search(query, CATALOGUE_RESULTS);
     const english = searchUsda && usdaQuery(query, found[0]);
-    const usda = english ? await searchUsda(english) : [];
+    const usda = english
+      ? await searchUsda(english, () => options.mayAskUsda(request))
+      : [];
     const ours = found.map(food => presentFood(food, locale));
     response.json({
       foods: joinUsda(ours, usda ?? [], locale),

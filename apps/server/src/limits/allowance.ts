@@ -41,12 +41,12 @@ export async function refuseIfSpent(
   if (usage && usage.used >= allowance.most) throw refusal(allowance, usage);
 }
 
-/** Counts one use, or throws a 429 when none is left. */
-export async function spend(
+/** Counts one use. False when none is left. */
+export async function trySpend(
   query: Query,
   allowance: Allowance,
   subject: string,
-): Promise<void> {
+): Promise<boolean> {
   const counted = await query(
     `INSERT INTO allowances AS a (subject, name, used, expires_at)
      VALUES ($1, $2, 1, now() + $3::interval)
@@ -57,7 +57,16 @@ export async function spend(
      RETURNING used`,
     [subject, allowance.code, `1 ${allowance.per}`, allowance.most],
   );
-  if (counted.length === 0)
+  return counted.length > 0;
+}
+
+/** Counts one use, or throws a 429 when none is left. */
+export async function spend(
+  query: Query,
+  allowance: Allowance,
+  subject: string,
+): Promise<void> {
+  if (!(await trySpend(query, allowance, subject)))
     throw refusal(allowance, await readUsage(query, allowance, subject));
 }
 

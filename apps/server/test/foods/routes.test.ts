@@ -5,6 +5,7 @@ import {afterEach, expect, onTestFinished, test, vi} from 'vitest';
 import {foodRoutes} from '../../src/foods';
 import {replyWithError} from '../../src/http/replies';
 import {createLog} from '../../src/log';
+import {startTestServer} from '../harness';
 import {usdaHit} from './usdaHits';
 
 afterEach(() => vi.useRealTimers());
@@ -33,14 +34,20 @@ async function start(options = {}) {
     }),
   );
   const log = createLog('warn', line => logged.push(line));
-  const routes = foodRoutes({fdcApiKey: 'test-key', fdcUrl, log, ...options});
+  const routes = foodRoutes({
+    fdcApiKey: 'test-key',
+    fdcUrl,
+    log,
+    mayAskUsda: () => Promise.resolve(true),
+    ...options,
+  });
   const url = await listen(
     express().use(routes, replyWithError(pino({enabled: false}))),
   );
   const get = search => fetch(`${url}/foods/search?${search}`);
   const search = async (query, locale = 'en'): Promise<any> =>
     (await get(new URLSearchParams({query, locale}))).json();
-  return {usda, logged, get, search};
+  return {usda, fdcUrl, logged, get, search};
 }
 
 test('without a key, answers from the catalogue alone', async () => {
@@ -166,4 +173,23 @@ test('a query that USDA rejects pauses no other', async () => {
   await search('pear');
   usda.answer = answerWithHits;
   expect((await search('plum')).usdaUnavailable).toBe(false);
+});
+
+test("one user cannot spend everyone's USDA quota", async () => {
+  const {usda, fdcUrl} = await start();
+  const server = await startTestServer({
+    env: {FDC_API_KEY: 'test-key', FDC_URL: fdcUrl},
+  });
+  onTestFinished(() => server.close());
+  const [eager, other] = [await server.signIn(), await server.signIn()];
+  const lacksUsda = async (member, query) =>
+    (await member.call('GET', `/foods/search?query=${query}`)).body
+      .usdaUnavailable;
+
+  for (let count = 0; count < 100; count++)
+    await lacksUsda(eager, `apple${count}`);
+  expect(await lacksUsda(eager, 'pear')).toBe(true);
+  expect(await lacksUsda(eager, 'apple0')).toBe(false);
+  expect(usda.asked).toHaveLength(100);
+  expect(await lacksUsda(other, 'pear')).toBe(false);
 });

@@ -36,7 +36,7 @@ function pauseSeconds(error: unknown): number {
     : PAUSE_SECONDS.afterLimit;
 }
 
-/** The search resolves to null while USDA is slow or refusing. Without a key there is none. */
+/** The search resolves to null while USDA is slow, refusing or not to be asked. Without a key there is none. */
 export function createUsdaSearch({fdcApiKey, fdcUrl, log}: UsdaOptions) {
   if (!fdcApiKey) return undefined;
   const headers = {'X-Api-Key': fdcApiKey};
@@ -74,8 +74,13 @@ export function createUsdaSearch({fdcApiKey, fdcUrl, log}: UsdaOptions) {
     ignoreFetchAbort: true,
     allowStaleOnFetchAbort: true,
   });
-  return async (query: string): Promise<Food[] | null> => {
-    if (Date.now() < pausedUntil) return cache.get(query) ?? null;
+  return async (
+    query: string,
+    mayAsk: () => Promise<boolean>,
+  ): Promise<Food[] | null> => {
+    const known = cache.get(query);
+    if (known) return known;
+    if (Date.now() < pausedUntil || !(await mayAsk())) return null;
     const signal = AbortSignal.timeout(WAIT_MS);
     return (await cache.fetch(query, {signal})) ?? null;
   };
