@@ -1,10 +1,11 @@
-import {checkChange, LIMITS, type SyncReply} from '@wellness/core';
+import {LIMITS, type SyncReply} from '@wellness/core';
 import {Router} from 'express';
 import {z} from 'zod';
 import {readJson} from '../http/input';
 import type {Services} from '../services';
 import {parseCursor} from './cursor';
 import {exchange} from './exchange';
+import {checkSent} from './settle';
 
 const syncRequest = z.object({
   cursor: z.string().max(100).nullable().default(null),
@@ -26,7 +27,7 @@ export function syncRoutes({db, gate}: Services): Router {
         db,
         userId,
         parseCursor(cursor),
-        changes.map(change => checkChange(change, now)),
+        changes.map(change => checkSent(change, now)),
       );
     });
     response.json({...reply, user: gate.present(account)} satisfies SyncReply);

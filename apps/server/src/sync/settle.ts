@@ -1,13 +1,21 @@
 import {
   changeKey,
+  checkChange,
   isSameChange,
   mergeChanges,
+  stampAfter,
   type Change,
-  type checkChange,
   type Rejection,
 } from '@wellness/core';
 
-export type CheckedChange = ReturnType<typeof checkChange>;
+export function checkSent(input: unknown, now: Date) {
+  const checked = checkChange(input, now);
+  if ('rejection' in checked) return checked;
+  const {record} = input as {record: Record<string, unknown>};
+  return {...checked, unstamped: !record.updatedAt && !record.createdAt};
+}
+
+export type CheckedChange = ReturnType<typeof checkSent>;
 
 const dateOf = (change: Change) =>
   !change.deleted && 'date' in change.record ? change.record.date : undefined;
@@ -18,6 +26,16 @@ function movesDate(stored: Change, sent: Change): boolean {
   if (sent.kind === 'dismissal') return false;
   const [from, to] = [dateOf(stored), dateOf(sent)];
   return from !== undefined && to !== undefined && from !== to;
+}
+
+/** A record sent with no time is a replay if it says what is stored, and otherwise the latest edit. */
+function stampedAgainst(stored: Change, sent: Change): Change {
+  const at = (updatedAt: string) =>
+    ({...sent, record: {...sent.record, updatedAt}}) as Change;
+  const {updatedAt} = stored.record;
+  return isSameChange(at(updatedAt), stored)
+    ? stored
+    : at(stampAfter(updatedAt, new Date(sent.record.updatedAt)));
 }
 
 export const byKey = (changes: Change[]) =>
@@ -35,9 +53,12 @@ export function settle(sent: CheckedChange[], stored: Change[]) {
       rejected.push({...checked.rejection, index});
       continue;
     }
-    const {change} = checked;
-    const key = changeKey(change);
+    const key = changeKey(checked.change);
     const current = after.get(key);
+    const change =
+      current && checked.unstamped
+        ? stampedAgainst(current, checked.change)
+        : checked.change;
     lastSent.set(key, change);
     if (current && movesDate(current, change)) {
       rejected.push({

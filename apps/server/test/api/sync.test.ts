@@ -254,3 +254,20 @@ test('the order and batching of changes never matter', async () => {
     {numRuns: 25},
   );
 });
+
+test('records sent with no time apply in order, and a replay changes nothing', async () => {
+  const reminder = fields => ({
+    kind: 'reminder',
+    record: {category: 'water', times: ['09:00'], ...fields},
+  });
+  const [on, off] = [reminder({enabled: true}), reminder({enabled: false})];
+  const {cursor} = await member.sync([on, off]);
+  expect(await member.pullAll()).toMatchObject([off]);
+  expect(await member.sync([off], cursor)).toMatchObject({cursor, changes: []});
+
+  await member.sync([
+    reminder({enabled: true, updatedAt: '2999-01-01T00:00:00Z'}),
+  ]);
+  await member.sync([off]);
+  expect(await member.pullAll()).toMatchObject([off]);
+});
