@@ -70,7 +70,7 @@ export const profileSchema = profileFactsSchema
       context.addIssue({
         code: 'custom',
         path: ['birthDate'],
-        message: 'age_out_of_range',
+        message: `the age must be from ${PROFILE_RANGES.age.min} to ${PROFILE_RANGES.age.max}`,
       });
     }
     return {...profile, calorieTarget: dailyCalorieTarget(profile, day)};
