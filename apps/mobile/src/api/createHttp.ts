@@ -9,10 +9,12 @@ declare module 'axios' {
     /** Sent without the access token. */
     anonymous?: boolean;
     isRetry?: boolean;
+    /** How many sign-ins had ended when it was sent. */
+    signInsEnded?: number;
   }
 }
 
-export type SignInEnding = 'refresh_refused' | 'account_deleted';
+type SignInEnding = 'refresh_refused' | 'account_deleted';
 
 const RENEW_EARLY_MS = 30_000;
 
@@ -20,6 +22,7 @@ export function createHttp(baseURL: string, vault: TokenVault) {
   const http = axios.create({baseURL, timeout: 15_000});
   let tokens: Tokens | null = null;
   let renewAt = 0;
+  let signInsEnded = 0;
   let renewal: Promise<void> | null = null;
   let notifyEnded: (ending: SignInEnding) => void = () => {};
 
@@ -49,9 +52,11 @@ export function createHttp(baseURL: string, vault: TokenVault) {
     (renewal ??= exchangeRefreshToken().finally(() => (renewal = null)));
 
   http.interceptors.request.use(async request => {
+    request.signInsEnded ??= signInsEnded;
     if (request.anonymous) return request;
     if (Date.now() >= renewAt) await renew();
-    if (!tokens) throw new Error('Not signed in');
+    if (!tokens || request.signInsEnded !== signInsEnded)
+      throw new Error('Not signed in');
     request.headers.Authorization = `Bearer ${tokens.accessToken}`;
     return request;
   });
@@ -59,11 +64,12 @@ export function createHttp(baseURL: string, vault: TokenVault) {
   http.interceptors.response.use(null, async (error: AxiosError) => {
     const code = failureCode(error);
     const request = error.config;
+    // A late refusal must not end the next user's sign-in, or be tried again with their token.
+    if (request?.signInsEnded !== signInsEnded) throw error;
     if (code === 'refresh_refused' || code === 'account_deleted') {
       if (tokens) notifyEnded(code);
     } else if (
       error.response?.status === 401 &&
-      request &&
       !request.anonymous &&
       !request.isRetry
     ) {
@@ -86,6 +92,7 @@ export function createHttp(baseURL: string, vault: TokenVault) {
     },
     async forget() {
       tokens = null;
+      signInsEnded++;
       await vault.remove();
     },
     refreshToken: () => tokens?.refreshToken,
