@@ -3,7 +3,7 @@ import {add, advance, cross, towards, unit, type Vec} from '../rig/vectors';
 import type {Camera, Point} from './camera';
 
 /** A lit colour and its shadow. */
-export type Cloth = readonly [lit: string, shade: string];
+type Cloth = readonly [lit: string, shade: string];
 
 export const CIRCLE = Array.from({length: 36}, (_, i): Point => [
   Math.cos((i * Math.PI) / 18),

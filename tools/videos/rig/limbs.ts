@@ -23,7 +23,7 @@ const HIP_SOCKET: Vec = [8.5, 0, 0];
 const SHOULDER_SOCKET: Vec = [15.5, -2, 0];
 const STEP_HEIGHT = 7;
 
-export type Side = 'left' | 'right';
+type Side = 'left' | 'right';
 
 export interface BodyPart {
   at: Vec;

@@ -20,7 +20,7 @@ export const scale = (v: Vec, by: number): Vec => [
 ];
 export const advance = (from: Vec, direction: Vec, by: number) =>
   add(from, scale(direction, by));
-export const between = (from: Vec, to: Vec) => advance(to, from, -1);
+const between = (from: Vec, to: Vec) => advance(to, from, -1);
 export const dot = (a: Vec, b: Vec) => a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
 export const distance = (a: Vec, b: Vec) => Math.hypot(...between(a, b));
 export const unit = (v: Vec) => scale(v, 1 / Math.hypot(...v));

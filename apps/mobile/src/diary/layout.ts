@@ -23,7 +23,7 @@ export interface Page {
   steps: Record<Day, StepDay>;
 }
 
-export interface SetAsideWrite {
+interface SetAsideWrite {
   change: Change;
   code: string;
 }

@@ -9,7 +9,7 @@ interface AccountStatus {
 }
 
 /** `outdated` is a grant to a disclosure that the server has since replaced. */
-export type ConsentState = 'unasked' | 'granted' | 'outdated' | 'revoked';
+type ConsentState = 'unasked' | 'granted' | 'outdated' | 'revoked';
 
 const initialState: AccountStatus = {user: null, unsentRevocationAt: null};
 

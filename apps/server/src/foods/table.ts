@@ -2,7 +2,7 @@ import {readFileSync} from 'node:fs';
 import {parse} from 'csv-parse/sync';
 import type {z} from 'zod';
 
-export interface Located {
+interface Located {
   /** File and line, for error messages. */
   where: string;
 }

@@ -8,7 +8,7 @@ export interface Head {
   seq: number;
 }
 
-export interface Snapshot extends AccountRow, Head {
+interface Snapshot extends AccountRow, Head {
   /** Whether the cursor is a point in this database's history. */
   resumes: boolean;
   /** The next changes after the cursor, oldest first. */

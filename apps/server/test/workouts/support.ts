@@ -11,7 +11,7 @@ import {workoutRoutes} from '../../src/catalogue/workouts';
 import {replyWithError} from '../../src/http/replies';
 import {clientOf} from '../client';
 
-export function newFolder() {
+function newFolder() {
   // The dot makes it a hidden folder, as a data folder under a home often is.
   const folder = mkdtempSync(join(tmpdir(), '.rifq-workouts-'));
   onTestFinished(() => rmSync(folder, {recursive: true, force: true}));

@@ -7,7 +7,7 @@ export const HABITS = ['water', 'meals', 'mood', 'steps', 'workouts'] as const;
 export type Habit = (typeof HABITS)[number];
 
 /** For each habit, bit n is set when day n + 1 of the month counts. */
-export type MonthMarks = Record<Habit, number> & {workoutCount: number};
+type MonthMarks = Record<Habit, number> & {workoutCount: number};
 
 /**
  * An index of the whole diary, small enough to read at start-up. A month's

@@ -34,7 +34,7 @@ export type Kind = keyof typeof RECORD_SCHEMAS;
 export type RecordOf<K extends Kind> = z.infer<(typeof RECORD_SCHEMAS)[K]>;
 
 export const DELETABLE_KINDS = ['meal', 'water', 'favourite'] as const;
-export type DeletableKind = (typeof DELETABLE_KINDS)[number];
+type DeletableKind = (typeof DELETABLE_KINDS)[number];
 
 /** All that is kept of a deleted record. */
 export const tombstoneSchema = z.object({
@@ -42,7 +42,7 @@ export const tombstoneSchema = z.object({
   date: daySchema.optional(),
 });
 
-export type Upsert = {
+type Upsert = {
   [K in Kind]: {kind: K; record: RecordOf<K>; deleted?: false};
 }[Kind];
 export interface Deletion {

@@ -49,4 +49,3 @@ export const moodSchema = z.object({
   date: daySchema,
   mood: z.literal(MOODS),
 });
-export type MoodEntry = z.infer<typeof moodSchema>;

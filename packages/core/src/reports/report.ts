@@ -23,7 +23,7 @@ export interface MeasuredDay {
 }
 
 /** Averages are over the days that have an entry, and null when there is none. */
-export interface MeasureSummary {
+interface MeasureSummary {
   days: MeasuredDay[];
   loggedDays: number;
   total: number;

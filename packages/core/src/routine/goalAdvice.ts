@@ -15,7 +15,7 @@ const RULES = {
   },
   waterGoalMl: {amountIn: waterMl, up: 250, down: 250, least: 1500, most: 3000},
 };
-export type AdvisedGoal = keyof typeof RULES;
+type AdvisedGoal = keyof typeof RULES;
 const ADVISED_GOALS = Object.keys(RULES) as AdvisedGoal[];
 
 const DAYS_OF_EVIDENCE = 5;

@@ -17,7 +17,7 @@ const HAPPENED = {
     log.water.length > 0 ? waterMl(log) >= waterGoalMl : null,
 } satisfies Record<string, (log: DayLog, goals: Profile) => boolean | null>;
 
-export interface MoodPattern {
+interface MoodPattern {
   habit: keyof typeof HAPPENED;
   days: number;
   moodWith: number;

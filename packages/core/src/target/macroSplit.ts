@@ -1,7 +1,7 @@
 import {roundTo} from '../numbers';
 
 export const MACROS = ['proteinG', 'carbsG', 'fatG'] as const;
-export type Macro = (typeof MACROS)[number];
+type Macro = (typeof MACROS)[number];
 
 // Inside the Institute of Medicine's ranges: 10–35%, 45–65% and 20–35%.
 const ENERGY_SHARE = {proteinG: 0.2, carbsG: 0.5, fatG: 0.3};

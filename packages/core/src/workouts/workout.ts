@@ -1,7 +1,7 @@
 export const SEASONS = [1, 2, 3] as const;
 export const LEVELS = ['warmup', 'strength', 'advanced'] as const;
 export type Season = (typeof SEASONS)[number];
-export type Level = (typeof LEVELS)[number];
+type Level = (typeof LEVELS)[number];
 
 export interface Move {
   id: string;

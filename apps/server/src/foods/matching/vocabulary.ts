@@ -4,7 +4,7 @@ import {consonants, pronounce} from './sound';
 import {isArabic, isSlip, omissions, SHORTEST_MISSPELT, stem} from './spelling';
 
 /** Known words that a typed word may mean, each with a confidence up to 1. */
-export type Readings = Map<string, number>;
+type Readings = Map<string, number>;
 
 const CONFIDENCE = {
   synonym: 0.97,
