@@ -29,6 +29,17 @@ test.each(['', '  ', '?!', '🍽️', 'laptop', 'grilled xyzzy', 'constructor'])
   query => expect(searchCatalogue(query, 5)).toEqual([]),
 );
 
+test.each([
+  ['قهوه بدون حليب', 'Black coffee'],
+  ['coffee no milk', 'Black coffee'],
+  ['burger without cheese', 'Hamburger'],
+  ['تونه بدون زيت', 'Tuna in water'],
+  ['حليب بدون دسم', 'Skimmed milk'],
+  ['milk without lactose', 'Lactose-free milk'],
+])('"%s" does not find what it rules out', (query, name) => {
+  expect(searchCatalogue(query, 1)[0].nameEn).toBe(name);
+});
+
 test('a query that names two foods offers both in the first three', () => {
   expect(searchCatalogue('rice and saloona', 3).map(food => food.id)).toEqual(
     expect.arrayContaining(['white-rice', 'saloona']),

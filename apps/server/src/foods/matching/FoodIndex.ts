@@ -34,6 +34,21 @@ const GROUP_WORDS: Partial<Record<CatalogueFood['group'], string>> = {
 
 const weightOf = (terms: Term[]) => sum(terms.map(term => term.weight));
 
+/** In "tea without milk", the last two words name no food, and count only for names that have both. */
+function heedNegation(term: MatchedTerm, at: number, query: MatchedTerm[]) {
+  const before = query[at - 1];
+  const partner = term.negates ? query[at + 1] : before?.negates && before;
+  if (!partner) return term;
+  const names = new Set(
+    partner.matches.flatMap(({uses}) => uses.map(use => use.name)),
+  );
+  const matches = term.matches.map(({uses, confidence}) => ({
+    uses: uses.filter(use => names.has(use.name)),
+    confidence,
+  }));
+  return {...term, matches, describes: true};
+}
+
 export class FoodIndex {
   private readonly uses: Map<string, Use[]>;
   private readonly vocabulary: Vocabulary;
@@ -80,10 +95,12 @@ export class FoodIndex {
       mendSpaces(words.slice(0, MOST_WORDS), this.vocabulary),
       this.lists,
     );
-    const query = terms.map(term => ({
-      ...term,
-      matches: this.match(term.word, term === terms.at(-1)),
-    }));
+    const query = terms
+      .map(term => ({
+        ...term,
+        matches: this.match(term.word, term === terms.at(-1)),
+      }))
+      .map(heedNegation);
     const ranked = this.rankFoods(words, query, limit);
     const leaders = ranked.splice(0, LEADERS);
     return [

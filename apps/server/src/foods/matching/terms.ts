@@ -8,6 +8,8 @@ export interface Term {
   weight: number;
   /** It describes a food, as "grilled" does, and names none. */
   describes: boolean;
+  /** It rules out the next word, as "without" does. */
+  negates?: boolean;
 }
 
 const WEIGHT = {head: 1.25, other: 1, description: 0.45, accompaniment: 0.5};
@@ -45,7 +47,7 @@ export function weighTerms(words: string[], lists: WordLists): Term[] {
     const weight =
       (describes ? WEIGHT.description : WEIGHT.other) *
       (accompanies ? WEIGHT.accompaniment : 1);
-    const term = {word, weight, describes};
+    const term = {word, weight, describes, negates: links};
     terms.push(term);
     // English ends a compound with its main noun, and Arabic starts with it.
     if (!describes && !accompanies && (!head || !isArabic(word))) head = term;
