@@ -1,11 +1,5 @@
-import {execFile} from 'node:child_process';
-import {mkdtemp, rm} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
-import {join} from 'node:path';
-import {promisify} from 'node:util';
-import {spawnServer, WITHOUT_MODEL} from '../../apps/server/test/serverProcess';
 import type {Phone} from './Phone';
-import {test as base} from './test';
+import {test as base, WEB_DIR} from './test';
 
 /** Each system and each language once. */
 export const DEVICES = [
@@ -23,26 +17,7 @@ interface Fixtures {
 
 /** Journeys on the real Android and iOS adapters. In the page, `device` is the system beneath them. */
 export const deviceTest = base.extend<Fixtures>({
-  server: [
-    // eslint-disable-next-line no-empty-pattern
-    async ({}, use) => {
-      const folder = await mkdtemp(join(tmpdir(), 'rifq-device-'));
-      const WEB_DIR = join(folder, 'web');
-      await promisify(execFile)(
-        'npx',
-        ['vite', 'build', '--config=e2e/support/vite.device.config.mjs'],
-        {env: {...process.env, WEB_DIR}},
-      );
-      const server = await spawnServer(
-        {WEB_DIR, DATA_DIR: join(folder, 'data')},
-        WITHOUT_MODEL,
-      );
-      await use(server);
-      await server.stop();
-      await rm(folder, {recursive: true});
-    },
-    {scope: 'worker', timeout: 300_000},
-  ],
+  webDir: `${WEB_DIR}-device`,
 
   async deviceOf({phoneOf, server}, use) {
     await use((member, {locale, ...setUp}) =>

@@ -45,13 +45,15 @@ const strained = {
 } as const;
 const usual: PhoneOptions = process.env.STRAIN ? strained : {};
 
-export const test = base.extend<Fixtures, {server: Server}>({
+export const WEB_DIR = process.env.WEB_DIR ?? 'dist/web';
+
+export const test = base.extend<Fixtures, {server: Server; webDir: string}>({
+  webDir: [WEB_DIR, {scope: 'worker', option: true}],
   server: [
-    // eslint-disable-next-line no-empty-pattern
-    async ({}, use) => {
+    async ({webDir}, use) => {
       const DATA_DIR = await mkdtemp(join(tmpdir(), 'rifq-e2e-'));
       const server = await spawnServer(
-        {DATA_DIR, WEB_DIR: process.env.WEB_DIR},
+        {DATA_DIR, WEB_DIR: webDir},
         WITHOUT_MODEL,
       );
       await use(server);

@@ -30,4 +30,7 @@ const phoneAdapters = {
   },
 };
 
-export default mergeConfig(appConfig, {plugins: [phoneAdapters]});
+export default mergeConfig(appConfig, {
+  plugins: [phoneAdapters],
+  build: {outDir: `${appConfig.build.outDir}-device`},
+});
