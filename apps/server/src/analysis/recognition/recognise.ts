@@ -1,7 +1,7 @@
 import type {Reading} from '../analyser';
 import type {Sight} from '../model/encoders';
 import {findAlternatives} from './alternatives';
-import {findItems, foodOf} from './items';
+import {findItems, foodOf, type Guess} from './items';
 import {foodLead, type Labels} from './labels';
 import {findLayout} from './layout';
 import {plateFeatures, plateTotals, type PlateFit} from './plateFit';
@@ -32,13 +32,16 @@ export function recognise(
   const trust = trustInPhoto(layout, items, isDish);
 
   const {guesses} = items[0]!;
+  const sure = guesses[0]!.chance >= LEAST_SURE_CHANCE;
+  const isDrink = ({food}: Guess) => food.group === 'drink';
   return {
     items: seen.map(helping => offer(helping.food, helping, trust)),
     alternatives: findAlternatives(
-      guesses,
+      // Behind a sure guess the rest is mostly noise, such as a latte for a pizza.
+      guesses.filter(guess => !sure || isDrink(guess) === isDrink(guesses[0]!)),
       items.map(foodOf),
       labels.unseen,
     ).map(food => offer(food, seen[0]!, trust)),
-    unsure: doubtful || guesses[0]!.chance < LEAST_SURE_CHANCE,
+    unsure: doubtful || !sure,
   };
 }
