@@ -38,3 +38,9 @@ body {
 [aria-hidden='true'] .screen {
   content-visibility: hidden;
 }
+
+/* A covered screen keeps its layout, so going back to it is quick. */
+[style*='display: none']:has(.screen) {
+  display: flex !important;
+  content-visibility: hidden;
+}

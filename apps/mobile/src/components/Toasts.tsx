@@ -46,6 +46,7 @@ function Note({
 }
 
 const config: ToastConfig = {note: params => <Note {...params} />};
+const AT_ONCE = {type: 'timing', duration: 0} as const;
 
 export function Toasts() {
   return (
@@ -53,6 +54,7 @@ export function Toasts() {
       config={config}
       position="bottom"
       swipeable={false}
+      animationConfig={AT_ONCE}
       bottomOffset={useSafeAreaInsets().bottom + TAB_BAR_SPACE}
     />
   );
