@@ -46,7 +46,7 @@ jest.mock('@sentry/react-native', () => ({}));
 jest.mock('react-native-date-picker', () => 'DatePicker');
 jest.mock('react-native-file-access', () => ({
   Dirs: {CacheDir: '/app/Caches', DocumentDir: '/app/Documents'},
-  FileSystem: {ls: async () => []},
+  FileSystem: {ls: async () => [], unlink: async () => {}},
 }));
 jest.mock('react-native-image-picker', () => ({}));
 jest.mock('react-native-nitro-image', () => ({}));

@@ -5,14 +5,22 @@ import {
 } from '@react-native-documents/picker';
 import {Dirs, FileSystem} from 'react-native-file-access';
 
+const copyFolder = () => `${Dirs.CacheDir}/export`;
+
+/** The copy outlives the dialog if the app is closed meanwhile. Usually there is none to remove. */
+export function sweepExportCopy(): Promise<void> {
+  return FileSystem.unlink(copyFolder()).catch(() => {});
+}
+
 /** Opens the system's "save as" dialog. */
 export async function saveJsonFile(
   fileName: string,
   json: string,
 ): Promise<void> {
-  const path = `${Dirs.CacheDir}/${fileName}`;
-  await FileSystem.writeFile(path, json);
+  const path = `${copyFolder()}/${fileName}`;
+  await FileSystem.mkdir(copyFolder());
   try {
+    await FileSystem.writeFile(path, json);
     const [saved] = await saveDocuments({
       sourceUris: [`file://${path}`],
       fileName,
@@ -24,6 +32,6 @@ export async function saveJsonFile(
     if (!isErrorWithCode(error) || error.code !== errorCodes.OPERATION_CANCELED)
       throw error;
   } finally {
-    await FileSystem.unlink(path);
+    await sweepExportCopy();
   }
 }

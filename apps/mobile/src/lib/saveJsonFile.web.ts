@@ -8,3 +8,6 @@ export const saveJsonFile: typeof Native.saveJsonFile = (download, json) => {
   URL.revokeObjectURL(href);
   return Promise.resolve();
 };
+
+export const sweepExportCopy: typeof Native.sweepExportCopy = () =>
+  Promise.resolve();

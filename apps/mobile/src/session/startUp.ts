@@ -3,6 +3,7 @@ import {credentials} from '../api/http';
 import {diary} from '../diary';
 import {watchConnection} from '../lib/connection';
 import {sweepPhotoCopies} from '../lib/photo/sweep';
+import {sweepExportCopy} from '../lib/saveJsonFile';
 import {store} from '../state/store';
 import {reportFailedSave} from './failedSave';
 import {keepUiStateSaved, restoreUiState} from './savedUiState';
@@ -30,4 +31,5 @@ export async function startUp(): Promise<void> {
   watchConnection();
   keepSyncing();
   void sweepPhotoCopies();
+  void sweepExportCopy();
 }
