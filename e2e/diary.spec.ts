@@ -160,3 +160,18 @@ test('any past day opens from the strip or the calendar, and today is untouched'
   await phone.button('today:backToToday').click();
   await expect(phone.id('water-card')).toContainText('0 cups');
 });
+
+test('a double tap on the bin deletes one meal', async ({
+  newMember,
+  phoneOf,
+}) => {
+  const phone = await phoneOf(await newMember([meal(), meal(), meal()]));
+  await phone.id('calorie-card').click();
+  await phone
+    .button('diary:meals.remove', {name: 'كشري'})
+    .first()
+    .dblclick({delay: 30});
+  await expect(phone.button('undo')).toBeVisible();
+  await phone.synced();
+  await expect(phone.id('meal-row')).toHaveCount(2);
+});

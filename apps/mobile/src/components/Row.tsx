@@ -42,16 +42,23 @@ interface RowProps extends WordsProps {
 }
 
 export function Row({onPress, children, testID, ...words}: RowProps) {
+  // With large text, what stands at the end drops under the words.
+  const content = (
+    <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3">
+      <View className="shrink grow basis-words-112 flex-row items-center gap-3">
+        <RowWords {...words} />
+      </View>
+      {children}
+    </View>
+  );
   return onPress ? (
     <Touchable testID={testID} onPress={() => onPress()} className={ROW}>
-      <RowWords {...words} />
-      {children}
+      {content}
       <Icon of={ChevronRight} tone="quiet" size={18} mirror />
     </Touchable>
   ) : (
     <View testID={testID} className={ROW}>
-      <RowWords {...words} />
-      {children}
+      {content}
     </View>
   );
 }

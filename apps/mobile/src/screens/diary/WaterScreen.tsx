@@ -13,6 +13,7 @@ import {
   RowGroup,
   Screen,
   Text,
+  unlessDoubleTap,
 } from '../../components';
 import {useFormats} from '../../hooks/language';
 import {syncNow} from '../../hooks/sync';
@@ -83,7 +84,7 @@ export function WaterScreen({route}: ScreenProps<'Water'>) {
               variant="quiet"
               icon={Trash}
               label={t('water.remove', {time: formats.timeOf(entry.createdAt)})}
-              onPress={() => removeWater(entry)}
+              onPress={() => unlessDoubleTap(() => removeWater(entry))}
             />
           </Row>
         ))}

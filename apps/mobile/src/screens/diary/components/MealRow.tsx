@@ -3,7 +3,12 @@ import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Pressable} from 'react-native-gesture-handler';
-import {IconButton, SwipeToDelete, Text} from '../../../components';
+import {
+  IconButton,
+  SwipeToDelete,
+  Text,
+  unlessDoubleTap,
+} from '../../../components';
 import {useFormats} from '../../../hooks/language';
 import {removeMealWithUndo} from '../../../hooks/meals';
 import {FavouriteButton} from '../../routine/FavouriteButton';
@@ -37,7 +42,7 @@ export function MealRow({meal, onEdit}: {meal: Meal; onEdit: () => void}) {
           variant="quiet"
           icon={Trash}
           label={t('meals.remove', {name: meal.name})}
-          onPress={remove}
+          onPress={() => unlessDoubleTap(remove)}
         />
       </View>
     </SwipeToDelete>

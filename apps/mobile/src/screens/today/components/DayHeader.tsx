@@ -24,8 +24,8 @@ export function DayHeader(choice: DayChoice) {
   return (
     <View className="gap-2 pt-4">
       <SyncNote />
-      <View className="flex-row items-center gap-1 ps-2">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap items-center justify-end gap-1 ps-2">
+        <View className="shrink grow basis-words-128">
           <Text variant="label" tone="quiet">
             {formats.day(day, day === today ? 'long' : 'withYear')}
           </Text>
