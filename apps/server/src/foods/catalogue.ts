@@ -24,7 +24,7 @@ export interface CatalogueFood extends Named {
   fdcId: number | null;
   per100g: Nutrients;
   /** Edible weights, the usual serving first. Never empty. */
-  portions: (Named & {grams: number})[];
+  portions: (Named & {unit: string; grams: number})[];
   /**
    * How it looks when served, for an image-text model. Empty when the name is
    * enough; null when a photo cannot tell it from a plainer food.
@@ -48,7 +48,7 @@ export function readFoodCatalogue(folder: string): CatalogueFood[] {
     portions: row.portions.map(({key, grams}) => {
       const unit = units.get(key);
       if (!unit) throw contentError(row, `"${key}" is not in units.csv`);
-      return {nameEn: unit.english, nameAr: unit.arabic, grams};
+      return {unit: key, nameEn: unit.english, nameAr: unit.arabic, grams};
     }),
     looks: row.looks,
   }));
@@ -68,6 +68,7 @@ export function presentFood(food: CatalogueFood, locale: Locale): Food {
     fdcId: food.fdcId,
     per100g: food.per100g,
     portions: food.portions.map(portion => ({
+      unit: portion.unit,
       name: portion[name],
       grams: portion.grams,
     })),

@@ -38,7 +38,7 @@ test('presents a food and its portions in one language', () => {
     name: 'خبز توست أبيض',
     fdcId: 2707598,
     per100g: expect.objectContaining({kcal: 267}),
-    portions: [{name: 'شريحة', grams: 28}],
+    portions: [{unit: 'slice', name: 'شريحة', grams: 28}],
   });
   expect(presentFood(toast, 'en').portions[0].name).toBe('slice');
 });

@@ -77,7 +77,9 @@ test("USDA's foods follow ours, each listed once", async () => {
   expect(foods.filter(food => food.id.startsWith('usda'))).toEqual([
     foods.at(-1),
   ]);
-  expect(foods.at(-1).portions).toEqual([{name: 'حصة', grams: 100}]);
+  expect(foods.at(-1).portions).toEqual([
+    {unit: 'serving', name: 'حصة', grams: 100},
+  ]);
 });
 
 test('sends plain English words, with the key in a header', async () => {

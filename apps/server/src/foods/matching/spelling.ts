@@ -1,39 +1,8 @@
-import {plainDigits} from '@wellness/core';
 import {distance} from 'fastest-levenshtein';
 
+export {plainWords} from '@wellness/core';
+
 export const SHORTEST_MISSPELT = 3;
-
-const SAME_LETTER: Record<string, string> = {
-  ٱ: 'ا',
-  ة: 'ه',
-  ھ: 'ه',
-  ہ: 'ه',
-  ى: 'ي',
-  ی: 'ي',
-  ک: 'ك',
-  گ: 'ك',
-  ݣ: 'ك',
-  چ: 'ج',
-  پ: 'ب',
-  ڤ: 'ف',
-  ڨ: 'ق',
-};
-const LETTER_VARIANTS = new RegExp(
-  `[${Object.keys(SAME_LETTER).join('')}]`,
-  'g',
-);
-
-/** Splits text into words without case, accents, vowel marks, hamza or tatweel. */
-export function plainWords(text: string): string[] {
-  return (
-    plainDigits(text)
-      .normalize('NFKD')
-      .toLowerCase()
-      .replace(/[\p{M}\p{Lm}ء'’‘`]/gu, '')
-      .replace(LETTER_VARIANTS, letter => SAME_LETTER[letter]!)
-      .match(/[\p{L}\d]+/gu) ?? []
-  );
-}
 
 export function isArabic(text: string): boolean {
   return /(?=\p{L})\p{sc=Arabic}/u.test(text);

@@ -75,7 +75,9 @@ function readPortions(hit: Hit): Portion[] {
   const labelled = /^(g|grm|gm|ml|mlt)$/i.test(hit.servingSizeUnit)
     ? [{name: 'serving', grams: hit.servingSize ?? 0}]
     : [];
-  return [...labelled, ...measures].filter(portion => portion.grams > 0);
+  return [...labelled, ...measures]
+    .filter(portion => portion.grams > 0)
+    .map(portion => ({...portion, unit: portion.name}));
 }
 
 /** Branded foods are listed in capitals. */

@@ -8,7 +8,11 @@ const ARABIC_MEASURES = new Map([
   ['piece', 'قطعة'],
   ['slice', 'شريحة'],
 ]);
-const REFERENCE_PORTION: Portion = {name: 'serving', grams: 100};
+const REFERENCE_PORTION: Portion = {
+  unit: 'serving',
+  name: 'serving',
+  grams: 100,
+};
 
 /**
  * USDA reads English only, and takes punctuation for search operators. An
@@ -24,9 +28,9 @@ export function usdaQuery(query: string, best?: CatalogueFood): string {
 }
 
 function portionsIn(locale: Locale, portions: Portion[]): Portion[] {
-  const named = portions.flatMap(({name, grams}) => {
+  const named = portions.flatMap(({unit, name, grams}) => {
     const shown = locale === 'ar' ? ARABIC_MEASURES.get(name) : name;
-    return shown ? {name: shown, grams} : [];
+    return shown ? {unit, name: shown, grams} : [];
   });
   return named.length > 0 ? named : portionsIn(locale, [REFERENCE_PORTION]);
 }

@@ -1,13 +1,8 @@
-import {roundTo, sum} from './numbers';
-
-export interface Nutrients {
-  kcal: number;
-  proteinG: number;
-  carbsG: number;
-  fatG: number;
-}
+import type {Nutrients} from './nutrients';
 
 export interface Portion {
+  /** The measure's id, which is the same in every language. */
+  unit?: string;
   /** One household measure in the user's language, such as "slice". */
   name: string;
   grams: number;
@@ -42,30 +37,4 @@ export interface MealEstimate extends Nutrients {
   alternatives: WeighedFood[];
   /** The app should ask which dish it is. */
   unsure: boolean;
-}
-
-function eachNutrient(
-  amount: (nutrient: keyof Nutrients) => number,
-): Nutrients {
-  return {
-    kcal: roundTo(amount('kcal')),
-    proteinG: roundTo(amount('proteinG'), 1),
-    carbsG: roundTo(amount('carbsG'), 1),
-    fatG: roundTo(amount('fatG'), 1),
-  };
-}
-
-export function scaleNutrients(
-  nutrients: Nutrients,
-  factor: number,
-): Nutrients {
-  return eachNutrient(nutrient => nutrients[nutrient] * factor);
-}
-
-export function nutrientsFor(per100g: Nutrients, grams: number): Nutrients {
-  return scaleNutrients(per100g, grams / 100);
-}
-
-export function totalNutrients(parts: readonly Nutrients[]): Nutrients {
-  return eachNutrient(nutrient => sum(parts.map(part => part[nutrient])));
 }
