@@ -1,3 +1,4 @@
+import {dirname, relative, resolve} from 'node:path';
 import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import {defineConfig} from 'eslint/config';
@@ -6,9 +7,45 @@ import ts from 'typescript-eslint';
 
 const app = 'apps/mobile/src';
 
-/** Imports run one way: screens → hooks → diary, api, lib → core. */
-const mayNotImport = (folders, forbidden) => ({
-  files: folders.map(folder => `${app}/${folder}/**/*.{ts,tsx}`),
+const ONE_WAY =
+  'Imports run one way: screens → hooks → session → diary, api → lib → core.';
+
+/** The folders that each folder may import. Types may come from anywhere. */
+const LAYERS = {
+  lib: [],
+  i18n: [],
+  themes: [],
+  diary: ['lib'],
+  api: ['lib'],
+  state: ['i18n'],
+  session: ['api', 'diary', 'i18n', 'lib', 'state'],
+  hooks: ['api', 'diary', 'i18n', 'lib', 'session', 'state', 'themes'],
+  components: ['hooks', 'i18n', 'themes'],
+  navigation: ['components', 'hooks', 'screens'],
+};
+
+/** An area of screens may import those before it, so no two import each other. */
+const AREAS = [
+  'signIn',
+  'privacy',
+  'shop',
+  'water',
+  'mood',
+  'fasting',
+  'reminders',
+  'target',
+  'meals',
+  'activity',
+  'workouts',
+  'routine',
+  'progress',
+  'profile',
+  'setup',
+  'today',
+];
+
+const mayImport = (folder, allowed) => ({
+  files: [`${app}/${folder}/**/*.{ts,tsx}`],
   rules: {
     'no-restricted-imports': [
       'error',
@@ -22,17 +59,32 @@ const mayNotImport = (folders, forbidden) => ({
         ],
         patterns: [
           {
-            // `diary/components` is the diary's screens, not its store.
-            regex: `^(\\.\\./)+(?!diary/components)(${forbidden.join('|')})(/|$)`,
+            regex: `^#/(?!(${allowed.join('|')})(/|$))`,
             allowTypeImports: true,
-            message:
-              'Imports run one way: screens → hooks → diary, api, lib → core.',
+            message: ONE_WAY,
+          },
+          {
+            regex: '^#/screens/\\w+/components/',
+            message: "An area's components are its own.",
           },
         ],
       },
     ],
+    'app/stay-in-folder': ['error', resolve(import.meta.dirname, app, folder)],
   },
 });
+
+/** A relative path that left its folder would slip past the rules above. */
+const stayInFolder = {
+  meta: {schema: [{type: 'string'}]},
+  create: context => ({
+    'Literal.source[value=/^\\.\\./]'(node) {
+      const target = resolve(dirname(context.filename), node.value);
+      if (relative(context.options[0], target).startsWith('..'))
+        context.report({node, message: 'Import other folders through #/.'});
+    },
+  }),
+};
 
 // NativeWind drops or misreads these on phones, and a browser would not show it.
 const unmirroredClass =
@@ -85,7 +137,10 @@ export default defineConfig(
   },
   {
     files: [`${app}/**/*.{ts,tsx}`],
-    plugins: {'react-hooks': reactHooks},
+    plugins: {
+      'react-hooks': reactHooks,
+      app: {rules: {'stay-in-folder': stayInFolder}},
+    },
     rules: {
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
@@ -99,14 +154,15 @@ export default defineConfig(
       ],
     },
   },
-  mayNotImport(
-    ['screens', 'components', 'navigation'],
-    ['api', 'diary', 'lib', 'session', 'state'],
+  ...Object.entries(LAYERS).map(([layer, allowed]) =>
+    mayImport(layer, allowed),
   ),
-  mayNotImport(['hooks'], ['screens', 'components', 'navigation']),
-  mayNotImport(
-    ['diary', 'api', 'lib', 'session', 'state', 'i18n', 'themes'],
-    ['screens', 'components', 'navigation', 'hooks'],
+  ...AREAS.map((area, place) =>
+    mayImport(`screens/${area}`, [
+      'components',
+      ...LAYERS.components,
+      ...AREAS.slice(0, place).map(earlier => `screens/${earlier}`),
+    ]),
   ),
   {
     files: ['packages/core/src/**/*.ts'],
@@ -116,7 +172,7 @@ export default defineConfig(
         {
           patterns: [
             {
-              regex: '^(?!\\.|zod$)',
+              regex: '^(?!\\.|(zod|adhan)$)',
               message: 'Core has no React, Node or I/O.',
             },
           ],

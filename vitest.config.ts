@@ -1,6 +1,7 @@
 import {defineConfig} from 'vitest/config';
 
 export default defineConfig({
+  resolve: {alias: {'#': `${import.meta.dirname}/apps/mobile/src`}},
   test: {
     include: ['{packages,apps}/*/test/**/*.test.ts', 'tools/**/*.test.ts'],
     setupFiles: ['packages/core/test/seed.ts'],

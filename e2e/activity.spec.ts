@@ -48,7 +48,7 @@ for (const {os, locale} of DEVICES) {
       await expect(phone.id('steps-card')).toContainText('—');
       await phone.id('add-cup').click();
       await expect(phone.id('water-card')).toContainText(
-        phone.t('diary:water.cups', {count: 1}),
+        phone.t('water:cups', {count: 1}),
       );
 
       await changeDevice(phone, 'health', {granted: true});

@@ -18,7 +18,7 @@ async function openPrivacy(phone: Phone) {
 
 async function expectPhotoHidden(phone: Phone) {
   await phone.id('add-meal').click();
-  await expect(phone.text('meals:sheet.revoked')).toBeVisible();
+  await expect(phone.text('mealList:sheet.revoked')).toBeVisible();
   await expect(phone.id('meal-by-photo')).toBeHidden();
 }
 
@@ -160,7 +160,7 @@ test('agreeing to a disclosure that has just been replaced shows the new one and
   await expect(phone.page.getByText('An earlier recipient')).toBeVisible();
   await phone.button('privacy:ask.agree').click();
 
-  await expect(phone.text('errors.disclosure_changed')).toBeVisible();
+  await expect(phone.text('errors:disclosure_changed')).toBeVisible();
   await expect(phone.page.getByText('No other company')).toBeVisible();
   expect((await member.call('GET', '/account')).body.aiConsent).toBe(false);
 

@@ -15,21 +15,21 @@ for (const locale of LOCALES) {
     );
     await phone.id('add-cup').click({clickCount: 3});
     await expect(phone.id('water-card')).toContainText(
-      phone.t('diary:water.totalAndLeft', {total: 750, left: 1250}),
+      phone.t('water:totalAndLeft', {total: 750, left: 1250}),
     );
     await phone.id('mood-card').getByRole('radio').nth(3).click();
     await phone.look('home');
 
     await phone.id('water-card').click();
     await expect(phone.id('water-summary')).toContainText(
-      phone.t('diary:water.left', {value: 1250}),
+      phone.t('water:left', {value: 1250}),
     );
     await phone.look('water');
-    await phone.button('diary:water.undo').click();
+    await phone.button('water:undo').click();
     await expect(phone.id('water-entry')).toHaveCount(2);
     await phone.id('water-entry').getByRole('button').first().click();
     await expect(phone.id('water-summary')).toContainText(
-      phone.t('diary:water.left', {value: 1750}),
+      phone.t('water:left', {value: 1750}),
     );
   });
 
@@ -52,7 +52,7 @@ for (const locale of LOCALES) {
       [5, 1],
     ]) {
       await expect(phone.id(`mood-count-${face}`)).toContainText(
-        phone.t('diary:mood.days', {count}),
+        phone.t('mood:days', {count}),
       );
     }
     await phone.look('mood');
@@ -89,7 +89,7 @@ for (const locale of LOCALES) {
       await expect(phone.id('eaten')).toHaveText(phone.formats.number(750));
     }
 
-    await phone.button('diary:meals.remove', {name: 'Ful medames'}).click();
+    await phone.button('mealList:remove', {name: 'Ful medames'}).click();
     await phone.back();
     await expect(phone.id('eaten')).toHaveText(phone.formats.number(450));
     await phone.synced();
@@ -168,7 +168,7 @@ test('a double tap on the bin deletes one meal', async ({
   const phone = await phoneOf(await newMember([meal(), meal(), meal()]));
   await phone.id('calorie-card').click();
   await phone
-    .button('diary:meals.remove', {name: 'كشري'})
+    .button('mealList:remove', {name: 'كشري'})
     .first()
     .dblclick({delay: 30});
   await expect(phone.button('undo')).toBeVisible();

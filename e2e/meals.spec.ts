@@ -34,7 +34,7 @@ for (const locale of LOCALES) {
     await phone.setOffline(true);
     await phone.id('add-cup').click();
     await expect(phone.id('water-card')).toContainText(
-      phone.t('diary:water.totalAndLeft', {total: 250, left: 1750}),
+      phone.t('water:totalAndLeft', {total: 250, left: 1750}),
     );
     const good = phone.id('mood-card').getByRole('radio').nth(3);
     await good.click();
@@ -42,13 +42,13 @@ for (const locale of LOCALES) {
 
     await beginMeal(phone, 'photo');
     await expect(phone.id('offline-banner')).toHaveText(
-      phone.t('meals:sheet.offline'),
+      phone.t('mealList:sheet.offline'),
     );
     await phone.look('meal-sheet-offline');
     await phone.id('meal-by-search').click();
-    await phone.field('meals:search.label').fill('فول');
+    await phone.field('foods:search.label').fill('فول');
     await expect(phone.id('offline-banner')).toHaveText(
-      phone.t('meals:search.offline'),
+      phone.t('foods:search.offline'),
     );
     await phone.look('search-offline');
     await phone.button('meals:ways.manual').click();

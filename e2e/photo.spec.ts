@@ -84,7 +84,7 @@ for (const locale of LOCALES) {
     await phone.back();
     await expectTotal(600);
     await phone.button('meals:plate.add').click();
-    await phone.button('meals:search.examples.dates').click();
+    await phone.button('foods:search.examples.dates').click();
     await phone.id('food-row').first().click();
     await fillMeal(phone, {kcal: '100'});
     await phone.look('plate-side');

@@ -5,7 +5,7 @@ import {expect, test} from './support/test';
 
 const showsTarget = (phone: Phone, target: number) =>
   expect(phone.id('calorie-card')).toContainText(
-    phone.t('today:calories.of', {target}),
+    phone.t('mealList:calories.of', {target}),
   );
 
 async function runsRightToLeft(phone: Phone) {
@@ -82,7 +82,7 @@ for (const locale of LOCALES) {
     await phone.openTab('Today');
     await showsTarget(phone, 2259);
     await expect(
-      phone.text('today:calories.above', {value: 141}),
+      phone.text('mealList:calories.above', {value: 141}),
     ).toBeVisible();
     await phone.look('home-offline-above');
     await phone.setOffline(false);

@@ -98,7 +98,7 @@ deviceTest(
     for (const [id, landmark] of [
       ['water/20:00', phone.id('water-summary')],
       ['workouts/17:00/4', selectedTab('Workouts')],
-      ['meals/19:00', phone.text('diary:meals.empty')],
+      ['meals/19:00', phone.text('mealList:empty')],
       ['summary/21:00', selectedTab('Today')],
     ] as const) {
       await phone.page.evaluate(

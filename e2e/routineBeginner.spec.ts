@@ -62,7 +62,7 @@ test('routine: an Arabic-speaking beginner over four weeks, with five days away'
     const place = await phone.id('add-cup').boundingBox();
     await phone.id('add-cup').click({clickCount: 3, delay: 60});
     await expect(phone.id('water-card')).toContainText(
-      t('diary:water.cups', {count: 3}),
+      t('water:cups', {count: 3}),
     );
     await expectFinished('firstCup');
     expect(await phone.id('add-cup').boundingBox()).toEqual(place);
@@ -140,7 +140,7 @@ test('routine: an Arabic-speaking beginner over four weeks, with five days away'
     await phone.look('workout-days');
     await phone.button('save').click();
     await expect(phone.id('start-workout')).toContainText(
-      t('routine:workout.today', {length: ''}),
+      t('workouts:offer.today', {length: ''}),
     );
     await wake(6);
     await expect(phone.id('workout-rest')).toContainText(

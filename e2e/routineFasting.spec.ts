@@ -31,11 +31,11 @@ test('routine: a fasting week', async ({newMember, phoneOf}) => {
     now: clockAt(ramadan(1), '03:30'),
   });
   const [suhoor, iftar] = ['suhoor', 'iftar'].map(name =>
-    phone.t(`routine:fasting.${name}`),
+    phone.t(`fasting:${name}`),
   );
   const timeField = (edge: string) =>
-    phone.page.getByLabel(phone.t(`routine:fasting.${edge}`));
-  const fastSwitch = phone.row('routine:fasting.switch', 'switch');
+    phone.page.getByLabel(phone.t(`fasting:${edge}`));
+  const fastSwitch = phone.row('fasting:switch', 'switch');
 
   async function repeatFromYesterday(name: string, kcalAfter: number) {
     const first = phone.id('quick-yesterday').first().filter({hasText: name});
@@ -67,7 +67,7 @@ test('routine: a fasting week', async ({newMember, phoneOf}) => {
     await fastSwitch.click();
     await timeField('start').fill('05:10');
     await timeField('end').fill('05:10');
-    await expect(phone.text('routine:fasting.sameTimes')).toBeVisible();
+    await expect(phone.text('fasting:sameTimes')).toBeVisible();
     await expect
       .poll(() => recordsOf(member, 'fasting'))
       .toMatchObject([{enabled: true, start: '05:10', end: '18:00'}]);

@@ -91,7 +91,7 @@ test('routine: an English-speaking regular on two devices', async ({
     await phone.setOffline(true);
     await phone.id('calorie-card').click();
     await phone
-      .button('routine:favourites.add', {name: 'Chicken and rice'})
+      .button('mealList:favourites.add', {name: 'Chicken and rice'})
       .click();
     await phone.back();
     await phone.id('take-suggestion').click();
@@ -103,7 +103,7 @@ test('routine: an English-speaking regular on two devices', async ({
     await expectSuggestion(phone, null);
 
     await phone.openTab('Workouts');
-    await phone.button('routine:week.choose').click();
+    await phone.button('workouts:week.choose').click();
     for (const name of ['Sunday', 'Monday'])
       await phone.page.getByRole('checkbox', {name}).click();
     await phone.button('save').click();

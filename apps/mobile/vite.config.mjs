@@ -51,7 +51,10 @@ export default defineConfig({
   },
   resolve: {
     extensions,
-    alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
+    alias: [
+      {find: /^react-native$/, replacement: 'react-native-web'},
+      {find: '#', replacement: path.join(here, 'src')},
+    ],
   },
   oxc: {jsx: {runtime: 'automatic', importSource: 'nativewind'}},
   css: {

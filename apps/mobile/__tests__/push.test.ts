@@ -1,5 +1,5 @@
 import {http} from '../src/api/http';
-import {pushRegistry, registerThisPhone} from '../src/lib/push';
+import {pushRegistry, registerThisPhone} from '../src/session/push';
 
 const put = jest.spyOn(http, 'put').mockResolvedValue({});
 const remove = jest

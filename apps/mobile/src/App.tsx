@@ -7,12 +7,12 @@ import {StatusBar, useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
-import {persistOptions, queryClient} from './api/queryCache';
-import {EmptyState, Surface, Toasts} from './components';
-import {CrashBoundary} from './components/CrashBoundary';
-import {Navigator} from './navigation/Navigator';
-import {startUp} from './session/startUp';
-import {store} from './state/store';
+import {persistOptions, queryClient} from '#/api/queryCache';
+import {EmptyState, Surface, Toasts} from '#/components';
+import {CrashBoundary} from '#/components/CrashBoundary';
+import {Navigator} from '#/navigation/Navigator';
+import {startUp} from '#/session/startUp';
+import {store} from '#/state/store';
 
 function AfterStartUp() {
   const {t} = useTranslation();

@@ -75,7 +75,7 @@ describe('digits', () => {
 
   test('sentences, dates and times follow the chosen set', () => {
     const {t} = createTranslator('ar', () => 'arabic');
-    expect([2, 3, 11].map(count => t('diary:water.cups', {count}))).toEqual([
+    expect([2, 3, 11].map(count => t('water:cups', {count}))).toEqual([
       'كوبان',
       '٣ أكواب',
       '١١ كوبًا',

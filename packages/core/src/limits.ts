@@ -6,7 +6,7 @@ export const LIMITS = {
   jsonBytes: 1024 * 1024,
   changesPerCall: 500,
   nameLength: 200,
-  queryLength: 100,
+  queryLength: 300,
   codeMinutes: 10,
   triesPerCode: 5,
   codesPerHour: 5,

@@ -1,7 +1,7 @@
 import type {Tokens} from '@wellness/core';
 import axios, {type AxiosError} from 'axios';
 import {jwtDecode} from 'jwt-decode';
-import type {TokenVault} from '../lib/keychain/contract';
+import type {TokenVault} from '#/lib/keychain/contract';
 import {failureCode} from './failure';
 
 declare module 'axios' {

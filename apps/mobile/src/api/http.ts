@@ -1,5 +1,5 @@
-import {tokenVault} from '../lib/keychain';
-import {SERVER_URL} from '../lib/serverUrl';
+import {tokenVault} from '#/lib/keychain';
+import {SERVER_URL} from '#/lib/serverUrl';
 import {createHttp} from './createHttp';
 
 export const {http, credentials} = createHttp(SERVER_URL, tokenVault);

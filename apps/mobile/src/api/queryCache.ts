@@ -1,7 +1,7 @@
 import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
 import {QueryClient} from '@tanstack/react-query';
 import type {PersistQueryClientProviderProps} from '@tanstack/react-query-persist-client';
-import {storage} from '../lib/storage';
+import {storage} from '#/lib/storage';
 
 export const queryClient = new QueryClient({
   defaultOptions: {queries: {retry: false, staleTime: 60_000}},

@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
-import {GRADIENT_STOPS} from '../themes';
+import {GRADIENT_STOPS} from '#/themes';
 import {useLook} from './Surface';
 
 export function Backdrop() {

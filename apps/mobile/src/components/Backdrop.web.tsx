@@ -1,4 +1,4 @@
-import {GRADIENT_STOPS} from '../themes';
+import {GRADIENT_STOPS} from '#/themes';
 import {useLook} from './Surface';
 
 export function Backdrop() {

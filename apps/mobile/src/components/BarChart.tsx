@@ -3,8 +3,8 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
-import {useFormats} from '../hooks/language';
-import type {Tone} from '../themes';
+import {useFormats} from '#/hooks/language';
+import type {Tone} from '#/themes';
 import {useLook} from './Surface';
 import {Text} from './Text';
 

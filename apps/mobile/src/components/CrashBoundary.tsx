@@ -1,7 +1,7 @@
 import Sprout from 'lucide-react-native/icons/sprout';
 import {Component, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {reportCrash} from '../hooks/crashes';
+import {reportCrash} from '#/hooks/crashes';
 import {EmptyState} from './Notice';
 
 function WayBack({onPress}: {onPress: () => void}) {

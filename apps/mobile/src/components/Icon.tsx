@@ -1,7 +1,7 @@
 import type {LucideIcon} from 'lucide-react-native';
 import {memo} from 'react';
 import {View} from 'react-native';
-import type {Tone} from '../themes';
+import type {Tone} from '#/themes';
 import {useLook} from './Surface';
 
 export const MIRRORED = {transform: [{scaleX: -1}]};

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {chooseLocale, useLocale} from '../hooks/language';
+import {chooseLocale, useLocale} from '#/hooks/language';
 import {Chips} from './Chips';
 
 // Each language is named in itself, so it can be found from the other.

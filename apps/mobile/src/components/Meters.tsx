@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
-import type {Tone} from '../themes';
+import type {Tone} from '#/themes';
 import {MIRRORED} from './Icon';
 import {useLook} from './Surface';
 

@@ -1,7 +1,7 @@
 import type {LucideIcon} from 'lucide-react-native';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import type {Tone} from '../themes';
+import type {Tone} from '#/themes';
 import {Icon} from './Icon';
 import {Bar} from './Meters';
 import {Text} from './Text';

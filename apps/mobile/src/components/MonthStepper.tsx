@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useFormats} from '../hooks/language';
+import {useFormats} from '#/hooks/language';
 import {IconButton} from './Button';
 import {Text} from './Text';
 

@@ -4,7 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
-import type {Tone} from '../themes';
+import type {Tone} from '#/themes';
 import {Button, type Action} from './Button';
 import {Icon} from './Icon';
 import {useLook} from './Surface';
@@ -55,7 +55,7 @@ export function OfflineBanner({
     <Notice
       testID="offline-banner"
       icon={WifiOff}
-      message={message ?? t('errors.offline')}
+      message={message ?? t('offline', {ns: 'errors'})}
       action={action}
     />
   );

@@ -2,7 +2,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import type {Tone} from '../themes';
+import type {Tone} from '#/themes';
 import {Icon} from './Icon';
 import {Heading, Text} from './Text';
 import {Touchable} from './Touchable';

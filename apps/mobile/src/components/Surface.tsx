@@ -1,9 +1,9 @@
 import {vars} from 'nativewind';
 import {createContext, useContext, useMemo, type ReactNode} from 'react';
 import {View} from 'react-native';
-import {useDirection} from '../hooks/language';
-import {usePalette} from '../themes';
-import wordWidths from '../themes/wordWidths.json';
+import {useDirection} from '#/hooks/language';
+import {usePalette} from '#/themes';
+import wordWidths from '#/themes/wordWidths.json';
 import {viewDirection, type Direction} from './direction';
 import {useTextScale} from './textScale';
 

@@ -1,5 +1,5 @@
 import {Text as NativeText, type TextProps} from 'react-native';
-import type {Tone} from '../themes';
+import type {Tone} from '#/themes';
 import {textDirection} from './direction';
 import {useLook} from './Surface';
 

@@ -2,7 +2,7 @@ import {localClockTime, localMoment} from '@wellness/core';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import DatePicker from 'react-native-date-picker';
-import {useFormats, useLocale} from '../hooks/language';
+import {useFormats, useLocale} from '#/hooks/language';
 import {Chip} from './Chips';
 
 export interface TimeFieldProps {

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {useFormats} from '../hooks/language';
+import {useFormats} from '#/hooks/language';
 import type {TimeFieldProps} from './TimeField';
 
 /** The browser's own time input, under a label in the app's digits until it has the focus. */

@@ -4,7 +4,7 @@ import Toast, {
   type ToastConfig,
   type ToastConfigParams,
 } from 'react-native-toast-message';
-import type {ToastAction} from '../lib/toast';
+import type {ToastAction} from '#/lib/toast';
 import {TAB_BAR_SPACE} from './Screen';
 import {Text} from './Text';
 import {Touchable} from './Touchable';

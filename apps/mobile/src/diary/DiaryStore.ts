@@ -1,5 +1,5 @@
 import type {AsyncStorage} from '@react-native-async-storage/async-storage';
-import {createTurns} from '../lib/turns';
+import {createTurns} from '#/lib/turns';
 import {Edit} from './Edit';
 import {
   EMPTY_HEAD,

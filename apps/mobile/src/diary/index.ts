@@ -1,4 +1,4 @@
-import {storage} from '../lib/storage';
+import {storage} from '#/lib/storage';
 import {DiaryStore} from './DiaryStore';
 
 export const diary = new DiaryStore(storage);

@@ -1,14 +1,14 @@
 import {useState} from 'react';
-import {fetchAccountExport} from '../api/account';
-import {saveJsonFile} from '../lib/saveJsonFile';
-import {changeAccount} from '../session/accountChanges';
-import {syncNow} from '../session/syncing';
-import {useUiState} from '../state/store';
+import {fetchAccountExport} from '#/api/account';
+import {saveJsonFile} from '#/lib/saveJsonFile';
+import {changeAccount} from '#/session/accountChanges';
+import {syncNow} from '#/session/syncing';
+import {useUiState} from '#/state/store';
 import {useDiary} from './diary';
 import {currentDay} from './today';
 
-export {requestSignInCode} from '../api/auth';
-export {deleteAccount, signInWithCode, signOut} from '../session/signInAndOut';
+export {requestSignInCode} from '#/api/auth';
+export {deleteAccount, signInWithCode, signOut} from '#/session/signInAndOut';
 
 export const useEmail = () => useUiState(state => state.account.user?.email);
 

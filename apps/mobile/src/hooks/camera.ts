@@ -1,8 +1,8 @@
 import type {UnreadableCause} from '@wellness/core';
 import {useEffect, useRef, useState} from 'react';
-import {useMealCamera} from '../lib/photo/camera';
-import {UnreadablePhoto, type MealPhoto} from '../lib/photo/contract';
-import {pickPhoto} from '../lib/photo/gallery';
+import {useMealCamera} from '#/lib/photo/camera';
+import {UnreadablePhoto, type MealPhoto} from '#/lib/photo/contract';
+import {pickPhoto} from '#/lib/photo/gallery';
 
 /** The camera and the gallery, giving one photo at a time. */
 export function usePhotoSources(onPhoto: (photo: MealPhoto) => void) {

@@ -1,11 +1,11 @@
 import {useQuery} from '@tanstack/react-query';
-import {failureCode} from '../api/failure';
-import {fetchDisclosure} from '../api/meals';
-import {KEPT_OFFLINE, queryClient} from '../api/queryCache';
-import {changeAccount} from '../session/accountChanges';
-import {syncNow} from '../session/syncing';
-import {consentRevoked, consentState} from '../state/account';
-import {store, useUiState} from '../state/store';
+import {failureCode} from '#/api/failure';
+import {fetchDisclosure} from '#/api/meals';
+import {KEPT_OFFLINE, queryClient} from '#/api/queryCache';
+import {changeAccount} from '#/session/accountChanges';
+import {syncNow} from '#/session/syncing';
+import {consentRevoked, consentState} from '#/state/account';
+import {store, useUiState} from '#/state/store';
 import {useLocale} from './language';
 
 const DISCLOSURE_KEY = ['meals', 'disclosure'];

@@ -1,1 +1,1 @@
-export {reportCrash} from '../lib/crashReports';
+export {reportCrash} from '#/lib/crashReports';

@@ -8,14 +8,14 @@ import {
   type RecordOf,
 } from '@wellness/core';
 import {useEffect, useMemo, useSyncExternalStore} from 'react';
-import {diary} from '../diary';
-import type {UndatedKind} from '../diary/layout';
-import type {DiaryView} from '../diary/view';
-import {saveDrafts, type Draft} from '../diary/writes';
-import {i18n} from '../i18n';
-import {showToast} from '../lib/toast';
-import {reportFailedSave} from '../session/failedSave';
-import {syncSoon} from '../session/syncing';
+import {diary} from '#/diary';
+import type {UndatedKind} from '#/diary/layout';
+import type {DiaryView} from '#/diary/view';
+import {saveDrafts, type Draft} from '#/diary/writes';
+import {i18n} from '#/i18n';
+import {showToast} from '#/lib/toast';
+import {reportFailedSave} from '#/session/failedSave';
+import {syncSoon} from '#/session/syncing';
 
 const NO_RECORDS: never[] = [];
 const NOTHING_LOGGED = emptyDayLog('');

@@ -1,6 +1,6 @@
 import {useEffect, useMemo, useState} from 'react';
-import {storedValue} from '../lib/storage';
-import {reportFailedSave} from '../session/failedSave';
+import {storedValue} from '#/lib/storage';
+import {reportFailedSave} from '#/session/failedSave';
 
 /** A half-finished form that survives the app closing. `restored` is undefined while it is read. */
 export function useStoredDraft<Draft>(name: string) {

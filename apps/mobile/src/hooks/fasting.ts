@@ -11,7 +11,7 @@ import {
   type MealType,
 } from '@wellness/core';
 import {useTranslation} from 'react-i18next';
-import {diary} from '../diary';
+import {diary} from '#/diary';
 import {save, useRecords} from './diary';
 import {currentDay, useHour} from './today';
 
@@ -37,11 +37,11 @@ export function saveFastSetting(setting: FastSetting): Promise<boolean> {
 }
 
 export function useMealTypeLabel(day: Day): (mealType: MealType) => string {
-  const {t} = useTranslation(['common', 'routine']);
+  const {t} = useTranslation(['common', 'fasting']);
   const fast = useFast(day);
   return mealType => {
     const name = fast && FAST_MEAL_NAMES[mealType];
-    return name ? t(`routine:fasting.${name}`) : t(`mealTypes.${mealType}`);
+    return name ? t(`fasting:${name}`) : t(`mealTypes.${mealType}`);
   };
 }
 

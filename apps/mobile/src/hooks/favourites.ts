@@ -5,9 +5,9 @@ import {
   type Serving,
 } from '@wellness/core';
 import {v4 as uuid} from 'uuid';
-import {diary} from '../diary';
-import {i18n} from '../i18n';
-import {showToast} from '../lib/toast';
+import {diary} from '#/diary';
+import {i18n} from '#/i18n';
+import {showToast} from '#/lib/toast';
 import {save, useRecords} from './diary';
 
 export const useFavourites = () => distinctFavourites(useRecords('favourite'));
@@ -22,12 +22,12 @@ function removalsOf(serving: Serving) {
 export async function addFavourite(serving: Serving): Promise<void> {
   const record = {...servingSchema.parse(serving), id: uuid()};
   if (await save(...removalsOf(serving), {kind: 'favourite', record}))
-    showToast(i18n.t('routine:favourites.added'));
+    showToast(i18n.t('mealList:favourites.added'));
 }
 
 export async function removeFavourite(serving: Serving): Promise<void> {
   if (await save(...removalsOf(serving))) {
-    showToast(i18n.t('routine:favourites.removed', {name: serving.name}), {
+    showToast(i18n.t('mealList:favourites.removed', {name: serving.name}), {
       label: i18n.t('undo'),
       onPress: () => addFavourite(serving),
     });

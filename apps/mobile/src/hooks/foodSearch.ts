@@ -1,7 +1,7 @@
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {LIMITS} from '@wellness/core';
 import {useEffect, useState} from 'react';
-import {searchFoods} from '../api/foods';
+import {searchFoods} from '#/api/foods';
 import {useLocale} from './language';
 
 const TYPING_PAUSE_MS = 150;

@@ -1,9 +1,9 @@
 import type {Digits, Locale} from '@wellness/core';
 import {useMemo} from 'react';
-import {createFormats} from '../i18n/formats';
-import {changeAccount} from '../session/accountChanges';
-import {digitsChosen, localeChosen, shownDigits} from '../state/language';
-import {store, useUiState} from '../state/store';
+import {createFormats} from '#/i18n/formats';
+import {changeAccount} from '#/session/accountChanges';
+import {digitsChosen, localeChosen, shownDigits} from '#/state/language';
+import {store, useUiState} from '#/state/store';
 
 export const useLocale = () => useUiState(state => state.language.locale);
 export const useDigits = () => useUiState(shownDigits);

@@ -6,8 +6,8 @@ import {
   type Serving,
 } from '@wellness/core';
 import {v4 as uuid} from 'uuid';
-import {i18n} from '../i18n';
-import {showToast} from '../lib/toast';
+import {i18n} from '#/i18n';
+import {showToast} from '#/lib/toast';
 import {save} from './diary';
 
 export type MealDraft = Omit<Meal, 'updatedAt'>;
@@ -61,7 +61,7 @@ export function removeMeals(meals: readonly MealDraft[]): Promise<boolean> {
 export async function removeMealWithUndo(meal: Meal): Promise<boolean> {
   const removed = await removeMeals([meal]);
   if (removed) {
-    showToast(i18n.t('diary:meals.removed', {name: meal.name}), {
+    showToast(i18n.t('mealList:removed', {name: meal.name}), {
       label: i18n.t('undo'),
       // A delete beats an edit, so Undo makes a new record.
       onPress: () => saveMeals([{...meal, id: uuid()}]),

@@ -1,11 +1,11 @@
 import {LIMITS, type ReceivedEstimate} from '@wellness/core';
 import {useEffect, useRef, useState} from 'react';
-import {failureCode} from '../api/failure';
-import {uploadForAnalysis} from '../api/meals';
-import type {MealPhoto} from '../lib/photo/contract';
-import {syncNow} from '../session/syncing';
-import {consentState} from '../state/account';
-import {store} from '../state/store';
+import {failureCode} from '#/api/failure';
+import {uploadForAnalysis} from '#/api/meals';
+import type {MealPhoto} from '#/lib/photo/contract';
+import {syncNow} from '#/session/syncing';
+import {consentState} from '#/state/account';
+import {store} from '#/state/store';
 
 /** It has neither field while the answer is awaited. */
 interface Outcome {

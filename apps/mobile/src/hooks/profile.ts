@@ -10,7 +10,7 @@ import {
 } from '@wellness/core';
 import {useMemo, useRef} from 'react';
 import {v4 as uuid} from 'uuid';
-import {diary} from '../diary';
+import {diary} from '#/diary';
 import {save, useDiary, useMonthsRead} from './diary';
 import {currentDay} from './today';
 

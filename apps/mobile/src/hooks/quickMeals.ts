@@ -7,7 +7,7 @@ import {
 } from '@wellness/core';
 import {useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {showToast} from '../lib/toast';
+import {showToast} from '#/lib/toast';
 import {useDayLogs, useRecords} from './diary';
 import {useMealTypeLabel, useUsualMealType} from './fasting';
 import {useFormats} from './language';
@@ -31,7 +31,7 @@ function useOffers(day: Day) {
 
 /** Once a meal is picked the offers hold still, and further taps do nothing. */
 export function useQuickMeals(day: Day, onLogged: () => void) {
-  const {t} = useTranslation(['routine', 'common']);
+  const {t} = useTranslation(['mealList', 'common']);
   const formats = useFormats();
   const labelOf = useMealTypeLabel(day);
   const offers = useOffers(day);

@@ -7,24 +7,25 @@ import {
   type ReminderChoice,
 } from '@wellness/core';
 import {useEffect, useMemo} from 'react';
-import {queryClient} from '../api/queryCache';
-import {i18n} from '../i18n';
-import {registerThisPhone} from '../lib/push';
+import {queryClient} from '#/api/queryCache';
+import {i18n} from '#/i18n';
+import {registerThisPhone} from '#/session/push';
 import {
   allowReminders,
   askToRemindOnce,
   onReminderTap,
   reminderPermission,
   scheduleReminders,
-} from '../lib/reminders';
-import {showToast} from '../lib/toast';
-import {store} from '../state/store';
+} from '#/lib/reminders';
+import {showToast} from '#/lib/toast';
+import {store} from '#/state/store';
+import palettes from '#/themes/palettes.json';
 import {useOnline} from './connection';
 import {save, useRecords} from './diary';
 import {useLocale} from './language';
 import {currentDay} from './today';
 
-export {CAN_REMIND} from '../lib/reminders';
+export {CAN_REMIND} from '#/lib/reminders';
 
 const PERMISSION_KEY = ['device', 'notifications'];
 
@@ -77,10 +78,15 @@ function useScheduling() {
   // Permission is checked at each return to the app, and scheduling then mends a change of clock or zone.
   useEffect(() => {
     if (ringing === undefined) return;
-    scheduleReminders(() =>
-      ringing && store.getState().account.user
-        ? planReminders(settings, routine, new Date())
-        : [],
+    scheduleReminders(
+      () =>
+        ringing && store.getState().account.user
+          ? planReminders(settings, routine, new Date())
+          : [],
+      {
+        color: palettes.light.colors.clay,
+        words: (category, part) => i18n.t(`reminders:${category}.${part}`),
+      },
     ).catch(reportFailure);
   }, [settings, routine, locale, ringing, checkedAt]);
 

@@ -5,7 +5,7 @@ import {
   type PaceChoice,
   type Weekday,
 } from '@wellness/core';
-import {diary} from '../diary';
+import {diary} from '#/diary';
 import {save, useRecords} from './diary';
 import {currentDay} from './today';
 

@@ -1,9 +1,9 @@
 import {useQuery} from '@tanstack/react-query';
 import type {Product} from '@wellness/core';
 import {useTranslation} from 'react-i18next';
-import {fetchProducts} from '../api/products';
-import {showToast} from '../lib/toast';
-import {openWhatsApp} from '../lib/whatsapp';
+import {fetchProducts} from '#/api/products';
+import {showToast} from '#/lib/toast';
+import {openWhatsApp} from '#/lib/whatsapp';
 import {useLocale} from './language';
 
 export const useProducts = () =>

@@ -1,10 +1,10 @@
 import {queryOptions, useQuery} from '@tanstack/react-query';
 import type {Day} from '@wellness/core';
-import {queryClient} from '../api/queryCache';
-import {i18n} from '../i18n';
-import {healthStore} from '../lib/health';
-import {askForSteps, readSteps, type StepAccess} from '../lib/health/readSteps';
-import {showToast} from '../lib/toast';
+import {queryClient} from '#/api/queryCache';
+import {i18n} from '#/i18n';
+import {healthStore} from '#/lib/health';
+import {askForSteps, readSteps, type StepAccess} from '#/session/readSteps';
+import {showToast} from '#/lib/toast';
 import {useLogged} from './diary';
 import {useFormats} from './language';
 import {useProfile} from './profile';

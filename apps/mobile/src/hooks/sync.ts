@@ -1,11 +1,11 @@
-import {diary} from '../diary';
-import {unsentCount} from '../diary/sync';
-import {clearSetAside} from '../diary/writes';
-import {reportFailedSave} from '../session/failedSave';
-import {useUiState} from '../state/store';
+import {diary} from '#/diary';
+import {unsentCount} from '#/diary/sync';
+import {clearSetAside} from '#/diary/writes';
+import {reportFailedSave} from '#/session/failedSave';
+import {useUiState} from '#/state/store';
 import {useDiary} from './diary';
 
-export {syncNow} from '../session/syncing';
+export {syncNow} from '#/session/syncing';
 
 export const useUnsentCount = () => useDiary(view => unsentCount(view.head));
 export const useSyncFailing = () =>

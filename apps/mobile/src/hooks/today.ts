@@ -1,6 +1,6 @@
 import {addDays, localDay, localMoment, type Day} from '@wellness/core';
 import {useSyncExternalStore} from 'react';
-import {onForeground} from '../lib/connection';
+import {onForeground} from '#/lib/connection';
 
 // Also catches a change of clock or time zone while the app is open.
 const LONGEST_WAIT_MS = 60_000;

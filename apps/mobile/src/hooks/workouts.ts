@@ -6,8 +6,8 @@ import {
   type Workout,
 } from '@wellness/core';
 import {useMemo} from 'react';
-import {KEPT_OFFLINE} from '../api/queryCache';
-import {fetchWorkouts} from '../api/workouts';
+import {KEPT_OFFLINE} from '#/api/queryCache';
+import {fetchWorkouts} from '#/api/workouts';
 import {useRecords} from './diary';
 import {useLocale} from './language';
 

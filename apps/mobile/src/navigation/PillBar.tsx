@@ -5,8 +5,8 @@ import Sun from 'lucide-react-native/icons/sun';
 import UserRound from 'lucide-react-native/icons/user-round';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Icon, Text, Touchable, useLook} from '../components';
-import type {TabRoutes} from './routes';
+import {Icon, Text, Touchable, useLook} from '#/components';
+import type {TabRoutes} from './Tabs';
 
 const ICONS = {
   Today: Sun,

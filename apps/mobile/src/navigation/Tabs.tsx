@@ -1,13 +1,19 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
-import {useAchievementAwards} from '../hooks/achievements';
-import {useReminderUpkeep} from '../hooks/reminders';
-import {useStepUpkeep} from '../hooks/steps';
-import {ProfileScreen} from '../screens/profile/ProfileScreen';
-import {ProgressScreen} from '../screens/progress/ProgressScreen';
-import {TodayScreen} from '../screens/today/TodayScreen';
-import {WorkoutsScreen} from '../screens/workouts/WorkoutsScreen';
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import {useAchievementAwards} from '#/hooks/achievements';
+import {useReminderUpkeep} from '#/hooks/reminders';
+import {useStepUpkeep} from '#/hooks/steps';
+import {ProfileScreen} from '#/screens/profile/ProfileScreen';
+import {ProgressScreen} from '#/screens/progress/ProgressScreen';
+import {TodayScreen} from '#/screens/today/TodayScreen';
+import {WorkoutsScreen} from '#/screens/workouts/WorkoutsScreen';
 import {PillBar} from './PillBar';
-import type {TabRoutes} from './routes';
+
+export type TabRoutes = Record<
+  'Today' | 'Workouts' | 'Progress' | 'Profile',
+  undefined
+>;
+export type TabParams = NavigatorScreenParams<TabRoutes> | undefined;
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

@@ -1,34 +1,79 @@
-import type {NavigatorScreenParams} from '@react-navigation/native';
-import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {Day} from '@wellness/core';
-import type {MealRoutes} from './mealRoutes';
-import type {RoutineRoutes} from './routineRoutes';
-import type {SideRoutes} from './sideRoutes';
+import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
+import {ActivityScreen} from '#/screens/activity/ActivityScreen';
+import {FastingScreen} from '#/screens/fasting/FastingScreen';
+import {EditMealScreen} from '#/screens/meals/EditMealScreen';
+import {FoodSearchScreen} from '#/screens/meals/FoodSearchScreen';
+import {MealsScreen} from '#/screens/meals/MealsScreen';
+import {NewMealScreen} from '#/screens/meals/NewMealScreen';
+import {PhotoMealScreen} from '#/screens/meals/PhotoMealScreen';
+import {MoodScreen} from '#/screens/mood/MoodScreen';
+import {PrivacyScreen} from '#/screens/privacy/PrivacyScreen';
+import {LookBackScreen} from '#/screens/progress/LookBackScreen';
+import {RemindersScreen} from '#/screens/reminders/RemindersScreen';
+import {PaceScreen} from '#/screens/routine/PaceScreen';
+import {RoutineScreen} from '#/screens/routine/RoutineScreen';
+import {EditProfileScreen} from '#/screens/setup/EditProfileScreen';
+import {SetupScreen} from '#/screens/setup/SetupScreen';
+import {ShopScreen} from '#/screens/shop/ShopScreen';
+import {DisclaimerScreen} from '#/screens/signIn/DisclaimerScreen';
+import {FetchingScreen} from '#/screens/signIn/FetchingScreen';
+import {SourcesScreen} from '#/screens/signIn/SourcesScreen';
+import {WelcomeScreen} from '#/screens/signIn/WelcomeScreen';
+import {TargetScreen} from '#/screens/target/TargetScreen';
+import {WeightScreen} from '#/screens/target/WeightScreen';
+import {WaterScreen} from '#/screens/water/WaterScreen';
+import {PlayerScreen} from '#/screens/workouts/PlayerScreen';
+import {Tabs, type TabParams} from './Tabs';
 
-export type TabRoutes = Record<
-  'Today' | 'Workouts' | 'Progress' | 'Profile',
-  undefined
->;
+/** Every screen, under the stage of sign-in that shows it. A stage opens on its first. */
+export const ROUTES = {
+  welcome: {Welcome: () => WelcomeScreen},
+  disclaimer: {Disclaimer: () => DisclaimerScreen},
+  fetching: {Fetching: () => FetchingScreen},
+  setup: {Setup: () => SetupScreen, Sources: () => SourcesScreen},
+  pace: {Pace: () => PaceScreen},
+  home: {
+    Tabs: () => Tabs,
+    Meals: () => MealsScreen,
+    PhotoMeal: () => PhotoMealScreen,
+    FoodSearch: () => FoodSearchScreen,
+    NewMeal: () => NewMealScreen,
+    EditMeal: () => EditMealScreen,
+    Water: () => WaterScreen,
+    Mood: () => MoodScreen,
+    Activity: () => ActivityScreen,
+    Player: () => PlayerScreen,
+    LookBack: () => LookBackScreen,
+    Target: () => TargetScreen,
+    Weight: () => WeightScreen,
+    EditProfile: () => EditProfileScreen,
+    Routine: () => RoutineScreen,
+    Fasting: () => FastingScreen,
+    Reminders: () => RemindersScreen,
+    Privacy: () => PrivacyScreen,
+    Sources: () => SourcesScreen,
+    Shop: () => ShopScreen,
+  },
+};
 
-export type Routes = MealRoutes &
-  RoutineRoutes &
-  SideRoutes & {
-    Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-    Meals: {day: Day};
-    /** Without a day it follows today. */
-    Water: {day?: Day} | undefined;
-    Mood: undefined;
-    Target: {day?: Day} | undefined;
-    EditProfile: undefined;
-    Weight: undefined;
-    Sources: undefined;
-    Player: {workoutId: string};
-  };
+/** A screen names its own params. They are ids and days, never objects. */
+export interface ScreenProps<
+  Params extends Partial<Record<string, string>> | undefined = undefined,
+> {
+  route: {params: Params};
+  navigation: NativeStackNavigationProp<Routes>;
+}
 
-export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
-  Routes,
-  Name
->;
+type Home = typeof ROUTES.home;
+type ParamsOf<Props> = Props extends [{route: {params: infer Params}}]
+  ? Params
+  : undefined;
+
+export type Routes = {
+  [Name in keyof Home]: Name extends 'Tabs'
+    ? TabParams
+    : ParamsOf<Parameters<ReturnType<Home[Name]>>>;
+};
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace

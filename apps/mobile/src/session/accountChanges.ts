@@ -1,8 +1,8 @@
 import type {AccountPatch} from '@wellness/core';
-import {patchAccount} from '../api/account';
-import {createTurns} from '../lib/turns';
-import {revocationSent, userReported} from '../state/account';
-import {store} from '../state/store';
+import {patchAccount} from '#/api/account';
+import {createTurns} from '#/lib/turns';
+import {revocationSent, userReported} from '#/state/account';
+import {store} from '#/state/store';
 
 // In turns, so that a grant can never overtake the revocation before it.
 const inTurn = createTurns();

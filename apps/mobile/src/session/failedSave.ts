@@ -1,5 +1,5 @@
-import {i18n} from '../i18n';
-import {showToast} from '../lib/toast';
+import {i18n} from '#/i18n';
+import {showToast} from '#/lib/toast';
 
 export function reportFailedSave(error: unknown): void {
   console.error(error);

@@ -1,7 +1,7 @@
-import {wasAccountDeleted} from '../api/auth';
-import {credentials} from '../api/http';
-import {storedValue} from '../lib/storage';
-import {store} from '../state/store';
+import {wasAccountDeleted} from '#/api/auth';
+import {credentials} from '#/api/http';
+import {storedValue} from '#/lib/storage';
+import {store} from '#/state/store';
 
 // The token opens nothing any more, so it needs no keychain.
 const refused = storedValue<{email: string; refreshToken: string}>(

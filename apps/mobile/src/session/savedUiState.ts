@@ -1,7 +1,7 @@
-import {storedValue} from '../lib/storage';
-import {accountRestored} from '../state/account';
-import {languageRestored} from '../state/language';
-import {store, type UiState} from '../state/store';
+import {storedValue} from '#/lib/storage';
+import {accountRestored} from '#/state/account';
+import {languageRestored} from '#/state/language';
+import {store, type UiState} from '#/state/store';
 import {reportFailedSave} from './failedSave';
 
 const saved = storedValue<Pick<UiState, 'account' | 'language'>>('ui');

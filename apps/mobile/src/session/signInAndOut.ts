@@ -1,14 +1,14 @@
-import {eraseAccount} from '../api/account';
-import {redeemSignInCode, revokeRefreshToken} from '../api/auth';
-import {credentials} from '../api/http';
-import {queryClient} from '../api/queryCache';
-import {diary} from '../diary';
-import {queueEverything} from '../diary/sync';
-import {sweepPhotoCopies} from '../lib/photo/sweep';
-import {pushRegistry} from '../lib/push';
-import {cancelAllReminders} from '../lib/reminders';
-import {accountForgotten, signedIn, signInExpired} from '../state/account';
-import {store} from '../state/store';
+import {eraseAccount} from '#/api/account';
+import {redeemSignInCode, revokeRefreshToken} from '#/api/auth';
+import {credentials} from '#/api/http';
+import {queryClient} from '#/api/queryCache';
+import {diary} from '#/diary';
+import {queueEverything} from '#/diary/sync';
+import {sweepPhotoCopies} from '#/lib/photo/sweep';
+import {pushRegistry} from './push';
+import {cancelAllReminders} from '#/lib/reminders';
+import {accountForgotten, signedIn, signInExpired} from '#/state/account';
+import {store} from '#/state/store';
 import {noteRefusedSignIn, serverLostAccountOf} from './lostAccount';
 import {syncNow} from './syncing';
 

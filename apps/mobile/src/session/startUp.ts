@@ -1,10 +1,10 @@
 import {addDays, localDay, monthOf} from '@wellness/core';
-import {credentials} from '../api/http';
-import {diary} from '../diary';
-import {watchConnection} from '../lib/connection';
-import {sweepPhotoCopies} from '../lib/photo/sweep';
-import {sweepExportCopy} from '../lib/saveJsonFile';
-import {store} from '../state/store';
+import {credentials} from '#/api/http';
+import {diary} from '#/diary';
+import {watchConnection} from '#/lib/connection';
+import {sweepPhotoCopies} from '#/lib/photo/sweep';
+import {sweepExportCopy} from '#/lib/saveJsonFile';
+import {store} from '#/state/store';
 import {reportFailedSave} from './failedSave';
 import {keepUiStateSaved, restoreUiState} from './savedUiState';
 import {expireSignIn, wipePhone} from './signInAndOut';

@@ -1,13 +1,13 @@
 import {onlineManager} from '@tanstack/react-query';
 import type {SyncRequest} from '@wellness/core';
-import {exchangeChanges} from '../api/sync';
-import {diary} from '../diary';
-import {syncDiary} from '../diary/sync';
-import {onForeground} from '../lib/connection';
-import {createTurns} from '../lib/turns';
-import {userReported} from '../state/account';
-import {store} from '../state/store';
-import {syncFailed, syncSucceeded} from '../state/syncHealth';
+import {exchangeChanges} from '#/api/sync';
+import {diary} from '#/diary';
+import {syncDiary} from '#/diary/sync';
+import {onForeground} from '#/lib/connection';
+import {createTurns} from '#/lib/turns';
+import {userReported} from '#/state/account';
+import {store} from '#/state/store';
+import {syncFailed, syncSucceeded} from '#/state/syncHealth';
 import {sendUnsentRevocation} from './accountChanges';
 
 const AFTER_WRITE_MS = 400;

@@ -1,6 +1,6 @@
 import {combineSlices, configureStore} from '@reduxjs/toolkit';
 import {useSelector} from 'react-redux';
-import {showLanguage} from '../i18n';
+import {showLanguage} from '#/i18n';
 import {account} from './account';
 import {language, shownDigits} from './language';
 import {syncHealth} from './syncHealth';

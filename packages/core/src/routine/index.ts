@@ -1,11 +1,9 @@
 export * from './achievements';
 export * from './fasting';
-export * from './favourites';
 export * from './goalAdvice';
 export * from './guidance';
 export * from './lookBack';
 export * from './patterns';
-export * from './quickMeals';
 export * from './reminderFit';
 export {ENTERED_HABITS, hasTried} from './runs';
 export type {GuidanceFacts, SmallStep} from './smallSteps';

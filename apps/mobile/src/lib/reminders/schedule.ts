@@ -3,25 +3,38 @@ import notifee, {
   RepeatFrequency,
   TriggerType,
 } from '@notifee/react-native';
-import {REMINDER_CATEGORIES, type PlannedReminder} from '@wellness/core';
-import {i18n} from '../../i18n';
-import palettes from '../../themes/palettes.json';
+import {
+  REMINDER_CATEGORIES,
+  type PlannedReminder,
+  type ReminderCategory,
+} from '@wellness/core';
 import {createTurns} from '../turns';
 
 // In turns, so that a cancellation always comes after the scheduling begun before it.
 const inTurn = createTurns();
 
-function schedule({id, category, firstAt, repeats}: PlannedReminder) {
+interface Presentation {
+  color: string;
+  words: (
+    category: ReminderCategory,
+    part: 'name' | 'title' | 'body',
+  ) => string;
+}
+
+function schedule(
+  {id, category, firstAt, repeats}: PlannedReminder,
+  {color, words}: Presentation,
+) {
   return notifee.createTriggerNotification(
     {
       id,
-      title: i18n.t(`reminders:${category}.title`),
-      body: i18n.t(`reminders:${category}.body`),
+      title: words(category, 'title'),
+      body: words(category, 'body'),
       data: {category},
       android: {
         channelId: category,
         smallIcon: 'ic_notification',
-        color: palettes.light.colors.clay,
+        color,
         pressAction: {id: 'default'},
       },
       ios: {sound: 'default', threadId: category},
@@ -40,12 +53,13 @@ function schedule({id, category, firstAt, repeats}: PlannedReminder) {
 /** Makes the pending notifications match the plan, which is drawn up at the last moment. */
 export function scheduleReminders(
   drawUpPlan: () => PlannedReminder[],
+  presentation: Presentation,
 ): Promise<void> {
   return inTurn(async () => {
     await notifee.createChannels(
       REMINDER_CATEGORIES.map(id => ({
         id,
-        name: i18n.t(`reminders:${id}.name`),
+        name: presentation.words(id, 'name'),
         sound: 'default',
       })),
     );
@@ -55,7 +69,7 @@ export function scheduleReminders(
       pending.filter(id => !plan.some(reminder => reminder.id === id)),
     );
     // One at a time, so that none is still under way when a failure ends the turn.
-    for (const reminder of plan) await schedule(reminder);
+    for (const reminder of plan) await schedule(reminder, presentation);
   });
 }
 

@@ -1,11 +1,11 @@
 import {addDays, type Day} from '@wellness/core';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Bar, Card, Loading, Notice, Screen, Text} from '../../components';
-import {BarChart} from '../../components/BarChart';
-import {useReport} from '../../hooks/reports';
-import {refreshSteps, useStepReadFailed, useSteps} from '../../hooks/steps';
-import {useToday} from '../../hooks/today';
+import {Bar, Card, Loading, Notice, Screen, Text} from '#/components';
+import {BarChart} from '#/components/BarChart';
+import {useReport} from '#/hooks/reports';
+import {refreshSteps, useStepReadFailed, useSteps} from '#/hooks/steps';
+import {useToday} from '#/hooks/today';
 import {AccessHelp} from './components/AccessHelp';
 import {MovementGuidance} from './components/MovementGuidance';
 

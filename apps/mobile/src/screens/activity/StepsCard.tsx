@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import type {Day} from '@wellness/core';
 import Footprints from 'lucide-react-native/icons/footprints';
 import {useTranslation} from 'react-i18next';
-import {MetricCard} from '../../components';
-import {useSteps} from '../../hooks/steps';
+import {MetricCard} from '#/components';
+import {useSteps} from '#/hooks/steps';
 
 export function StepsCard({day}: {day: Day}) {
   const {t} = useTranslation('activity');

@@ -6,11 +6,11 @@ import Search from 'lucide-react-native/icons/search';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {OfflineBanner, Sheet, Text} from '../../components';
-import {useOnline} from '../../hooks/connection';
-import {useConsent} from '../../hooks/consent';
-import {PhotoConsentDialog} from '../privacy/PhotoConsentDialog';
-import {QuickMeals} from '../routine/QuickMeals';
+import {OfflineBanner, Sheet, Text} from '#/components';
+import {useOnline} from '#/hooks/connection';
+import {useConsent} from '#/hooks/consent';
+import {PhotoConsentDialog} from '#/screens/privacy/PhotoConsentDialog';
+import {QuickMeals} from './components/quick/QuickMeals';
 import {OtherDayNote} from './components/OtherDayNote';
 import {WayTile} from './components/WayTile';
 import {useOverlayTurns} from './overlayTurns';
@@ -23,7 +23,7 @@ interface WaysProps {
 }
 
 function Ways({onChoose, onNeedConsent}: WaysProps) {
-  const {t} = useTranslation('meals');
+  const {t} = useTranslation('mealList');
   const consent = useConsent();
   const online = useOnline();
   const [triedOffline, setTriedOffline] = useState(false);
@@ -78,7 +78,7 @@ interface Props {
 }
 
 export function AddMealSheet({day, open, onClose}: Props) {
-  const {t} = useTranslation('meals');
+  const {t} = useTranslation('mealList');
   const navigation = useNavigation();
   const [step, setStep] = useState<'ways' | 'consent'>('ways');
   const turnOf = useOverlayTurns(open ? step : null);

@@ -1,17 +1,26 @@
-import {servingItem, spotFor} from '@wellness/core';
+import {servingItem, spotFor, type Day} from '@wellness/core';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {ScreenProps} from '../../navigation/routes';
+import {useLogged} from '#/hooks/diary';
+import type {ScreenProps} from '#/navigation/routes';
 import {MealForm} from './components/form/MealForm';
 
-export function EditMealScreen({route}: ScreenProps<'EditMeal'>) {
-  const {meal} = route.params;
+export function EditMealScreen({
+  route,
+}: ScreenProps<{day: Day; mealId: string}>) {
+  const {day, mealId} = route.params;
+  const [meal] = useState(
+    useLogged(day, 'meals').find(({id}) => id === mealId),
+  );
   const {t} = useTranslation('meals');
   return (
-    <MealForm
-      title={t('form.edit')}
-      day={meal.date}
-      editing={meal}
-      start={show => [spotFor(servingItem(meal, show))]}
-    />
+    meal && (
+      <MealForm
+        title={t('form.edit')}
+        day={meal.date}
+        editing={meal}
+        start={show => [spotFor(servingItem(meal, show))]}
+      />
+    )
   );
 }

@@ -1,14 +1,14 @@
-import {estimatedPlate} from '@wellness/core';
+import {estimatedPlate, type Day} from '@wellness/core';
 import {useTranslation} from 'react-i18next';
-import {usePhotoAnalysis} from '../../hooks/photoAnalysis';
-import type {ScreenProps} from '../../navigation/routes';
+import {usePhotoAnalysis} from '#/hooks/photoAnalysis';
+import type {ScreenProps} from '#/navigation/routes';
 import {MealForm} from './components/form/MealForm';
 import {AnalysingStep} from './components/photo/AnalysingStep';
 import {CameraStep} from './components/photo/CameraStep';
 import {NoEstimateStep} from './components/photo/NoEstimateStep';
 
 /** Camera, analysis and form are steps of one screen, so that the photo never enters navigation state. */
-export function PhotoMealScreen({route, navigation}: ScreenProps<'PhotoMeal'>) {
+export function PhotoMealScreen({route, navigation}: ScreenProps<{day: Day}>) {
   const {day} = route.params;
   const {t} = useTranslation('meals');
   const {analysis, analyse, discard} = usePhotoAnalysis();

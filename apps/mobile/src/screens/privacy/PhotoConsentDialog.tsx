@@ -1,13 +1,9 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, Dialog, Icon, Notice, Text} from '../../components';
-import {
-  agreeToDisclosure,
-  useConsent,
-  useDisclosure,
-} from '../../hooks/consent';
-import {useServerCall} from '../../hooks/feedback';
+import {Button, Dialog, Icon, Notice, Text} from '#/components';
+import {agreeToDisclosure, useConsent, useDisclosure} from '#/hooks/consent';
+import {useServerCall} from '#/hooks/feedback';
 import {PhotoFacts} from './components/PhotoFacts';
 
 interface Answers {

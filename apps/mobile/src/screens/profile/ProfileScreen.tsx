@@ -18,10 +18,10 @@ import {
   Screen,
   TabTitle,
   Text,
-} from '../../components';
-import {chooseDigits, useDigits, useLocale} from '../../hooks/language';
-import {useProfile} from '../../hooks/profile';
-import {useToday} from '../../hooks/today';
+} from '#/components';
+import {chooseDigits, useDigits, useLocale} from '#/hooks/language';
+import {useProfile} from '#/hooks/profile';
+import {useToday} from '#/hooks/today';
 import {AccountRows} from './components/AccountRows';
 
 const DIGIT_SETS = [

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {Button, Screen} from '../../components';
+import {Button, Screen} from '#/components';
 import {LookBack} from './components/LookBack';
 import {StageCard} from './components/StageCard';
 

@@ -2,12 +2,12 @@ import {REMINDER_CATEGORIES} from '@wellness/core';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import {useTranslation} from 'react-i18next';
-import {Notice, Screen, Text} from '../../components';
+import {Notice, Screen, Text} from '#/components';
 import {
   CAN_REMIND,
   openReminderSettings,
   useReminderPermission,
-} from '../../hooks/reminders';
+} from '#/hooks/reminders';
 import {ReminderCard} from './components/ReminderCard';
 
 export function RemindersScreen() {

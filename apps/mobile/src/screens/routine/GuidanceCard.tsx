@@ -1,13 +1,13 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {memo, useCallback, useState} from 'react';
 import {View} from 'react-native';
-import {useGuidance} from '../../hooks/guidance';
-import {useToday} from '../../hooks/today';
-import {AddMealSheet} from '../meals/AddMealSheet';
+import {useGuidance} from '#/hooks/guidance';
+import {useToday} from '#/hooks/today';
+import {AddMealSheet} from '#/screens/meals/AddMealSheet';
 import {FinishedStep} from './components/FinishedStep';
-import {MoodSheet} from './components/MoodSheet';
+import {MoodSheet} from '#/screens/mood/MoodSheet';
 import {SuggestionOffer, type StepSheet} from './components/SuggestionOffer';
-import {WorkoutDaysSheet} from './components/WorkoutDaysSheet';
+import {WorkoutDaysSheet} from '#/screens/workouts/WorkoutDaysSheet';
 
 const MealSheet = memo(AddMealSheet);
 

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, Heading, Screen, Text, Touchable} from '../../components';
-import {savePace} from '../../hooks/routine';
-import {Plant} from '../progress/components/Plant';
+import {Button, Heading, Screen, Text, Touchable} from '#/components';
+import {savePace} from '#/hooks/routine';
+import {Plant} from './Plant';
 
 const ANSWERS = [
   {pace: 'starting', stage: 'firstSteps'},

@@ -1,20 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {
-  Button,
-  Card,
-  Choices,
-  Row,
-  RowGroup,
-  Screen,
-  Text,
-} from '../../components';
-import {useRecords} from '../../hooks/diary';
-import {useFavourites} from '../../hooks/favourites';
-import {showToast} from '../../hooks/feedback';
-import {bringBack, savePace, usePace} from '../../hooks/routine';
-import {usePortionWords} from './components/usePortionWords';
-import {FavouriteButton} from './FavouriteButton';
-import {WorkoutWeekCard} from './WorkoutWeekCard';
+import {Button, Card, Choices, Row, RowGroup, Screen, Text} from '#/components';
+import {useRecords} from '#/hooks/diary';
+import {useFavourites} from '#/hooks/favourites';
+import {showToast} from '#/hooks/feedback';
+import {bringBack, savePace, usePace} from '#/hooks/routine';
+import {usePortionWords} from '#/screens/meals/usePortionWords';
+import {FavouriteButton} from '#/screens/meals/FavouriteButton';
+import {WorkoutWeekCard} from '#/screens/workouts/components/WorkoutWeekCard';
 
 const PACES = ['starting', 'routine'] as const;
 
@@ -54,10 +46,10 @@ function Favourites() {
   const favourites = useFavourites();
   const portionOf = usePortionWords();
   return (
-    <RowGroup title={t('quick.favourites')}>
+    <RowGroup title={t('quick.favourites', {ns: 'mealList'})}>
       {favourites.length === 0 && (
         <Text variant="label" tone="quiet" className="pb-2">
-          {t('favourites.empty')}
+          {t('favourites.empty', {ns: 'mealList'})}
         </Text>
       )}
       {favourites.map(favourite => (

@@ -6,12 +6,12 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import {memo, useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Icon, Text, Touchable} from '../../components';
-import {useAchievementName, useAchievements} from '../../hooks/achievements';
-import {useFormats} from '../../hooks/language';
-import {useStreakNote, useStreaks} from '../../hooks/streaks';
-import {useToday} from '../../hooks/today';
-import {HABIT_MARKS} from '../progress/components/habitMarks';
+import {Icon, Text, Touchable} from '#/components';
+import {useAchievementName, useAchievements} from '#/hooks/achievements';
+import {useFormats} from '#/hooks/language';
+import {useStreakNote, useStreaks} from '#/hooks/streaks';
+import {useToday} from '#/hooks/today';
+import {HABIT_MARKS} from './habitMarks';
 
 function useHeadline(lead: Streak | undefined): [title: string, note: string] {
   const {t} = useTranslation('progress');

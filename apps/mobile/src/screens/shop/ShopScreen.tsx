@@ -7,10 +7,10 @@ import {
   Notice,
   OfflineBanner,
   Screen,
-} from '../../components';
-import {useOnline} from '../../hooks/connection';
-import {failureCode} from '../../hooks/feedback';
-import {useProducts} from '../../hooks/shop';
+} from '#/components';
+import {useOnline} from '#/hooks/connection';
+import {failureCode} from '#/hooks/feedback';
+import {useProducts} from '#/hooks/shop';
 import {ProductCard} from './components/ProductCard';
 
 function Shelves() {

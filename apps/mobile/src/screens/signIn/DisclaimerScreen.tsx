@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Checkbox, ErrorText, Screen} from '../../components';
-import {acceptDisclaimer, signOut} from '../../hooks/account';
-import {useServerCall} from '../../hooks/feedback';
+import {Button, Checkbox, ErrorText, Screen} from '#/components';
+import {acceptDisclaimer, signOut} from '#/hooks/account';
+import {useServerCall} from '#/hooks/feedback';
 import {NoticeAndSources} from './components/NoticeAndSources';
 
 export function DisclaimerScreen() {

@@ -1,10 +1,10 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, Card, EmptyState, Loading, Screen} from '../../components';
-import {signOut} from '../../hooks/account';
-import {useOnline} from '../../hooks/connection';
-import {syncNow, useSyncFailing} from '../../hooks/sync';
+import {Button, Card, EmptyState, Loading, Screen} from '#/components';
+import {signOut} from '#/hooks/account';
+import {useOnline} from '#/hooks/connection';
+import {syncNow, useSyncFailing} from '#/hooks/sync';
 
 /** Shown until a newly signed-in phone has the whole diary. */
 export function FetchingScreen() {

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Screen} from '../../components';
+import {Screen} from '#/components';
 import {NoticeAndSources} from './components/NoticeAndSources';
 
 export function SourcesScreen() {

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Heading, LanguageSwitch, Screen, Text} from '../../components';
+import {Heading, LanguageSwitch, Screen, Text} from '#/components';
 import {CodeForm, type SentCode} from './components/CodeForm';
 import {EmailForm} from './components/EmailForm';
 import {Sunrise} from './components/Sunrise';

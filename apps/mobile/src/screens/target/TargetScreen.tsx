@@ -1,12 +1,16 @@
+import type {Day} from '@wellness/core';
 import {useTranslation} from 'react-i18next';
-import {Button, Notice, Screen} from '../../components';
-import {useFormats} from '../../hooks/language';
-import {useProfile} from '../../hooks/profile';
-import {useToday} from '../../hooks/today';
-import type {ScreenProps} from '../../navigation/routes';
-import {TargetExplanation} from './components/TargetExplanation';
+import {Button, Notice, Screen} from '#/components';
+import {useFormats} from '#/hooks/language';
+import {useProfile} from '#/hooks/profile';
+import {useToday} from '#/hooks/today';
+import type {ScreenProps} from '#/navigation/routes';
+import {TargetExplanation} from './TargetExplanation';
 
-export function TargetScreen({route, navigation}: ScreenProps<'Target'>) {
+export function TargetScreen({
+  route,
+  navigation,
+}: ScreenProps<{day?: Day} | undefined>) {
   const {t} = useTranslation('target');
   const formats = useFormats();
   const today = useToday();

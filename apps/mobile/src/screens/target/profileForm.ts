@@ -13,7 +13,7 @@ import {
 } from '@wellness/core';
 import {useForm} from 'react-hook-form';
 import {z} from 'zod';
-import {currentDay} from '../../hooks/today';
+import {currentDay} from '#/hooks/today';
 
 export const profileFormSchema = z.object({
   sex: z.enum(SEXES, 'not_chosen'),

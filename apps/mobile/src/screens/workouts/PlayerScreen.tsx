@@ -4,11 +4,11 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import Video from 'react-native-video';
-import {Card, EmptyState, Notice, Screen, Text} from '../../components';
-import {useOnline} from '../../hooks/connection';
-import {usePlayback} from '../../hooks/playback';
-import {useWorkoutCatalogue, useWorkoutTitle} from '../../hooks/workouts';
-import type {ScreenProps} from '../../navigation/routes';
+import {Card, EmptyState, Notice, Screen, Text} from '#/components';
+import {useOnline} from '#/hooks/connection';
+import {usePlayback} from '#/hooks/playback';
+import {useWorkoutCatalogue, useWorkoutTitle} from '#/hooks/workouts';
+import type {ScreenProps} from '#/navigation/routes';
 import {CompletionNote} from './components/CompletionNote';
 import {MoveGuide} from './components/MoveGuide';
 import {PlayerControls} from './components/PlayerControls';
@@ -80,7 +80,7 @@ function Player({workout, moves}: {workout: Workout; moves: Move[]}) {
   );
 }
 
-export function PlayerScreen({route}: ScreenProps<'Player'>) {
+export function PlayerScreen({route}: ScreenProps<{workoutId: string}>) {
   const {t} = useTranslation(['workouts', 'common']);
   const {data} = useWorkoutCatalogue();
   const workout = data?.workouts.find(({id}) => id === route.params.workoutId);

@@ -11,10 +11,10 @@ import {
   Screen,
   TabTitle,
   Text,
-} from '../../components';
-import {useOnline} from '../../hooks/connection';
-import {useProgramme, useWorkoutCatalogue} from '../../hooks/workouts';
-import {WorkoutWeekCard} from '../routine/WorkoutWeekCard';
+} from '#/components';
+import {useOnline} from '#/hooks/connection';
+import {useProgramme, useWorkoutCatalogue} from '#/hooks/workouts';
+import {WorkoutWeekCard} from './components/WorkoutWeekCard';
 import {LevelCard} from './components/LevelCard';
 
 function Seasons() {

@@ -6,13 +6,6 @@ export const today = {
   },
   backToToday: 'العودة إلى اليوم',
   openDay: 'فتح يوم آخر',
-  addMeal: 'إضافة وجبة',
-  calories: {
-    of: 'من {{target}} سعرة',
-    gramsOf: '{{eaten}} من {{target}} غ',
-    left: 'المتبقي {{value}} سعرة',
-    above: '{{value}} سعرة فوق الهدف',
-  },
   sync: {
     offline: 'لا يوجد اتصال، والتسجيل متاح كالمعتاد.',
     waiting_zero: 'لا تغييرات بانتظار المزامنة',

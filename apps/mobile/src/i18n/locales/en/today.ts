@@ -6,13 +6,6 @@ export const today = {
   },
   backToToday: 'Back to today',
   openDay: 'Open another day',
-  addMeal: 'Add a meal',
-  calories: {
-    of: 'of {{target}} kcal',
-    gramsOf: '{{eaten}} of {{target}} g',
-    left: '{{value}} kcal left',
-    above: '{{value}} kcal above target',
-  },
   sync: {
     offline: 'Offline. You can keep logging.',
     waiting_one: '{{count}} change waiting to sync',

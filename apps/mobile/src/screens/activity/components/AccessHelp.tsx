@@ -1,13 +1,13 @@
 import Footprints from 'lucide-react-native/icons/footprints';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {EmptyState, Loading} from '../../../components';
+import {EmptyState, Loading} from '#/components';
 import {
   connectSteps,
   HEALTH_STORE_NAME,
   openStepSettings,
   useStepAccess,
-} from '../../../hooks/steps';
+} from '#/hooks/steps';
 
 const TOPICS = {
   unasked: 'unasked',

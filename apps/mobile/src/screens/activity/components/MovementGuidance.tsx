@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {ADULT_AGE, ageOn, PROFILE_DEFAULTS, type Day} from '@wellness/core';
 import {useTranslation} from 'react-i18next';
-import {Button, Card, Text} from '../../../components';
-import {useProfile} from '../../../hooks/profile';
+import {Button, Card, Text} from '#/components';
+import {useProfile} from '#/hooks/profile';
 
 // WHO guidelines on physical activity and sedentary behaviour, 2020.
 const WHO = {

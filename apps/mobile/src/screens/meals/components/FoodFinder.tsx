@@ -15,9 +15,9 @@ import {
   RowGroup,
   Screen,
   Text,
-} from '../../../components';
-import {useOnline} from '../../../hooks/connection';
-import {useFoodSearch} from '../../../hooks/foodSearch';
+} from '#/components';
+import {useOnline} from '#/hooks/connection';
+import {useFoodSearch} from '#/hooks/foodSearch';
 import {FoodRow} from './FoodRow';
 
 const EXAMPLES = [
@@ -42,7 +42,7 @@ const Results = memo(function Results({
   foods,
   onPick,
 }: Pick<Props, 'onPick'> & {foods: Food[]}) {
-  const {t} = useTranslation(['meals', 'common']);
+  const {t} = useTranslation(['foods', 'meals', 'common']);
   return (
     <RowGroup>
       {foods.length === 0 && (
@@ -58,8 +58,8 @@ const Results = memo(function Results({
           <FoodRow
             key={index}
             name={food.name}
-            amount={t('amount.measure', {
-              name: name ?? t('amount.search'),
+            amount={t('meals:amount.measure', {
+              name: name ?? t('meals:amount.search'),
               grams,
             })}
             kcal={nutrientsFor(food.per100g, grams).kcal}
@@ -72,7 +72,7 @@ const Results = memo(function Results({
 });
 
 export function FoodFinder({title, onPick, onManual}: Props) {
-  const {t} = useTranslation(['meals', 'common']);
+  const {t} = useTranslation(['foods', 'meals', 'common']);
   const [typed, setTyped] = useState('');
   const {words, tooLong, reply, failed, retry} = useFoodSearch(typed);
   // Drawing a long list must not hold up the next letter.
@@ -85,7 +85,7 @@ export function FoodFinder({title, onPick, onManual}: Props) {
         <Button
           variant="soft"
           icon={PencilLine}
-          label={t('ways.manual')}
+          label={t('meals:ways.manual')}
           onPress={() => onManual(words)}
           className="border border-clay"
         />

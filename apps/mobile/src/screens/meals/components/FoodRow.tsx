@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Row, Text} from '../../../components';
+import {Row, Text} from '#/components';
 
 interface Props {
   name: string;

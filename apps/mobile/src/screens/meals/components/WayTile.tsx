@@ -1,5 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
-import {Icon, Text, Touchable, type Action} from '../../../components';
+import {Icon, Text, Touchable, type Action} from '#/components';
 
 interface Props extends Action {
   icon: LucideIcon;

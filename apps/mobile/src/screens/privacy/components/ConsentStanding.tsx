@@ -4,15 +4,15 @@ import ShieldOff from 'lucide-react-native/icons/shield-off';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, Card, Heading, Icon, Notice, Text} from '../../../components';
-import {useOnline} from '../../../hooks/connection';
+import {Button, Card, Heading, Icon, Notice, Text} from '#/components';
+import {useOnline} from '#/hooks/connection';
 import {
   revokePhotoConsent,
   useConsent,
   useConsentDecidedAt,
-} from '../../../hooks/consent';
-import {useFormats} from '../../../hooks/language';
-import {useRevocationUnsent, useSyncFailing} from '../../../hooks/sync';
+} from '#/hooks/consent';
+import {useFormats} from '#/hooks/language';
+import {useRevocationUnsent, useSyncFailing} from '#/hooks/sync';
 import {PhotoConsentDialog} from '../PhotoConsentDialog';
 
 /** Whether photos may be sent, since when, and the one tap that changes it. */

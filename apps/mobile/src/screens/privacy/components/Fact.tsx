@@ -1,6 +1,6 @@
 import type {LucideIcon} from 'lucide-react-native';
 import {View} from 'react-native';
-import {Icon, Text} from '../../../components';
+import {Icon, Text} from '#/components';
 
 interface Props {
   icon: LucideIcon;

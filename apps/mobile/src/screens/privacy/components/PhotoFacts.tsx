@@ -4,8 +4,8 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Server from 'lucide-react-native/icons/server';
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
-import {Loading, Notice, OfflineBanner} from '../../../components';
-import {useOnline} from '../../../hooks/connection';
+import {Loading, Notice, OfflineBanner} from '#/components';
+import {useOnline} from '#/hooks/connection';
 import {Fact} from './Fact';
 
 interface Props {

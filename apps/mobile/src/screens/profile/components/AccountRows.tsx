@@ -3,11 +3,11 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ErrorText, Row, RowGroup} from '../../../components';
-import {exportMyData, useEmail} from '../../../hooks/account';
-import {useServerCall} from '../../../hooks/feedback';
+import {ErrorText, Row, RowGroup} from '#/components';
+import {exportMyData, useEmail} from '#/hooks/account';
+import {useServerCall} from '#/hooks/feedback';
 import {DeleteAccountDialog} from './DeleteAccountDialog';
-import {SignOutDialog} from './SignOutDialog';
+import {SignOutDialog} from '../SignOutDialog';
 
 export function AccountRows() {
   const {t} = useTranslation(['profile', 'common']);

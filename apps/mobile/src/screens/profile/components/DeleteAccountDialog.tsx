@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {ConfirmDialog, ErrorText, OfflineBanner} from '../../../components';
-import {deleteAccount} from '../../../hooks/account';
-import {useOnline} from '../../../hooks/connection';
-import {useServerCall} from '../../../hooks/feedback';
+import {ConfirmDialog, ErrorText, OfflineBanner} from '#/components';
+import {deleteAccount} from '#/hooks/account';
+import {useOnline} from '#/hooks/connection';
+import {useServerCall} from '#/hooks/feedback';
 
 export function DeleteAccountDialog({onClose}: {onClose: () => void}) {
   const {t} = useTranslation('profile');

@@ -2,11 +2,11 @@ import {dayParts, localDay, type AchievementStanding} from '@wellness/core';
 import Mountain from 'lucide-react-native/icons/mountain';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card, Icon, Ring, Text} from '../../../components';
-import {useAchievementName, useAchievements} from '../../../hooks/achievements';
-import {useFormats} from '../../../hooks/language';
-import {useToday} from '../../../hooks/today';
-import {HABIT_MARKS} from './habitMarks';
+import {Card, Icon, Ring, Text} from '#/components';
+import {useAchievementName, useAchievements} from '#/hooks/achievements';
+import {useFormats} from '#/hooks/language';
+import {useToday} from '#/hooks/today';
+import {HABIT_MARKS} from '#/screens/routine/habitMarks';
 
 const EMBLEMS = {
   firstMeal: HABIT_MARKS.meals.of,

@@ -2,11 +2,11 @@ import {roundTo, type PastWeek} from '@wellness/core';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, Notice, Text} from '../../../components';
-import {takeGoalAdvice, useGoalAdvice} from '../../../hooks/lookBack';
-import {useProfile} from '../../../hooks/profile';
-import {putOff} from '../../../hooks/routine';
-import {useToday} from '../../../hooks/today';
+import {Button, Notice, Text} from '#/components';
+import {takeGoalAdvice, useGoalAdvice} from '#/hooks/lookBack';
+import {useProfile} from '#/hooks/profile';
+import {putOff} from '#/hooks/routine';
+import {useToday} from '#/hooks/today';
 
 const ROUNDED_TO = 50;
 

@@ -1,11 +1,11 @@
 import {WEEK_DAYS} from '@wellness/core';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card, Heading, Row, Text} from '../../../components';
-import {useFormats} from '../../../hooks/language';
-import {usePastWeek} from '../../../hooks/lookBack';
+import {Card, Heading, Row, Text} from '#/components';
+import {useFormats} from '#/hooks/language';
+import {usePastWeek} from '#/hooks/lookBack';
 import {GoalIdea} from './GoalIdea';
-import {HABIT_MARKS} from './habitMarks';
+import {HABIT_MARKS} from '#/screens/routine/habitMarks';
 
 /** Says only what went well. */
 export function LookBack() {

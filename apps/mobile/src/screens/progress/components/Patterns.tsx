@@ -1,8 +1,8 @@
 import {MOOD_DAYS_FOR_PATTERNS, MOODS} from '@wellness/core';
 import {useTranslation} from 'react-i18next';
-import {Bar, Card, Loading, Row, Text} from '../../../components';
-import {useMoodPatterns} from '../../../hooks/lookBack';
-import {HABIT_MARKS} from './habitMarks';
+import {Bar, Card, Loading, Row, Text} from '#/components';
+import {useMoodPatterns} from '#/hooks/lookBack';
+import {HABIT_MARKS} from '#/screens/routine/habitMarks';
 
 function Observations() {
   const {t} = useTranslation('progress');

@@ -9,11 +9,11 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Bar, Card, Heading, Icon, Text} from '../../../components';
-import {useHabitCalendar} from '../../../hooks/diary';
-import {usePace} from '../../../hooks/routine';
-import {useToday} from '../../../hooks/today';
-import {Plant} from './Plant';
+import {Bar, Card, Heading, Icon, Text} from '#/components';
+import {useHabitCalendar} from '#/hooks/diary';
+import {usePace} from '#/hooks/routine';
+import {useToday} from '#/hooks/today';
+import {Plant} from '#/screens/routine/Plant';
 
 function Firsts() {
   const {t} = useTranslation('progress');

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card, Icon, Text} from '../../../components';
-import {useStreakNote, useStreaks} from '../../../hooks/streaks';
-import {HABIT_MARKS} from './habitMarks';
+import {Card, Icon, Text} from '#/components';
+import {useStreakNote, useStreaks} from '#/hooks/streaks';
+import {HABIT_MARKS} from '#/screens/routine/habitMarks';
 
 export function Streaks() {
   const {t} = useTranslation('progress');

@@ -10,14 +10,14 @@ import Sunset from 'lucide-react-native/icons/sunset';
 import Utensils from 'lucide-react-native/icons/utensils';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Notice, RowGroup, SwitchRow} from '../../../components';
-import {useFormats} from '../../../hooks/language';
+import {Notice, RowGroup, SwitchRow} from '#/components';
+import {useFormats} from '#/hooks/language';
 import {
   openReminderSettings,
   useReminder,
   useReminderRoutine,
-} from '../../../hooks/reminders';
-import {useToday} from '../../../hooks/today';
+} from '#/hooks/reminders';
+import {useToday} from '#/hooks/today';
 import {ReminderTimes} from './ReminderTimes';
 
 const LOOKS = {

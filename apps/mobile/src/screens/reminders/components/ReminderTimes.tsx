@@ -7,8 +7,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, IconButton, TimeField} from '../../../components';
-import {useFormats} from '../../../hooks/language';
+import {Button, IconButton, TimeField} from '#/components';
+import {useFormats} from '#/hooks/language';
 
 interface Props {
   category: ReminderCategory;

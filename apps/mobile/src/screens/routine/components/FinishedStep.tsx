@@ -2,7 +2,7 @@ import type {SmallStep} from '@wellness/core';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Icon} from '../../../components';
+import {Icon} from '#/components';
 import {GuidanceButton, GuidanceLayout} from './GuidanceLayout';
 
 interface Props {

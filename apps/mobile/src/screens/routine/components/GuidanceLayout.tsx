@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {Text, Touchable, type Action} from '../../../components';
+import {Text, Touchable, type Action} from '#/components';
 
 interface Props {
   title: string;

@@ -7,12 +7,12 @@ import {
   type Suggestion,
 } from '@wellness/core';
 import {useTranslation} from 'react-i18next';
-import {saveProfile} from '../../../hooks/profile';
-import {markTakenUp, putOff} from '../../../hooks/routine';
-import {useStreaks} from '../../../hooks/streaks';
-import {useToday} from '../../../hooks/today';
-import {useWater} from '../../../hooks/water';
-import {useProgramme} from '../../../hooks/workouts';
+import {saveProfile} from '#/hooks/profile';
+import {markTakenUp, putOff} from '#/hooks/routine';
+import {useStreaks} from '#/hooks/streaks';
+import {useToday} from '#/hooks/today';
+import {useWater} from '#/hooks/water';
+import {useProgramme} from '#/hooks/workouts';
 import {GuidanceButton, GuidanceLayout} from './GuidanceLayout';
 
 export type StepSheet = 'mood' | 'meal' | 'workoutDays';

@@ -4,8 +4,8 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, View} from 'react-native';
-import {Button, Card, Heading, Icon, Text} from '../../../components';
-import {useOrdering} from '../../../hooks/shop';
+import {Button, Card, Heading, Icon, Text} from '#/components';
+import {useOrdering} from '#/hooks/shop';
 
 export function ProductCard({product}: {product: Product}) {
   const {t} = useTranslation('shop');

@@ -5,10 +5,10 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {z} from 'zod';
-import {Button, Card, ErrorText, FormField, Text} from '../../../components';
-import {requestSignInCode, signInWithCode} from '../../../hooks/account';
-import {showToast, useServerCall} from '../../../hooks/feedback';
-import {useLocale} from '../../../hooks/language';
+import {Button, Card, ErrorText, FormField, Text} from '#/components';
+import {requestSignInCode, signInWithCode} from '#/hooks/account';
+import {showToast, useServerCall} from '#/hooks/feedback';
+import {useLocale} from '#/hooks/language';
 
 const resolver = zodResolver(z.object({code: signInCodeSchema}));
 

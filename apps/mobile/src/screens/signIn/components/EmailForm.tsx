@@ -3,10 +3,10 @@ import {emailSchema} from '@wellness/core';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {Button, Card, ErrorText, FormField} from '../../../components';
-import {requestSignInCode} from '../../../hooks/account';
-import {useServerCall} from '../../../hooks/feedback';
-import {useLocale} from '../../../hooks/language';
+import {Button, Card, ErrorText, FormField} from '#/components';
+import {requestSignInCode} from '#/hooks/account';
+import {useServerCall} from '#/hooks/feedback';
+import {useLocale} from '#/hooks/language';
 import type {SentCode} from './CodeForm';
 
 const resolver = zodResolver(z.object({email: emailSchema}));

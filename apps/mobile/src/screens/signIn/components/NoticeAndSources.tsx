@@ -2,8 +2,8 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
-import {Card, Heading, Icon, Row, RowGroup, Text} from '../../../components';
-import {showToast} from '../../../hooks/feedback';
+import {Card, Heading, Icon, Row, RowGroup, Text} from '#/components';
+import {showToast} from '#/hooks/feedback';
 
 const PARAGRAPHS = ['educational', 'estimates', 'askFirst', 'listen'] as const;
 const SOURCES = [

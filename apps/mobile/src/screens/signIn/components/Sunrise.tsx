@@ -1,5 +1,5 @@
 import Svg, {Circle, Path} from 'react-native-svg';
-import {useLook} from '../../../components';
+import {useLook} from '#/components';
 
 /** A sprout in a clay bowl, under an arch with the morning sun. */
 export function Sunrise() {

@@ -2,9 +2,9 @@ import {daysBetween, roundTo, type WeighIn} from '@wellness/core';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Svg, {Circle, Polyline} from 'react-native-svg';
-import {Button, Card, Row, RowGroup, Text, useLook} from '../../../components';
-import {useFormats} from '../../../hooks/language';
-import {useWeightHistory} from '../../../hooks/profile';
+import {Button, Card, Row, RowGroup, Text, useLook} from '#/components';
+import {useFormats} from '#/hooks/language';
+import {useWeightHistory} from '#/hooks/profile';
 
 const MONTHS_A_PAGE = 4;
 const CHART = {width: 320, height: 80, margin: 8};

@@ -8,8 +8,8 @@ import {
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {MonthStepper, Sheet} from '../../../components';
-import {useFormats} from '../../../hooks/language';
+import {MonthStepper, Sheet} from '#/components';
+import {useFormats} from '#/hooks/language';
 import {DayRow, WeekdayNames, type DayChoice} from './DayRow';
 
 // Always six, so that the arrows stay under the thumb from month to month.

@@ -1,7 +1,7 @@
 import type {Day} from '@wellness/core';
 import {View} from 'react-native';
-import {Text, Touchable, useLook} from '../../../components';
-import {useFormats} from '../../../hooks/language';
+import {Text, Touchable, useLook} from '#/components';
+import {useFormats} from '#/hooks/language';
 
 export interface DayChoice {
   day: Day;

@@ -1,15 +1,15 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Icon, Notice, Text} from '../../../components';
-import {useOnline} from '../../../hooks/connection';
-import {useFormats} from '../../../hooks/language';
+import {Icon, Notice, Text} from '#/components';
+import {useOnline} from '#/hooks/connection';
+import {useFormats} from '#/hooks/language';
 import {
   dismissSetAside,
   useSetAside,
   useSyncFailing,
   useUnsentCount,
-} from '../../../hooks/sync';
+} from '#/hooks/sync';
 
 function Waiting() {
   const {t} = useTranslation('today');

@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Notice, Text} from '../../../components';
-import {useProgramme} from '../../../hooks/workouts';
+import {Notice, Text} from '#/components';
+import {useProgramme} from '#/hooks/workouts';
 
 export function CompletionNote({completed}: {completed: boolean}) {
   const {t} = useTranslation(['workouts', 'common']);

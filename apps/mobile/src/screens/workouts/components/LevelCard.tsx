@@ -5,9 +5,9 @@ import CirclePlay from 'lucide-react-native/icons/circle-play';
 import Lock from 'lucide-react-native/icons/lock';
 import {useTranslation} from 'react-i18next';
 import {Image, View} from 'react-native';
-import {Bar, Card, Heading, Icon, Text, Touchable} from '../../../components';
-import {useFormats} from '../../../hooks/language';
-import {useProgramme, useWorkoutTitle} from '../../../hooks/workouts';
+import {Bar, Card, Heading, Icon, Text, Touchable} from '#/components';
+import {useFormats} from '#/hooks/language';
+import {useProgramme, useWorkoutTitle} from '#/hooks/workouts';
 
 function WorkoutRow({workout, open}: {workout: Workout; open: boolean}) {
   const {t} = useTranslation('workouts');

@@ -1,8 +1,8 @@
 import type {Move, Segment} from '@wellness/core';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Heading, Text} from '../../../components';
-import {useFormats, useLocale} from '../../../hooks/language';
+import {Heading, Text} from '#/components';
+import {useFormats, useLocale} from '#/hooks/language';
 
 interface Props {
   segments: Segment[];

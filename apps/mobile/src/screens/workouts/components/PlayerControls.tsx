@@ -5,9 +5,9 @@ import RotateBack from 'lucide-react-native/icons/rotate-ccw';
 import RotateForward from 'lucide-react-native/icons/rotate-cw';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Bar, Button, IconButton, Text} from '../../../components';
-import {useFormats} from '../../../hooks/language';
-import type {Playback} from '../../../hooks/playback';
+import {Bar, Button, IconButton, Text} from '#/components';
+import {useFormats} from '#/hooks/language';
+import type {Playback} from '#/hooks/playback';
 
 const JUMP_SEC = 10;
 

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
-import {Button, IconButton, useLook} from '../../../../components';
+import {Button, IconButton, useLook} from '#/components';
 
 /** With large text it shows only its icon, so that the footer stays one row above the keyboard. */
 export function AddItemButton({onPress}: {onPress: () => void}) {

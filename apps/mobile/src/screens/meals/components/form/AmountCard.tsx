@@ -9,8 +9,8 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card, Chips, Heading, IconButton, Text} from '../../../../components';
-import {useFormats} from '../../../../hooks/language';
+import {Card, Chips, Heading, IconButton, Text} from '#/components';
+import {useFormats} from '#/hooks/language';
 import type {EditItem} from './usePlate';
 
 const FRACTIONS: Record<number, 'quarter' | 'half' | 'oneAndAHalf'> = {

@@ -1,8 +1,8 @@
 import {MACROS, type PlateItem} from '@wellness/core';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card, Text} from '../../../../components';
-import {useFormats} from '../../../../hooks/language';
+import {Card, Text} from '#/components';
+import {useFormats} from '#/hooks/language';
 import {ItemInput, type EditorProps} from './ItemInput';
 
 function originOf({fromCatalogue, fdcId, measures}: PlateItem) {

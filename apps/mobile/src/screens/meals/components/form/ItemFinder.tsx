@@ -1,6 +1,6 @@
 import {usePreventRemove} from '@react-navigation/native';
 import {foodItem, manualItem, type PlateItem} from '@wellness/core';
-import {useFormats} from '../../../../hooks/language';
+import {useFormats} from '#/hooks/language';
 import {FoodFinder} from '../FoodFinder';
 
 interface Props {

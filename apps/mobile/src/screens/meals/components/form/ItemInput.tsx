@@ -1,6 +1,6 @@
 import {MEAL_RANGES, withTyped, type ItemField} from '@wellness/core';
 import type {ComponentProps} from 'react';
-import {Field, useRuleMessage} from '../../../../components';
+import {Field, useRuleMessage} from '#/components';
 import type {EditItem, PlateEntry} from './usePlate';
 
 export interface EditorProps {

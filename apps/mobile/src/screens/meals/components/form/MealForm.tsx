@@ -8,17 +8,11 @@ import {
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {
-  Card,
-  Chips,
-  ErrorText,
-  LeaveGuard,
-  Screen,
-} from '../../../../components';
-import {useMealTypeLabel, useUsualMealType} from '../../../../hooks/fasting';
-import {savePlate} from '../../../../hooks/meals';
-import type {MealPhoto} from '../../../../lib/photo/contract';
-import {FavouriteButton} from '../../../routine/FavouriteButton';
+import {Card, Chips, ErrorText, LeaveGuard, Screen} from '#/components';
+import {useMealTypeLabel, useUsualMealType} from '#/hooks/fasting';
+import {savePlate} from '#/hooks/meals';
+import type {MealPhoto} from '#/lib/photo/contract';
+import {FavouriteButton} from '../../FavouriteButton';
 import {OtherDayNote} from '../OtherDayNote';
 import {AddItemButton} from './AddItemButton';
 import {AmountCard} from './AmountCard';
@@ -53,7 +47,7 @@ export function MealForm({title, day, start, photo, unsure, editing}: Props) {
   if (searchingTo) {
     return (
       <ItemFinder
-        title={t(`search.${searchingTo}`)}
+        title={t(`search.${searchingTo}`, {ns: 'foods'})}
         onBack={() => setSearchingTo(undefined)}
         onFound={item => {
           plate[searchingTo](item);

@@ -1,8 +1,8 @@
 import type {PlateItem} from '@wellness/core';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card, Chip, Text} from '../../../../components';
-import type {MealPhoto} from '../../../../lib/photo/contract';
+import {Card, Chip, Text} from '#/components';
+import type {MealPhoto} from '#/lib/photo/contract';
 import {PhotoView} from '../photo/PhotoView';
 import {WhatWasSent} from '../photo/WhatWasSent';
 import {ItemInput, type EditorProps} from './ItemInput';

@@ -3,15 +3,8 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {
-  Button,
-  Card,
-  Heading,
-  IconButton,
-  Text,
-  Touchable,
-} from '../../../../components';
-import {useFormats} from '../../../../hooks/language';
+import {Button, Card, Heading, IconButton, Text, Touchable} from '#/components';
+import {useFormats} from '#/hooks/language';
 import type {Plate, PlateEntry} from './usePlate';
 
 /** Every food of the meal with their total. The cards under it edit the one that is chosen. */

@@ -1,15 +1,15 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, LeaveGuard} from '../../../../components';
-import type {MealRoutes} from '../../../../navigation/mealRoutes';
+import {Button, LeaveGuard} from '#/components';
+import type {Routes} from '#/navigation/routes';
 
 const MEAL_FLOW: string[] = [
   'PhotoMeal',
   'FoodSearch',
   'NewMeal',
   'EditMeal',
-] satisfies (keyof MealRoutes)[];
+] satisfies (keyof Routes)[];
 
 interface Props {
   /** Resolves to whether the meal was stored. If not, the form stays as it is. */

@@ -8,7 +8,7 @@ import {
   type ShowNumber,
 } from '@wellness/core';
 import {useState} from 'react';
-import {useFormats} from '../../../../hooks/language';
+import {useFormats} from '#/hooks/language';
 
 /** A removed food keeps its place, so that it can be put back as it was. */
 type KeptSpot = PlateSpot & {removed?: boolean};

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {Button, Card, Loading, Screen} from '../../../../components';
-import type {MealPhoto} from '../../../../lib/photo/contract';
+import {Button, Card, Loading, Screen} from '#/components';
+import type {MealPhoto} from '#/lib/photo/contract';
 import {PhotoView} from './PhotoView';
 
 interface Props {

@@ -13,10 +13,10 @@ import {
   OfflineBanner,
   Screen,
   Text,
-} from '../../../../components';
-import {usePhotoSources} from '../../../../hooks/camera';
-import {useOnline} from '../../../../hooks/connection';
-import type {MealPhoto} from '../../../../lib/photo/contract';
+} from '#/components';
+import {usePhotoSources} from '#/hooks/camera';
+import {useOnline} from '#/hooks/connection';
+import type {MealPhoto} from '#/lib/photo/contract';
 
 interface Props {
   onPhoto: (photo: MealPhoto) => void;
@@ -61,7 +61,7 @@ export function CameraStep({onPhoto, onManual}: Props) {
       }>
       {!online && (
         <OfflineBanner
-          message={t('sheet.offline')}
+          message={t('sheet.offline', {ns: 'mealList'})}
           action={{label: t('ways.manual'), onPress: onManual}}
         />
       )}

@@ -1,17 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {
-  Button,
-  Card,
-  Heading,
-  OfflineBanner,
-  Screen,
-  Text,
-} from '../../../../components';
-import {useConsent} from '../../../../hooks/consent';
-import type {MealPhoto} from '../../../../lib/photo/contract';
-import {PhotoConsentDialog} from '../../../privacy/PhotoConsentDialog';
+import {Button, Card, Heading, OfflineBanner, Screen, Text} from '#/components';
+import {useConsent} from '#/hooks/consent';
+import type {MealPhoto} from '#/lib/photo/contract';
+import {PhotoConsentDialog} from '#/screens/privacy/PhotoConsentDialog';
 import {PhotoView} from './PhotoView';
 
 type Way = 'retry' | 'retake' | 'search' | 'manual';

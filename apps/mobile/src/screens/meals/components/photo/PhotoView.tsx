@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, View} from 'react-native';
-import type {MealPhoto} from '../../../../lib/photo/contract';
+import type {MealPhoto} from '#/lib/photo/contract';
 
 interface Props {
   photo: MealPhoto;

@@ -2,9 +2,9 @@ import Eye from 'lucide-react-native/icons/eye';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Icon, Sheet, Text, Touchable} from '../../../../components';
-import {useLocale} from '../../../../hooks/language';
-import type {MealPhoto} from '../../../../lib/photo/contract';
+import {Icon, Sheet, Text, Touchable} from '#/components';
+import {useLocale} from '#/hooks/language';
+import type {MealPhoto} from '#/lib/photo/contract';
 import {PhotoView} from './PhotoView';
 
 const LINES = ['pixels', 'bytes', 'locale'] as const;

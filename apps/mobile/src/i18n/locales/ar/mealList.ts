@@ -1,0 +1,46 @@
+export const mealList = {
+  addMeal: 'إضافة وجبة',
+  empty: 'لا وجبات في هذا اليوم بعد',
+  emptyHint: 'يمكن إضافة وجبة بصورة أو بالبحث أو يدويًا.',
+  editHint: 'فتح الوجبة للتعديل',
+  remove: 'حذف {{name}}',
+  removed: 'تم حذف {{name}}',
+  weekAverage: 'متوسط الأسبوع: {{value}} سعرة',
+  overDays_zero: 'لا أيام مسجّلة، والهدف {{target}}',
+  overDays_one: 'من يوم مسجّل واحد، والهدف {{target}}',
+  overDays_two: 'من يومين مسجّلين، والهدف {{target}}',
+  overDays_few: 'من {{count}} أيام مسجّلة، والهدف {{target}}',
+  overDays_many: 'من {{count}} يومًا مسجّلًا، والهدف {{target}}',
+  overDays_other: 'من {{count}} يوم مسجّل، والهدف {{target}}',
+  calories: {
+    of: 'من {{target}} سعرة',
+    gramsOf: '{{eaten}} من {{target}} غ',
+    left: 'المتبقي {{value}} سعرة',
+    above: '{{value}} سعرة فوق الهدف',
+  },
+  sheet: {
+    title: 'إضافة وجبة',
+    photo: 'صورة',
+    search: 'بحث عن طعام',
+    manual: 'إدخال يدوي',
+    offline:
+      'لا يوجد اتصال الآن، وتحليل الصور يحتاج إليه. يمكن إدخال الوجبة يدويًا.',
+    revoked: 'التحليل بالذكاء الاصطناعي متوقف. يمكن تفعيله من «حسابي».',
+  },
+  quick: {
+    yesterday: 'مثل الأمس',
+    dayBefore: 'مثل اليوم السابق',
+    usual: 'وجباتك المعتادة',
+    favourites: 'المفضّلة',
+    showAll: 'عرض الكل',
+    added: '{{meal}}: أضفنا {{names}}',
+  },
+  favourites: {
+    add: 'إضافة {{name}} إلى المفضّلة',
+    remove: 'إزالة {{name}} من المفضّلة',
+    added: 'تم الحفظ في المفضّلة بهذه الكمية.',
+    removed: 'تمت إزالة {{name}} من المفضّلة.',
+    empty:
+      'النجمة بجانب الوجبة تحفظها بكميتها، فتظهر في الأعلى عند إضافة وجبة.',
+  },
+};

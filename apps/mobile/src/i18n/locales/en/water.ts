@@ -1,0 +1,16 @@
+export const water = {
+  title: 'Water',
+  cups_one: '{{count}} cup',
+  cups_other: '{{count}} cups',
+  of: 'of {{value}} ml',
+  left: '{{value}} ml left',
+  reached: 'Goal reached',
+  totalAndLeft: '{{total}} ml, {{left}} ml left',
+  totalAndReached: '{{total}} ml, goal reached',
+  addCup: 'Add a cup of water',
+  plusCup: '+{{one}} cup ({{value}} ml)',
+  undo: 'Undo the last cup',
+  remove: 'Delete the cup from {{time}}',
+  empty: 'No cups yet',
+  emptyHint: 'One tap for each cup is all it takes.',
+};

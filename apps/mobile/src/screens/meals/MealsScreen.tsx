@@ -1,0 +1,84 @@
+import {MEAL_TYPES, totalNutrients, type Day} from '@wellness/core';
+import Target from 'lucide-react-native/icons/target';
+import Utensils from 'lucide-react-native/icons/utensils';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {
+  Card,
+  EmptyState,
+  Heading,
+  Row,
+  RowGroup,
+  Screen,
+  Text,
+} from '#/components';
+import {useLogged} from '#/hooks/diary';
+import {useMealTypeLabel} from '#/hooks/fasting';
+import {useFormats} from '#/hooks/language';
+import {syncNow} from '#/hooks/sync';
+import type {ScreenProps} from '#/navigation/routes';
+import {AddMealButton} from './components/day/AddMealButton';
+import {CalorieSummary} from './components/day/CalorieSummary';
+import {MealRow} from './components/day/MealRow';
+import {WeekAverageRow} from './components/day/WeekAverageRow';
+
+export function MealsScreen({route, navigation}: ScreenProps<{day: Day}>) {
+  const {day} = route.params;
+  const {t} = useTranslation(['mealList', 'target', 'common']);
+  const meals = useLogged(day, 'meals');
+  const labelOf = useMealTypeLabel(day);
+  const groups = MEAL_TYPES.map(mealType => ({
+    mealType,
+    eaten: meals.filter(meal => meal.mealType === mealType),
+  })).filter(({eaten}) => eaten.length > 0);
+  return (
+    <Screen
+      title={useFormats().day(day)}
+      onRefresh={syncNow}
+      footer={<AddMealButton day={day} />}>
+      <Card main>
+        <CalorieSummary day={day} />
+      </Card>
+      {meals.length === 0 && (
+        <Card>
+          <EmptyState
+            icon={Utensils}
+            title={t('empty')}
+            message={t('emptyHint')}
+          />
+        </Card>
+      )}
+      {groups.map(({mealType, eaten}) => (
+        <View
+          key={mealType}
+          testID={`meals-${mealType}`}
+          className="overflow-hidden rounded-card bg-card pb-1.5">
+          <View className="flex-row flex-wrap items-center justify-between px-4 pb-1 pt-3.5">
+            <Heading>{labelOf(mealType)}</Heading>
+            <Text variant="label" tone="quiet">
+              {t('common:units.kcal', {value: totalNutrients(eaten).kcal})}
+            </Text>
+          </View>
+          {eaten.map(meal => (
+            <MealRow
+              key={meal.id}
+              meal={meal}
+              onEdit={() =>
+                navigation.navigate('EditMeal', {day, mealId: meal.id})
+              }
+            />
+          ))}
+        </View>
+      ))}
+      <RowGroup>
+        <WeekAverageRow day={day} />
+        <Row
+          icon={Target}
+          label={t('target:title')}
+          detail={t('target:how')}
+          onPress={() => navigation.navigate('Target', {day})}
+        />
+      </RowGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import type {Food} from '@wellness/core';
+import {v4 as uuid} from 'uuid';
+
+/** Without a food the form is Manual, which can start from a name. */
+interface FormStart {
+  food?: Food;
+  name?: string;
+}
+
+let latest: {id: string; start: FormStart} | undefined;
+
+/** Keeps what the meal form should open with, so that its route needs only an id. */
+export function handOver(start: FormStart): string {
+  latest = {id: uuid(), start};
+  return latest.id;
+}
+
+export function handedOver(id: string | undefined): FormStart {
+  return latest && latest.id === id ? latest.start : {};
+}

@@ -1,0 +1,25 @@
+import {useNavigation} from '@react-navigation/native';
+import type {Day} from '@wellness/core';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Icon, Text, Touchable} from '#/components';
+import {MoodPicker} from './components/MoodPicker';
+
+export function MoodCard({day, isToday}: {day: Day; isToday: boolean}) {
+  const {t} = useTranslation('mood');
+  const navigation = useNavigation();
+  return (
+    <View testID="mood-card" className="rounded-card bg-card px-4 pb-3.5 pt-1">
+      <Touchable
+        onPress={() => navigation.navigate('Mood')}
+        className="flex-row items-center gap-2">
+        <Text variant="subheading" className="flex-1">
+          {t(isToday ? 'askToday' : 'askPast')}
+        </Text>
+        <Icon of={ChevronRight} tone="quiet" size={18} mirror />
+      </Touchable>
+      <MoodPicker day={day} />
+    </View>
+  );
+}

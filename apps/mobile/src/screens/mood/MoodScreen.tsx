@@ -1,0 +1,96 @@
+import {addDays, MOODS, type DayLog} from '@wellness/core';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {
+  Bar,
+  Card,
+  Loading,
+  MoodFace,
+  Screen,
+  Text,
+  useLook,
+} from '#/components';
+import {useDayLogs} from '#/hooks/diary';
+import {useFormats} from '#/hooks/language';
+import {useToday} from '#/hooks/today';
+import {MoodPicker} from './components/MoodPicker';
+
+const STRIP_DAYS = 14;
+
+function MoodDay({day, mood}: DayLog) {
+  const {t} = useTranslation(['mood', 'common']);
+  const formats = useFormats();
+  const feeling = mood ? t(`common:moods.${mood}`) : t('blank');
+  return (
+    <View
+      testID={mood ? 'mood-face' : 'mood-blank'}
+      accessible
+      role="img"
+      aria-label={`${formats.day(day)}: ${feeling}`}
+      className="flex-1 items-center gap-0.5">
+      <Text variant="caption" tone="quiet">
+        {formats.weekdayColumn(day, useLook().textScale)}
+      </Text>
+      {mood ? (
+        <MoodFace mood={mood} size={38} selected />
+      ) : (
+        <View className="h-[38px] w-[38px] rounded-full bg-page" />
+      )}
+      <Text variant="caption">{formats.day(day, 'date')}</Text>
+    </View>
+  );
+}
+
+function MoodHistory({logs}: {logs: DayLog[]}) {
+  const {t} = useTranslation(['mood', 'common']);
+  return (
+    <>
+      <Card title={t('strip', {days: STRIP_DAYS})}>
+        {[logs.slice(0, 7), logs.slice(7)].map((week, index) => (
+          <View key={index} className="flex-row">
+            {week.map(log => (
+              <MoodDay key={log.day} {...log} />
+            ))}
+          </View>
+        ))}
+      </Card>
+      <Card title={t('counts')}>
+        {[...MOODS].reverse().map(mood => {
+          const count = logs.filter(log => log.mood === mood).length;
+          return (
+            <View
+              key={mood}
+              testID={`mood-count-${mood}`}
+              accessible
+              className="flex-row items-center gap-3">
+              <MoodFace mood={mood} size={34} />
+              <View className="flex-1 gap-1">
+                <View className="flex-row flex-wrap justify-between">
+                  <Text variant="label">{t(`common:moods.${mood}`)}</Text>
+                  <Text variant="label" tone="quiet">
+                    {t('days', {count})}
+                  </Text>
+                </View>
+                <Bar share={count / STRIP_DAYS} tone="olive" />
+              </View>
+            </View>
+          );
+        })}
+      </Card>
+    </>
+  );
+}
+
+export function MoodScreen() {
+  const {t} = useTranslation('mood');
+  const today = useToday();
+  const logs = useDayLogs(addDays(today, 1 - STRIP_DAYS), today);
+  return (
+    <Screen title={t('title')}>
+      <Card main title={t('askToday')}>
+        <MoodPicker day={today} />
+      </Card>
+      {logs ? <MoodHistory logs={logs} /> : <Loading />}
+    </Screen>
+  );
+}
