@@ -172,7 +172,7 @@ export default defineConfig(
         {
           patterns: [
             {
-              regex: '^(?!\\.|(zod|adhan)$)',
+              regex: '^(?!\\.|(zod|adhan|fastest-levenshtein)$)',
               message: 'Core has no React, Node or I/O.',
             },
           ],

@@ -99,6 +99,6 @@ test('results stay while the next search is under way, and a failed or overlong 
   await phone.button('retry').click();
   await expect(phone.id('food-row').first()).toContainText(/eggplant/i);
 
-  await box.fill('a'.repeat(101));
+  await box.fill('a'.repeat(301));
   await expect(phone.text('foods:search.tooLong', {length: 300})).toBeVisible();
 });

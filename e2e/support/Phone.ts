@@ -71,7 +71,9 @@ export class Phone {
         .slice(seen)
         .find(line => line.includes(`for ${email.trim().toLowerCase()}:`));
     await expect.poll(printed).toBeDefined();
-    await this.field('signIn:code').fill(asTyped(printed()!.slice(-6)));
+    await this.field('signIn:code').fill(
+      asTyped(printed()!.split(' ').at(-1)!),
+    );
     await this.button('signIn:signIn').click();
   }
 

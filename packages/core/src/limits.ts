@@ -5,6 +5,8 @@ export const LIMITS = {
   analysisTimeoutMs: 20_000,
   jsonBytes: 1024 * 1024,
   changesPerCall: 500,
+  recordsPerAccount: 600_000,
+  unknownFieldsLength: 4000,
   nameLength: 200,
   queryLength: 300,
   codeMinutes: 10,

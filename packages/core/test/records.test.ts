@@ -4,7 +4,7 @@ import {
   checkChange,
   joinSpans,
   mergeChanges,
-  RECORD_SCHEMAS,
+  KINDS,
   stampAfter,
   watchedSeconds,
 } from '../src';
@@ -136,7 +136,8 @@ test('an edit is stamped after the version that it changed, however wrong the cl
       anyMoment,
       anyMoment,
       (previous, now) =>
-        stampAfter(previous.toISOString(), now) > previous.toISOString(),
+        stampAfter(previous.toISOString(), now.toISOString()) >
+        previous.toISOString(),
     ),
   );
 });
@@ -176,7 +177,7 @@ describe('checking a change', () => {
   test('gives a reason, or a change that passes again unaltered', () => {
     fc.assert(
       fc.property(
-        fc.constantFrom('meal', ...Object.keys(RECORD_SCHEMAS), 'constructor'),
+        fc.constantFrom('meal', ...Object.keys(KINDS), 'constructor'),
         fc.dictionary(
           fc.constantFrom(...Object.keys(meal), 'updatedAt', 'extra'),
           fc.jsonValue(),

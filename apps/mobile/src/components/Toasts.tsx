@@ -4,38 +4,26 @@ import Toast, {
   type ToastConfig,
   type ToastConfigParams,
 } from 'react-native-toast-message';
-import type {ToastAction} from '#/lib/toast';
+import type {ToastNote} from '#/lib/toast';
 import {TAB_BAR_SPACE} from './Screen';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-function Note({
-  text1,
-  props: {action},
-  isVisible,
-  hide,
-}: ToastConfigParams<{action?: ToastAction}>) {
-  // A hidden toast stays mounted, where its Undo could still be pressed a second time.
-  if (!isVisible) return null;
+function Note({text, action}: ToastNote) {
   return (
     <View
       testID="toast"
       role="status"
-      className="mx-4 min-h-12 flex-row items-center gap-3 self-stretch rounded-control bg-ink px-4">
+      className="min-h-12 flex-row items-center gap-3 rounded-control bg-ink px-4">
       <Text
         variant="label"
         tone="page"
         numberOfLines={4}
         className="flex-1 py-2">
-        {text1}
+        {text}
       </Text>
       {action && (
-        <Touchable
-          className="min-w-11 justify-center"
-          onPress={() => {
-            hide();
-            action.onPress();
-          }}>
+        <Touchable className="min-w-11 justify-center" onPress={action.onPress}>
           <Text weight="semibold" tone="page">
             {action.label}
           </Text>
@@ -45,7 +33,20 @@ function Note({
   );
 }
 
-const config: ToastConfig = {note: params => <Note {...params} />};
+function Notes({props, isVisible}: ToastConfigParams<{notes: ToastNote[]}>) {
+  // A hidden toast stays mounted. Newer notes go on top, so that none moves under a thumb.
+  return (
+    isVisible && (
+      <View className="mx-4 flex-col-reverse gap-1.5 self-stretch">
+        {props.notes.map(note => (
+          <Note key={note.id} {...note} />
+        ))}
+      </View>
+    )
+  );
+}
+
+const config: ToastConfig = {notes: params => <Notes {...params} />};
 const AT_ONCE = {type: 'timing', duration: 0} as const;
 
 export function Toasts() {

@@ -4,14 +4,19 @@ import {Edit} from './Edit';
 import {
   EMPTY_HEAD,
   EMPTY_PAGE,
+  everyPage,
   HEAD_KEY,
   inheritedProfilePage,
+  isUnsent,
+  pageOf,
   storageKey,
   STORE_FORMAT,
   UNDATED_PAGE,
+  type Entry,
   type Head,
   type Page,
 } from './layout';
+import {misfiledIn, upgrade} from './upgrade';
 import {EMPTY_VIEW, reindexed, withPages, type DiaryView} from './view';
 
 type KeyValueStore = Pick<
@@ -38,19 +43,34 @@ export class DiaryStore {
     return () => void this.listeners.delete(listener);
   };
 
-  open(names: string[]): Promise<void> {
-    return this.inTurn(async () => {
+  async open(names: string[]): Promise<void> {
+    const {head, pages} = await this.inTurn(async () => {
       const stored = await this.storage.getItem(HEAD_KEY);
-      const head = stored ? (JSON.parse(stored) as Head) : EMPTY_HEAD;
-      if (head.format !== STORE_FORMAT)
+      const head = {...EMPTY_HEAD, ...(JSON.parse(stored ?? '{}') as Head)};
+      if (head.format > STORE_FORMAT)
         throw new Error(`Unknown store format ${head.format}`);
       this.view = {...EMPTY_VIEW, head};
-      await this.readMissing(names);
+      return this.readMissing(names);
     });
+    if (head.format === STORE_FORMAT) return;
+    const undated = pages[UNDATED_PAGE]!;
+    const homes = misfiledIn(undated).map(([, {change}]) => pageOf(change));
+    await this.edit([...everyPage(head), ...homes], edit =>
+      upgrade(edit, undated),
+    );
   }
 
   read(names: string[]): Promise<DiaryView> {
     return this.inTurn(() => this.readMissing(names));
+  }
+
+  async readUnsent(): Promise<Entry[]> {
+    const {head, pages} = await this.read(
+      Object.keys(this.view.head.unsentByPage),
+    );
+    return Object.keys(head.unsentByPage)
+      .flatMap(name => Object.values(pages[name]!.entries))
+      .filter(isUnsent);
   }
 
   /** Shows the change at once, then stores it in one call. If that fails, the change is taken back. */

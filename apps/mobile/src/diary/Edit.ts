@@ -1,4 +1,10 @@
-import {changeKey, monthOf, type Change, type StepDay} from '@wellness/core';
+import {
+  changeKey,
+  monthOf,
+  type Change,
+  type RecordRef,
+  type StepDay,
+} from '@wellness/core';
 import {pageOf, type Entry, type Head, type Page} from './layout';
 import type {DiaryView} from './view';
 
@@ -13,32 +19,40 @@ export class Edit {
     this.head = {...before.head};
   }
 
-  entriesIn(name: string): Entry[] {
-    return Object.values(this.current(name).entries);
+  entriesIn(names: string[]): Entry[] {
+    return names.flatMap(name => Object.values(this.current(name).entries));
   }
 
-  /** The stored version of the record that `change` is about. */
-  find(change: Change): Entry | undefined {
-    return this.current(pageOf(change)).entries[changeKey(change)];
+  find(ref: RecordRef): Entry | undefined {
+    return this.current(pageOf(ref)).entries[changeKey(ref)];
   }
 
   enqueue(change: Change): void {
-    this.writable(pageOf(change)).entries[changeKey(change)] = {
-      change,
-      ticket: this.head.nextTicket++,
-    };
+    this.put({...this.find(change), change, ticket: this.head.nextTicket++});
   }
 
   putSynced(change: Change): void {
-    this.writable(pageOf(change)).entries[changeKey(change)] = {change};
+    const removedAt = change.deleted ? undefined : this.find(change)?.removedAt;
+    this.put({change, removedAt});
   }
 
-  drop(change: Change): void {
-    delete this.writable(pageOf(change)).entries[changeKey(change)];
+  markRemoved(ref: RecordRef, removedAt: string | undefined): void {
+    const entry = this.find(ref);
+    if (entry && !(removedAt && entry.change.deleted))
+      this.put({...entry, removedAt});
+  }
+
+  drop(name: string, key: string): void {
+    delete this.writable(name).entries[key];
   }
 
   putSteps(stepDay: StepDay): void {
     this.writable(monthOf(stepDay.date)).steps[stepDay.date] = stepDay;
+  }
+
+  private put(entry: Entry): void {
+    this.writable(pageOf(entry.change)).entries[changeKey(entry.change)] =
+      entry;
   }
 
   private current(name: string): Page {

@@ -1,20 +1,23 @@
 import {
   monthOf,
+  rulesOf,
   type Change,
   type Day,
   type HabitCalendar,
-  type Kind,
   type Month,
+  type RecordRef,
   type StepDay,
 } from '@wellness/core';
 
-/** Raise this, and add a migration, when a stored shape changes. */
-export const STORE_FORMAT = 1;
+/** Raise this, and extend `upgrade`, when a stored shape changes or a kind is added. */
+export const STORE_FORMAT = 2;
 
 export interface Entry {
   change: Change;
   /** The write's place in the queue, until the server has it. */
   ticket?: number;
+  /** It is hidden, and will be deleted once its Undo has lapsed. */
+  removedAt?: string;
 }
 
 /** One stored value: a month of dated records, or all the undated ones. */
@@ -38,6 +41,8 @@ export interface Head {
   nextTicket: number;
   unsentByPage: Record<string, number>;
   setAside: SetAsideWrite[];
+  /** The server had no room for some of the unsent writes. */
+  accountFull: boolean;
   calendar: HabitCalendar;
   /** Months that hold a version of the profile, oldest first. */
   profileMonths: Month[];
@@ -51,6 +56,7 @@ export const EMPTY_HEAD: Head = {
   nextTicket: 1,
   unsentByPage: {},
   setAside: [],
+  accountFull: false,
   calendar: {},
   profileMonths: [],
 };
@@ -60,26 +66,19 @@ export const UNDATED_PAGE = 'undated';
 export const storageKey = (name: string) => `diary/${name}`;
 export const HEAD_KEY = storageKey('head');
 
-const MONTHLY_KINDS = [
-  'meal',
-  'water',
-  'mood',
-  'profile',
-  'workoutCompletion',
-] as const;
-export type UndatedKind = Exclude<Kind, (typeof MONTHLY_KINDS)[number]>;
+export const everyPage = ({calendar}: Head) => [
+  UNDATED_PAGE,
+  ...Object.keys(calendar),
+];
 
-export function pageOf({
-  kind,
-  record,
-}: {
-  kind: Kind;
-  record: {id: string; date?: Day};
-}): string {
-  return record.date && MONTHLY_KINDS.some(monthly => monthly === kind)
+export function pageOf({kind, record}: RecordRef): string {
+  return record.date && rulesOf(kind)?.filing === 'month'
     ? monthOf(record.date)
     : UNDATED_PAGE;
 }
+
+export const isUnsent = ({ticket, removedAt}: Entry) =>
+  Boolean(ticket ?? removedAt);
 
 /** The page holding the profile that was in force when `month` began. */
 export function inheritedProfilePage(

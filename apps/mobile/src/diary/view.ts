@@ -4,16 +4,18 @@ import {
   markMonth,
   type Day,
   type DayLog,
+  type Kind,
   type Month,
   type Profile,
   type RecordOf,
 } from '@wellness/core';
 import {
   EMPTY_HEAD,
+  isUnsent,
   UNDATED_PAGE,
+  type Entry,
   type Head,
   type Page,
-  type UndatedKind,
 } from './layout';
 
 /** What screens read. Unchanged parts keep their identity, so only their readers render again. */
@@ -25,7 +27,7 @@ export interface DiaryView {
   /** The versions in those pages, oldest first. */
   profiles: Profile[];
   /** Each kind's records, sorted by key. */
-  undated: {[K in UndatedKind]?: RecordOf<K>[]};
+  undated: {[K in Kind]?: RecordOf<K>[]};
 }
 
 export const EMPTY_VIEW: DiaryView = {
@@ -36,18 +38,22 @@ export const EMPTY_VIEW: DiaryView = {
   undated: {},
 };
 
+const isShown = ({change, removedAt}: Entry) => !change.deleted && !removedAt;
 const changesIn = (page: Page) =>
-  Object.values(page.entries).map(entry => entry.change);
+  Object.values(page.entries)
+    .filter(isShown)
+    .map(entry => entry.change);
 const profilesIn = (page: Page) =>
-  changesIn(page).flatMap(({kind, record}) =>
-    kind === 'profile' ? record : [],
+  changesIn(page).flatMap(change =>
+    change.kind === 'profile' && !change.deleted ? change.record : [],
   );
 
 function groupByKind(page: Page): DiaryView['undated'] {
   const groups: Record<string, unknown[]> = {};
   for (const key of Object.keys(page.entries).sort()) {
-    const {kind, record, deleted} = page.entries[key]!.change;
-    if (!deleted) (groups[kind] ??= []).push(record);
+    const entry = page.entries[key]!;
+    if (isShown(entry))
+      (groups[entry.change.kind] ??= []).push(entry.change.record);
   }
   return groups;
 }
@@ -92,9 +98,7 @@ export function reindexed(view: DiaryView, names: string[]): Head {
   const profileMonths = new Set(view.head.profileMonths);
   for (const name of names) {
     const page = view.pages[name]!;
-    unsentByPage[name] = Object.values(page.entries).filter(
-      entry => entry.ticket,
-    ).length;
+    unsentByPage[name] = Object.values(page.entries).filter(isUnsent).length;
     if (unsentByPage[name] === 0) delete unsentByPage[name];
     if (name === UNDATED_PAGE) continue;
     calendar[name] = markMonth(Object.values(view.logs[name]!), view.profiles);

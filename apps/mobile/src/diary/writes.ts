@@ -1,30 +1,52 @@
 import {
-  checkChange,
-  mergeChanges,
+  alignProfiles,
+  applyDraft,
+  firstProfileDay,
+  isFinalDeletion,
   monthOf,
-  stampAfter,
   type Change,
-  type Deletion,
-  type Kind,
-  type RecordOf,
+  type Day,
+  type Draft,
+  type RecordRef,
   type StepDay,
 } from '@wellness/core';
+import {v5 as namedUuid} from 'uuid';
 import type {DiaryStore} from './DiaryStore';
-import {pageOf} from './layout';
+import type {Edit} from './Edit';
+import {inheritedProfilePage, pageOf, type Head} from './layout';
 
-/** A change without the fields that the diary fills in. */
-export type Draft =
-  | {
-      [K in Kind]: {
-        kind: K;
-        record: Omit<RecordOf<K>, 'updatedAt' | 'calorieTarget'>;
-      };
-    }[Kind]
-  | {
-      kind: Deletion['kind'];
-      record: Omit<Deletion['record'], 'updatedAt'>;
-      deleted: true;
-    };
+/** The same on every phone, so that what two of them do alike gives one record. */
+const derivedId = (id: string, cause: string) =>
+  namedUuid(`${id}/${cause}`, namedUuid.URL);
+
+/** A record keeps its date, so a move is a delete and a new record. */
+export function movedTo(date: Day, {kind, record}: RecordRef): Draft[] {
+  return [
+    {kind, record, deleted: true},
+    {kind, record: {...record, date, id: derivedId(record.id, date)}} as Draft,
+  ];
+}
+
+function write(edit: Edit, draft: Draft, now: Date): void {
+  const stored = edit.find(draft)?.change;
+  if (stored && isFinalDeletion(stored)) {
+    // It was deleted while it was being edited: what the user saves is kept as a new record.
+    const record = {...draft.record, id: derivedId(draft.record.id, 'again')};
+    if (!draft.deleted) write(edit, {kind: draft.kind, record} as Draft, now);
+    return;
+  }
+  const change = applyDraft(stored, draft, now);
+  if (change) edit.enqueue(change);
+  if (edit.find(draft)?.removedAt) edit.markRemoved(draft, undefined);
+}
+
+/** The pages of the profile's versions from `day` on, and of the one before. */
+function profilePagesFrom(head: Head, day: Day | undefined): string[] {
+  if (!day) return [];
+  const month = monthOf(day);
+  const inherited = inheritedProfilePage(head, month);
+  return head.profileMonths.filter(name => name >= month || name === inherited);
+}
 
 /** Stores the records and queues them for the server: all of them or none. */
 export function saveDrafts(
@@ -32,18 +54,18 @@ export function saveDrafts(
   drafts: Draft[],
   now: Date,
 ): Promise<void> {
-  return diary.edit(drafts.map(pageOf), edit => {
-    for (const draft of drafts) {
-      const stored = edit.find(draft as Change)?.change;
-      const updatedAt = stampAfter(stored?.record.updatedAt, now);
-      const checked = checkChange(
-        {...draft, record: {...draft.record, updatedAt}},
-        now,
-      );
-      if ('rejection' in checked)
-        throw new Error(`Invalid ${draft.kind}: ${checked.rejection.message}`);
-      edit.enqueue(mergeChanges(stored, checked.change));
-    }
+  const firstDay = firstProfileDay(drafts as Change[]);
+  const names = [
+    ...new Set([
+      ...drafts.map(pageOf),
+      ...profilePagesFrom(diary.view.head, firstDay),
+    ]),
+  ];
+  return diary.edit(names, edit => {
+    for (const draft of drafts) write(edit, draft, now);
+    if (!firstDay) return;
+    const changes = edit.entriesIn(names).map(entry => entry.change);
+    for (const change of alignProfiles(changes, firstDay)) edit.enqueue(change);
   });
 }
 

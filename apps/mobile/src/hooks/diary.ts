@@ -4,18 +4,23 @@ import {
   monthOf,
   type Day,
   type DayLog,
+  type Draft,
+  type Kind,
   type Month,
   type RecordOf,
+  type RecordRef,
 } from '@wellness/core';
 import {useEffect, useMemo, useSyncExternalStore} from 'react';
 import {diary} from '#/diary';
-import type {UndatedKind} from '#/diary/layout';
+import {bringBack, deleteHidden, hideRecords} from '#/diary/removals';
 import type {DiaryView} from '#/diary/view';
-import {saveDrafts, type Draft} from '#/diary/writes';
+import {saveDrafts} from '#/diary/writes';
 import {i18n} from '#/i18n';
 import {showToast} from '#/lib/toast';
 import {reportFailedSave} from '#/session/failedSave';
 import {syncSoon} from '#/session/syncing';
+
+export {movedTo} from '#/diary/writes';
 
 const NO_RECORDS: never[] = [];
 const NOTHING_LOGGED = emptyDayLog('');
@@ -63,18 +68,42 @@ export function useDayLogs(from: Day, to: Day): DayLog[] | null {
 export const useHabitCalendar = () => useDiary(view => view.head.calendar);
 
 /** Every record of a kind that is not filed by month, sorted by its key. */
-export function useRecords<K extends UndatedKind>(kind: K): RecordOf<K>[] {
+export function useRecords<K extends Kind>(kind: K): RecordOf<K>[] {
   return useDiary(view => view.undated[kind] ?? NO_RECORDS);
 }
 
-/** The one door for edits. A failure is shown to the user and resolves to false. */
-export async function save(...drafts: Draft[]): Promise<boolean> {
+async function stored(writing: Promise<void>): Promise<boolean> {
   try {
-    await saveDrafts(diary, drafts, new Date());
+    await writing;
   } catch (error) {
     reportFailedSave(error);
     return false;
   }
   syncSoon();
   return true;
+}
+
+/** The one door for edits. A failure is shown to the user and resolves to false. */
+export const save = (...drafts: Draft[]) =>
+  stored(saveDrafts(diary, drafts, new Date()));
+
+/** Hides the records at once, and deletes them when the toast's Undo has lapsed. */
+export async function removeWithUndo(
+  message: string,
+  ...refs: RecordRef[]
+): Promise<boolean> {
+  const hidden = await stored(hideRecords(diary, refs, new Date()));
+  if (hidden) {
+    showToast(message, {
+      label: i18n.t('undo'),
+      onPress: () => stored(bringBack(diary, refs)),
+      onLapse: () => stored(deleteHidden(diary, refs)),
+    });
+  }
+  return hidden;
+}
+
+/** An Undo does not outlive the app. */
+export function useRemovalUpkeep(): void {
+  useEffect(() => void stored(deleteHidden(diary)), []);
 }

@@ -7,8 +7,7 @@ import {
 } from '@wellness/core';
 import {v4 as uuid} from 'uuid';
 import {i18n} from '#/i18n';
-import {showToast} from '#/lib/toast';
-import {save} from './diary';
+import {removeWithUndo, save} from './diary';
 
 export type MealDraft = Omit<Meal, 'updatedAt'>;
 
@@ -41,9 +40,11 @@ export function savePlate(
   replaced?: Meal,
 ): Promise<boolean> {
   const kept = replaced && {id: replaced.id, createdAt: replaced.createdAt};
-  return saveMeals(
-    newMeals(servings, date, mealType).map((meal, index) =>
-      index === 0 ? {...meal, ...kept} : meal,
+  return save(
+    ...newMeals(servings, date, mealType).map((meal, index) =>
+      index === 0
+        ? {kind: 'meal' as const, record: {...meal, ...kept}, from: replaced}
+        : {kind: 'meal' as const, record: meal},
     ),
   );
 }
@@ -58,14 +59,8 @@ export function removeMeals(meals: readonly MealDraft[]): Promise<boolean> {
   );
 }
 
-export async function removeMealWithUndo(meal: Meal): Promise<boolean> {
-  const removed = await removeMeals([meal]);
-  if (removed) {
-    showToast(i18n.t('mealList:removed', {name: meal.name}), {
-      label: i18n.t('undo'),
-      // A delete beats an edit, so Undo makes a new record.
-      onPress: () => saveMeals([{...meal, id: uuid()}]),
-    });
-  }
-  return removed;
-}
+export const removeMealWithUndo = (meal: Meal) =>
+  removeWithUndo(i18n.t('mealList:removed', {name: meal.name}), {
+    kind: 'meal',
+    record: meal,
+  });

@@ -2,9 +2,11 @@ import {
   dailyCalorieTarget,
   monthOf,
   profileOn,
+  weighInOn,
   weightHistory,
   withLossCare,
   type Day,
+  type Draft,
   type Profile,
   type ProfileFacts,
 } from '@wellness/core';
@@ -30,21 +32,32 @@ export function useProfile(day: Day): Profile {
   );
 }
 
-/** Writes today's version of the profile. Earlier days keep theirs. */
+/** The changes hold from today, and earlier days keep theirs. A new weight is today's weigh-in. */
 export function saveProfile(
   changes: Partial<ProfileFacts>,
   {weighIn = false} = {},
 ): Promise<boolean> {
-  const date = currentDay();
-  const current = profileOn(diary.view.profiles, date);
-  const facts = withLossCare({...current, ...changes} as ProfileFacts, date);
-  const today = current?.date === date ? current : undefined;
-  const weighed =
-    weighIn || facts.weightKg !== current?.weightKg || today?.weighed === true;
-  return save({
-    kind: 'profile',
-    record: {...facts, id: today?.id ?? uuid(), date, weighed},
+  const today = currentDay();
+  const {profiles} = diary.view;
+  const current = profileOn(profiles, today);
+  const facts = withLossCare({...current, ...changes} as ProfileFacts, today);
+  const {weightKg} = current ?? facts;
+  // After a flight west a version may be dated tomorrow, and it must not undo this edit.
+  const days = [
+    today,
+    ...profiles.map(({date}) => date).filter(date => date > today),
+  ];
+  const drafts = days.map((date): Draft => {
+    const version = {id: uuid(), date, weightKg, weighed: false};
+    return {
+      kind: 'profile',
+      record: {...facts, ...version},
+      from: current && {...current, ...version},
+    };
   });
+  if (weighIn || facts.weightKg !== current?.weightKg)
+    drafts.push({kind: 'weighIn', record: weighInOn(today, facts.weightKg)});
+  return save(...drafts);
 }
 
 /** Weigh-ins from the latest `monthCount` months in which the profile changed, oldest first. */

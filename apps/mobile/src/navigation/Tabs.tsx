@@ -1,6 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import {useAchievementAwards} from '#/hooks/achievements';
+import {useRemovalUpkeep} from '#/hooks/diary';
 import {useReminderUpkeep} from '#/hooks/reminders';
 import {useStepUpkeep} from '#/hooks/steps';
 import {ProfileScreen} from '#/screens/profile/ProfileScreen';
@@ -21,6 +22,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 function Upkeep() {
   useAchievementAwards();
   useReminderUpkeep();
+  useRemovalUpkeep();
   useStepUpkeep();
   return null;
 }

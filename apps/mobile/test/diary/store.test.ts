@@ -1,5 +1,5 @@
 import {readFileSync} from 'node:fs';
-import {addMonths, dayCounts, RECORD_SCHEMAS} from '@wellness/core';
+import {addMonths, dayCounts, KINDS} from '@wellness/core';
 import {expect, test} from 'vitest';
 import {deletionOf, meal, mood, water} from '../../../server/test/samples';
 import {unsentCount} from '../../src/diary/sync';
@@ -122,7 +122,13 @@ test('a store in the first format opens whole', async () => {
   });
   expect(unsentCount(diary.view.head)).toBe(1);
   const kept = (await everyChange(diary)).filter(change => !change.deleted);
-  expect(kept).toHaveLength(13);
+  expect(kept).toHaveLength(14);
+  expect(kept).toContainEqual(
+    expect.objectContaining({
+      kind: 'weighIn',
+      record: expect.objectContaining({date: '2027-01-01', weightKg: 80}),
+    }),
+  );
   for (const {kind, record} of kept)
-    expect(RECORD_SCHEMAS[kind].parse(record)).toEqual(record);
+    expect(KINDS[kind].schema.parse(record)).toEqual(record);
 });

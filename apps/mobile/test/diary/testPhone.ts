@@ -82,6 +82,7 @@ export async function signedInPhone(server, email: string) {
       syncDiary(
         phone.diary,
         async request => (await client.http.post('/sync', request)).data,
+        () => phone.now(),
       ),
     refreshToken: () => client.credentials.refreshToken(),
     async restart() {

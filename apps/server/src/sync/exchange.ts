@@ -1,7 +1,15 @@
+import {firstProfileDay} from '@wellness/core';
 import type {Database, Query} from '../db/database';
+import type {Clock} from './clock';
 import {formatCursor, type Cursor} from './cursor';
-import {appendChanges, lockRecords, readSnapshot} from './records';
-import {byKey, settle, type CheckedChange} from './settle';
+import {
+  appendChanges,
+  lockRecords,
+  readProfilesFrom,
+  readSnapshot,
+  roomLeft,
+} from './records';
+import {byKey, presented, settle, type CheckedChange} from './settle';
 
 /** Returns undefined if the account is gone, or another call wrote between the read and the write. */
 async function attempt(
@@ -9,6 +17,7 @@ async function attempt(
   userId: string,
   cursor: Cursor,
   sent: CheckedChange[],
+  clock: Clock,
 ) {
   const valid = sent.flatMap(checked =>
     'change' in checked ? checked.change : [],
@@ -16,10 +25,13 @@ async function attempt(
   const snapshot = await readSnapshot(query, userId, cursor, valid);
   if (!snapshot) return undefined;
 
-  const {writes, corrections, rejected} = settle(
-    sent,
-    snapshot.stored?.filter(change => change !== null) ?? [],
-  );
+  const firstDay = firstProfileDay(valid);
+  const stored = [
+    ...(snapshot.stored?.filter(change => change !== null) ?? []),
+    ...(firstDay ? await readProfilesFrom(query, userId, firstDay) : []),
+  ];
+  const room = await roomLeft(query, userId, snapshot.seq, valid.length);
+  const {writes, corrections, rejected} = settle(sent, stored, clock, room);
   const head =
     writes.length > 0
       ? await appendChanges(query, userId, snapshot.seq, writes)
@@ -40,7 +52,7 @@ async function attempt(
       head: head.seq,
       position: more ? pageEnd : head.seq,
     }),
-    changes: [...changes.values()],
+    changes: [...changes.values()].map(presented),
     rejected,
     more,
     restarted: !snapshot.resumes,
@@ -56,12 +68,13 @@ export async function exchange(
   userId: string,
   cursor: Cursor,
   sent: CheckedChange[],
+  clock: Clock,
 ) {
   return (
-    (await attempt(db.query, userId, cursor, sent)) ??
+    (await attempt(db.query, userId, cursor, sent, clock)) ??
     db.transaction(async query => {
       await lockRecords(query, userId);
-      return attempt(query, userId, cursor, sent);
+      return attempt(query, userId, cursor, sent, clock);
     })
   );
 }

@@ -1,4 +1,10 @@
-import {LIMITS, RECORD_SCHEMAS, recordKey, type Change} from '@wellness/core';
+import {
+  LIMITS,
+  KINDS,
+  recordKey,
+  TIMELINE_KINDS,
+  type Change,
+} from '@wellness/core';
 import {ACCOUNT_COLUMNS, type AccountRow} from '../account/accounts';
 import type {Query} from '../db/database';
 import type {Cursor} from './cursor';
@@ -67,6 +73,40 @@ export async function readSnapshot(
   return snapshot;
 }
 
+/** The profile's versions and the weigh-ins from `day` on, and from the last version before it. */
+export async function readProfilesFrom(
+  query: Query,
+  userId: string,
+  day: string,
+) {
+  const rows = await query<{body: Change}>(
+    `SELECT body FROM records
+     WHERE user_id = $1 AND kind = ANY($2) AND key >= (
+       SELECT coalesce(max(key), '') FROM records
+       WHERE user_id = $1 AND kind = 'profile' AND key < $3)`,
+    [userId, TIMELINE_KINDS, day],
+  );
+  return rows.map(row => row.body);
+}
+
+/** How many more records the account may hold. What is kept of deleted ones may take as many rows again. */
+export async function roomLeft(
+  query: Query,
+  userId: string,
+  seq: number,
+  wanted: number,
+): Promise<number> {
+  const most = LIMITS.recordsPerAccount;
+  // Each row took a number, so nearly every account needs no count.
+  if (wanted === 0 || seq + wanted <= most) return wanted;
+  const [{live, kept}] = (await query(
+    `SELECT count(*) FILTER (WHERE NOT body ? 'deleted')::integer AS live, count(*)::integer AS kept
+     FROM records WHERE user_id = $1`,
+    [userId],
+  )) as [{live: number; kept: number}];
+  return Math.min(most - live, 2 * most - kept);
+}
+
 /** Writes under the user's row lock. Writes nothing, and returns undefined, if the user has moved past `seq`. */
 export async function appendChanges(
   query: Query,
@@ -99,10 +139,7 @@ export async function recordsByKind(query: Query, userId: string) {
     [userId],
   );
   return Object.fromEntries<unknown[]>([
-    ...Object.keys(RECORD_SCHEMAS).map((kind): [string, unknown[]] => [
-      kind,
-      [],
-    ]),
+    ...Object.keys(KINDS).map((kind): [string, unknown[]] => [kind, []]),
     ...rows.map(({kind, records}) => [kind, records] as const),
   ]);
 }

@@ -1,4 +1,4 @@
-import {RECORD_SCHEMAS} from '@wellness/core';
+import {KINDS} from '@wellness/core';
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
 import {createApp} from '../../src/app';
@@ -213,7 +213,7 @@ test.each(['jpeg', 'png', 'webp'])(
   },
 );
 
-test.each(Object.keys(RECORD_SCHEMAS))(
+test.each(Object.keys(KINDS))(
   'a malformed %s is rejected alone',
   async kind => {
     const member = await server.signIn();

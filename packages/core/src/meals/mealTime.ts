@@ -1,4 +1,4 @@
-import type {MealType} from '../records/entries';
+import type {MealType} from '../records/meals';
 
 /** The meal that people most often eat at this hour of the day. */
 export function mealTypeAt(hour: number): MealType {

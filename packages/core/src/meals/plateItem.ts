@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {nutrientsFor, type Food, type Nutrients} from '../foods';
 import {plainDigits, roundTo, typedNumber} from '../numbers';
-import {servingSchema, type Serving} from '../records/entries';
+import {servingSchema, type Serving} from '../records/meals';
 
 const NUTRIENTS = ['kcal', 'proteinG', 'carbsG', 'fatG'] as const;
 const NO_NUTRIENTS: Nutrients = {kcal: 0, proteinG: 0, carbsG: 0, fatG: 0};

@@ -1,40 +1,10 @@
 import {z} from 'zod';
 import type {User} from '../account';
-import {daySchema} from '../days';
-import {mealSchema, moodSchema, waterSchema} from './entries';
+import {daySchema, type Day} from '../days';
 import {recordFields} from './fields';
-import {profileSchema} from './profile';
-import {reminderSchema} from './reminders';
-import {
-  achievementSchema,
-  dismissalSchema,
-  fastingSchema,
-  favouriteSchema,
-  paceSchema,
-  workoutWeekSchema,
-} from './routine';
-import {workoutCompletionSchema, workoutProgressSchema} from './workouts';
-
-export const RECORD_SCHEMAS = {
-  meal: mealSchema,
-  water: waterSchema,
-  mood: moodSchema,
-  profile: profileSchema,
-  workoutProgress: workoutProgressSchema,
-  workoutCompletion: workoutCompletionSchema,
-  achievement: achievementSchema,
-  reminder: reminderSchema,
-  favourite: favouriteSchema,
-  pace: paceSchema,
-  workoutWeek: workoutWeekSchema,
-  fasting: fastingSchema,
-  dismissal: dismissalSchema,
-};
-export type Kind = keyof typeof RECORD_SCHEMAS;
-export type RecordOf<K extends Kind> = z.infer<(typeof RECORD_SCHEMAS)[K]>;
-
-export const DELETABLE_KINDS = ['meal', 'water', 'favourite'] as const;
-type DeletableKind = (typeof DELETABLE_KINDS)[number];
+import type {Fields} from './kindRules';
+import {rulesOf, type Kind, type RecordOf} from './kinds';
+import type {Stamps} from './stamps';
 
 /** All that is kept of a deleted record. */
 export const tombstoneSchema = z.object({
@@ -42,39 +12,42 @@ export const tombstoneSchema = z.object({
   date: daySchema.optional(),
 });
 
+interface Stamped {
+  /** By the server's clock. Without it, every field was set at `updatedAt`. */
+  stamps?: Stamps;
+  /** What this phone has changed and not yet sent, by its own clock. */
+  edits?: Stamps;
+}
+
 type Upsert = {
-  [K in Kind]: {kind: K; record: RecordOf<K>; deleted?: false};
+  [K in Kind]: Stamped & {kind: K; record: RecordOf<K>; deleted?: false};
 }[Kind];
-export interface Deletion {
-  kind: DeletableKind;
+export interface Deletion extends Stamped {
+  kind: Kind;
   record: z.infer<typeof tombstoneSchema>;
   deleted: true;
 }
 export type Change = Upsert | Deletion;
 
+/** Enough of a change to find its record. */
+export interface RecordRef {
+  kind: Kind;
+  record: {id: string; date?: Day};
+}
+
+const keyFieldOf = (kind: Kind) => (rulesOf(kind) ?? {key: 'id'}).key;
+
+export const isFinalDeletion = ({kind, deleted}: Change) =>
+  deleted === true && keyFieldOf(kind) === 'id';
+
 /** What makes two changes of one kind versions of the same record. */
-export function recordKey(change: Change): string {
-  switch (change.kind) {
-    case 'mood':
-    case 'profile':
-    case 'fasting':
-      return change.record.date;
-    case 'workoutProgress':
-      return change.record.workoutId;
-    case 'achievement':
-      return change.record.code;
-    case 'reminder':
-      return change.record.category;
-    case 'pace':
-    case 'workoutWeek':
-      return change.kind;
-    default:
-      return change.record.id;
-  }
+export function recordKey({kind, record}: RecordRef): string {
+  const field = keyFieldOf(kind);
+  return field === null ? kind : ((record as Fields)[field] as string);
 }
 
 /** Unique among one user's records of every kind. */
-export function changeKey(change: Change): string {
+export function changeKey(change: RecordRef): string {
   return `${change.kind}/${recordKey(change)}`;
 }
 
@@ -86,8 +59,13 @@ export interface Rejection {
   index: number;
 }
 
+/** Rejections that may not hold next time: the phone keeps the write and tries again. */
+export const PASSING_REJECTIONS = ['unknown_kind', 'account_full'];
+
 export interface SyncRequest {
   cursor: string | null;
+  /** The phone's clock, by which the server corrects the times of `edits`. */
+  sentAt: string;
   changes: Change[];
 }
 

@@ -10,7 +10,7 @@ export const instantSchema = z.iso
   .transform(text => new Date(text).toISOString());
 
 // Postgres cannot store NUL or half of a surrogate pair.
-const isStorable = (text: string) =>
+export const isStorable = (text: string) =>
   !text.includes('\0') && !/[\ud800-\udfff]/u.test(text);
 
 export const nameSchema = z

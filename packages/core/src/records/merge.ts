@@ -1,82 +1,86 @@
-import {joinSpans, watchedSeconds} from '../workouts/spans';
-import type {Change} from './changes';
-import type {WorkoutProgress} from './workouts';
+import {isFinalDeletion, type Change} from './changes';
+import {fingerprint} from './fingerprint';
+import type {Fields} from './kindRules';
+import {fieldGroup, rulesOf} from './kinds';
+import {
+  allStamps,
+  fieldsOf,
+  latest,
+  REST,
+  stampOf,
+  type Stamps,
+} from './stamps';
 
-// Field order is ignored, because Postgres does not keep it.
-const fingerprint = ({record}: Change) =>
-  JSON.stringify(record, Object.keys(record).sort());
-
-export function isSameChange(a: Change, b: Change): boolean {
-  return !a.deleted === !b.deleted && fingerprint(a) === fingerprint(b);
-}
+type Pair = [Change, Change];
 
 /** Equal stamps are settled by content, so the order of arrival never matters. */
-function byAge(a: Change, b: Change): [older: Change, newer: Change] {
+function olderFirst(
+  [a, b]: Pair,
+  stamp: (change: Change) => string,
+  content: (record: Fields) => unknown,
+): Pair {
   const aIsNewer =
-    a.record.updatedAt === b.record.updatedAt
-      ? fingerprint(a) > fingerprint(b)
-      : a.record.updatedAt > b.record.updatedAt;
+    stamp(a) === stamp(b)
+      ? fingerprint(content(a.record)) > fingerprint(content(b.record))
+      : stamp(a) > stamp(b);
   return aIsNewer ? [b, a] : [a, b];
 }
 
-function mergeProgress(
-  older: WorkoutProgress,
-  newer: WorkoutProgress,
-): WorkoutProgress {
-  const round = Math.max(older.round, newer.round);
-  const current = [older, newer].filter(progress => progress.round === round);
-  const spans = joinSpans(current.flatMap(progress => progress.spans));
-  const completions = [older.completedAt, newer.completedAt].filter(
-    at => at !== null,
-  );
-  return {
-    ...newer,
-    round,
-    spans,
-    watchedSec: Math.max(
-      watchedSeconds(spans),
-      ...current.map(progress => progress.watchedSec),
-    ),
-    positionSec: (newer.round === round ? newer : older).positionSec,
-    roundCompleted: current.some(progress => progress.roundCompleted),
-    completed: older.completed || newer.completed,
-    completedAt: completions.sort()[0] ?? null,
-  };
+const lastChanged = (change: Change) => latest(allStamps(change));
+
+/** Takes a stamp for every field, and names only those later than the oldest. */
+export function withStamps(change: Change, byField: Stamps): Change {
+  const [oldest] = Object.values(byField).sort();
+  const later = Object.entries(byField).filter(([, stamp]) => stamp !== oldest);
+  return {...change, stamps: {[REST]: oldest!, ...Object.fromEntries(later)}};
 }
 
-/** Settles two versions of one record. The phone and the server both use it. */
+function mergeFields(versions: Pair): Change {
+  const [older, newer] = olderFirst(versions, lastChanged, record => [
+    record.updatedAt,
+    record.id,
+  ]);
+  const record: Fields = {...older.record, ...newer.record};
+  const stamps: Stamps = {};
+  for (const field of fieldsOf(record)) {
+    const winner = olderFirst(
+      versions,
+      version => stampOf(version, field),
+      rival => fieldGroup(newer.kind, field).map(name => rival[name]),
+    ).findLast(version => field in version.record)!;
+    record[field] = (winner.record as Fields)[field];
+    stamps[field] = stampOf(winner, field);
+  }
+  return withStamps({kind: newer.kind, record} as Change, stamps);
+}
+
+/** Settles two versions of one record. */
 export function mergeChanges(
   stored: Change | undefined,
   incoming: Change,
 ): Change {
   if (!stored) return incoming;
-  if (stored.deleted || incoming.deleted) {
+  const versions: Pair = [stored, incoming];
+  const deletion = versions.find(isFinalDeletion);
+  if (deletion) {
     // A tombstone needs the record's date, by which phones find it.
-    const [date] = [stored, incoming].flatMap(
+    const [date] = versions.flatMap(
       ({record}) => ('date' in record && record.date) || [],
     );
-    const deletion = stored.deleted ? stored : incoming;
     return {
       ...deletion,
       record: {...deletion.record, ...(date && {date})},
     } as Change;
   }
-  const [older, newer] = byAge(stored, incoming);
-  if (older.kind === 'workoutProgress' && newer.kind === 'workoutProgress') {
-    return {
-      kind: newer.kind,
-      record: mergeProgress(older.record, newer.record),
-    };
-  }
-  if (older.kind === 'achievement' && newer.kind === 'achievement') {
-    return older.record.earnedAt <= newer.record.earnedAt ? older : newer;
-  }
-  return newer;
-}
+  const merge = rulesOf(incoming.kind)?.merge;
+  if (!merge && !stored.deleted && !incoming.deleted)
+    return mergeFields(versions);
 
-/** An edit is stamped later than the version it changed, whatever the clock says. */
-export function stampAfter(previous: string | undefined, now: Date): string {
-  return new Date(
-    Math.max(now.getTime(), previous ? Date.parse(previous) + 1 : 0),
-  ).toISOString();
+  const [older, newer] = olderFirst(versions, lastChanged, record => record);
+  return merge && !older.deleted && !newer.deleted
+    ? ({
+        ...newer,
+        record: {...older.record, ...merge(older.record, newer.record)},
+      } as Change)
+    : newer;
 }

@@ -7,9 +7,11 @@ import {
   dailyCalorieTarget,
   GOALS,
   SEXES,
+  type BodyFacts,
 } from '../target/calorieTarget';
 import {LOSS_CONCERNS} from '../target/weightLossCare';
 import {recordFields} from './fields';
+import {recordKind} from './kindRules';
 
 export const PROFILE_RANGES = {
   age: {min: 13, max: 100},
@@ -52,27 +54,70 @@ export type ProfileFacts = z.infer<typeof profileFactsSchema>;
 /** The date of a profile that was sent without one: it holds from the start. */
 const FROM_THE_START = '1970-01-01';
 
+interface Dated {
+  date: Day;
+  updatedAt: string;
+}
+
+const dayOf = ({date, updatedAt}: Dated) =>
+  date === FROM_THE_START ? updatedAt.slice(0, 10) : date;
+
+export function withCalorieTarget<Version extends BodyFacts & Dated>(
+  version: Version,
+) {
+  return {
+    ...version,
+    calorieTarget: dailyCalorieTarget(version, dayOf(version)),
+  };
+}
+
 /** One version of the profile. It holds from `date` until the next version's. */
 export const profileSchema = profileFactsSchema
   .extend({
     ...recordFields,
     id: recordFields.id.default('profile'),
     date: daySchema.default(FROM_THE_START),
-    /** The weight was entered on this date, not carried over. */
+    /** There is a weigh-in on this date. */
     weighed: z.boolean().default(false),
   })
   .transform((profile, context) => {
-    const day =
-      profile.date === FROM_THE_START
-        ? profile.updatedAt.slice(0, 10)
-        : profile.date;
-    if (!isAllowedAge(profile.birthDate, day)) {
+    if (!isAllowedAge(profile.birthDate, dayOf(profile))) {
       context.addIssue({
         code: 'custom',
         path: ['birthDate'],
         message: `the age must be from ${PROFILE_RANGES.age.min} to ${PROFILE_RANGES.age.max}`,
       });
     }
-    return {...profile, calorieTarget: dailyCalorieTarget(profile, day)};
+    return withCalorieTarget(profile);
   });
 export type Profile = z.infer<typeof profileSchema>;
+
+const weighInSchema = z.object({
+  ...recordFields,
+  date: daySchema,
+  weightKg: profileNumberRules.weightKg,
+});
+
+export const weighInOn = (date: Day, weightKg: number) => ({
+  id: `weight-${date}`,
+  date,
+  weightKg,
+});
+
+export const PROFILE_KINDS = {
+  profile: recordKind({
+    schema: profileSchema,
+    key: 'date',
+    filing: 'month',
+    together: [
+      ['goal', 'lossAdvisedFor'],
+      ['weightKg', 'weighed'],
+    ],
+  }),
+  weighIn: recordKind({
+    schema: weighInSchema,
+    key: 'date',
+    filing: 'month',
+    deletable: true,
+  }),
+};

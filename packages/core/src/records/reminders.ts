@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {clockTimeSchema} from '../days';
 import {idSchema, recordFields} from './fields';
+import {recordKind} from './kindRules';
 
 export const REMINDER_CATEGORIES = [
   'water',
@@ -20,3 +21,11 @@ export const reminderSchema = z.object({
   times: z.array(clockTimeSchema).max(MAX_REMINDER_TIMES),
 });
 export type ReminderSetting = z.infer<typeof reminderSchema>;
+
+export const REMINDER_KINDS = {
+  reminder: recordKind({
+    schema: reminderSchema,
+    key: 'category',
+    filing: 'undated',
+  }),
+};

@@ -1,8 +1,8 @@
 import {z} from 'zod';
-import {clockTimeSchema, daySchema} from '../days';
+import {daySchema} from '../days';
 import {wholeWithin} from '../numbers';
-import {servingSchema} from './entries';
 import {idSchema, instantSchema, recordFields} from './fields';
+import {recordKind} from './kindRules';
 
 export const achievementSchema = z.object({
   ...recordFields,
@@ -10,9 +10,6 @@ export const achievementSchema = z.object({
   earnedAt: instantSchema,
 });
 export type Achievement = z.infer<typeof achievementSchema>;
-
-export const favouriteSchema = servingSchema.extend(recordFields);
-export type Favourite = z.infer<typeof favouriteSchema>;
 
 /** The answer to "Just starting" or "I have a routine". */
 export const paceSchema = z.object({
@@ -28,16 +25,6 @@ export const workoutWeekSchema = z.object({
   weekdays: z.array(wholeWithin({min: 0, max: 6})).max(7),
 });
 
-/** One version of the fasting switch. It holds from `date` until the next version's. */
-export const fastingSchema = z.object({
-  ...recordFields,
-  date: daySchema,
-  enabled: z.boolean(),
-  start: clockTimeSchema,
-  end: clockTimeSchema,
-});
-export type Fasting = z.infer<typeof fastingSchema>;
-
 /** The answer to the suggestion that `id` names, last given on `date`. */
 export const dismissalSchema = z.object({
   ...recordFields,
@@ -46,3 +33,27 @@ export const dismissalSchema = z.object({
   times: wholeWithin({min: 0, max: 100_000}),
 });
 export type Dismissal = z.infer<typeof dismissalSchema>;
+
+export const ROUTINE_KINDS = {
+  achievement: recordKind({
+    schema: achievementSchema,
+    key: 'code',
+    filing: 'undated',
+    merge: (older, newer) =>
+      older.earnedAt <= newer.earnedAt
+        ? {...newer, earnedAt: older.earnedAt}
+        : newer,
+  }),
+  pace: recordKind({schema: paceSchema, key: null, filing: 'undated'}),
+  workoutWeek: recordKind({
+    schema: workoutWeekSchema,
+    key: null,
+    filing: 'undated',
+  }),
+  dismissal: recordKind({
+    schema: dismissalSchema,
+    key: 'id',
+    filing: 'undated',
+    together: [['date', 'times']],
+  }),
+};

@@ -1,7 +1,9 @@
 import {z} from 'zod';
 import {daySchema} from '../days';
 import {numberWithin, wholeWithin} from '../numbers';
+import {joinSpans, watchedSeconds} from '../workouts/spans';
 import {idSchema, instantSchema, recordFields} from './fields';
+import {recordKind} from './kindRules';
 
 const seconds = numberWithin({min: 0, max: 86_400});
 
@@ -38,3 +40,42 @@ export const workoutCompletionSchema = z.object({
   durationSec: seconds,
 });
 export type WorkoutCompletion = z.infer<typeof workoutCompletionSchema>;
+
+function mergeProgress(
+  older: WorkoutProgress,
+  newer: WorkoutProgress,
+): WorkoutProgress {
+  const round = Math.max(older.round, newer.round);
+  const current = [older, newer].filter(progress => progress.round === round);
+  const spans = joinSpans(current.flatMap(progress => progress.spans));
+  const completions = [older.completedAt, newer.completedAt].filter(
+    at => at !== null,
+  );
+  return {
+    ...newer,
+    round,
+    spans,
+    watchedSec: Math.max(
+      watchedSeconds(spans),
+      ...current.map(progress => progress.watchedSec),
+    ),
+    positionSec: (newer.round === round ? newer : older).positionSec,
+    roundCompleted: current.some(progress => progress.roundCompleted),
+    completed: older.completed || newer.completed,
+    completedAt: completions.sort()[0] ?? null,
+  };
+}
+
+export const WORKOUT_KINDS = {
+  workoutProgress: recordKind({
+    schema: workoutProgressSchema,
+    key: 'workoutId',
+    filing: 'undated',
+    merge: mergeProgress,
+  }),
+  workoutCompletion: recordKind({
+    schema: workoutCompletionSchema,
+    key: 'id',
+    filing: 'month',
+  }),
+};

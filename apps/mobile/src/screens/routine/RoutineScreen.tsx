@@ -6,7 +6,7 @@ import {showToast} from '#/hooks/feedback';
 import {bringBack, savePace, usePace} from '#/hooks/routine';
 import {usePortionWords} from '#/screens/meals/usePortionWords';
 import {FavouriteButton} from '#/screens/meals/FavouriteButton';
-import {WorkoutWeekCard} from '#/screens/workouts/components/WorkoutWeekCard';
+import {WorkoutWeekCard} from '#/screens/workouts/WorkoutWeekCard';
 
 const PACES = ['starting', 'routine'] as const;
 

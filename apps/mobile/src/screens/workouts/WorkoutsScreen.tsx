@@ -14,7 +14,7 @@ import {
 } from '#/components';
 import {useOnline} from '#/hooks/connection';
 import {useProgramme, useWorkoutCatalogue} from '#/hooks/workouts';
-import {WorkoutWeekCard} from './components/WorkoutWeekCard';
+import {WorkoutWeekCard} from './WorkoutWeekCard';
 import {LevelCard} from './components/LevelCard';
 
 function Seasons() {

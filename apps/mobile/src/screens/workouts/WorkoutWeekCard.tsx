@@ -6,10 +6,10 @@ import {Card, Chip, Heading, Text} from '#/components';
 import {useHabitCalendar} from '#/hooks/diary';
 import {useWorkoutWeekdays} from '#/hooks/routine';
 import {useToday} from '#/hooks/today';
-import {DayRing} from './DayRing';
-import {useNextWorkout} from './useNextWorkout';
-import {useThisWeek} from './useThisWeek';
-import {WorkoutDaysSheet} from '../WorkoutDaysSheet';
+import {DayRing} from './components/DayRing';
+import {useNextWorkout} from './components/useNextWorkout';
+import {useThisWeek} from './components/useThisWeek';
+import {WorkoutDaysSheet} from './WorkoutDaysSheet';
 
 export function WorkoutWeekCard() {
   const {t} = useTranslation('workouts');
