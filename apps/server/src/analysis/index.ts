@@ -1,13 +1,12 @@
 import {extname, resolve} from 'node:path';
 import type {Disclosure, Locale, MealEstimate} from '@wellness/core';
-import pLimit from 'p-limit';
-import {HttpError} from '../http/errors';
 import type {Analyser} from './analyser';
 import {disclose} from './disclosure';
 import {presentReading} from './estimate';
 import {ModelProcess} from './ModelProcess';
 import {openPhoto, renderPixels} from './photo';
 import {visionAnalyser, type VisionServer} from './visionAnalyser';
+import {WaitingLine} from './WaitingLine';
 
 export {defaultModelDir} from './modelDir';
 
@@ -17,9 +16,6 @@ interface AnalysisOptions {
   searchGoesToUsda: boolean;
   report: (line: string) => void;
 }
-
-// At 2 s a photo, the last in line is still answered before the app gives up.
-const MOST_WAITING = 8;
 
 function builtInAnalyser({modelDir, report}: AnalysisOptions): Analyser {
   // worker.ts beside this source, or worker.js beside the bundle.
@@ -38,7 +34,7 @@ export function createAnalysis(options: AnalysisOptions) {
   const analyser = vision
     ? visionAnalyser(vision, report)
     : builtInAnalyser(options);
-  const inTurn = pLimit(analyser.concurrency);
+  const line = new WaitingLine(analyser.concurrency);
 
   return {
     disclosure: (locale: Locale): Disclosure => ({
@@ -53,17 +49,10 @@ export function createAnalysis(options: AnalysisOptions) {
       signal?: AbortSignal,
     ): Promise<MealEstimate | null> {
       const photo = await openPhoto(image);
-      if (inTurn.pendingCount >= MOST_WAITING) {
-        throw new HttpError(
-          503,
-          'analyser_busy',
-          'Too many photos are waiting. Try again in a moment.',
-        );
-      }
-      const reading = await inTurn(() => {
-        signal?.throwIfAborted();
-        return analyser.read(photo, signal);
-      });
+      const reading = await line.join(
+        () => analyser.read(photo, signal),
+        signal,
+      );
       return reading && presentReading(reading, locale);
     },
 

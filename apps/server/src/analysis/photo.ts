@@ -7,6 +7,8 @@ import {SIDE_PX} from './model/siglip';
 sharp.cache(false);
 
 const SIGNATURE_BYTES = 256;
+// Wider than any panorama. Shrinking takes memory by the length of a side, however few the pixels.
+const LONGEST_SIDE_PX = 20_000;
 // Matched before decoding, so that no other decoder ever sees an upload.
 const READABLE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
 const UNSUPPORTED = {
@@ -55,6 +57,8 @@ export async function openPhoto(image: Buffer): Promise<Sharp> {
   const {width, height} = await photo.metadata().catch(refuseAsBroken);
   if (width * height > LIMITS.imagePixels)
     throw tooLarge(`${LIMITS.imagePixels / 1e6} megapixels`);
+  if (Math.max(width, height) > LONGEST_SIDE_PX)
+    throw tooLarge(`${LONGEST_SIDE_PX} pixels long`);
   return photo.autoOrient().flatten({background: 'white'});
 }
 

@@ -100,13 +100,25 @@ test('other bytes are not an image', () =>
     }),
   ));
 
-test('too many bytes or pixels are refused before decoding', async () => {
+test('too many bytes are refused before decoding', async () => {
   expect(await refusal(Buffer.alloc(LIMITS.imageBytes + 1))).toMatch(
     /^413 .* 8 MB/,
   );
-  const png = await plainImage().png().toBuffer();
-  png.writeUInt32BE(8000, 16);
-  png.writeUInt32BE(8000, 20);
-  png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
-  expect(await refusal(png)).toMatch(/^413 .* 50 megapixels/);
 });
+
+test.each([
+  [8000, 8000, '50 megapixels'],
+  [10_000_000, 5, '20000 pixels long'],
+  [5, 10_000_000, '20000 pixels long'],
+])(
+  '%i by %i pixels is refused from its header',
+  async (width, height, limit) => {
+    const png = await plainImage().png().toBuffer();
+    png.writeUInt32BE(width, 16);
+    png.writeUInt32BE(height, 20);
+    png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+    expect(await refusal(png)).toBe(
+      `413 image_too_large The image is over ${limit}.`,
+    );
+  },
+);

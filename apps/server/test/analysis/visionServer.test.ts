@@ -154,7 +154,7 @@ test('past the queue, photos get a 503 while the others still wait', async () =>
     released.then(() => lists({apple: 150})(response)),
   );
   const outcomes = [];
-  const photos = Array.from({length: 15}, () =>
+  const photos = Array.from({length: 67}, () =>
     analyse().then(
       meal => outcomes.push(meal.name),
       error => outcomes.push(`${error.status} ${error.code}`),
@@ -166,7 +166,7 @@ test('past the queue, photos get a 503 while the others still wait', async () =>
   );
   release();
   await Promise.all(photos);
-  expect(outcomes.slice(3)).toEqual(Array(12).fill('Apple'));
+  expect(outcomes.slice(3)).toEqual(Array(64).fill('Apple'));
 });
 
 test('any change in where photos go changes the disclosure', () => {

@@ -110,7 +110,7 @@ function canAccompany(dish: CatalogueFood, side: CatalogueFood): boolean {
     return side !== dish;
   const {carbsG} = nutrientsFor(dish.per100g, dish.portions[0]!.grams);
   return (
-    carbsG < STARCHY_SERVING_CARBS_G && dish.portions[0]!.nameEn !== 'sandwich'
+    carbsG < STARCHY_SERVING_CARBS_G && dish.portions[0]!.unit !== 'sandwich'
   );
 }
 
