@@ -1,14 +1,20 @@
+import {isUtf8} from 'node:buffer';
 import {readFileSync} from 'node:fs';
+import JSON5 from 'json5';
 import {z} from 'zod';
 
-function parseJson(text: string): unknown {
+/** JSON5 also reads the comments and last commas that editing by hand leaves. */
+function parseJson(bytes: Buffer): unknown {
+  if (!isUtf8(bytes) || bytes.includes(0))
+    throw new Error('this is not UTF-8 text; save the file as UTF-8');
   try {
-    return JSON.parse(text);
+    return JSON5.parse(bytes.toString());
   } catch (error) {
-    const lineAt = (_match: string, offset: string) =>
-      `line ${text.slice(0, Number(offset)).split('\n').length}`;
     throw new Error(
-      (error as Error).message.replace(/position (\d+).*/, lineAt),
+      (error as Error).message.replace(
+        /^JSON5: (.*) at (\d+):(\d+)$/,
+        '$1 in the JSON at line $2, column $3',
+      ),
     );
   }
 }
@@ -16,10 +22,7 @@ function parseJson(text: string): unknown {
 /** Reads a JSON file that an operator edits. Errors name the file, the place and the cause. */
 export function readCatalogueFile<T>(path: string, schema: z.ZodType<T>): T {
   try {
-    const text = new TextDecoder('utf-8', {fatal: true}).decode(
-      readFileSync(path),
-    );
-    const parsed = schema.safeParse(parseJson(text));
+    const parsed = schema.safeParse(parseJson(readFileSync(path)));
     if (parsed.success) return parsed.data;
     throw new Error(z.prettifyError(parsed.error));
   } catch (error) {

@@ -1,9 +1,12 @@
 import {writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
+import {getCountries, getExampleNumber} from 'libphonenumber-js/max';
+import mobiles from 'libphonenumber-js/mobile/examples';
 import sharp from 'sharp';
 import {afterAll, expect, test} from 'vitest';
 import {productRoutes} from '../../src/catalogue/products';
 import {productsFileSchema} from '../../src/catalogue/products/productsFile';
+import {readCatalogueFile} from '../../src/catalogue/readCatalogueFile';
 import {readSettings} from '../../src/settings';
 import {removeFolder, scratchFolder} from '../harness';
 import {serverForTest} from './servers';
@@ -75,6 +78,51 @@ test.each([
   });
 });
 
+const readNumber = waNumber =>
+  productsFileSchema.safeParse({products: [{...dates, waNumber}]}).data
+    ?.products[0].waNumber;
+
+test.each([
+  ['+966 050 000 0000', '966500000000'],
+  ['00966 (0)50-000-0000', '966500000000'],
+  ['9660500000000', '966500000000'],
+  ['+20 010 0123 4567', '201001234567'],
+  ['+961 3 123 456', '9613123456'],
+  ['+39 06 6982 0000', '390669820000'],
+])('%s loses a zero only if it is dialled locally', (typed, digits) => {
+  expect(readNumber(typed)).toBe(digits);
+});
+
+test.each([
+  '50 000 0000',
+  '659 123 4567',
+  '+966 50 000 000',
+  '+966 50 000 00000',
+  '+20 100 123 456',
+  '9.665E+11',
+  '+966 50 000 0000 / 0001',
+])('the number %j is refused', typed => {
+  expect(readNumber(typed)).toBeUndefined();
+});
+
+test('a mobile number of any country is read as it is printed', () => {
+  for (const country of getCountries()) {
+    const phone = getExampleNumber(country, mobiles);
+    expect(`+${readNumber(phone.formatInternational())}`).toBe(phone.number);
+  }
+});
+
+test('a file edited by hand, with a bare price, a comment and a last comma, is read', async () => {
+  const product = JSON.stringify({...dates, priceText: 30});
+  await writeFile(
+    PRODUCTS_FILE,
+    `{"products": [\r\n// On offer\r\n${product},\r\n]}`,
+  );
+  expect(readCatalogueFile(PRODUCTS_FILE, productsFileSchema)).toEqual({
+    products: [{...dates, priceText: '30'}],
+  });
+});
+
 test('pasted text becomes one line', () => {
   const pasted = {...dates, nameEn: 'Dates\r\n', priceText: '30\u00a0\tSAR'};
   expect(productsFileSchema.parse({products: [pasted]})).toEqual({
@@ -93,6 +141,7 @@ test.each([
     fileOf({...dates, nameAr: undefined}),
     /products\[0\].nameAr/,
   ],
+  ['UTF-16', Buffer.from(fileOf(dates), 'utf16le'), /save the file as UTF-8/],
   ['a repeated id', fileOf(dates, dates), /used twice.*products\[1\].id/s],
   [
     'a plain HTTP picture',

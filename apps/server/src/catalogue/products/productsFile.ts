@@ -1,23 +1,18 @@
-import {idSchema, nameSchema, plainDigits} from '@wellness/core';
+import {idSchema, nameSchema} from '@wellness/core';
 import {z} from 'zod';
+import {whatsAppNumber} from './whatsAppNumber';
 
-const NUMBER_HELP =
-  'must be an international number with its country code, such as +1 202 555 0123';
+/** An id or a price is often written without its quotes. */
+const numberAsText = (value: unknown) =>
+  Number.isFinite(value) ? String(value) : value;
 
-/** wa.me takes digits alone, with no plus sign and no leading zeros. */
-const whatsAppNumber = z
-  .union([z.string(), z.int()], NUMBER_HELP)
-  .transform(typed =>
-    plainDigits(String(typed))
-      .replace(/\(0\)|[\s().\p{Pd}]/gu, '')
-      .replace(/^(\+|00)/, ''),
-  )
-  .pipe(z.string().regex(/^[1-9]\d{7,14}$/, NUMBER_HELP));
-
-const oneLine = nameSchema.transform(text => text.replace(/\s+/g, ' '));
+const oneLine = z.preprocess(
+  numberAsText,
+  nameSchema.transform(text => text.replace(/\s+/g, ' ')),
+);
 
 const listedProduct = z.object({
-  id: z.preprocess(id => (typeof id === 'number' ? String(id) : id), idSchema),
+  id: oneLine.pipe(idSchema),
   nameAr: oneLine,
   nameEn: oneLine,
   priceText: oneLine,
