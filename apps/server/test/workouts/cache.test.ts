@@ -1,13 +1,26 @@
-import {readdirSync, rmSync, utimesSync, writeFileSync} from 'node:fs';
-import {writeFile} from 'node:fs/promises';
+import {
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  truncateSync,
+  utimesSync,
+  writeFileSync,
+} from 'node:fs';
+import {statfs, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {beforeEach, expect, onTestFinished, test, vi} from 'vitest';
+import {CACHE_LIMITS} from '../../src/catalogue/workouts/VideoCache';
 import {outcome} from '../client';
 import {editedCatalogue, secondsOf, serveWorkouts} from './support';
 
 vi.mock('node:fs/promises', async importOriginal => {
   const original = await importOriginal();
-  return {...original, writeFile: vi.fn(original.writeFile)};
+  return {
+    ...original,
+    writeFile: vi.fn(original.writeFile),
+    statfs: vi.fn(original.statfs),
+  };
 });
 beforeEach(() => void writeFile.mockClear());
 
@@ -32,7 +45,7 @@ test('requests at once share one join, which outlasts a restart', async () => {
 test('a full disk leaves nothing behind, and the next request succeeds', async () => {
   const {cacheDir, getFirstVideo} = await serveWorkouts();
   interruptWrite(() => Promise.reject(new Error('ENOSPC')));
-  expect(outcome(await getFirstVideo())).toBe('500 internal');
+  expect(outcome(await getFirstVideo())).toBe('503 disk_unavailable');
   expect(readdirSync(cacheDir)).toEqual([]);
   expect(await secondsOf(await getFirstVideo())).toBe(180);
 });
@@ -84,6 +97,51 @@ test('a video deleted under a running server comes back the same on any day', as
   vi.setSystemTime(Date.now() + 86_400_000);
   onTestFinished(() => vi.useRealTimers());
   expect((await getFirstVideo()).body.equals(body)).toBe(true);
+});
+
+test.each([
+  ['cut short', path => truncateSync(path, 100_000)],
+  [
+    'partly zeroed',
+    path => writeFileSync(path, readFileSync(path).fill(0, 200_000, 201_000)),
+  ],
+])(
+  'a video that is %s is joined again, with or without a restart',
+  async (_how, damage) => {
+    const running = await serveWorkouts();
+    const {cacheDir} = running;
+    const {body} = await running.getFirstVideo();
+    for (const server of [running, await serveWorkouts({cacheDir})]) {
+      damage(join(cacheDir, readdirSync(cacheDir)[0]));
+      expect((await server.getFirstVideo()).body.equals(body)).toBe(true);
+    }
+  },
+);
+
+test('a full cache drops the video that has gone unwatched for longest', async () => {
+  const {cacheDir, workouts, get} = await serveWorkouts();
+  const sizeOf = async index =>
+    (await get(workouts[index].videoUrl)).body.length;
+  const sizes = [await sizeOf(0), await sizeOf(1), await sizeOf(2)];
+  rmSync(cacheDir, {recursive: true});
+  const usual = {...CACHE_LIMITS};
+  onTestFinished(() => void Object.assign(CACHE_LIMITS, usual));
+  CACHE_LIMITS.mostBytes = sizes[0] + sizes[1] + sizes[2] - 1;
+
+  for (const index of [0, 1, 0, 2]) await sizeOf(index);
+  const kept = readdirSync(cacheDir).map(
+    name => statSync(join(cacheDir, name)).size,
+  );
+  expect(kept.sort()).toEqual([sizes[0], sizes[2]].sort());
+});
+
+test('a video never takes the last of the disk', async () => {
+  const {cacheDir, workouts, get, getFirstVideo} = await serveWorkouts();
+  await getFirstVideo();
+  statfs.mockResolvedValue({bsize: 1, bavail: CACHE_LIMITS.leastFreeBytes});
+  onTestFinished(() => void statfs.mockReset());
+  expect(outcome(await get(workouts[1].videoUrl))).toBe('503 disk_unavailable');
+  expect(readdirSync(cacheDir)).toEqual([]);
 });
 
 test('a join clears away old leftovers, and nothing else', async () => {

@@ -1,26 +1,26 @@
-import {createHash, randomUUID} from 'node:crypto';
-import {existsSync, readFileSync, statSync} from 'node:fs';
-import {mkdir, readdir, rename, rm, writeFile} from 'node:fs/promises';
-import {basename, resolve} from 'node:path';
+import {readFileSync} from 'node:fs';
 import pLimit from 'p-limit';
 import {type Cut, joinClips} from './joinClips';
+import {digest, VideoCache} from './VideoCache';
 
-const OWN_FILE = /^[\da-f]{16}\.mp4/;
-// A younger file may belong to another server that shares the folder.
-const LEFTOVER_AFTER_MS = 24 * 60 * 60 * 1000;
+const TRIM_EVERY_MS = 5000;
 
-const digest = (content: string | Buffer) =>
-  createHash('sha256').update(content).digest('hex').slice(0, 16);
-
-/** Joined videos on disk, named by what they are made from. */
+/** Videos joined from clips when they are first asked for, and known by what they are made from. */
 export class JoinedVideos {
   private readonly clipDigests = new Map<string, string>();
-  private readonly underWay = new Map<string, Promise<void>>();
+  private readonly underWay = new Map<string, Promise<string>>();
   private readonly versions = new Set<string>();
-  // A join holds its whole video in memory.
+  // A join or a check holds its whole video in memory.
   private readonly inTurn = pLimit(1);
+  private readonly cache: VideoCache;
 
-  constructor(private readonly folder: string) {}
+  constructor(folder: string) {
+    this.cache = new VideoCache(folder, this.versions);
+    // The disk can fill while nobody asks for a video. The next request reports a folder at fault.
+    setInterval(() => {
+      this.inTurn(() => this.cache.trim()).catch(() => {});
+    }, TRIM_EVERY_MS).unref();
+  }
 
   versionOf(cuts: Cut[]): string {
     const version = digest(
@@ -30,46 +30,23 @@ export class JoinedVideos {
     return version;
   }
 
-  /** Joins the video if it is missing. Callers that arrive meanwhile share the one job. */
+  /** Joins the video if it is missing or damaged. Callers that arrive meanwhile share the one job. */
   async fileOf(cuts: Cut[]): Promise<string> {
-    const path = resolve(this.folder, `${this.versionOf(cuts)}.mp4`);
-    if (!this.underWay.has(path) && !existsSync(path)) {
-      const job = this.inTurn(() => this.write(cuts, path)).finally(() =>
-        this.underWay.delete(path),
-      );
-      this.underWay.set(path, job);
-    }
-    await this.underWay.get(path);
-    return path;
+    const version = this.versionOf(cuts);
+    const file = this.cache.known(version) ?? this.underWay.get(version);
+    if (file) return file;
+    const job = this.inTurn(
+      async () =>
+        (await this.cache.check(version)) ??
+        this.cache.store(version, await joinClips(cuts)),
+    ).finally(() => this.underWay.delete(version));
+    this.underWay.set(version, job);
+    return job;
   }
 
   private digestOf(clip: string): string {
     const known = this.clipDigests.get(clip) ?? digest(readFileSync(clip));
     this.clipDigests.set(clip, known);
     return known;
-  }
-
-  private async write(cuts: Cut[], path: string): Promise<void> {
-    const draft = `${path}.${randomUUID()}.part`;
-    await mkdir(this.folder, {recursive: true});
-    await this.removeLeftovers();
-    try {
-      await writeFile(draft, await joinClips(cuts), {flush: true});
-      await rename(draft, path);
-    } finally {
-      await rm(draft, {force: true});
-    }
-  }
-
-  /** Videos of earlier catalogues, and drafts of a server that was killed. */
-  private async removeLeftovers(): Promise<void> {
-    for (const name of await readdir(this.folder)) {
-      if (!OWN_FILE.test(name) || this.versions.has(basename(name, '.mp4')))
-        continue;
-      const path = resolve(this.folder, name);
-      const stats = statSync(path, {throwIfNoEntry: false});
-      if (stats && Date.now() - stats.mtimeMs > LEFTOVER_AFTER_MS)
-        await rm(path, {force: true});
-    }
   }
 }
