@@ -1,17 +1,16 @@
 import {once} from 'node:events';
-import {createServer, type Server} from 'node:http';
+import type {Server} from 'node:http';
 import {isIPv6, type AddressInfo} from 'node:net';
 import {createApp} from './app';
 import {connect} from './db/connect';
 import {createDatabase} from './db/database';
 import {HOUSEKEEPING_MS, keepHouse} from './db/housekeeping';
+import {createHttpServer} from './http/httpServer';
 import {createLog, type Print} from './log';
 import {createServices, type Analysis} from './services';
 import type {Settings} from './settings';
 
 const DRAIN_MS = 8000;
-// Longer than a load balancer's usual minute, so that it is the one to hang up.
-const KEEP_ALIVE_MS = 65_000;
 
 async function listen(server: Server, {HOST, PORT}: Settings): Promise<string> {
   await once(server.listen(PORT, HOST), 'listening').catch((error: Error) => {
@@ -45,7 +44,7 @@ export async function startServer(
     const app = await createApp(
       await createServices({settings, db, analysis, log, print}),
     );
-    const server = createServer({keepAliveTimeout: KEEP_ALIVE_MS}, app);
+    const server = createHttpServer(app);
     const url = await listen(server, settings);
 
     const housekeeping = setInterval(() => {
