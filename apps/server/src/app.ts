@@ -8,6 +8,8 @@ import {workoutRoutes} from './catalogue/workouts';
 import {foodRoutes} from './foods';
 import {usdaShare} from './foods/usda/share';
 import {noStore, securityHeaders} from './http/headers';
+import {health} from './http/health';
+import {routeOutboundCalls} from './http/outbound';
 import {logReplies, notFound, replyWithError} from './http/replies';
 import {webBuild} from './http/webBuild';
 import {mealRoutes} from './meals/routes';
@@ -17,6 +19,7 @@ import {syncRoutes} from './sync/routes';
 
 export async function createApp(services: Services): Promise<Express> {
   const {settings, db, gate, log} = services;
+  routeOutboundCalls();
   const app = express();
   app.set('trust proxy', settings.TRUSTED_PROXIES);
 
@@ -49,10 +52,7 @@ export async function createApp(services: Services): Promise<Express> {
     }),
   );
   app.use(await productRoutes(settings));
-  app.get('/health', async (_request, response) => {
-    await db.query('SELECT');
-    response.status(204).end();
-  });
+  app.get('/health', health(db, settings.DATA_DIR));
   app.use(webBuild(settings.WEB_DIR));
 
   app.use(notFound);

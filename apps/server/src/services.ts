@@ -22,6 +22,7 @@ export function analysisFor(settings: Settings, report: Print): Analysis {
         ? undefined
         : {
             url: settings.VISION_URL,
+            apiKey: settings.VISION_API_KEY,
             model: settings.VISION_MODEL!,
             recipient: settings.VISION_RECIPIENT!,
             retention: settings.VISION_RETENTION!,

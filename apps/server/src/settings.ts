@@ -24,6 +24,20 @@ function address(...schemes: string[]) {
   );
 }
 
+/** `fetch` refuses an address with a login in it, and quotes the login as it does. */
+function serviceAddress(keySetting: string) {
+  return address('http', 'https').refine(value => {
+    const url = URL.parse(value);
+    return !url?.username && !url?.password;
+  }, `must hold no user name or password: put the key in ${keySetting}`);
+}
+
+// `fetch` would quote a key that does not fit in a header.
+const apiKey = text.regex(
+  /^[!-~]+$/,
+  'must be the key alone, in ASCII with no spaces',
+);
+
 const settingsSchema = z.object({
   NODE_ENV: text.optional(),
   PORT: whole(0, 65_535).default(3000),
@@ -42,10 +56,11 @@ const settingsSchema = z.object({
   MAIL_FROM: text.includes('@', 'must hold an e-mail address').optional(),
   CODES_PER_IP_HOUR: whole(1, 1e9).default(1000),
   ANALYSES_PER_HOUR: whole(1, 1e9).default(60),
-  FDC_API_KEY: text.optional(),
-  FDC_URL: address('http', 'https').optional(),
+  FDC_API_KEY: apiKey.optional(),
+  FDC_URL: serviceAddress('FDC_API_KEY').optional(),
   MODEL_DIR: path.prefault(defaultModelDir),
-  VISION_URL: address('http', 'https').optional(),
+  VISION_URL: serviceAddress('VISION_API_KEY').optional(),
+  VISION_API_KEY: apiKey.optional(),
   VISION_MODEL: text.optional(),
   VISION_RECIPIENT: text.optional(),
   VISION_RETENTION: text.optional(),
@@ -85,6 +100,7 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
         'VISION_RECIPIENT',
         'VISION_RETENTION',
       ]),
+    given.VISION_API_KEY && missing('with VISION_API_KEY', ['VISION_URL']),
     given.VISION_MODEL && missing('with VISION_MODEL', ['VISION_URL']),
   ].flatMap(found => found || []);
 

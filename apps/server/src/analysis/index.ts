@@ -5,6 +5,7 @@ import {disclose} from './disclosure';
 import {presentReading} from './estimate';
 import {ModelProcess} from './ModelProcess';
 import {openPhoto, renderPixels} from './photo';
+import {unsupportedMachine} from './runtimeCheck';
 import {visionAnalyser, type VisionServer} from './visionAnalyser';
 import {WaitingLine} from './WaitingLine';
 
@@ -21,10 +22,23 @@ function builtInAnalyser({modelDir, report}: AnalysisOptions): Analyser {
   // worker.ts beside this source, or worker.js beside the bundle.
   const script = new URL(`worker${extname(import.meta.url)}`, import.meta.url);
   const model = new ModelProcess(script, resolve(modelDir), report);
+  let unsupported: HttpError | undefined;
+
+  async function startIfSupported(): Promise<void> {
+    unsupported = await unsupportedMachine();
+    if (!unsupported) return model.start();
+    report(
+      `${unsupported.message} Nothing was downloaded. Set VISION_URL to read photos; everything else works. The runtime said: ${String(unsupported.cause)}`,
+    );
+  }
+
   return {
     concurrency: 1,
-    read: async photo => model.read(await renderPixels(photo)),
-    start: () => model.start(),
+    async read(photo) {
+      if (unsupported) throw unsupported;
+      return model.read(await renderPixels(photo));
+    },
+    start: () => void startIfSupported(),
     close: () => model.close(),
   };
 }

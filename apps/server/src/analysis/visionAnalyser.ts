@@ -14,6 +14,7 @@ import {renderJpeg} from './photo';
 /** The operator's own vision-language server, with what users are told of it. */
 export interface VisionServer {
   url: string;
+  apiKey?: string;
   model: string;
   recipient: string;
   retention: string;
@@ -61,14 +62,17 @@ function completionsUrl(address: string): URL {
 }
 
 async function listFoods(
-  {url, model}: VisionServer,
+  {url, apiKey, model}: VisionServer,
   jpeg: Buffer,
   signal: AbortSignal,
 ) {
   const image = `data:image/jpeg;base64,${jpeg.toString('base64')}`;
   const reply = await fetch(completionsUrl(url), {
     method: 'POST',
-    headers: {'content-type': 'application/json'},
+    headers: {
+      'content-type': 'application/json',
+      ...(apiKey && {authorization: `Bearer ${apiKey}`}),
+    },
     // Users agreed to this recipient and no other.
     redirect: 'error',
     signal,
@@ -92,6 +96,8 @@ async function listFoods(
     }),
   });
   const body = await reply.text();
+  if (reply.status === 401)
+    throw new Error('it answered 401; check VISION_API_KEY');
   if (!reply.ok) throw new Error(`it answered ${reply.status}`);
   const {content} = parseReply(completionSchema, body).choices[0].message;
   const bare = content.replace(/^.*<\/think>|```(json)?/gs, '');

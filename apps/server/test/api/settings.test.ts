@@ -32,8 +32,13 @@ test.each([
   expect(() => readSettings(env)).toThrow(message);
 });
 
-test('a refusal repeats no secret', () => {
-  expect(() => readSettings({DATABASE_URL: 'mysql://me:hunter2@db'})).toThrow(
-    /^(?!.*hunter2).*DATABASE_URL/s,
-  );
+test.each([
+  [{DATABASE_URL: 'mysql://me:hunter2@db'}, 'DATABASE_URL must be'],
+  [{VISION_URL: 'https://me:hunter2@vision.example'}, 'in VISION_API_KEY'],
+  [{FDC_URL: 'https://hunter2@usda.example'}, 'in FDC_API_KEY'],
+  [{VISION_API_KEY: 'Bearer hunter2'}, 'VISION_API_KEY must be the key alone'],
+  [{FDC_API_KEY: 'hunter2\nx'}, 'FDC_API_KEY must be the key alone'],
+])('%j is refused without repeating the secret', (env, message) => {
+  expect(() => readSettings(env)).toThrow(message);
+  expect(() => readSettings(env)).not.toThrow('hunter2');
 });
