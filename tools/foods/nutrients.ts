@@ -7,13 +7,13 @@ import {
   figuresSchema,
   readFoodRows,
 } from '../../apps/server/src/foods/foodRows';
-import {loadFoodIndex} from '../../apps/server/src/foods/search';
 import {
   contentError,
   keyedBy,
   readTable,
 } from '../../apps/server/src/foods/table';
 import {contentPath} from '../../apps/server/src/paths';
+import {pack} from './pack';
 
 const FIGURES_FILE = contentPath('foods', 'nutrients.csv');
 const COLUMNS = figuresSchema.keyof().options;
@@ -56,7 +56,6 @@ function list(usda?: Usda) {
     const origin = usda?.get(String(fdcId))?.description ?? fdcId ?? 'recipe';
     console.log([id, `${per100g.kcal} kcal/100 g`, serving, origin].join('\t'));
   }
-  loadFoodIndex();
   console.log(`The files of ${loadFoodCatalogue().length} foods are valid.`);
 }
 
@@ -79,6 +78,7 @@ try {
     list(usda);
     if (usda) compare(usda);
   }
+  pack();
 } catch (error) {
   console.error((error as Error).message);
   process.exitCode = 1;

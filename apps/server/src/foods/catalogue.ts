@@ -1,30 +1,18 @@
-import type {Food, Locale, Nutrients} from '@wellness/core';
-import {contentPath} from '../paths';
 import {
-  readFigures,
-  readFoodRows,
-  readUnits,
-  type ArabRegion,
-  type FoodGroup,
-} from './foodRows';
+  FoodCatalogue,
+  type CatalogueData,
+  type CatalogueFood as SearchedFood,
+  type Food,
+  type Locale,
+} from '@wellness/core';
+import {contentPath} from '../paths';
+import {readFigures, readFoodRows} from './foodRows';
 import {per100gOf} from './recipes';
-import {contentError, keyedBy} from './table';
+import {keyedBy} from './table';
+import {portionsOf, readUnits} from './unitRows';
+import {readWords} from './wordRows';
 
-interface Named {
-  nameEn: string;
-  nameAr: string;
-}
-
-export interface CatalogueFood extends Named {
-  id: string;
-  aliases: string[];
-  group: FoodGroup;
-  region: ArabRegion | null;
-  /** Null for a recipe of USDA ingredients. */
-  fdcId: number | null;
-  per100g: Nutrients;
-  /** Edible weights, the usual serving first. Never empty. */
-  portions: (Named & {unit: string; grams: number})[];
+export interface CatalogueFood extends SearchedFood {
   /**
    * How it looks when served, for an image-text model. Empty when the name is
    * enough; null when a photo cannot tell it from a plainer food.
@@ -43,34 +31,41 @@ export function readFoodCatalogue(folder: string): CatalogueFood[] {
     aliases: row.aliases,
     group: row.group,
     region: row.region,
-    fdcId: row.source.kind === 'usda' ? Number(row.source.fdcId) : null,
+    ...(row.source.kind === 'usda'
+      ? {fdcId: Number(row.source.fdcId)}
+      : {
+          fdcId: null,
+          recipe: {
+            parts: row.source.parts.map(({key, grams}) => ({id: key, grams})),
+            cookedGrams: row.source.cookedGrams,
+          },
+        }),
     per100g: per100gOf(row, rows, figures),
-    portions: row.portions.map(({key, grams}) => {
-      const unit = units.get(key);
-      if (!unit) throw contentError(row, `"${key}" is not in units.csv`);
-      return {unit: key, nameEn: unit.english, nameAr: unit.arabic, grams};
-    }),
+    portions: portionsOf(row, row.portions, units),
     looks: row.looks,
   }));
 }
 
-let catalogue: CatalogueFood[] | undefined;
+let foods: CatalogueFood[] | undefined;
+let catalogue: FoodCatalogue | undefined;
 
 export function loadFoodCatalogue(): CatalogueFood[] {
-  return (catalogue ??= readFoodCatalogue(contentPath('foods')));
+  return (foods ??= readFoodCatalogue(contentPath('foods')));
 }
 
-export function presentFood(food: CatalogueFood, locale: Locale): Food {
-  const name = locale === 'ar' ? 'nameAr' : 'nameEn';
+export function loadCatalogueData(): CatalogueData {
+  const folder = contentPath('foods');
   return {
-    id: food.id,
-    name: food[name],
-    fdcId: food.fdcId,
-    per100g: food.per100g,
-    portions: food.portions.map(portion => ({
-      unit: portion.unit,
-      name: portion[name],
-      grams: portion.grams,
-    })),
+    units: readUnits(folder),
+    foods: loadFoodCatalogue(),
+    words: readWords(folder),
   };
+}
+
+export function openCatalogue(): FoodCatalogue {
+  return (catalogue ??= new FoodCatalogue(loadCatalogueData()));
+}
+
+export function presentFood(food: SearchedFood, locale: Locale): Food {
+  return openCatalogue().present(food, locale);
 }

@@ -1,80 +1,23 @@
 import {readdirSync} from 'node:fs';
 import {join} from 'node:path';
-import {LIMITS, plainDigits, type Nutrients} from '@wellness/core';
+import {ARAB_REGIONS, FOOD_GROUPS, type Nutrients} from '@wellness/core';
 import {z} from 'zod';
+import {
+  figure,
+  list,
+  namedSchema,
+  plainId,
+  split,
+  weighedList,
+  weight,
+} from './cells';
 import {contentError, keyedBy, readTable} from './table';
 
-/** Plainest first: search breaks ties in this order. */
-const FOOD_GROUPS = [
-  'fruit',
-  'vegetable',
-  'grain',
-  'bread',
-  'egg',
-  'dairy',
-  'meat',
-  'fish',
-  'legume',
-  'nut',
-  'drink',
-  'dish',
-  'salad',
-  'soup',
-  'bakery',
-  'sweet',
-  'snack',
-  'condiment',
-  'ingredient',
-] as const;
-
-const ARAB_REGIONS = [
-  'pan-arab',
-  'egypt',
-  'levant',
-  'iraq',
-  'gulf',
-  'yemen',
-  'sudan',
-  'maghreb',
-] as const;
-
-export type FoodGroup = (typeof FOOD_GROUPS)[number];
-export type ArabRegion = (typeof ARAB_REGIONS)[number];
-
-const figure = z
-  .string()
-  // Three digits after a comma could be thousands, so they are refused.
-  .overwrite(text => plainDigits(text).replace(/٫|,(?=\d\d?$)/, '.'))
-  .regex(/^\d+(\.\d+)?(e[+-]?\d+)?$/i, {
-    error: ({input}) => `"${String(input)}" is not a number such as 12.5`,
-  })
-  .transform(Number);
-const weight = figure.pipe(z.number().positive('a weight must be above 0'));
-
-const split = (text: string, separator: string) =>
-  text
-    .split(separator)
-    .map(part => part.trim())
-    .filter(Boolean);
-
-/** Reads "slice 30 | loaf 400" and "rice 150 + butter 5". */
-const weighedList = (separator: string) =>
-  z
-    .string()
-    .transform(text =>
-      split(text, separator).map(part => {
-        const [key = '', ...grams] = part.split(' ');
-        return {key, grams: grams.join(' ')};
-      }),
-    )
-    .pipe(
-      z
-        .array(z.object({key: z.string(), grams: weight}))
-        .min(1, 'give at least one name with its grams'),
-    );
+export type {FoodGroup} from '@wellness/core';
 
 const source = z
   .string()
+  .overwrite(plainId)
   .regex(
     /^(\d+|[^=]+=[^=]+)$/,
     'give an fdcId, or a recipe such as "dry-rice 60 + butter 5 = 180"',
@@ -96,17 +39,8 @@ const source = z
     ]),
   );
 
-const name = z.string().max(LIMITS.nameLength);
-const namedSchema = z.object({
-  id: z
-    .string()
-    .regex(/^[a-z][a-z\d-]*$/, 'use lower-case letters, digits and hyphens'),
-  english: name.regex(/[a-z]/i, 'needs a name in Latin letters'),
-  arabic: name.regex(/\p{sc=Arabic}/u, 'needs a name in Arabic letters'),
-});
-
 const foodSchema = namedSchema.extend({
-  aliases: z.string().transform(text => split(text, '|')),
+  aliases: list,
   region: z
     .string()
     .transform(text => text.toLowerCase() || null)
@@ -117,7 +51,10 @@ const foodSchema = namedSchema.extend({
 });
 
 export const figuresSchema = z.object({
-  fdc_id: z.string().regex(/^\d+$/, 'must be a whole number'),
+  fdc_id: z
+    .string()
+    .overwrite(plainId)
+    .regex(/^\d+$/, 'must be a whole number'),
   kcal: figure.pipe(z.number().max(910)),
   protein_g: figure.pipe(z.number().max(100)),
   carbs_g: figure.pipe(z.number().max(100)),
@@ -148,11 +85,6 @@ export function readFoodRows(folder: string) {
 }
 
 export type FoodRow = ReturnType<typeof readFoodRows>[number];
-
-export function readUnits(folder: string) {
-  const rows = readTable(join(folder, 'units.csv'), namedSchema);
-  return keyedBy(rows, unit => unit.id);
-}
 
 /** USDA's figures per 100 g, by fdcId. */
 export function readFigures(folder: string): Map<string, Nutrients> {

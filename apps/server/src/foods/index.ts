@@ -3,16 +3,17 @@ import {Router, type Request} from 'express';
 import {z} from 'zod';
 import {HttpError} from '../http/errors';
 import {parseInput} from '../http/input';
-import {presentFood} from './catalogue';
-import {loadFoodIndex} from './search';
+import {openCatalogue} from './catalogue';
 import {createUsdaSearch, type UsdaOptions} from './usda/client';
 import {joinUsda, usdaQuery} from './usda/join';
-
-const CATALOGUE_RESULTS = 20;
 
 const searchSchema = z.object({
   query: z.string().trim(),
   locale: localeSchema.default('en'),
+  region: z
+    .string()
+    .regex(/^([a-z]{2})?$/i, 'give a two-letter country, such as EG')
+    .optional(),
 });
 
 interface FoodOptions extends UsdaOptions {
@@ -21,11 +22,11 @@ interface FoodOptions extends UsdaOptions {
 }
 
 export function foodRoutes(options: FoodOptions): Router {
-  const index = loadFoodIndex();
+  const catalogue = openCatalogue();
   const searchUsda = createUsdaSearch(options);
 
   return Router().get('/foods/search', async (request, response) => {
-    const {query, locale} = parseInput(searchSchema, request.query);
+    const {query, locale, region} = parseInput(searchSchema, request.query);
     if (query.length > LIMITS.queryLength) {
       throw new HttpError(
         400,
@@ -33,14 +34,18 @@ export function foodRoutes(options: FoodOptions): Router {
         `The limit for a query is ${LIMITS.queryLength} characters.`,
       );
     }
-    const found = index.search(query, CATALOGUE_RESULTS);
-    const english = searchUsda && usdaQuery(query, found[0]);
+    const {foods, plate, unknown} = catalogue
+      .finder({locale, region})
+      .search(query);
+    const english =
+      searchUsda && usdaQuery(query, foods[0] && catalogue.entry(foods[0].id));
     const usda = english
       ? await searchUsda(english, () => options.mayAskUsda(request))
       : [];
-    const ours = found.map(food => presentFood(food, locale));
     response.json({
-      foods: joinUsda(ours, usda ?? [], locale),
+      foods: joinUsda(foods, usda ?? [], locale),
+      plate,
+      unknown,
       usdaUnavailable: usda === null,
     } satisfies FoodSearchReply);
   });

@@ -1,4 +1,4 @@
-import {scaleNutrients, totalNutrients, type Nutrients} from '@wellness/core';
+import {recipePer100g, type Nutrients} from '@wellness/core';
 import type {FoodRow} from './foodRows';
 import {contentError} from './table';
 
@@ -24,14 +24,12 @@ export function per100gOf(
   if (within.includes(row)) {
     throw contentError(row, `the recipe "${row.id}" contains itself`);
   }
-  // Scaling by whole grams and dividing last keeps core's rounding out of the sum.
   const parts = source.parts.map(({key, grams}) => {
     const part = foods.get(key);
     if (!part) throw contentError(row, `no food has the id "${key}"`);
-    const nutrients = per100gOf(part, foods, figures, [...within, row]);
-    return scaleNutrients(nutrients, grams);
+    return {per100g: per100gOf(part, foods, figures, [...within, row]), grams};
   });
-  const cooked = scaleNutrients(totalNutrients(parts), 1 / source.cookedGrams);
+  const cooked = recipePer100g(parts, source.cookedGrams);
   if (cooked.proteinG + cooked.carbsG + cooked.fatG > MOST_MACROS_PER_100G) {
     throw contentError(
       row,

@@ -1,8 +1,8 @@
 import {readFileSync} from 'node:fs';
 import {parse} from 'csv-parse/sync';
-import type {z} from 'zod';
+import {z} from 'zod';
 
-interface Located {
+export interface Located {
   /** File and line, for error messages. */
   where: string;
 }
@@ -53,9 +53,12 @@ export function readTable<Shape extends z.ZodRawShape>(
 ): (z.output<typeof schema> & Located)[] {
   const [header = {cells: [], where: path}, ...lines] = readLines(path);
   const columns = header.cells.map(cell => cell.toLowerCase());
-  const unclear = Object.keys(schema.shape).filter(
-    field => columns.filter(column => column === field).length !== 1,
-  );
+  const unclear = Object.entries(schema.shape).flatMap(([field, cell]) => {
+    const count = columns.filter(column => column === field).length;
+    return count === 1 || (count === 0 && cell instanceof z.ZodOptional)
+      ? []
+      : field;
+  });
   if (unclear.length > 0) {
     throw contentError(
       header,

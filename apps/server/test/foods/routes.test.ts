@@ -59,7 +59,7 @@ test('without a key, answers from the catalogue alone', async () => {
 });
 
 test.each([
-  [`query=${'a'.repeat(101)}`, 'query_too_long', '100 characters'],
+  [`query=${'a'.repeat(301)}`, 'query_too_long', '300 characters'],
   ['locale=en', 'invalid_request', 'query'],
   ['query=a&query=b', 'invalid_request', 'query'],
   ['query=egg&locale=fr', 'invalid_request', 'locale'],

@@ -1,5 +1,13 @@
 export * from './amount';
+export * from './catalogueData';
 export * from './cooking';
+export type {CookingChoice, CookingOffer} from './cookingOffer';
 export * from './food';
+export * from './FoodCatalogue';
+export type * from './FoodFinder';
+export type {Enricher} from './homeCooking';
 export * from './names';
 export * from './nutrients';
+export * from './recipes';
+export * from './regions';
+export {amountWords, GRAMS, unitName} from './units';

@@ -37,3 +37,7 @@ export function nameKey(name: string): string {
   // A name may be nothing but an emoji.
   return plainWords(name).join(' ') || name.trim();
 }
+
+export function isArabic(text: string): boolean {
+  return /[ء-يٮ-ۓ\ufb50-\ufdff\ufe70-\ufefc]/.test(text);
+}

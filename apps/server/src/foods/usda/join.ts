@@ -1,6 +1,11 @@
-import type {Food, Locale, Portion} from '@wellness/core';
-import type {CatalogueFood} from '../catalogue';
-import {isArabic, plainWords} from '../matching/spelling';
+import {
+  isArabic,
+  plainWords,
+  type CatalogueFood,
+  type Food,
+  type Locale,
+  type Portion,
+} from '@wellness/core';
 
 const ARABIC_MEASURES = new Map([
   ['serving', 'حصة'],

@@ -1,7 +1,8 @@
 import {distance} from 'fastest-levenshtein';
 import {groupBy} from './groupBy';
 import {consonants, pronounce} from './sound';
-import {isArabic, isSlip, omissions, SHORTEST_MISSPELT, stem} from './spelling';
+import {isArabic} from '../names';
+import {isSlip, omissions, SHORTEST_MISSPELT, stem} from './spelling';
 
 /** Known words that a typed word may mean, each with a confidence up to 1. */
 type Readings = Map<string, number>;

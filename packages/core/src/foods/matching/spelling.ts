@@ -1,12 +1,6 @@
 import {distance} from 'fastest-levenshtein';
 
-export {plainWords} from '@wellness/core';
-
 export const SHORTEST_MISSPELT = 3;
-
-export function isArabic(text: string): boolean {
-  return /(?=\p{L})\p{sc=Arabic}/u.test(text);
-}
 
 export function withoutArticle(word: string): string {
   return word.replace(/^(و?ب?ال|لل)(?=..)/, '');

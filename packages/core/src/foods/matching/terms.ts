@@ -1,6 +1,6 @@
-import {z} from 'zod';
-import {readTable} from '../table';
-import {isArabic, plainWords, withoutArticle} from './spelling';
+import type {CatalogueData, WordRole} from '../catalogueData';
+import {isArabic} from '../names';
+import {withoutArticle} from './spelling';
 
 export interface Term {
   word: string;
@@ -14,15 +14,11 @@ export interface Term {
 
 const WEIGHT = {head: 1.25, other: 1, description: 0.45, accompaniment: 0.5};
 
-const wordsSchema = z.object({
-  role: z.enum(['synonyms', 'filler', 'description', 'link']),
-  words: z.string().transform(text => plainWords(text).map(withoutArticle)),
-});
-
-export function readWordLists(path: string) {
-  const rows = readTable(path, wordsSchema);
-  const listed = (role: z.output<typeof wordsSchema>['role']) =>
-    rows.filter(row => row.role === role).map(row => row.words);
+export function readWordLists(rows: CatalogueData['words']) {
+  const listed = (role: WordRole) =>
+    rows
+      .filter(row => row.role === role)
+      .map(row => row.words.map(withoutArticle));
   return {
     synonyms: listed('synonyms'),
     fillers: new Set(listed('filler').flat()),

@@ -1,9 +1,10 @@
-import {LIMITS, sum} from '@wellness/core';
-import type {CatalogueFood} from '../catalogue';
+import {LIMITS} from '../../limits';
+import {sum} from '../../numbers';
+import type {CatalogueFood} from '../catalogueData';
+import {plainWords} from '../names';
 import {groupBy} from './groupBy';
 import {Scoreboard, type MatchedTerm, type Use} from './Scoreboard';
 import {mendSpaces} from './spaces';
-import {plainWords} from './spelling';
 import {weighTerms, type Term, type WordLists} from './terms';
 import {Vocabulary} from './vocabulary';
 import {WholeNames} from './wholeNames';

@@ -1,0 +1,124 @@
+import type {Locale} from '../account';
+import type {Digits} from '../numbers';
+import type {
+  CatalogueData,
+  CatalogueFood,
+  Unit,
+  UnitWeight,
+} from './catalogueData';
+import {describeCooking, type CookingOffer} from './cookingOffer';
+import type {Food, Portion, WeighedFood} from './food';
+import {FoodFinder, type Searcher} from './FoodFinder';
+import {variationOf} from './homeCooking';
+import {householdPortions} from './household';
+import {FoodIndex} from './matching/FoodIndex';
+import {readWordLists} from './matching/terms';
+import {cuisineOf} from './regions';
+import {nameIn, unitOf} from './units';
+
+export class FoodCatalogue {
+  private readonly foods: Map<string, CatalogueFood>;
+  private readonly units: Map<string, Unit>;
+  private built?: FoodIndex;
+
+  constructor(private readonly data: CatalogueData) {
+    this.foods = new Map(data.foods.map(food => [food.id, food]));
+    this.units = new Map(data.units.map(unit => [unit.id, unit]));
+  }
+
+  /** Built for the first search: opening a saved meal needs none. */
+  get index(): FoodIndex {
+    return (this.built ??= new FoodIndex(
+      this.data.foods,
+      readWordLists(this.data.words),
+    ));
+  }
+
+  finder(searcher: Searcher): FoodFinder {
+    return new FoodFinder(this, searcher);
+  }
+
+  /** A food in both languages. */
+  entry(id: string): CatalogueFood | undefined {
+    return this.foods.get(id);
+  }
+
+  food(id: string, locale: Locale): Food | undefined {
+    const food = this.entry(id);
+    return food && this.present(food, locale);
+  }
+
+  present(food: CatalogueFood, locale: Locale): Food {
+    return {
+      id: food.id,
+      name: nameIn(food, locale),
+      fdcId: food.fdcId,
+      per100g: food.per100g,
+      portions: householdPortions(food).map(portion =>
+        this.namePortion(portion, locale),
+      ),
+    };
+  }
+
+  namePortion({unit, grams}: UnitWeight, locale: Locale): Portion {
+    return {
+      unit,
+      name: nameIn(this.units.get(unit) ?? unitOf(unit), locale),
+      grams,
+    };
+  }
+
+  /** What one of our recipes is made of. Undefined for any other food. */
+  ingredients(
+    id: string,
+    locale: Locale,
+  ): {parts: WeighedFood[]; cookedGrams: number} | undefined {
+    const food = this.entry(id);
+    return (
+      food?.recipe && {
+        cookedGrams: food.recipe.cookedGrams,
+        parts: this.partsOf(food).map(part => ({
+          ...this.present(part.food, locale),
+          grams: part.grams,
+        })),
+      }
+    );
+  }
+
+  /** Spoons are counted in `servingGrams`: the amount of a dish that was eaten, or one glass of a drink. */
+  cookingChoices(
+    id: string,
+    locale: Locale,
+    digits: Digits,
+    servingGrams?: number,
+  ): CookingOffer | undefined {
+    const food = this.entry(id);
+    const variation = food && this.variation(food, servingGrams);
+    return (
+      variation &&
+      describeCooking(food, this.partsOf(food), variation, locale, digits)
+    );
+  }
+
+  variation(food: CatalogueFood, servingGrams?: number) {
+    return variationOf(food, servingGrams || food.portions[0]!.grams, id =>
+      this.foods.get(id)!,
+    );
+  }
+
+  /** Whether a dish belongs to the cooking of a two-letter country. */
+  isLocal(id: string, country: string): boolean {
+    const region = this.entry(id)?.region;
+    const cuisine = cuisineOf(country);
+    return (
+      cuisine !== undefined && (region === cuisine || region === 'pan-arab')
+    );
+  }
+
+  private partsOf({recipe}: CatalogueFood) {
+    return (recipe?.parts ?? []).map(({id, grams}) => ({
+      food: this.foods.get(id)!,
+      grams,
+    }));
+  }
+}
