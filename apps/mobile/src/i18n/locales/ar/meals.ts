@@ -140,7 +140,12 @@ export const meals = {
   },
   amount: {
     title: 'كم كانت الكمية؟',
-    count: 'عدد الحصص',
+    count: 'العدد',
+    units: 'الوحدة',
+    type: 'لكتابة الكمية',
+    less: 'أقل',
+    lessOf: 'إنقاص {{name}}',
+    moreOf: 'زيادة {{name}}',
     measures: 'الحصة',
     // A middle dot would be read as the Arabic zero.
     measure: '{{name}} ({{grams}}\u00a0غ)',
@@ -152,7 +157,18 @@ export const meals = {
     half: 'نصف',
     oneAndAHalf: 'واحد ونصف',
     fewer: 'إنقاص حصة',
-    more: 'زيادة حصة',
+    more: 'أكثر',
+  },
+  label: {
+    per: 'الأرقام محسوبة',
+    bases: {'100g': 'لكل مئة غ أو مل', serving: 'لكل حصة'},
+    servingGrams: {
+      '100g': 'حجم الحصة إن ذُكر (غ أو مل)',
+      serving: 'حجم الحصة (غ أو مل)',
+    },
+    energy: {kcal: 'الطاقة (سعرة)', kJ: 'الطاقة (كيلوجول)'},
+    energyUnit: 'وحدة الطاقة',
+    units: {kcal: 'سعرة', kJ: 'كيلوجول'},
   },
   plate: {
     title: 'في الطبق',

@@ -146,7 +146,12 @@ export const meals = {
   },
   amount: {
     title: 'How much did you eat?',
-    count: 'Number of portions',
+    count: 'How many',
+    units: 'Unit',
+    type: 'Lets you type the amount',
+    less: 'Less',
+    lessOf: 'Less {{name}}',
+    moreOf: 'More {{name}}',
     measures: 'Portion',
     measure: '{{name}} · {{grams}}\u00a0g',
     only: 'One portion: {{measure}}',
@@ -157,7 +162,18 @@ export const meals = {
     half: '½',
     oneAndAHalf: '1½',
     fewer: 'One portion fewer',
-    more: 'One portion more',
+    more: 'More',
+  },
+  label: {
+    per: 'The figures are',
+    bases: {'100g': 'Per 100 g or ml', serving: 'Per serving'},
+    servingGrams: {
+      '100g': 'Serving size, if it gives one (g or ml)',
+      serving: 'Serving size (g or ml)',
+    },
+    energy: {kcal: 'Energy (kcal)', kJ: 'Energy (kJ)'},
+    energyUnit: 'Unit of energy',
+    units: {kcal: 'kcal', kJ: 'kJ'},
   },
   plate: {
     title: 'On the plate',
