@@ -1,35 +1,48 @@
 import {
-  distinctFavourites,
-  servingKey,
   servingSchema,
+  starsOn,
   type Serving,
+  type Starred,
 } from '@wellness/core';
+import {useMemo} from 'react';
 import {v4 as uuid} from 'uuid';
-import {diary} from '#/diary';
 import {i18n} from '#/i18n';
 import {showToast} from '#/lib/toast';
-import {save, useRecords} from './diary';
+import {removeWithUndo, save, useRecords} from './diary';
 
-export const useFavourites = () => distinctFavourites(useRecords('favourite'));
-
-function removalsOf(serving: Serving) {
-  return (diary.view.undated.favourite ?? [])
-    .filter(record => servingKey(record) === servingKey(serving))
-    .map(record => ({kind: 'favourite', record, deleted: true}) as const);
+export function useStars(): Starred[] {
+  const foods = useRecords('favourite');
+  const plates = useRecords('favouritePlate');
+  return useMemo(() => [...foods, ...plates], [foods, plates]);
 }
 
-/** A food has one favourite portion: this one replaces any other. */
-export async function addFavourite(serving: Serving): Promise<void> {
-  const record = {...servingSchema.parse(serving), id: uuid()};
-  if (await save(...removalsOf(serving), {kind: 'favourite', record}))
-    showToast(i18n.t('mealList:favourites.added'));
+async function addStar(eaten: readonly Serving[]): Promise<void> {
+  const id = uuid();
+  const servings = eaten.map(serving => servingSchema.parse(serving));
+  const saved = await save(
+    servings.length > 1
+      ? {kind: 'favouritePlate', record: {id, servings}}
+      : {kind: 'favourite', record: {id, ...servings[0]!}},
+  );
+  if (saved) showToast(i18n.t('mealList:favourites.added'));
 }
 
-export async function removeFavourite(serving: Serving): Promise<void> {
-  if (await save(...removalsOf(serving))) {
-    showToast(i18n.t('mealList:favourites.removed', {name: serving.name}), {
-      label: i18n.t('undo'),
-      onPress: () => addFavourite(serving),
-    });
-  }
+const removeStars = (name: string, stars: readonly Starred[]) =>
+  removeWithUndo(
+    i18n.t('mealList:favourites.removed', {name}),
+    ...stars.map(record =>
+      'servings' in record
+        ? {kind: 'favouritePlate' as const, record}
+        : {kind: 'favourite' as const, record},
+    ),
+  );
+
+/** Whether a food or a plate is a favourite at this very portion. */
+export function useStar(name: string, servings: readonly Serving[]) {
+  const stars = starsOn(servings, useStars());
+  const starred = stars.length > 0;
+  return {
+    starred,
+    toggle: () => (starred ? removeStars(name, stars) : addStar(servings)),
+  };
 }

@@ -1,66 +1,69 @@
 import {
-  servingSchema,
+  addDays,
+  monthOf,
   type Day,
+  type Draft,
   type Meal,
   type MealType,
-  type Serving,
+  type QuickMeal,
 } from '@wellness/core';
-import {v4 as uuid} from 'uuid';
+import {useMemo} from 'react';
+import {diary} from '#/diary';
+import {plateDrafts, type PlateEdit} from '#/diary/plates';
 import {i18n} from '#/i18n';
-import {removeWithUndo, save} from './diary';
+import {showToast} from '#/lib/toast';
+import {removeWithUndo, save, useDayLogs} from './diary';
+import {useToday} from './today';
 
-export type MealDraft = Omit<Meal, 'updatedAt'>;
+const RECENT_DAYS = 60;
 
-/** New records, stamped a millisecond apart so that they keep their order. */
-export function newMeals(
-  servings: readonly Serving[],
-  date: Day,
-  mealType: MealType,
-): MealDraft[] {
-  const now = Date.now();
-  return servings.map((serving, index) => ({
-    ...servingSchema.parse(serving),
-    id: uuid(),
-    date,
-    mealType,
-    createdAt: new Date(now + index).toISOString(),
-  }));
+/** The latest first. Empty until their months have been read. */
+export function useRecentMeals(): Meal[] {
+  const today = useToday();
+  const logs = useDayLogs(addDays(today, -RECENT_DAYS), today);
+  return useMemo(() => logs?.flatMap(log => log.meals).reverse() ?? [], [logs]);
 }
 
-/** Saving an id again edits that meal. A meal's date never changes. */
-export function saveMeals(meals: readonly MealDraft[]): Promise<boolean> {
-  return save(...meals.map(record => ({kind: 'meal' as const, record})));
+const mealsOn = (day: Day) => diary.view.logs[monthOf(day)]?.[day]?.meals ?? [];
+
+function draftsFor(edit: PlateEdit): Draft[] {
+  const [first] = edit.opened;
+  return plateDrafts(edit, first ? mealsOn(first.date) : [], new Date());
 }
 
-/** Saves each serving as a meal. The first takes the place of `replaced`, if one is being edited. */
-export function savePlate(
-  servings: readonly Serving[],
-  date: Day,
+/** Saves a new, edited or moved plate, writing only what changed. */
+export const savePlate = (edit: PlateEdit) => save(...draftsFor(edit));
+
+export function movePlate(
+  plate: readonly Meal[],
+  day: Day,
   mealType: MealType,
-  replaced?: Meal,
 ): Promise<boolean> {
-  const kept = replaced && {id: replaced.id, createdAt: replaced.createdAt};
-  return save(
-    ...newMeals(servings, date, mealType).map((meal, index) =>
-      index === 0
-        ? {kind: 'meal' as const, record: {...meal, ...kept}, from: replaced}
-        : {kind: 'meal' as const, record: meal},
-    ),
-  );
+  const foods = plate.map(meal => ({serving: meal, replaces: meal}));
+  return savePlate({foods, day, mealType, opened: plate});
 }
 
-export function removeMeals(meals: readonly MealDraft[]): Promise<boolean> {
-  return save(
-    ...meals.map(record => ({
-      kind: 'meal' as const,
-      record,
-      deleted: true as const,
-    })),
-  );
+/** Logs the servings as a new plate, with no form, and offers Undo under `message`. */
+export async function logAgain(
+  message: string,
+  {servings, mealType}: QuickMeal,
+  day: Day,
+): Promise<boolean> {
+  const foods = servings.map(serving => ({serving}));
+  const drafts = draftsFor({foods, day, mealType, opened: []});
+  const saved = await save(...drafts);
+  if (saved) {
+    showToast(message, {
+      label: i18n.t('undo'),
+      onPress: () =>
+        save(...drafts.map(draft => ({...draft, deleted: true as const}))),
+    });
+  }
+  return saved;
 }
 
-export const removeMealWithUndo = (meal: Meal) =>
-  removeWithUndo(i18n.t('mealList:removed', {name: meal.name}), {
-    kind: 'meal',
-    record: meal,
-  });
+export const removePlate = (name: string, plate: readonly Meal[]) =>
+  removeWithUndo(
+    i18n.t('mealList:removed', {name}),
+    ...plate.map(record => ({kind: 'meal' as const, record})),
+  );

@@ -1,26 +1,40 @@
-import {plainDigits} from '../numbers';
-import type {Favourite, Serving} from '../records';
+import type {Favourite, FavouritePlate, Serving} from '../records';
+import {identifyAmong, type Identify} from './identity';
 
-/** The same for names that differ only in case, spacing, vowel marks or common Arabic spellings. */
-export function servingKey({name}: Pick<Serving, 'name'>): string {
-  return plainDigits(name)
-    .toLowerCase()
-    .replace(/[\u064b-\u0652\u0640]/g, '')
-    .replace(/[أإآ]/g, 'ا')
-    .replace(/ى/g, 'ي')
-    .replace(/ة/g, 'ه')
-    .replace(/\s+/g, ' ')
-    .trim();
+/** A starred food or plate. */
+export type Starred = Favourite | FavouritePlate;
+
+export const starredServings = (starred: Starred): Serving[] =>
+  'servings' in starred ? starred.servings : [starred];
+
+const portionsKey = (servings: readonly Serving[], identify: Identify) =>
+  servings
+    .map(serving => [identify(serving), serving.grams, serving.kcal].join())
+    .sort()
+    .join('\n');
+
+/** The stars on these very foods at these very portions. Another portion is another favourite. */
+export function starsOn(
+  servings: readonly Serving[],
+  stars: readonly Starred[],
+): Starred[] {
+  return stars.filter(star => {
+    const starred = starredServings(star);
+    if (!starred.some(({kcal}) => kcal === servings[0]?.kcal)) return false;
+    const identify = identifyAmong([...servings, ...starred]);
+    return portionsKey(starred, identify) === portionsKey(servings, identify);
+  });
 }
 
-/** One of each food, as last saved: two phones may have starred the same one. */
-export function distinctFavourites(
-  favourites: readonly Favourite[],
-): Favourite[] {
-  const oldestFirst = [...favourites].sort(
-    (a, b) => Date.parse(a.updatedAt) - Date.parse(b.updatedAt),
-  );
+/** The latest first, and each once: two phones may have starred the same thing. */
+export function distinctFavourites(stars: readonly Starred[]): Serving[][] {
+  const identify = identifyAmong(stars.flatMap(starredServings));
+  const oldestFirst = [...stars]
+    .sort((a, b) => Date.parse(a.updatedAt) - Date.parse(b.updatedAt))
+    .map(starredServings);
   return [
-    ...new Map(oldestFirst.map(one => [servingKey(one), one])).values(),
+    ...new Map(
+      oldestFirst.map(servings => [portionsKey(servings, identify), servings]),
+    ).values(),
   ].reverse();
 }

@@ -3,13 +3,13 @@ import type {DayLog} from '../diary';
 import {sum} from '../numbers';
 import {
   MEAL_TYPES,
-  type Favourite,
   type Meal,
   type MealType,
   type Serving,
 } from '../records';
 import {hoursApart} from '../routine/fasting';
-import {distinctFavourites, servingKey} from './favourites';
+import {distinctFavourites, type Starred} from './favourites';
+import {identifyAmong, type Identify} from './identity';
 
 export const USUAL_MEAL_DAYS = 28;
 const USUAL_MEALS_SHOWN = 4;
@@ -31,11 +31,14 @@ interface Occasion {
   hour: number | null;
 }
 
+const foodsKey = (servings: readonly Serving[], identify: Identify) =>
+  servings.map(identify).sort().join('\n');
+
 /** Each food's meals, oldest first. */
-function historyByFood(logs: readonly DayLog[]): Map<string, Meal[]> {
+function historyByFood(meals: readonly Meal[], identify: Identify): Map<string, Meal[]> {
   const history = new Map<string, Meal[]>();
-  for (const meal of logs.flatMap(log => log.meals)) {
-    const key = servingKey(meal);
+  for (const meal of meals) {
+    const key = identify(meal);
     history.set(key, [...(history.get(key) ?? []), meal]);
   }
   return history;
@@ -65,21 +68,24 @@ function mealTypeFor(
     : mealType;
 }
 
-/** Yesterday's meals that this day does not have yet, this hour's first. */
-function repeatsOf(logs: readonly DayLog[], occasion: Occasion): QuickMeal[] {
+/** What yesterday's meals had that this day's do not have yet, this hour's first. */
+function repeatsOf(
+  logs: readonly DayLog[],
+  occasion: Occasion,
+  identify: Identify,
+): QuickMeal[] {
   const eatenOn = (day: Day, mealType: MealType) =>
     logs
       .find(log => log.day === day)
       ?.meals.filter(meal => meal.mealType === mealType) ?? [];
-  return [...new Set([occasion.mealType, ...MEAL_TYPES])]
-    .map(mealType => ({
-      mealType,
-      servings: eatenOn(addDays(occasion.day, -1), mealType),
-    }))
-    .filter(({mealType, servings}) => {
-      const already = eatenOn(occasion.day, mealType).map(servingKey);
-      return servings.some(serving => !already.includes(servingKey(serving)));
-    });
+  return [...new Set([occasion.mealType, ...MEAL_TYPES])].flatMap(mealType => {
+    const servings = eatenOn(addDays(occasion.day, -1), mealType);
+    for (const key of eatenOn(occasion.day, mealType).map(identify)) {
+      const place = servings.findIndex(serving => identify(serving) === key);
+      if (place >= 0) servings.splice(place, 1);
+    }
+    return servings.length > 0 ? {mealType, servings} : [];
+  });
 }
 
 /**
@@ -89,11 +95,12 @@ function repeatsOf(logs: readonly DayLog[], occasion: Occasion): QuickMeal[] {
 function usualPlate(
   logs: readonly DayLog[],
   {day, mealType}: Occasion,
+  identify: Identify,
 ): QuickMeal[] {
   const plates = new Map<string, {servings: Meal[]; times: number}>();
   for (const log of logs) {
     const servings = log.meals.filter(meal => meal.mealType === mealType);
-    const key = servings.map(servingKey).sort().join('\n');
+    const key = foodsKey(servings, identify);
     plates.set(key, {servings, times: (plates.get(key)?.times ?? 0) + 1});
   }
   const [commonest] = [...plates.values()]
@@ -112,11 +119,14 @@ function usualPlate(
 /** From the logs of the last few weeks, oldest first and ending on the occasion's day. */
 export function quickMeals(
   logs: readonly DayLog[],
-  favourites: readonly Favourite[],
+  stars: readonly Starred[],
   occasion: Occasion,
 ): Record<'yesterday' | 'usual' | 'favourites', QuickMeal[]> {
-  const history = historyByFood(logs);
-  const ranked = (foods: {eaten: Meal[]; saved?: Serving}[]) =>
+  const meals = logs.flatMap(log => log.meals);
+  const favourites = distinctFavourites(stars);
+  const identify = identifyAmong([...meals, ...favourites.flat()]);
+  const history = historyByFood(meals, identify);
+  const ranked = (foods: {eaten: Meal[]; saved?: Serving[]}[]) =>
     foods
       .map(food => ({
         ...food,
@@ -125,31 +135,26 @@ export function quickMeals(
       .sort((a, b) => b.weight - a.weight)
       .map(({eaten, saved}) => {
         const mealType = mealTypeFor(eaten, occasion);
-        const portion =
-          saved ??
-          eaten.findLast(meal => meal.mealType === mealType) ??
-          eaten.at(-1)!;
-        return {servings: [portion], mealType};
+        const servings = saved ?? [
+          eaten.findLast(meal => meal.mealType === mealType) ?? eaten.at(-1)!,
+        ];
+        return {servings, mealType};
       });
-  const starred = new Set(favourites.map(servingKey));
+  const starred = new Set(favourites.map(saved => foodsKey(saved, identify)));
   const usualFoods = ranked(
-    [...history]
-      .filter(
-        ([key, eaten]) =>
-          eaten.length >= TIMES_TO_BE_USUAL && !starred.has(key),
-      )
-      .map(([, eaten]) => ({eaten})),
+    [...history.values()]
+      .filter(eaten => eaten.length >= TIMES_TO_BE_USUAL)
+      .map(eaten => ({eaten})),
   );
   return {
-    yesterday: repeatsOf(logs, occasion),
-    usual: [...usualPlate(logs, occasion), ...usualFoods].slice(
-      0,
-      USUAL_MEALS_SHOWN,
-    ),
+    yesterday: repeatsOf(logs, occasion, identify),
+    usual: [...usualPlate(logs, occasion, identify), ...usualFoods]
+      .filter(({servings}) => !starred.has(foodsKey(servings, identify)))
+      .slice(0, USUAL_MEALS_SHOWN),
     favourites: ranked(
-      distinctFavourites(favourites).map(saved => ({
+      favourites.map(saved => ({
         saved,
-        eaten: history.get(servingKey(saved)) ?? [],
+        eaten: history.get(identify(saved[0]!)) ?? [],
       })),
     ),
   };

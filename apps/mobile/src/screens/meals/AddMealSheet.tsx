@@ -94,7 +94,7 @@ export function AddMealSheet({day, open, onClose}: Props) {
     <>
       <Sheet {...turnOf('ways')} title={t('sheet.title')} onClose={onClose}>
         <OtherDayNote day={day} />
-        <QuickMeals day={day} onLogged={onClose} />
+        <QuickMeals day={day} onPicked={onClose} />
         <Ways onChoose={begin} onNeedConsent={() => setStep('consent')} />
       </Sheet>
       <PhotoConsentDialog

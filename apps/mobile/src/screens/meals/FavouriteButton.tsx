@@ -1,31 +1,28 @@
-import {servingKey, servingSchema, type Serving} from '@wellness/core';
+import {MOST_FOODS, servingSchema, type Serving} from '@wellness/core';
 import Star from 'lucide-react-native/icons/star';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '#/components';
-import {addFavourite, removeFavourite, useFavourites} from '#/hooks/favourites';
+import {useStar} from '#/hooks/favourites';
+import {useFormats} from '#/hooks/language';
 
-/** Filled when this food is a favourite at this very portion. */
-export function FavouriteButton({serving}: {serving: Serving}) {
+const canBeStarred = (servings: readonly Serving[]) =>
+  servings.length <= MOST_FOODS &&
+  servings.every(serving => servingSchema.safeParse(serving).success);
+
+/** Stars one food, or a whole plate. */
+export function FavouriteButton({servings}: {servings: readonly Serving[]}) {
   const {t} = useTranslation('mealList');
-  const starred = useFavourites().some(
-    favourite =>
-      favourite.kcal === serving.kcal &&
-      favourite.grams === serving.grams &&
-      servingKey(favourite) === servingKey(serving),
-  );
+  const name = useFormats().list(servings.map(serving => serving.name));
+  const {starred, toggle} = useStar(name, servings);
   return (
     <IconButton
       testID="favourite"
       variant={starred ? 'plain' : 'quiet'}
       icon={Star}
       filled={starred}
-      disabled={!servingSchema.safeParse(serving).success}
-      label={t(starred ? 'favourites.remove' : 'favourites.add', {
-        name: serving.name,
-      })}
-      onPress={() =>
-        starred ? removeFavourite(serving) : addFavourite(serving)
-      }
+      disabled={!canBeStarred(servings)}
+      label={t(starred ? 'favourites.remove' : 'favourites.add', {name})}
+      onPress={toggle}
     />
   );
 }

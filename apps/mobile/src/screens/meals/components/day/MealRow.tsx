@@ -5,13 +5,13 @@ import {View} from 'react-native';
 import {Pressable} from 'react-native-gesture-handler';
 import {IconButton, SwipeToDelete, Text, unlessDoubleTap} from '#/components';
 import {useFormats} from '#/hooks/language';
-import {removeMealWithUndo} from '#/hooks/meals';
+import {removePlate} from '#/hooks/meals';
 import {FavouriteButton} from '../../FavouriteButton';
 
 export function MealRow({meal, onEdit}: {meal: Meal; onEdit: () => void}) {
   const {t} = useTranslation(['mealList', 'common']);
   const formats = useFormats();
-  const remove = () => removeMealWithUndo(meal);
+  const remove = () => removePlate(meal.name, [meal]);
   const amounts = [
     t('common:units.kcal', {value: meal.kcal}),
     ...(meal.grams ? [t('common:units.g', {value: meal.grams})] : []),
@@ -32,7 +32,7 @@ export function MealRow({meal, onEdit}: {meal: Meal; onEdit: () => void}) {
             </Text>
           </View>
         </Pressable>
-        <FavouriteButton serving={meal} />
+        <FavouriteButton servings={[meal]} />
         <IconButton
           variant="quiet"
           icon={Trash}

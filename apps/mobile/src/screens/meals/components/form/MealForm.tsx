@@ -72,8 +72,12 @@ export function MealForm({title, day, start, photo, unsure, editing}: Props) {
   const unfinished = entries.find(entry => !entry.serving);
   async function save() {
     if (!unfinished) {
-      const servings = entries.map(entry => entry.serving!);
-      return savePlate(servings, day, mealType, editing);
+      const opened = editing ? [editing] : [];
+      const foods = entries.map((entry, place) => ({
+        serving: entry.serving!,
+        replaces: opened[place],
+      }));
+      return savePlate({foods, day, mealType, opened});
     }
     setRefused(true);
     plate.open(unfinished.place);
@@ -87,7 +91,7 @@ export function MealForm({title, day, start, photo, unsure, editing}: Props) {
     <Screen
       title={title}
       headerEnd={
-        current.serving && <FavouriteButton serving={current.serving} />
+        current.serving && <FavouriteButton servings={[current.serving]} />
       }
       footer={
         <>

@@ -4,17 +4,18 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button, Heading, useLook} from '#/components';
 import {useMealTypeLabel} from '#/hooks/fasting';
-import {useQuickMeals} from '#/hooks/quickMeals';
+import {useQuickLog, useQuickMeals} from '#/hooks/quickMeals';
 import {useToday} from '#/hooks/today';
 import {QuickMealTile} from './QuickMealTile';
 
 const GROUPS = ['usual', 'favourites', 'yesterday'] as const;
 
-export function QuickMeals({day, onLogged}: {day: Day; onLogged: () => void}) {
+export function QuickMeals({day, onPicked}: {day: Day; onPicked: () => void}) {
   const {t} = useTranslation('mealList');
   const isToday = day === useToday();
   const labelOf = useMealTypeLabel(day);
-  const {offers, picked, log} = useQuickMeals(day, onLogged);
+  const offers = useQuickMeals(day);
+  const log = useQuickLog(day);
   const [showingAll, setShowingAll] = useState(false);
   // Two rows each, so that the sheet's three options stay near. Large text fits one tile in a row.
   const twoRows = useLook().textScale > 1.15 ? 2 : 4;
@@ -35,8 +36,10 @@ export function QuickMeals({day, onLogged}: {day: Day; onLogged: () => void}) {
                 testID={`quick-${group}`}
                 meal={meal}
                 title={whole ? labelOf(meal.mealType) : undefined}
-                picked={meal === picked}
-                onPress={() => log(meal)}
+                onPress={() => {
+onPicked();
+void log(meal);
+}}
               />
             ))}
           </View>
