@@ -1,12 +1,7 @@
 import {addDays, daysBetween, type Day} from '../days';
 import type {DayLog} from '../diary';
 import {sum} from '../numbers';
-import {
-  MEAL_TYPES,
-  type Meal,
-  type MealType,
-  type Serving,
-} from '../records';
+import {MEAL_TYPES, type Meal, type MealType, type Serving} from '../records';
 import {hoursApart} from '../routine/fasting';
 import {distinctFavourites, type Starred} from './favourites';
 import {identifyAmong, type Identify} from './identity';
@@ -35,7 +30,10 @@ const foodsKey = (servings: readonly Serving[], identify: Identify) =>
   servings.map(identify).sort().join('\n');
 
 /** Each food's meals, oldest first. */
-function historyByFood(meals: readonly Meal[], identify: Identify): Map<string, Meal[]> {
+function historyByFood(
+  meals: readonly Meal[],
+  identify: Identify,
+): Map<string, Meal[]> {
   const history = new Map<string, Meal[]>();
   for (const meal of meals) {
     const key = identify(meal);

@@ -1,11 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {Button, Card, Choices, Row, RowGroup, Screen, Text} from '#/components';
+import {Button, Card, Choices, Screen, Text} from '#/components';
 import {useRecords} from '#/hooks/diary';
-import {useFavourites} from '#/hooks/favourites';
 import {showToast} from '#/hooks/feedback';
 import {bringBack, savePace, usePace} from '#/hooks/routine';
-import {usePortionWords} from '#/screens/meals/usePortionWords';
-import {FavouriteButton} from '#/screens/meals/FavouriteButton';
 import {WorkoutWeekCard} from '#/screens/workouts/WorkoutWeekCard';
 
 const PACES = ['starting', 'routine'] as const;
@@ -41,36 +38,12 @@ function GuidanceSettings() {
   );
 }
 
-function Favourites() {
-  const {t} = useTranslation('routine');
-  const favourites = useFavourites();
-  const portionOf = usePortionWords();
-  return (
-    <RowGroup title={t('quick.favourites', {ns: 'mealList'})}>
-      {favourites.length === 0 && (
-        <Text variant="label" tone="quiet" className="pb-2">
-          {t('favourites.empty', {ns: 'mealList'})}
-        </Text>
-      )}
-      {favourites.map(favourite => (
-        <Row
-          key={favourite.id}
-          label={favourite.name}
-          detail={portionOf([favourite])}>
-          <FavouriteButton serving={favourite} />
-        </Row>
-      ))}
-    </RowGroup>
-  );
-}
-
 export function RoutineScreen() {
   const {t} = useTranslation('profile');
   return (
     <Screen title={t('routine')}>
       <GuidanceSettings />
       <WorkoutWeekCard />
-      <Favourites />
     </Screen>
   );
 }

@@ -34,10 +34,7 @@ export function QuickMealTile({meal, title, onPress, testID}: Props) {
           {portion}
         </Text>
       </View>
-      <Icon
-        of={Plus}
-        size={18}
-      />
+      <Icon of={Plus} size={18} />
     </Touchable>
   );
 }

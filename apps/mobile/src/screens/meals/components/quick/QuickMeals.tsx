@@ -37,9 +37,9 @@ export function QuickMeals({day, onPicked}: {day: Day; onPicked: () => void}) {
                 meal={meal}
                 title={whole ? labelOf(meal.mealType) : undefined}
                 onPress={() => {
-onPicked();
-void log(meal);
-}}
+                  onPicked();
+                  void log(meal);
+                }}
               />
             ))}
           </View>
