@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {localMoment, quickMeals} from '../../src';
+import {localMoment, quickMeals, starsOn} from '../../src';
 import {ago, logOf, span, TODAY} from '../routine/diaries';
 
 const TIMES = {
@@ -101,7 +101,7 @@ test('yesterday’s meals come whole, this hour’s first, until they have been 
 test('a favourite starred on two phones shows once, at its saved portion, and not again as usual', () => {
   const starred = [
     {name: 'Rice', grams: 250, updatedAt: ago(1)},
-    {name: 'rice', grams: 180, updatedAt: ago(6)},
+    {name: 'rice', grams: 250, updatedAt: ago(6)},
   ];
   const {favourites, usual} = offers(HABITUAL, 'lunch', 13, starred);
   expect(favourites).toEqual(['lunch: Rice 250']);
@@ -117,4 +117,59 @@ test('foods usually eaten together are one usual meal, unless "same as yesterday
     ).usual[0];
   expect(firstUsual([5, 3])).toBe('breakfast: egg 100, bread 100');
   expect(firstUsual([5, 1])).toBe('breakfast: egg 100');
+});
+
+test('"same as yesterday" adds only what today’s meal lacks', () => {
+  const meals = [
+    eat('ful', 'breakfast', [1, 0]),
+    eat('bread', 'breakfast', [1]),
+    eat('tea', 'breakfast', [1, 1, 0]),
+  ];
+  expect(offers(meals, 'breakfast', 8).yesterday).toEqual([
+    'breakfast: bread 100, tea 100',
+  ]);
+});
+
+const being = (food: object, meals: object[]) =>
+  meals.map(meal => ({...meal, ...food}));
+
+test.each([
+  ['its id', {foodId: 'ful'}, {foodId: 'ful'}],
+  ['USDA’s id, as the first release saved it', {fdcId: 7}, {fdcId: 7}],
+  ['USDA’s id and then its own', {fdcId: 7}, {fdcId: 7, foodId: 'ful'}],
+])('a food logged in two languages is one food, by %s', (_, first, second) => {
+  const meals = [
+    being(first, eat('Ful', 'lunch', [3])),
+    being(second, eat('فول', 'lunch', [2])),
+  ];
+  expect(offers(meals, 'lunch', 13).usual).toEqual(['lunch: فول 100']);
+});
+
+test('a favourite with no food id is the food of that name, in either language', () => {
+  const meals = [
+    being({foodId: 'ful'}, eat('Ful', 'lunch', [5])),
+    being({foodId: 'ful'}, eat('فول', 'lunch', [3, 2])),
+  ];
+  const starred = [{name: 'Ful', grams: 230, updatedAt: ago(40)}];
+  expect(offers(meals, 'lunch', 13, starred)).toMatchObject({
+    favourites: ['lunch: Ful 230'],
+    usual: [],
+  });
+});
+
+test('two portions of a food, and a plate that holds it, are three favourites', () => {
+  const rice = {name: 'Rice', foodId: 'rice', grams: 180, kcal: 230};
+  const fish = {name: 'Fish', foodId: 'fish', grams: 150, kcal: 190};
+  const stars: any[] = [
+    {...rice, updatedAt: ago(3)},
+    {...rice, grams: 360, kcal: 460, updatedAt: ago(2)},
+    {servings: [rice, fish], updatedAt: ago(1)},
+  ];
+  expect(offers([], 'lunch', 13, stars).favourites).toEqual([
+    'lunch: Rice 180, Fish 150',
+    'lunch: Rice 360',
+    'lunch: Rice 180',
+  ]);
+  expect(starsOn([{...rice, name: 'أرز'} as any], stars)).toEqual([stars[0]]);
+  expect(starsOn([fish, rice] as any, stars)).toEqual([stars[2]]);
 });
