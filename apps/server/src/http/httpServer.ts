@@ -1,5 +1,5 @@
 import {createServer, type RequestListener, type Server} from 'node:http';
-import {BODY_TIMING} from './BodyBudget';
+import {BODY_TIMING} from './BodyReader';
 
 // Longer than a load balancer's usual minute, so that it is the one to hang up.
 const KEEP_ALIVE_MS = 65_000;

@@ -2,7 +2,7 @@ import {request} from 'node:http';
 import {once} from 'node:events';
 import {gzipSync} from 'node:zlib';
 import {expect, onTestFinished, test} from 'vitest';
-import {BODY_TIMING} from '../../src/http/BodyBudget';
+import {BODY_TIMING} from '../../src/http/BodyReader';
 import {outcome} from '../client';
 import {stallBody} from '../stalledBody';
 import {serverForFile} from './servers';
