@@ -1,5 +1,6 @@
 import {extname, resolve} from 'node:path';
 import type {Disclosure, Locale, MealEstimate} from '@wellness/core';
+import type {HttpError} from '../http/errors';
 import type {Analyser} from './analyser';
 import {disclose} from './disclosure';
 import {presentReading} from './estimate';

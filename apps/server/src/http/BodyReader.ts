@@ -24,7 +24,8 @@ interface Body {
   hangUp?: (error: HttpError) => void;
 }
 
-const invalid = (message: string) => new HttpError(400, 'invalid_request', message);
+const invalid = (message: string) =>
+  new HttpError(400, 'invalid_request', message);
 
 const tooSlow = () =>
   new HttpError(
@@ -52,7 +53,8 @@ export class BodyReader {
   constructor(private readonly kind: BodyKind) {}
 
   async read(request: Request): Promise<Buffer> {
-    const {'content-length': length, 'content-encoding': encoding} = request.headers;
+    const {'content-length': length, 'content-encoding': encoding} =
+      request.headers;
     if (Number(length) > this.kind.mostBytes) throw this.tooLarge();
     if (encoding && encoding !== 'identity')
       throw invalid('Send the body without a Content-Encoding.');
@@ -99,7 +101,11 @@ export class BodyReader {
 
   private tooLarge(): HttpError {
     const {tooLargeCode, what, mostBytes} = this.kind;
-    return new HttpError(413, tooLargeCode, `The limit for ${what} is ${mostBytes / MB} MB.`);
+    return new HttpError(
+      413,
+      tooLargeCode,
+      `The limit for ${what} is ${mostBytes / MB} MB.`,
+    );
   }
 
   private count(request: Request, body: Body, bytes: number): void {
@@ -107,7 +113,8 @@ export class BodyReader {
     if (body.heldBytes <= UNCOUNTED_BYTES) return;
     if (this.counted.has(body)) this.heldBytes += bytes;
     else this.holdUntilAnswered(request, body);
-    while (this.heldBytes > this.kind.bytesInFlight) this.costliest().hangUp!(noRoom());
+    while (this.heldBytes > this.kind.bytesInFlight)
+      this.costliest().hangUp!(noRoom());
   }
 
   private holdUntilAnswered({socket, res}: Request, body: Body): void {

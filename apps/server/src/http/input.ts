@@ -37,7 +37,11 @@ function parseJson(bytes: Buffer): unknown {
   try {
     return JSON.parse(new TextDecoder().decode(bytes) || '{}');
   } catch {
-    throw new HttpError(400, 'invalid_request', 'The request cannot be read as a JSON body.');
+    throw new HttpError(
+      400,
+      'invalid_request',
+      'The request cannot be read as a JSON body.',
+    );
   }
 }
 
