@@ -1,5 +1,5 @@
 import {addDays, LOCALES} from '@wellness/core';
-import {meal, mood, TODAY} from './support/records';
+import {meal, mood, TODAY, water} from './support/records';
 import {expect, test} from './support/test';
 
 for (const locale of LOCALES) {
@@ -43,7 +43,7 @@ for (const locale of LOCALES) {
     const phone = await phoneOf(await newMember(earlier), {locale});
     await phone.id('mood-card').getByRole('radio').nth(0).click();
     await phone.id('mood-card').getByRole('radio').nth(4).click();
-    await phone.id('mood-card').getByRole('button').click();
+    await phone.id('mood-card').getByRole('button').first().click();
     await expect(phone.id('mood-face')).toHaveCount(3);
     await expect(phone.id('mood-blank')).toHaveCount(11);
     for (const [face, count] of [
@@ -58,7 +58,7 @@ for (const locale of LOCALES) {
     await phone.look('mood');
   });
 
-  test(`a meal is deleted by a swipe either way or by its button, and Undo brings it back (${locale})`, async ({
+  test(`a meal is deleted by a swipe or by its button, and Undo brings it back (${locale})`, async ({
     newMember,
     phoneOf,
   }) => {
@@ -73,7 +73,7 @@ for (const locale of LOCALES) {
     );
     await phone.look('meals');
 
-    for (const distance of [-130, 130]) {
+    for (const distance of Array(2).fill(locale === 'ar' ? 130 : -130)) {
       const row = phone.id('meal-row').last();
       await row.scrollIntoViewIfNeeded();
       const {x, y, width, height} = (await row.boundingBox())!;
@@ -159,6 +159,84 @@ test('any past day opens from the strip or the calendar, and today is untouched'
 
   await phone.button('today:backToToday').click();
   await expect(phone.id('water-card')).toContainText('0 cups');
+});
+
+test('a past day is let go after a while and by the Today tab, and on a Monday yesterday is one tap away', async ({
+  newMember,
+  phoneOf,
+}) => {
+  const phone = await phoneOf(await newMember([meal({date: '2027-02-07'})]), {
+    now: '2027-02-08T09:00:00+02:00',
+  });
+  const sunday = phone.page.getByRole('radio', {
+    name: 'Sunday 7 February, has entries',
+  });
+  await expect(
+    phone.page.getByRole('radio', {name: 'Monday 8 February, today'}),
+  ).toBeChecked();
+  for (const leave of [
+    () => phone.openTab('Today'),
+    () => phone.resumeAt('2027-02-08T12:00:00+02:00'),
+  ]) {
+    await sunday.click();
+    await expect(phone.id('eaten')).toHaveText('450');
+    await leave();
+    await expect(phone.id('eaten')).toHaveText('0');
+  }
+});
+
+test('a past day’s mood opens on that day, is chosen with Space, and can be cleared and set again', async ({
+  newMember,
+  phoneOf,
+}) => {
+  const member = await newMember([mood({mood: 5})]);
+  const phone = await phoneOf(member);
+  const moods = async () => {
+    await phone.synced();
+    const all = (await member.pullAll()).filter(({kind}) => kind === 'mood');
+    return Object.fromEntries(
+      all.map(({record}) => [record.date, record.mood]),
+    );
+  };
+  await phone.page.getByRole('radio', {name: 'Tuesday 9 February'}).click();
+  await phone.id('mood-card').getByRole('button').click();
+  await expect(
+    phone.page.getByRole('heading', {name: 'Tuesday 9 February'}),
+  ).toBeVisible();
+  await phone.role('radio', 'moods.2').press('Space');
+  await expect.poll(moods).toEqual({[TODAY]: 5, '2027-02-09': 2});
+  await phone.button('mood:clearLabel').click();
+  await expect(phone.id('mood-face')).toHaveCount(0);
+  await expect.poll(moods).toEqual({[TODAY]: 5, '2027-02-09': null});
+  await phone.role('radio', 'moods.3').click();
+  await expect.poll(moods).toEqual({[TODAY]: 5, '2027-02-09': 3});
+});
+
+test('two cups deleted within a second can both be brought back, and one left deleted stays so after a restart', async ({
+  newMember,
+  phoneOf,
+}) => {
+  const member = await newMember([water(), water(), water()]);
+  const phone = await phoneOf(member);
+  await phone.id('water-card').click();
+  for (const cups of [2, 1]) {
+    await phone.button('water:undo').click();
+    await expect(phone.id('water-entry')).toHaveCount(cups);
+  }
+  for (const cups of [2, 3]) {
+    await phone.button('undo').first().click();
+    await expect(phone.id('water-entry')).toHaveCount(cups);
+  }
+  await phone.synced();
+  await phone.button('water:undo').click();
+  await expect
+    .poll(async () => (await phone.stored())['diary/2027-02'])
+    .toContain('removedAt');
+  await phone.page.reload();
+  await phone.synced();
+  expect((await member.pullAll()).filter(({deleted}) => deleted)).toHaveLength(
+    1,
+  );
 });
 
 test('a double tap on the bin deletes one meal', async ({

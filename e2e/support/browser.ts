@@ -12,7 +12,10 @@ export const launchOptions = {
   args: ['--disable-quic', '--use-fake-device-for-media-stream'],
 };
 
+const [width = 390, height = 844] =
+  process.env.SCREEN?.split('x').map(Number) ?? [];
+
 export const PHONE = {
-  viewport: {width: 390, height: 844},
+  viewport: {width, height},
   timezoneId: 'Africa/Cairo',
 };

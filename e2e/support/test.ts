@@ -11,6 +11,7 @@ import {newEmail} from '../../apps/server/test/client';
 import {spawnServer, WITHOUT_MODEL} from '../../apps/server/test/serverProcess';
 import {Phone} from './Phone';
 import {NOW, profile} from './records';
+import {tapLikeAThumb} from './thumb';
 
 export {expect};
 
@@ -80,6 +81,7 @@ export const test = base.extend<Fixtures, {server: Server; webDir: string}>({
           ...context,
         });
         const page = await browserContext.newPage();
+        await tapLikeAThumb(page);
         page.on('pageerror', error => crashes.push(error.message));
         if (textScale) {
           const devtools = await browserContext.newCDPSession(page);

@@ -11,6 +11,7 @@ const VARIANTS = {
   plain: {ground: 'bg-transparent', tone: 'clay'},
   quiet: {ground: 'bg-transparent', tone: 'quiet'},
   neutral: {ground: 'bg-page', tone: 'ink'},
+  olive: {ground: 'bg-olive', tone: 'card'},
   water: {ground: 'bg-water', tone: 'card'},
   danger: {ground: 'bg-danger', tone: 'card'},
 } as const;
@@ -25,6 +26,7 @@ interface Props extends Action {
   icon?: LucideIcon;
   mirror?: boolean;
   disabled?: boolean;
+  repeats?: boolean;
   className?: string;
   testID?: string;
 }
@@ -36,6 +38,7 @@ export function Button({
   icon,
   mirror,
   disabled,
+  repeats,
   busy,
   className = '',
   testID,
@@ -48,7 +51,8 @@ export function Button({
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      repeats={repeats}
+      onPress={onPress}
       className={`min-h-12 flex-row items-center justify-center gap-2 rounded-control px-4 py-2 ${ground} ${disabled ? 'opacity-40' : ''} ${className}`}>
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[tone]} />
@@ -72,6 +76,7 @@ export function IconButton({
   filled,
   round,
   disabled,
+  repeats,
   className = '',
   testID,
 }: Props & {icon: LucideIcon; filled?: boolean; round?: boolean}) {
@@ -81,7 +86,8 @@ export function IconButton({
       testID={testID}
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      repeats={repeats}
+      onPress={onPress}
       className={`h-11 w-11 items-center justify-center ${round ? 'rounded-full' : 'rounded-control'} ${ground} ${disabled ? 'opacity-30' : ''} ${className}`}>
       <Icon of={icon} tone={tone} mirror={mirror} filled={filled} />
     </Touchable>

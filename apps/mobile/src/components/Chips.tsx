@@ -1,8 +1,8 @@
-import {View, type PressableProps} from 'react-native';
+import {View} from 'react-native';
 import {Text} from './Text';
-import {Touchable} from './Touchable';
+import {Touchable, type TouchableProps} from './Touchable';
 
-interface ChipProps extends PressableProps {
+interface ChipProps extends TouchableProps {
   label: string;
   /** Leave it out for a chip that acts instead of choosing. */
   selected?: boolean;

@@ -8,8 +8,10 @@ import {
 } from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {TextInput, View, type TextInputProps} from 'react-native';
+import {useMistakeMark} from './mistakes';
 import {useLook} from './Surface';
 import {Text} from './Text';
+import {useAnnouncement} from './useAnnouncement';
 
 interface Props extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -19,8 +21,10 @@ interface Props extends Omit<TextInputProps, 'style'> {
 }
 
 export function ErrorText({children}: {children?: string | null}) {
+  const mark = useMistakeMark();
+  useAnnouncement(children);
   return children ? (
-    <Text role="alert" variant="label" tone="danger">
+    <Text ref={mark} role="alert" variant="label" tone="danger">
       {children}
     </Text>
   ) : null;

@@ -6,6 +6,7 @@ import {View} from 'react-native';
 import {useFormats} from '#/hooks/language';
 import {IconButton} from './Button';
 import {Text} from './Text';
+import {useAnnouncement} from './useAnnouncement';
 
 interface Props {
   month: Month;
@@ -15,20 +16,24 @@ interface Props {
 
 export function MonthStepper({month, latest, onChange}: Props) {
   const {t} = useTranslation();
+  const name = useFormats().month(month);
+  useAnnouncement(name, {changesOnly: true});
   return (
     <View className="flex-row items-center gap-2">
       <IconButton
         icon={ChevronLeft}
         mirror
+        repeats
         label={t('earlierMonth')}
         onPress={() => onChange(addMonths(month, -1))}
       />
       <Text variant="subheading" center aria-live="polite" className="flex-1">
-        {useFormats().month(month)}
+        {name}
       </Text>
       <IconButton
         icon={ChevronRight}
         mirror
+        repeats
         label={t('laterMonth')}
         disabled={month >= latest}
         onPress={() => onChange(addMonths(month, 1))}

@@ -9,6 +9,7 @@ import {Button, type Action} from './Button';
 import {Icon} from './Icon';
 import {useLook} from './Surface';
 import {Text} from './Text';
+import {useAnnouncement} from './useAnnouncement';
 
 interface NoticeProps {
   message: string;
@@ -27,11 +28,12 @@ export function Notice({
   children,
   testID,
 }: NoticeProps) {
+  useAnnouncement(message);
   return (
     <View
       testID={testID}
       className="gap-2 rounded-control border border-card bg-tint p-3">
-      <View role="status" aria-live="polite" className="flex-row gap-2.5">
+      <View role="status" className="flex-row gap-2.5">
         <Icon of={icon} tone={tone} size={20} />
         <Text variant="label" className="flex-1">
           {message}
@@ -90,6 +92,7 @@ export function EmptyState({icon, title, message, action}: EmptyProps) {
 
 export function Loading({label}: {label?: string}) {
   const {t} = useTranslation();
+  useAnnouncement(label);
   return (
     <View role="status" className="items-center gap-3 p-6">
       <ActivityIndicator

@@ -12,6 +12,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button, IconButton, type Action} from './Button';
 import {Surface} from './Surface';
 import {Heading, Text} from './Text';
+import {unlessEcho} from './Touchable';
 
 interface Props {
   open: boolean;
@@ -64,7 +65,7 @@ function Overlay({
             <Pressable
               accessible={false}
               tabIndex={-1}
-              onPress={onClose}
+              onPress={unlessEcho(onClose)}
               className="absolute inset-0"
             />
           </View>

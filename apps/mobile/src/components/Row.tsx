@@ -52,7 +52,7 @@ export function Row({onPress, children, testID, ...words}: RowProps) {
     </View>
   );
   return onPress ? (
-    <Touchable testID={testID} onPress={() => onPress()} className={ROW}>
+    <Touchable testID={testID} onPress={onPress} className={ROW}>
       {content}
       <Icon of={ChevronRight} tone="quiet" size={18} mirror />
     </Touchable>

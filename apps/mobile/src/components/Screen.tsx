@@ -12,6 +12,7 @@ import {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Backdrop} from './Backdrop';
 import {IconButton} from './Button';
+import {MistakesContext, useScrollToMistake} from './mistakes';
 import {useLook} from './Surface';
 import {Heading} from './Text';
 
@@ -29,6 +30,8 @@ interface HeaderProps {
 interface Props extends HeaderProps {
   /** Stays in view under the content and above the keyboard. */
   footer?: ReactNode;
+  /** How often saving was refused. Each refusal scrolls to the first mistake. */
+  failedSaves?: number;
   onRefresh?: () => Promise<unknown>;
   children: ReactNode;
 }
@@ -54,7 +57,13 @@ function Header({title, onBack, headerEnd}: HeaderProps) {
   );
 }
 
-export function Screen({footer, onRefresh, children, ...header}: Props) {
+export function Screen({
+  footer,
+  failedSaves,
+  onRefresh,
+  children,
+  ...header
+}: Props) {
   const insets = useSafeAreaInsets();
   const {colors} = useLook();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
@@ -63,6 +72,7 @@ export function Screen({footer, onRefresh, children, ...header}: Props) {
     setRefreshing(true);
     void onRefresh?.().finally(() => setRefreshing(false));
   };
+  const {mistakes, scrollRefs} = useScrollToMistake(failedSaves);
   const bottomSpace = insets.bottom + (isTab ? TAB_BAR_SPACE : 16);
 
   return (
@@ -73,6 +83,7 @@ export function Screen({footer, onRefresh, children, ...header}: Props) {
         style={{flex: 1, paddingTop: insets.top}}>
         {header.title !== undefined && <Header {...header} />}
         <ScrollView
+          {...scrollRefs}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{
@@ -93,7 +104,7 @@ export function Screen({footer, onRefresh, children, ...header}: Props) {
               />
             )
           }>
-          {children}
+          <MistakesContext value={mistakes}>{children}</MistakesContext>
         </ScrollView>
         {footer ? (
           <View

@@ -5,6 +5,7 @@ import {useDirection} from '#/hooks/language';
 import {usePalette} from '#/themes';
 import wordWidths from '#/themes/wordWidths.json';
 import {viewDirection, type Direction} from './direction';
+import {ECHO_SHIELD} from './input';
 import {useTextScale} from './textScale';
 
 type Look = ReturnType<typeof usePalette> & {
@@ -42,6 +43,7 @@ export function Surface({className, children}: Props) {
     <LookContext value={look}>
       <View
         {...directionProps}
+        {...ECHO_SHIELD}
         className={className}
         style={[variables, style]}>
         {children}

@@ -7,6 +7,7 @@ import Swipeable, {
 import {viewDirection} from './direction';
 import {useLook} from './Surface';
 import {Text} from './Text';
+import {SwipingContext} from './Touchable';
 
 const DELETE_AFTER_PX = 90;
 
@@ -16,11 +17,12 @@ interface Props {
   children: ReactNode;
 }
 
-/** A swipe to either side deletes, so it feels natural in both directions of text. */
+/** A swipe towards the start of the line deletes. The other way is Back, anywhere on the screen on iOS. */
 export function SwipeToDelete({onDelete, children}: Props) {
   const {t} = useTranslation();
   const {direction} = useLook();
   const row = useRef<SwipeableMethods>(null);
+  const swiping = useRef(false);
   const behind = () => (
     <View aria-hidden className="w-28 justify-center bg-danger">
       <Text weight="medium" tone="card" center>
@@ -37,12 +39,16 @@ export function SwipeToDelete({onDelete, children}: Props) {
         rightThreshold={DELETE_AFTER_PX}
         overshootLeft={false}
         overshootRight={false}
-        renderLeftActions={behind}
-        renderRightActions={behind}
+        renderLeftActions={direction === 'rtl' ? behind : undefined}
+        renderRightActions={direction === 'ltr' ? behind : undefined}
+        onSwipeableOpenStartDrag={() => (swiping.current = true)}
+        onSwipeableClose={() => (swiping.current = false)}
         onSwipeableOpen={async () =>
           (await onDelete()) || row.current?.close()
         }>
-        <View {...viewDirection(direction)}>{children}</View>
+        <SwipingContext value={swiping}>
+          <View {...viewDirection(direction)}>{children}</View>
+        </SwipingContext>
       </Swipeable>
     </View>
   );

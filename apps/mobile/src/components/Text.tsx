@@ -1,3 +1,4 @@
+import type {Ref} from 'react';
 import {Text as NativeText, type TextProps} from 'react-native';
 import type {Tone} from '#/themes';
 import {textDirection} from './direction';
@@ -53,6 +54,7 @@ interface Props extends Omit<TextProps, 'style'> {
   weight?: keyof typeof WEIGHTS;
   tone?: Tone;
   center?: boolean;
+  ref?: Ref<NativeText>;
 }
 
 export function Text({

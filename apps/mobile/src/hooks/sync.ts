@@ -11,6 +11,7 @@ export const useUnsentCount = () => useDiary(view => unsentCount(view.head));
 export const useSyncFailing = () =>
   useUiState(state => state.syncHealth.failuresInARow > 0);
 export const useSetAside = () => useDiary(view => view.head.setAside);
+export const useAccountFull = () => useDiary(view => view.head.accountFull);
 export const dismissSetAside = () =>
   clearSetAside(diary).catch(reportFailedSave);
 export const useRevocationUnsent = () =>

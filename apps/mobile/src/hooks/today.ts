@@ -25,10 +25,10 @@ function onClockChange(listener: () => void) {
   };
 }
 
-export function useToday(): Day {
-  return useSyncExternalStore(onClockChange, currentDay);
+/** Reads the clock each minute and on each return to the app. `read` must give a primitive. */
+export function useClock<Reading>(read: (now: Date) => Reading): Reading {
+  return useSyncExternalStore(onClockChange, () => read(new Date()));
 }
 
-export function useHour(): number {
-  return useSyncExternalStore(onClockChange, () => new Date().getHours());
-}
+export const useToday = () => useClock(localDay);
+export const useHour = () => useClock(now => now.getHours());

@@ -1,6 +1,7 @@
 import {waterMl, type Day, type WaterEntry} from '@wellness/core';
 import {v4 as uuid} from 'uuid';
-import {save, useLogged} from './diary';
+import {i18n} from '#/i18n';
+import {removeWithUndo, save, useLogged} from './diary';
 import {useProfile} from './profile';
 
 export function useWater(day: Day) {
@@ -27,4 +28,4 @@ export function useWater(day: Day) {
 }
 
 export const removeWater = (record: WaterEntry) =>
-  save({kind: 'water', record, deleted: true});
+  removeWithUndo(i18n.t('water:removed'), {kind: 'water', record});

@@ -38,7 +38,14 @@ export function PillBar({state, navigation, insets}: BottomTabBarProps) {
             role="tab"
             aria-label={t(`tabs.${name}`)}
             aria-selected={selected}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => {
+              navigation.emit({
+                type: 'tabPress',
+                target: route.key,
+                canPreventDefault: true,
+              });
+              navigation.navigate(name);
+            }}
             className="flex-1 items-center justify-center">
             <Icon of={ICONS[name]} tone={tone} size={labelsFit ? 22 : 32} />
             {labelsFit && (

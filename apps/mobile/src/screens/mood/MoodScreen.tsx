@@ -1,4 +1,4 @@
-import {addDays, MOODS, type DayLog} from '@wellness/core';
+import {addDays, MOODS, type Day, type DayLog} from '@wellness/core';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
@@ -13,6 +13,8 @@ import {
 import {useDayLogs} from '#/hooks/diary';
 import {useFormats} from '#/hooks/language';
 import {useToday} from '#/hooks/today';
+import type {ScreenProps} from '#/navigation/routes';
+import {ClearMood} from './components/ClearMood';
 import {MoodPicker} from './components/MoodPicker';
 
 const STRIP_DAYS = 14;
@@ -41,11 +43,11 @@ function MoodDay({day, mood}: DayLog) {
   );
 }
 
-function MoodHistory({logs}: {logs: DayLog[]}) {
+function MoodHistory({title, logs}: {title: string; logs: DayLog[]}) {
   const {t} = useTranslation(['mood', 'common']);
   return (
     <>
-      <Card title={t('strip', {days: STRIP_DAYS})}>
+      <Card title={title}>
         {[logs.slice(0, 7), logs.slice(7)].map((week, index) => (
           <View key={index} className="flex-row">
             {week.map(log => (
@@ -81,16 +83,22 @@ function MoodHistory({logs}: {logs: DayLog[]}) {
   );
 }
 
-export function MoodScreen() {
+export function MoodScreen({route}: ScreenProps<{day?: Day} | undefined>) {
   const {t} = useTranslation('mood');
+  const formats = useFormats();
   const today = useToday();
-  const logs = useDayLogs(addDays(today, 1 - STRIP_DAYS), today);
+  const day = route.params?.day ?? today;
+  const logs = useDayLogs(addDays(day, 1 - STRIP_DAYS), day);
+  const title = t(day === today ? 'strip' : 'stripUntil', {
+    days: STRIP_DAYS,
+    day: formats.day(day, 'short'),
+  });
   return (
-    <Screen title={t('title')}>
-      <Card main title={t('askToday')}>
-        <MoodPicker day={today} />
+    <Screen title={t('title')} headerEnd={<ClearMood day={day} />}>
+      <Card main title={day === today ? t('askToday') : formats.day(day)}>
+        <MoodPicker day={day} />
       </Card>
-      {logs ? <MoodHistory logs={logs} /> : <Loading />}
+      {logs ? <MoodHistory title={title} logs={logs} /> : <Loading />}
     </Screen>
   );
 }

@@ -1,5 +1,3 @@
-import type {Day} from '@wellness/core';
-import {useState} from 'react';
 import {View} from 'react-native';
 import {Screen} from '#/components';
 import {refreshSteps} from '#/hooks/steps';
@@ -12,23 +10,18 @@ import {WorkoutOfferCard} from '#/screens/workouts/WorkoutOfferCard';
 import {CalorieCard} from '#/screens/meals/CalorieCard';
 import {DayHeader} from './components/DayHeader';
 import {MoodCard} from '#/screens/mood/MoodCard';
-import {SetAsideNote} from './components/SyncNotes';
+import {RefusalNotes} from './components/SyncNotes';
 import {WaterCard} from '#/screens/water/WaterCard';
+import {useOpenedDay} from './useOpenedDay';
 
 export function TodayScreen() {
   const today = useToday();
-  // A day that was opened yesterday is let go at midnight, so new entries never land on it by surprise.
-  const [opened, setOpened] = useState<{day: Day; on: Day} | null>(null);
-  const day = opened?.on === today ? opened.day : today;
+  const [day, openDay] = useOpenedDay(today);
   const isToday = day === today;
   return (
     <Screen onRefresh={() => Promise.all([syncNow(), refreshSteps()])}>
-      <DayHeader
-        day={day}
-        today={today}
-        onOpen={chosen => setOpened({day: chosen, on: today})}
-      />
-      <SetAsideNote />
+      <DayHeader day={day} today={today} onOpen={openDay} />
+      <RefusalNotes />
       {isToday && <GuidanceCard />}
       <CalorieCard day={day} />
       <View className="flex-row flex-wrap gap-2.5">

@@ -31,6 +31,7 @@ export function WaterCard({day, isToday}: {day: Day; isToday: boolean}) {
         <IconButton
           testID="add-cup"
           round
+          repeats
           variant="water"
           icon={Plus}
           label={t('addCup')}

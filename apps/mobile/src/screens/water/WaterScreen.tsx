@@ -14,7 +14,7 @@ import {
   RowGroup,
   Screen,
   Text,
-  unlessDoubleTap,
+  useAnnouncement,
 } from '#/components';
 import {useFormats} from '#/hooks/language';
 import {syncNow} from '#/hooks/sync';
@@ -30,13 +30,14 @@ export function WaterScreen({route}: ScreenProps<{day?: Day} | undefined>) {
   const {entries, totalMl, goalMl, leftMl, cupMl, addCup} = useWater(day);
   const newestFirst = [...entries].reverse();
   const [last] = newestFirst;
+  useAnnouncement(t('cups', {count: entries.length}), {changesOnly: true});
   return (
     <Screen title={t('title')} onRefresh={syncNow}>
       <Card main>
         <View
           testID="water-summary"
           accessible
-          aria-live="polite"
+          role="status"
           className="items-center gap-1">
           <Ring share={totalMl / goalMl} tone="water">
             <Text variant="title">{formats.number(totalMl)}</Text>
@@ -51,6 +52,7 @@ export function WaterScreen({route}: ScreenProps<{day?: Day} | undefined>) {
         </View>
         <Button
           variant="water"
+          repeats
           label={t('plusCup', {one: 1, value: cupMl})}
           onPress={addCup}
         />
@@ -83,7 +85,7 @@ export function WaterScreen({route}: ScreenProps<{day?: Day} | undefined>) {
               variant="quiet"
               icon={Trash}
               label={t('remove', {time: formats.timeOf(entry.createdAt)})}
-              onPress={() => unlessDoubleTap(() => removeWater(entry))}
+              onPress={() => removeWater(entry)}
             />
           </Row>
         ))}

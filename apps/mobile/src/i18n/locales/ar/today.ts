@@ -6,6 +6,7 @@ export const today = {
   },
   backToToday: 'العودة إلى اليوم',
   openDay: 'فتح يوم آخر',
+  marks: {today: 'اليوم', logged: 'فيه تسجيلات'},
   sync: {
     offline: 'لا يوجد اتصال، والتسجيل متاح كالمعتاد.',
     waiting_zero: 'لا تغييرات بانتظار المزامنة',
@@ -14,12 +15,17 @@ export const today = {
     waiting_few: '{{count}} تغييرات بانتظار المزامنة',
     waiting_many: '{{count}} تغييرًا بانتظار المزامنة',
     waiting_other: '{{count}} تغيير بانتظار المزامنة',
-    setAside: 'لم يقبل الخادم ما يلي. يُرجى إدخاله من جديد.',
+    setAside: 'تعذّر حفظ ما يلي في حسابك، ويمكن إدخاله من جديد.',
+    deletedElsewhere: 'لم يُحفظ تعديلك على ما يلي، لأنه حُذف من هاتف آخر.',
+    accountFull:
+      'امتلأ حسابك، فتبقى التسجيلات الجديدة على هذا الهاتف. حذف تسجيلات قديمة يفسح لها مكانًا.',
     kinds: {
       meal: 'وجبة',
       water: 'كوب ماء',
       mood: 'مزاج',
       profile: 'تعديل في بياناتك',
+      weighIn: 'قياس وزن',
+      exercise: 'نشاط رياضي',
       workoutProgress: 'تقدّم في تمرين',
       workoutCompletion: 'تمرين',
       other: 'أحد الإعدادات',

@@ -11,6 +11,7 @@ export const water = {
   plusCup: '+{{one}} cup ({{value}} ml)',
   undo: 'Undo the last cup',
   remove: 'Delete the cup from {{time}}',
+  removed: 'Deleted a cup',
   empty: 'No cups yet',
   emptyHint: 'One tap for each cup is all it takes.',
 };

@@ -1,4 +1,4 @@
-import {addDays, dayRange, startOfWeek} from '@wellness/core';
+import {addDays, dayRange, daysBetween} from '@wellness/core';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -19,8 +19,9 @@ export function DayHeader(choice: DayChoice) {
   const formats = useFormats();
   const greeting = t(`greeting.${partOfDay(useHour())}`);
   const [browsing, setBrowsing] = useState(false);
-  const weekStart = startOfWeek(day, formats.firstWeekday);
-  const week = dayRange(weekStart, addDays(weekStart, 6));
+  // Weeks are counted back from today, so yesterday is always one tap away.
+  const last = addDays(day, daysBetween(day, today) % 7);
+  const week = dayRange(addDays(last, -6), last);
   return (
     <View className="gap-2 pt-4">
       <SyncNote />

@@ -1,6 +1,8 @@
-import type {Day} from '@wellness/core';
+import {dayCounts, ENTERED_HABITS, type Day} from '@wellness/core';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text, Touchable, useLook} from '#/components';
+import {useDiary} from '#/hooks/diary';
 import {useFormats} from '#/hooks/language';
 
 export interface DayChoice {
@@ -28,33 +30,45 @@ export function WeekdayNames({week}: {week: Day[]}) {
   );
 }
 
-/** Seven days as circles. Null leaves a gap. */
-export function DayRow({
-  days,
-  day: opened,
-  today,
-  onOpen,
-}: DayChoice & {days: (Day | null)[]}) {
+function DayCircle({date, day, today, onOpen}: DayChoice & {date: Day}) {
+  const {t} = useTranslation('today');
   const formats = useFormats();
+  const logged = useDiary(({head}) =>
+    ENTERED_HABITS.some(habit => dayCounts(head.calendar, habit, date)),
+  );
+  const opened = date === day;
   return (
-    <View className="min-h-11 flex-row">
-      {days.map((day, column) =>
-        day ? (
-          <Touchable
-            key={column}
-            role="radio"
-            aria-label={formats.day(day)}
-            aria-checked={day === opened}
-            disabled={day > today}
-            onPress={() => onOpen(day)}
-            className={`flex-1 items-center justify-center ${day > today ? 'opacity-50' : ''}`}>
-            <View
-              className={`min-h-[38px] min-w-[38px] items-center justify-center rounded-full ${day === opened ? 'bg-clay' : 'bg-card'}`}>
-              <Text weight="medium" tone={day === opened ? 'card' : 'ink'}>
-                {formats.day(day, 'date')}
-              </Text>
-            </View>
-          </Touchable>
+    <Touchable
+      role="radio"
+      aria-label={formats.list([
+        formats.day(date),
+        ...(date === today ? [t('marks.today')] : []),
+        ...(logged ? [t('marks.logged')] : []),
+      ])}
+      aria-checked={opened}
+      disabled={date > today}
+      onPress={() => onOpen(date)}
+      className={`flex-1 items-center gap-0.5 pt-0.5 ${date > today ? 'opacity-50' : ''}`}>
+      <View
+        className={`min-h-[38px] min-w-[38px] items-center justify-center rounded-full border ${opened ? 'bg-clay' : 'bg-card'} ${opened || date === today ? 'border-clay' : 'border-card'}`}>
+        <Text weight="medium" tone={opened ? 'card' : 'ink'}>
+          {formats.day(date, 'date')}
+        </Text>
+      </View>
+      <View
+        className={`h-[5px] w-[5px] rounded-full ${logged ? 'bg-olive' : 'bg-transparent'}`}
+      />
+    </Touchable>
+  );
+}
+
+/** Seven days as circles, with a dot under each that has an entry. Null leaves a gap. */
+export function DayRow({days, ...choice}: DayChoice & {days: (Day | null)[]}) {
+  return (
+    <View className="min-h-12 flex-row">
+      {days.map((date, column) =>
+        date ? (
+          <DayCircle key={column} date={date} {...choice} />
         ) : (
           <View key={column} className="flex-1" />
         ),

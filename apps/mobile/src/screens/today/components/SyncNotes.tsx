@@ -6,6 +6,7 @@ import {useOnline} from '#/hooks/connection';
 import {useFormats} from '#/hooks/language';
 import {
   dismissSetAside,
+  useAccountFull,
   useSetAside,
   useSyncFailing,
   useUnsentCount,
@@ -32,15 +33,18 @@ export function SyncNote() {
   return (useSyncFailing() || !online) && <Waiting />;
 }
 
-export function SetAsideNote() {
+function SetAsideNote({reason}: {reason: 'setAside' | 'deletedElsewhere'}) {
   const {t} = useTranslation(['today', 'common']);
   const formats = useFormats();
-  const writes = useSetAside();
+  const writes = useSetAside().filter(
+    ({code}) =>
+      (code === 'deleted_elsewhere') === (reason === 'deletedElsewhere'),
+  );
   if (writes.length === 0) return null;
   return (
     <Notice
       testID="set-aside"
-      message={t('sync.setAside')}
+      message={t(`sync.${reason}`)}
       action={{label: t('common:close'), onPress: dismissSetAside}}>
       {writes.map(({change: {kind, record}}, index) => (
         <Text key={index} variant="label" weight="medium">
@@ -61,5 +65,19 @@ export function SetAsideNote() {
         </Text>
       ))}
     </Notice>
+  );
+}
+
+/** What the server would not take, and why. */
+export function RefusalNotes() {
+  const {t} = useTranslation('today');
+  return (
+    <>
+      {useAccountFull() && (
+        <Notice testID="account-full" message={t('sync.accountFull')} />
+      )}
+      <SetAsideNote reason="setAside" />
+      <SetAsideNote reason="deletedElsewhere" />
+    </>
   );
 }

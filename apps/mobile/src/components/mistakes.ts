@@ -1,0 +1,44 @@
+import {createContext, useContext, useEffect, useRef, useState} from 'react';
+import type {ScrollView, Text, View} from 'react-native';
+
+// Room for the field and its label above the message.
+const ABOVE_MESSAGE = 120;
+
+/** The error messages that a screen now shows. */
+export const MistakesContext = createContext<Set<Text> | null>(null);
+
+export function useMistakeMark() {
+  const mistakes = useContext(MistakesContext);
+  return (message: Text) => {
+    mistakes?.add(message);
+    return () => void mistakes?.delete(message);
+  };
+}
+
+const topOf = (message: Text, content: View) =>
+  new Promise<number>(resolve =>
+    message.measureLayout(
+      content,
+      (_, top) => resolve(top),
+      () => resolve(Infinity),
+    ),
+  );
+
+/** Scrolls to the first mistake each time `failedSaves` rises. */
+export function useScrollToMistake(failedSaves = 0) {
+  const [mistakes] = useState(() => new Set<Text>());
+  const ref = useRef<ScrollView>(null);
+  const innerViewRef = useRef<View>(null!);
+  useEffect(() => {
+    if (failedSaves === 0 || mistakes.size === 0) return;
+    void Promise.all(
+      [...mistakes].map(one => topOf(one, innerViewRef.current)),
+    ).then(tops =>
+      ref.current?.scrollTo({
+        y: Math.max(0, Math.min(...tops) - ABOVE_MESSAGE),
+        animated: false,
+      }),
+    );
+  }, [failedSaves, mistakes]);
+  return {mistakes, scrollRefs: {ref, innerViewRef}};
+}
