@@ -7,12 +7,17 @@ import {createFormats, createTranslator} from './appWords';
 export class Phone {
   t!: (key: string, values?: object) => string;
   formats!: ReturnType<typeof createFormats>;
+  private readonly conventions: object;
 
   constructor(
     readonly page: Page,
     public locale: Locale,
     public terminal: string[],
   ) {
+    this.conventions =
+      locale === 'ar'
+        ? {region: 'EG', has24Hours: false}
+        : {region: 'GB', has24Hours: true};
     this.reads(locale);
   }
 
@@ -21,7 +26,7 @@ export class Phone {
     const digits = locale === 'ar' ? 'arabic' : 'latin';
     this.locale = locale;
     this.t = createTranslator(locale, () => digits).t as any;
-    this.formats = createFormats(locale, digits);
+    this.formats = createFormats(locale, digits, this.conventions);
   }
 
   role(role: Parameters<Page['getByRole']>[0], key: string, values?: object) {

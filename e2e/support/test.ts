@@ -118,6 +118,7 @@ export const test = base.extend<Fixtures, {server: Server; webDir: string}>({
   async phoneOf({newPhone}, use) {
     await use(async (member, options) => {
       const phone = await newPhone(options);
+      await member.call('PATCH', '/account', {locale: phone.locale});
       await phone.signIn(member.user.email);
       await expect(phone.id('calorie-card')).toBeVisible();
       return phone;

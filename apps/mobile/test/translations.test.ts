@@ -1,9 +1,11 @@
 import {describe, expect, test} from 'vitest';
-import {arabicDigitsIn, createFormats} from '../src/i18n/formats';
+import {createFormats} from '../src/i18n/formats';
 import * as ar from '../src/i18n/locales/ar';
 import * as en from '../src/i18n/locales/en';
+import {arabicDigitsIn} from '../src/i18n/regions';
 import {createTranslator} from '../src/i18n/translator';
 
+const EGYPT = {region: 'EG', has24Hours: false};
 const PLURAL_FORM = /_(zero|one|two|few|many|other)$/;
 
 const flatten = (words, prefix = ''): [string, string][] =>
@@ -80,9 +82,44 @@ describe('digits', () => {
       '٣ أكواب',
       '١١ كوبًا',
     ]);
-    expect(createFormats('ar', 'arabic').day('2027-02-10')).toBe(
+    expect(createFormats('ar', 'arabic', EGYPT).day('2027-02-10')).toBe(
       'الأربعاء ١٠ فبراير',
     );
-    expect(createFormats('ar', 'latin').time('00:30')).toBe('12:30 ص');
+    expect(createFormats('ar', 'latin', EGYPT).time('00:30')).toBe('12:30 ص');
   });
+});
+
+test.each([
+  ['GB', true, '22:02', 1],
+  ['US', false, '10:02 pm', 0],
+  ['EG', false, '10:02 pm', 6],
+])(
+  'the clock and the week follow a phone from %s',
+  (region, has24Hours, time, firstWeekday) => {
+    const formats = createFormats('en', 'latin', {region, has24Hours});
+    expect([formats.time('22:02'), formats.firstWeekday]).toEqual([
+      time,
+      firstWeekday,
+    ]);
+  },
+);
+
+test('Monday is spelt without a hamza', () => {
+  expect(
+    createFormats('ar', 'arabic', EGYPT).weekdayColumn('2027-02-08', 1),
+  ).toBe('اثنين');
+});
+
+test.each([
+  ['ar', '2 eggs', true],
+  ['ar', '7 Days كرواسون', true],
+  ['ar', '30-45 SAR / 2 kg', true],
+  ['ar', '٣ بيضات', false],
+  ['en', '٣ بيضات', true],
+  ['en', '2 eggs', false],
+])('in %s, "%s" keeps its own direction', (locale: any, name, isSetApart) => {
+  const shown = isSetApart ? `\u2068${name}\u2069` : name;
+  const {t} = createTranslator(locale, () => 'latin');
+  expect(t('{{name}}' as any, {name})).toBe(shown);
+  expect(createFormats(locale, 'latin', EGYPT).list([name])).toBe(shown);
 });

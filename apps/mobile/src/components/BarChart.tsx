@@ -1,7 +1,7 @@
 import type {Day, MeasuredDay} from '@wellness/core';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {useFormats} from '#/hooks/language';
 import type {Tone} from '#/themes';
@@ -25,8 +25,8 @@ interface Props {
 // About a phone's width. The drawing is stretched to fit, so it needs no measuring.
 const WIDTH = 336;
 const LEAST_BAR = 3;
-// Above this text size, seven numbers no longer fit side by side, and are listed instead.
-const LARGEST_NUMBERED_SCALE = 1.1;
+// On a narrower screen, seven numbers no longer fit side by side, and are listed instead.
+const NUMBERED_WIDTH = {ltr: 320, rtl: 355};
 
 const isWeek = (days: MeasuredDay[]) => days.length <= 7;
 
@@ -86,8 +86,10 @@ function Bars({days, tone, fullAt = 1}: Props) {
 
 function WeekAxis({days, mark}: Props) {
   const formats = useFormats();
-  const {textScale} = useLook();
-  const listed = !mark && textScale > LARGEST_NUMBERED_SCALE;
+  const {textScale, direction} = useLook();
+  const {width} = useWindowDimensions();
+  const cramped = width < NUMBERED_WIDTH[direction] * textScale;
+  const listed = !mark && cramped;
   const numbered = (value: number) => (
     <Text variant="caption">{formats.number(value)}</Text>
   );
@@ -101,7 +103,7 @@ function WeekAxis({days, mark}: Props) {
       <View className="flex-row">
         {days.map(({day, value}) => (
           <View key={day} className="flex-1 items-center gap-0.5">
-            {weekday(day, textScale)}
+            {weekday(day, cramped ? 2 : textScale)}
             {value !== null && !listed && (mark ?? numbered)(value)}
           </View>
         ))}

@@ -1,7 +1,8 @@
 import type {Ref} from 'react';
 import {Text as NativeText, type TextProps} from 'react-native';
+import {contraryDirection} from '#/i18n/ownDirection';
 import type {Tone} from '#/themes';
-import {textDirection} from './direction';
+import {setApart, textDirection} from './direction';
 import {useLook} from './Surface';
 
 const WEIGHTS = {
@@ -63,11 +64,14 @@ export function Text({
   tone = 'ink',
   center,
   className = '',
+  children,
   ...rest
 }: Props) {
   const {colors, direction} = useLook();
   const {style, ...directionProps} = textDirection(direction);
   const type = VARIANTS[variant];
+  const contrary =
+    typeof children === 'string' && contraryDirection(children, direction);
   return (
     <NativeText
       maxFontSizeMultiplier={2}
@@ -78,8 +82,9 @@ export function Text({
         ...style,
         color: colors[tone],
         ...(center && {textAlign: 'center'}),
-      }}
-    />
+      }}>
+      {contrary ? setApart(children, contrary) : children}
+    </NativeText>
   );
 }
 

@@ -1,6 +1,8 @@
+import type {ReactNode} from 'react';
 import type {TextStyle, ViewStyle} from 'react-native';
+import {isolated, type Direction} from '#/i18n/ownDirection';
 
-export type Direction = 'ltr' | 'rtl';
+export type {Direction};
 export interface DirectionProps<Style> {
   style: Style;
   dir?: Direction;
@@ -16,3 +18,7 @@ export const textDirection = (
 ): DirectionProps<TextStyle> => ({
   style: {textAlign: 'left', writingDirection: direction},
 });
+
+/** Words that run against the line that they stand in. */
+export const setApart: (words: string, direction: Direction) => ReactNode =
+  isolated;

@@ -9,7 +9,20 @@ import {
   type Month,
 } from '@wellness/core';
 import dayjs from 'dayjs';
-import 'dayjs/locale/ar.js';
+import arabic from 'dayjs/locale/ar.js';
+import {inOwnDirection} from './ownDirection';
+import {firstWeekdayIn} from './regions';
+
+dayjs.locale(
+  {
+    ...arabic,
+    weekdaysShort: arabic.weekdaysShort!.map(name =>
+      name.replace('إثنين', 'اثنين'),
+    ),
+  },
+  undefined,
+  true,
+);
 
 const DAY_PATTERNS = {
   long: 'dddd D MMMM',
@@ -19,19 +32,23 @@ const DAY_PATTERNS = {
   date: 'D',
 };
 
-// Regions whose Arabic is written with Western digits (Unicode CLDR 48).
-const WESTERN_DIGIT_REGIONS = ['AE', 'DZ', 'EH', 'LY', 'MA', 'TN'];
-
-export function arabicDigitsIn(region: string): Digits {
-  return WESTERN_DIGIT_REGIONS.includes(region) ? 'latin' : 'arabic';
+/** How the phone is set up, whichever language the app is in. */
+interface Conventions {
+  region: string;
+  has24Hours: boolean;
 }
 
 /** Formats without Intl, whose digits and calendar differ from phone to phone. */
-export function createFormats(locale: Locale, digits: Digits) {
+export function createFormats(
+  locale: Locale,
+  digits: Digits,
+  {region, has24Hours}: Conventions,
+) {
   const show = (moment: Date, pattern: string) =>
     showDigits(dayjs(moment).locale(locale).format(pattern), digits);
   const [morning, evening] = locale === 'ar' ? ['ص', 'م'] : ['am', 'pm'];
   const time = (clock: string) => {
+    if (has24Hours) return showDigits(clock, digits);
     const hour = Number(clock.slice(0, 2));
     return showDigits(
       `${hour % 12 || 12}${clock.slice(2)} ${hour < 12 ? morning : evening}`,
@@ -39,7 +56,7 @@ export function createFormats(locale: Locale, digits: Digits) {
     );
   };
   return {
-    firstWeekday: locale === 'ar' ? 6 : 1,
+    firstWeekday: firstWeekdayIn(region),
     number: (value: number, decimals = 0) =>
       formatNumber(value, digits, {decimals}),
     signed: (value: number, decimals = 0) =>
@@ -63,6 +80,8 @@ export function createFormats(locale: Locale, digits: Digits) {
         digits,
       ),
     list: (items: readonly string[]) =>
-      items.join(locale === 'ar' ? '، ' : ', '),
+      items
+        .map(item => inOwnDirection(item, locale))
+        .join(locale === 'ar' ? '، ' : ', '),
   };
 }

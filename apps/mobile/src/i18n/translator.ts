@@ -2,6 +2,7 @@ import {formatNumber, type Digits, type Locale} from '@wellness/core';
 import {createInstance, type FormatterModule} from 'i18next';
 import * as ar from './locales/ar';
 import * as en from './locales/en';
+import {inOwnDirection} from './ownDirection';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -10,19 +11,19 @@ declare module 'i18next' {
   }
 }
 
-/** Every number put into a sentence is grouped and shown in the reader's digits. */
+/** Every number put into a sentence is grouped and shown in the reader's digits, and text keeps its own direction. */
 export function createTranslator(locale: Locale, currentDigits: () => Digits) {
-  const numbers: FormatterModule = {
+  const values: FormatterModule = {
     type: 'formatter',
     init() {},
     add() {},
     addCached() {},
-    format: (value: string | number) =>
+    format: (value: string | number, _format, language) =>
       typeof value === 'number'
         ? formatNumber(value, currentDigits(), {decimals: 1})
-        : value,
+        : inOwnDirection(String(value ?? ''), language),
   };
-  const translator = createInstance().use(numbers);
+  const translator = createInstance().use(values);
   void translator.init({
     lng: locale,
     fallbackLng: 'en',

@@ -1,7 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {LOCALES, type Digits, type Locale} from '@wellness/core';
 import {findBestLanguageTag, getCountry} from 'react-native-localize';
-import {arabicDigitsIn} from '#/i18n/formats';
+import {arabicDigitsIn} from '#/i18n/regions';
 
 interface LanguageChoice {
   locale: Locale;

@@ -3,7 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Chip, Heading, IconButton, Text} from '#/components';
+import {Chip, Heading, IconButton, Text, useLook} from '#/components';
 import {useFormats} from '#/hooks/language';
 import {useHour} from '#/hooks/today';
 import {CalendarSheet} from './CalendarSheet';
@@ -17,13 +17,14 @@ export function DayHeader(choice: DayChoice) {
   const {day, today, onOpen} = choice;
   const {t} = useTranslation('today');
   const formats = useFormats();
+  const {textScale} = useLook();
   const greeting = t(`greeting.${partOfDay(useHour())}`);
   const [browsing, setBrowsing] = useState(false);
   // Weeks are counted back from today, so yesterday is always one tap away.
   const last = addDays(day, daysBetween(day, today) % 7);
   const week = dayRange(addDays(last, -6), last);
   return (
-    <View className="gap-2 pt-4">
+    <View className="gap-1" style={{paddingTop: 22 * textScale - 8}}>
       <SyncNote />
       <View className="flex-row flex-wrap items-center justify-end gap-1 ps-2">
         <View className="shrink grow basis-words-128">

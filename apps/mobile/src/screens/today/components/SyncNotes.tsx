@@ -18,7 +18,7 @@ function Waiting() {
   return (
     <View
       testID="sync-note"
-      className="absolute -top-1.5 end-2 start-2 flex-row items-center gap-2">
+      className="absolute -top-2 end-2 start-2 flex-row items-center gap-2">
       <Icon of={CloudOff} tone="quiet" size={16} />
       <Text variant="caption" tone="quiet" numberOfLines={1} className="flex-1">
         {count > 0 ? t('sync.waiting', {count}) : t('sync.offline')}

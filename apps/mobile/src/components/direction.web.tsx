@@ -9,3 +9,7 @@ export const textDirection: typeof Native.textDirection = dir => ({
   dir,
   style: {},
 });
+
+export const setApart: typeof Native.setApart = (words, dir) => (
+  <bdi dir={dir}>{words}</bdi>
+);

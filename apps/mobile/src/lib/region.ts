@@ -1,0 +1,4 @@
+export {
+  getCountry as phoneRegion,
+  uses24HourClock,
+} from 'react-native-localize';
