@@ -28,6 +28,8 @@ interface HeaderProps {
 }
 
 interface Props extends HeaderProps {
+  /** Stays in view above the content. */
+  pinned?: ReactNode;
   /** Stays in view under the content and above the keyboard. */
   footer?: ReactNode;
   /** How often saving was refused. Each refusal scrolls to the first mistake. */
@@ -58,6 +60,7 @@ function Header({title, onBack, headerEnd}: HeaderProps) {
 }
 
 export function Screen({
+  pinned,
   footer,
   failedSaves,
   onRefresh,
@@ -82,6 +85,7 @@ export function Screen({
         behavior="padding"
         style={{flex: 1, paddingTop: insets.top}}>
         {header.title !== undefined && <Header {...header} />}
+        {pinned ? <View className="px-3 pt-2.5">{pinned}</View> : null}
         <ScrollView
           {...scrollRefs}
           tabIndex={0}

@@ -6,8 +6,8 @@ import {View} from 'react-native';
 import {Chip, Heading, IconButton, Text, useLook} from '#/components';
 import {useFormats} from '#/hooks/language';
 import {useHour} from '#/hooks/today';
-import {CalendarSheet} from './CalendarSheet';
-import {DayRow, WeekdayNames, type DayChoice} from './DayRow';
+import {CalendarSheet} from '#/components/CalendarSheet';
+import {DayRow, WeekdayNames, type DayChoice} from '#/components/DayRow';
 import {SyncNote} from './SyncNotes';
 
 const partOfDay = (hour: number) =>
@@ -54,7 +54,11 @@ export function DayHeader(choice: DayChoice) {
         <DayRow {...choice} days={week} />
       </View>
       {browsing && (
-        <CalendarSheet {...choice} onClose={() => setBrowsing(false)} />
+        <CalendarSheet
+          {...choice}
+          title={t('openDay')}
+          onClose={() => setBrowsing(false)}
+        />
       )}
     </View>
   );

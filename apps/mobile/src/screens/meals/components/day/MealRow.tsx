@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Pressable} from 'react-native-gesture-handler';
-import {IconButton, SwipeToDelete, Text, unlessDoubleTap} from '#/components';
+import {IconButton, SwipeToDelete, Text} from '#/components';
 import {useFormats} from '#/hooks/language';
 import {removePlate} from '#/hooks/meals';
 import {FavouriteButton} from '../../FavouriteButton';
@@ -37,7 +37,7 @@ export function MealRow({meal, onEdit}: {meal: Meal; onEdit: () => void}) {
           variant="quiet"
           icon={Trash}
           label={t('remove', {name: meal.name})}
-          onPress={() => unlessDoubleTap(remove)}
+          onPress={remove}
         />
       </View>
     </SwipeToDelete>

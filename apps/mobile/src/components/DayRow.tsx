@@ -1,9 +1,11 @@
 import {dayCounts, ENTERED_HABITS, type Day} from '@wellness/core';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Text, Touchable, useLook} from '#/components';
 import {useDiary} from '#/hooks/diary';
 import {useFormats} from '#/hooks/language';
+import {useLook} from './Surface';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
 
 export interface DayChoice {
   day: Day;
@@ -48,24 +50,26 @@ function DayCircle({date, day, today, onOpen}: DayChoice & {date: Day}) {
       aria-checked={opened}
       disabled={date > today}
       onPress={() => onOpen(date)}
-      className={`flex-1 items-center gap-0.5 pt-0.5 ${date > today ? 'opacity-50' : ''}`}>
+      className={`flex-1 items-center justify-center ${date > today ? 'opacity-50' : ''}`}>
       <View
         className={`min-h-[38px] min-w-[38px] items-center justify-center rounded-full border ${opened ? 'bg-clay' : 'bg-card'} ${opened || date === today ? 'border-clay' : 'border-card'}`}>
         <Text weight="medium" tone={opened ? 'card' : 'ink'}>
           {formats.day(date, 'date')}
         </Text>
+        {logged && (
+          <View
+            className={`absolute bottom-[3px] h-[4px] w-[4px] rounded-full ${opened ? 'bg-card' : 'bg-olive'}`}
+          />
+        )}
       </View>
-      <View
-        className={`h-[5px] w-[5px] rounded-full ${logged ? 'bg-olive' : 'bg-transparent'}`}
-      />
     </Touchable>
   );
 }
 
-/** Seven days as circles, with a dot under each that has an entry. Null leaves a gap. */
+/** Seven days as circles, with a dot in each that has an entry. Null leaves a gap. */
 export function DayRow({days, ...choice}: DayChoice & {days: (Day | null)[]}) {
   return (
-    <View className="min-h-12 flex-row">
+    <View className="min-h-11 flex-row">
       {days.map((date, column) =>
         date ? (
           <DayCircle key={column} date={date} {...choice} />

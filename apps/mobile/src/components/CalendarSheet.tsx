@@ -6,11 +6,11 @@ import {
   type Day,
 } from '@wellness/core';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {MonthStepper, Sheet} from '#/components';
 import {useFormats} from '#/hooks/language';
 import {DayRow, WeekdayNames, type DayChoice} from './DayRow';
+import {MonthStepper} from './MonthStepper';
+import {Sheet} from './Overlay';
 
 // Always six, so that the arrows stay under the thumb from month to month.
 const WEEK_OFFSETS = [0, 7, 14, 21, 28, 35];
@@ -20,8 +20,8 @@ export function CalendarSheet({
   today,
   onOpen,
   onClose,
-}: DayChoice & {onClose: () => void}) {
-  const {t} = useTranslation('today');
+  title,
+}: DayChoice & {title: string; onClose: () => void}) {
   const [month, setMonth] = useState(monthOf(day));
   const first = startOfWeek(`${month}-01`, useFormats().firstWeekday);
   const weeks = WEEK_OFFSETS.map(offset =>
@@ -32,7 +32,7 @@ export function CalendarSheet({
     onClose();
   };
   return (
-    <Sheet open title={t('openDay')} onClose={onClose}>
+    <Sheet open title={title} onClose={onClose}>
       <MonthStepper month={month} latest={monthOf(today)} onChange={setMonth} />
       <View>
         <WeekdayNames week={weeks[0]!} />
