@@ -7,6 +7,7 @@ export * from './mealTime';
 export * from './nutritionLabel';
 export * from './ownFoods';
 export * from './photoFile';
+export * from './picked';
 export * from './plate';
 export * from './plateItem';
 export * from './quickMeals';

@@ -11,7 +11,10 @@ export function FoodSearchScreen({route, navigation}: ScreenProps<{day: Day}>) {
     <FoodFinder
       title={t('sheet.search')}
       onPick={food =>
-        navigation.navigate('NewMeal', {day, draftId: handOver({food})})
+        navigation.navigate('NewMeal', {
+          day,
+          draftId: handOver({foods: [food]}),
+        })
       }
       onManual={name =>
         navigation.navigate('NewMeal', {day, draftId: handOver({name})})

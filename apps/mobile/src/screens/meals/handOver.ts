@@ -1,9 +1,11 @@
-import type {Food} from '@wellness/core';
+import type {Picked} from '@wellness/core';
 import {v4 as uuid} from 'uuid';
 
-/** Without a food the form is Manual, which can start from a name. */
-interface FormStart {
-  food?: Food;
+/** Without foods the form is Manual, which can start from a name. */
+export interface FormStart {
+  foods?: Picked[];
+  /** The parts of a typed meal that were not understood. */
+  unknown?: string[];
   name?: string;
 }
 
