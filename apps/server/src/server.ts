@@ -3,12 +3,13 @@ import type {Server} from 'node:http';
 import {isIPv6, type AddressInfo} from 'node:net';
 import {createApp} from './app';
 import {connect} from './db/connect';
-import {createDatabase} from './db/database';
 import {HOUSEKEEPING_MS, keepHouse} from './db/housekeeping';
+import {migrate} from './db/migrate';
 import {createHttpServer} from './http/httpServer';
 import {createLog, type Print} from './log';
 import {createServices, type Analysis} from './services';
 import type {Settings} from './settings';
+import {openWithdrawals} from './withdrawals/mirror';
 
 const DRAIN_MS = 8000;
 
@@ -40,9 +41,11 @@ export async function startServer(
   const log = createLog(settings.LOG_LEVEL, print);
   const connection = await connect(settings, log);
   try {
-    const db = createDatabase(connection.pool);
+    await connection.forUpkeep.transaction(migrate);
+    const db = connection.forRequests;
+    const withdrawals = await openWithdrawals(db, settings.DATA_DIR, log);
     const app = await createApp(
-      await createServices({settings, db, analysis, log, print}),
+      await createServices({settings, db, withdrawals, analysis, log, print}),
     );
     const server = createHttpServer(app);
     const url = await listen(server, settings);
@@ -53,9 +56,12 @@ export async function startServer(
       );
     }, HOUSEKEEPING_MS);
 
+    const stopMirroring = withdrawals.keepMirrored();
+
     const close = async () => {
       clearInterval(housekeeping);
       await drain(server);
+      await stopMirroring();
       await Promise.all([connection.close(), analysis.close()]);
     };
     return {url, pool: connection.pool, close};

@@ -8,6 +8,7 @@ import {createTokenSigner} from './auth/tokens';
 import type {Database} from './db/database';
 import type {Print} from './log';
 import type {Settings} from './settings';
+import type {Withdrawals} from './withdrawals/mirror';
 
 export type Analysis = ReturnType<typeof createAnalysis>;
 
@@ -37,6 +38,7 @@ export function analysisFor(settings: Settings, report: Print): Analysis {
 export async function createServices(base: {
   settings: Settings;
   db: Database;
+  withdrawals: Withdrawals;
   analysis: Analysis;
   log: Logger;
   print: Print;
@@ -52,7 +54,7 @@ export async function createServices(base: {
     ...base,
     signer,
     disclosureVersion,
-    codes: createSignInCodes(db, courier, secret),
+    codes: createSignInCodes(base, courier, secret),
     gate: createGate(db.query, signer, disclosureVersion),
   };
 }

@@ -56,7 +56,7 @@ export function clientOf(url: string, printed: string[]) {
         .find(text =>
           text.startsWith(`Sign-in code for ${email.trim().toLowerCase()}: `),
         );
-      if (line) return line.slice(-6);
+      if (line) return line.split(' ').at(-1)!;
       await new Promise(resolve => setTimeout(resolve, 5));
     }
   }

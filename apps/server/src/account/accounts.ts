@@ -1,6 +1,5 @@
 import type {AccountPatch, Locale, User} from '@wellness/core';
-import type {Bearer} from '../auth/tokens';
-import type {Database, Query} from '../db/database';
+import type {Query} from '../db/database';
 
 export interface AccountRow {
   id: string;
@@ -11,11 +10,16 @@ export interface AccountRow {
   ai_consent_version: string | null;
   ai_consent_at: Date | null;
   ai_consent_revoked_at: Date | null;
+  ai_consent_turn: string;
   created_at: Date;
 }
 
 export const ACCOUNT_COLUMNS = `id, email, locale, origin, disclaimer_accepted_at,
-  ai_consent_version, ai_consent_at, ai_consent_revoked_at, created_at`;
+  ai_consent_version, ai_consent_at, ai_consent_revoked_at, ai_consent_turn, created_at`;
+
+/** A condition on a row of `users`: the sign-in whose id is in this parameter still stands. */
+export const signedInAs = (parameter: `$${number}`) =>
+  `EXISTS (SELECT FROM sessions WHERE sessions.user_id = users.id AND sessions.id = ${parameter})`;
 
 export function presentAccount(
   row: AccountRow,
@@ -29,21 +33,16 @@ export function presentAccount(
     aiConsent: row.ai_consent_version === disclosureVersion,
     aiConsentAt: row.ai_consent_at?.toISOString() ?? null,
     aiConsentRevokedAt: row.ai_consent_revoked_at?.toISOString() ?? null,
+    aiConsentTurn: row.ai_consent_turn,
     createdAt: row.created_at.toISOString(),
   };
 }
 
-export async function findAccount(query: Query, id: string) {
+export async function findAccount(query: Query, id: string, sessionId: string) {
   const [row] = await query<AccountRow>(
-    `SELECT ${ACCOUNT_COLUMNS} FROM users WHERE id = $1`,
-    [id],
+    `SELECT ${ACCOUNT_COLUMNS} FROM users WHERE id = $1 AND ${signedInAs('$2')}`,
+    [id, sessionId],
   );
-  return row;
-}
-
-/** Like `findAccount`, for a caller that needs no column of it. */
-export async function confirmAccount(query: Query, id: string) {
-  const [row] = await query('SELECT FROM users WHERE id = $1', [id]);
   return row;
 }
 
@@ -72,59 +71,28 @@ export async function findOrCreateAccount(
   return created!;
 }
 
-/** True if this database saw the account made and no longer has it. */
-export async function wasDeleted(
-  query: Query,
-  {sub, origin}: Bearer,
-): Promise<boolean> {
-  const seen = await query(
-    `SELECT FROM sign_ups WHERE epoch = $2 AND total >= $3
-     AND NOT EXISTS (SELECT FROM users WHERE id = $1)`,
-    [sub, ...origin.split('.')],
-  );
-  return seen.length > 0;
-}
-
-/** A repeated patch keeps the first one's times. */
+/** A repeated patch keeps the first one's time. */
 export async function patchAccount(
   query: Query,
   id: string,
-  patch: AccountPatch,
-) {
-  const [row] = await query<AccountRow>(
+  {locale, disclaimerAccepted}: AccountPatch,
+): Promise<void> {
+  await query(
     `UPDATE users SET
        locale = coalesce($2, locale),
-       disclaimer_accepted_at = coalesce(disclaimer_accepted_at, CASE WHEN $3 THEN now() END),
-       ai_consent_version = CASE WHEN $4 THEN $5 WHEN $4 IS NULL THEN ai_consent_version END,
-       ai_consent_at = CASE
-         WHEN $4 AND ai_consent_version IS DISTINCT FROM $5 THEN now()
-         WHEN $4 IS NOT FALSE THEN ai_consent_at END,
-       ai_consent_revoked_at = CASE
-         WHEN NOT $4 THEN coalesce(ai_consent_revoked_at, now())
-         WHEN $4 IS NULL THEN ai_consent_revoked_at END
-     WHERE id = $1 RETURNING ${ACCOUNT_COLUMNS}`,
-    [
-      id,
-      patch.locale,
-      patch.disclaimerAccepted,
-      patch.aiConsent,
-      patch.aiConsent ? patch.disclosureVersion : null,
-    ],
+       disclaimer_accepted_at = coalesce(disclaimer_accepted_at, CASE WHEN $3 THEN now() END)
+     WHERE id = $1`,
+    [id, locale, disclaimerAccepted],
   );
-  return row;
 }
 
 /** Takes its locks in the order that a sign-in does. Tables keyed by user_id cascade. */
-export function eraseAccount(db: Database, id: string) {
-  return db.transaction(async query => {
-    const account = await findAccount(query, id);
-    if (!account) return undefined;
-    await query('DELETE FROM sign_in_codes WHERE email = $1', [account.email]);
-    await query('DELETE FROM users WHERE id = $1', [id]);
-    await query('DELETE FROM allowances WHERE subject IN ($1, $2)', [
-      account.email,
-      id,
-    ]);
-    return account;
-  });
+export async function eraseAccount(query: Query, {id, email}: User) {
+  await query('DELETE FROM sign_in_codes WHERE email = $1', [email]);
+  const erased = await query<{mark: string}>(
+    'DELETE FROM users WHERE id = $1 RETURNING mark_of(id, id) AS mark',
+    [id],
+  );
+  await query('DELETE FROM allowances WHERE subject = $1', [id]);
+  return erased;
 }

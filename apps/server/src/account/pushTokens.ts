@@ -11,13 +11,13 @@ export const pushTokenSchema = z.object({
 });
 type PushToken = z.infer<typeof pushTokenSchema>;
 
-/** Drops the oldest tokens past the limit. Returns undefined if there is no such account. */
+/** Drops the oldest tokens past the limit. */
 export async function keepPushToken(
   query: Query,
   userId: string,
   {token, platform}: PushToken,
-) {
-  const [kept] = await query(
+): Promise<void> {
+  await query(
     `WITH dropped AS (
        DELETE FROM push_tokens WHERE user_id = $1 AND token IN (
          SELECT token FROM push_tokens WHERE user_id = $1 AND token <> $2
@@ -29,7 +29,6 @@ export async function keepPushToken(
      RETURNING token`,
     [userId, token, platform],
   );
-  return kept;
 }
 
 export async function dropPushToken(

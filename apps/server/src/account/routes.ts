@@ -1,16 +1,15 @@
+import {pipeline} from 'node:stream/promises';
 import {accountPatchSchema} from '@wellness/core';
 import {Router} from 'express';
+import {z} from 'zod';
+import {dropOtherSessions, dropSession, listSessions} from '../auth/sessions';
 import {HttpError} from '../http/errors';
 import {readJson} from '../http/input';
 import type {Services} from '../services';
-import {recordsByKind} from '../sync/records';
 import {eraseAccount, patchAccount} from './accounts';
-import {
-  dropPushToken,
-  keepPushToken,
-  listPushTokens,
-  pushTokenSchema,
-} from './pushTokens';
+import {grantConsent, revokeConsent} from './consent';
+import {exportAccount} from './export';
+import {dropPushToken, keepPushToken, pushTokenSchema} from './pushTokens';
 
 const patchRequest = accountPatchSchema.refine(
   patch => !patch.aiConsent || patch.disclosureVersion !== undefined,
@@ -21,7 +20,12 @@ const patchRequest = accountPatchSchema.refine(
 );
 const dropTokenRequest = pushTokenSchema.pick({token: true});
 
-export function accountRoutes({db, gate, disclosureVersion}: Services): Router {
+export function accountRoutes({
+  db,
+  gate,
+  withdrawals,
+  disclosureVersion,
+}: Services): Router {
   const router = Router();
 
   router.get('/account', async (request, response) => {
@@ -29,45 +33,77 @@ export function accountRoutes({db, gate, disclosureVersion}: Services): Router {
   });
 
   router.patch('/account', async (request, response) => {
-    const account = await gate.asCaller(request, async id => {
-      const patch = await readJson(request, patchRequest);
-      if (patch.aiConsent && patch.disclosureVersion !== disclosureVersion) {
-        throw new HttpError(
-          409,
-          'disclosure_changed',
-          'The disclosure has changed. Show the current one and ask again.',
-        );
-      }
-      return patchAccount(db.query, id, patch);
-    });
-    response.json(gate.present(account));
+    await gate.session(request);
+    const patch = await readJson(request, patchRequest);
+    // A body can be slow, and a sign-out acts at once.
+    const {userId} = await gate.session(request);
+    if (patch.aiConsent) {
+      await grantConsent(db.query, userId, patch, disclosureVersion);
+    } else if (patch.aiConsent === false) {
+      await withdrawals.record('consent_revoked', query =>
+        revokeConsent(query, userId, patch),
+      );
+    }
+    await patchAccount(db.query, userId, patch);
+    response.json(await gate.caller(request));
   });
 
   router.delete('/account', async (request, response) => {
-    await gate.asCaller(request, id => eraseAccount(db, id));
+    const user = await gate.caller(request);
+    await withdrawals.record('account_deleted', query =>
+      eraseAccount(query, user),
+    );
     response.status(204).end();
   });
 
   router.get('/account/export', async (request, response) => {
     const user = await gate.caller(request);
-    const records = await recordsByKind(db.query, user.id);
-    const pushTokens = await listPushTokens(db.query, user.id);
-    response
-      .attachment('rifq-export.json')
-      .json({exportedAt: new Date(), user, records, pushTokens});
+    response.attachment('rifq-export.json');
+    await pipeline(exportAccount(db.query, user), response).catch(
+      (error: NodeJS.ErrnoException) => {
+        const readerLeft = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+        if (!readerLeft) throw error;
+      },
+    );
   });
 
-  router.put('/account/push-token', async (request, response) => {
-    await gate.asCaller(request, async id =>
-      keepPushToken(db.query, id, await readJson(request, pushTokenSchema)),
+  router.get('/account/sessions', async (request, response) => {
+    const {userId, sessionId} = await gate.session(request);
+    response.json({sessions: await listSessions(db.query, userId, sessionId)});
+  });
+
+  router.delete('/account/sessions/others', async (request, response) => {
+    const {userId, sessionId} = await gate.session(request);
+    await withdrawals.record('session_ended', query =>
+      dropOtherSessions(query, userId, sessionId),
     );
     response.status(204).end();
   });
 
+  router.delete('/account/sessions/:id', async (request, response) => {
+    const {userId} = await gate.session(request);
+    const {data: id} = z.guid().safeParse(request.params.id);
+    const ended =
+      id &&
+      (await withdrawals.record('session_ended', query =>
+        dropSession(query, userId, id),
+      ));
+    if (!ended)
+      throw new HttpError(404, 'not_found', 'The account has no such sign-in.');
+    response.status(204).end();
+  });
+
+  router.put('/account/push-token', async (request, response) => {
+    const {userId} = await gate.session(request);
+    const pushToken = await readJson(request, pushTokenSchema);
+    await keepPushToken(db.query, userId, pushToken);
+    response.status(204).end();
+  });
+
   router.delete('/account/push-token', async (request, response) => {
-    const {id} = await gate.caller(request);
+    const {userId} = await gate.session(request);
     const {token} = await readJson(request, dropTokenRequest);
-    await dropPushToken(db.query, id, token);
+    await dropPushToken(db.query, userId, token);
     response.status(204).end();
   });
 

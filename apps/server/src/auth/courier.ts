@@ -25,6 +25,16 @@ function defaultSender(smtpUrl: string): string {
   return `Rifq <${login.includes('@') ? login : `no-reply@${hostname}`}>`;
 }
 
+/** A lasting refusal of the recipient. One of policy (5.7.x, relaying) is the operator's to mend. */
+function refusesAddress(error: unknown): boolean {
+  const {command, response = ''} = error as Record<string, string | undefined>;
+  return (
+    command === 'RCPT TO' &&
+    /^(501|55[0-36])/.test(response) &&
+    !/^\d+[ -]5\.7\.|\brelay(ing)? (not|access|denied)/i.test(response)
+  );
+}
+
 export function smtpCourier(url: string, from = defaultSender(url)): Courier {
   const transport = nodemailer.createTransport({
     url,
@@ -44,6 +54,13 @@ export function smtpCourier(url: string, from = defaultSender(url)): Courier {
           ...codeMail(code, locale),
         });
       } catch (cause) {
+        if (refusesAddress(cause)) {
+          throw new HttpError(
+            422,
+            'email_refused',
+            'Mail cannot be delivered to this address. Check it, or use another.',
+          );
+        }
         throw new HttpError(
           503,
           'mail_unavailable',

@@ -1,4 +1,5 @@
 import {
+  DEVICE_NAME_LENGTH,
   emailSchema,
   localeSchema,
   signInCodeSchema,
@@ -9,17 +10,24 @@ import {z} from 'zod';
 import {findOrCreateAccount} from '../account/accounts';
 import {HttpError} from '../http/errors';
 import {readJson} from '../http/input';
-import {spend, type Allowance} from '../limits/allowance';
 import {networkOf} from '../limits/network';
 import type {Services} from '../services';
-import {refuseIfDeleted} from './gate';
-import {openSession, revokeSession, rotateSession} from './sessions';
+import {refuseIfEnded} from './gate';
+import {dropSession, openSession, rotateSession} from './sessions';
 
 const codeRequest = z.object({
   email: emailSchema,
   locale: localeSchema.default('en'),
 });
-const verifyRequest = z.object({email: emailSchema, code: signInCodeSchema});
+const verifyRequest = z.object({
+  email: emailSchema,
+  code: signInCodeSchema,
+  device: z
+    .string()
+    .max(DEVICE_NAME_LENGTH)
+    .regex(/^\P{Cc}+$/u, 'must be one line of text')
+    .optional(),
+});
 const sessionRequest = z.object({refreshToken: z.string()});
 
 export function authRoutes({
@@ -27,37 +35,25 @@ export function authRoutes({
   codes,
   signer,
   gate,
-  settings,
+  withdrawals,
 }: Services): Router {
   const router = Router();
-  const codesPerNetwork: Allowance = {
-    code: 'rate_limited',
-    most: settings.CODES_PER_IP_HOUR,
-    of: 'code requests from one IP address',
-    per: 'hour',
-  };
 
   router.post('/auth/code', async (request, response) => {
     const {email, locale} = await readJson(request, codeRequest);
-    await spend(db.query, codesPerNetwork, networkOf(request.ip));
-    await codes.issue(email, locale);
+    await codes.issue({email, network: networkOf(request.ip)}, locale);
     response.json({delivery: codes.delivery} satisfies CodeDelivery);
   });
 
   router.post('/auth/verify', async (request, response) => {
-    const {email, code} = await readJson(request, verifyRequest);
+    const {email, code, device} = await readJson(request, verifyRequest);
     const {account, claims} = await codes.redeem(
-      email,
+      {email, network: networkOf(request.ip)},
       code,
       async (query, locale) => {
         const account = await findOrCreateAccount(query, email, locale);
-        return {
-          account,
-          claims: await openSession(query, {
-            sub: account.id,
-            origin: account.origin,
-          }),
-        };
+        const bearer = {sub: account.id, origin: account.origin};
+        return {account, claims: await openSession(query, bearer, device)};
       },
     );
     response.json({
@@ -71,7 +67,7 @@ export function authRoutes({
     const claims = await signer.readRefresh(refreshToken);
     const successor = claims && (await rotateSession(db.query, claims));
     if (!successor) {
-      if (claims) await refuseIfDeleted(db.query, claims);
+      if (claims) await refuseIfEnded(db.query, claims);
       throw new HttpError(
         401,
         'refresh_refused',
@@ -84,7 +80,11 @@ export function authRoutes({
   router.post('/auth/sign-out', async (request, response) => {
     const {refreshToken} = await readJson(request, sessionRequest);
     const claims = await signer.readRefresh(refreshToken);
-    if (claims) await revokeSession(db.query, claims);
+    if (claims) {
+      await withdrawals.record('signed_out', query =>
+        dropSession(query, claims.sub, claims.sid),
+      );
+    }
     response.status(204).end();
   });
 

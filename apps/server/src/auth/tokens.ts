@@ -7,14 +7,14 @@ const ACCESS_LIFETIME = '15 minutes';
 const ACCESS_TYPE = 'at+jwt';
 const REFRESH_TYPE = 'refresh+jwt';
 
-/** Whom a token was given to. The account may be gone since. */
+/** Whom a token was given to. The account, or the sign-in, may be gone since. */
 export interface Bearer {
   sub: string;
   origin: string;
+  sid: string;
 }
 
 export interface RefreshClaims extends Bearer {
-  sid: string;
   generation: number;
 }
 
@@ -46,7 +46,7 @@ export function createTokenSigner(secret: string) {
       generation,
     }: RefreshClaims): Promise<Tokens> {
       return {
-        accessToken: await draft(ACCESS_TYPE, {sub, origin})
+        accessToken: await draft(ACCESS_TYPE, {sub, origin, sid})
           .setExpirationTime(ACCESS_LIFETIME)
           .sign(key),
         refreshToken: await draft(REFRESH_TYPE, {

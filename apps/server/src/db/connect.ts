@@ -1,58 +1,73 @@
-import {runner} from 'node-pg-migrate';
 import pg from 'pg';
 import type {Logger} from 'pino';
-import {contentPath} from '../paths';
 import type {Settings} from '../settings';
+import {createDatabase} from './database';
 
-function openRemote(connectionString: string) {
+const QUERY_TIMEOUT_MS = 60_000;
+const ABANDONED_TRANSACTION_MS = 30_000;
+
+interface Options {
+  /** 0 waits for ever. */
+  queryTimeoutMs?: number;
+  /** Lets an embedded database that will not open be set aside, and is told where it went. */
+  onSetAside?: (folder: string) => void;
+}
+
+/**
+ * A pooler such as PgBouncer makes up the process id that it greets with. Behind
+ * one, the next statement may reach a backend that has not prepared it.
+ */
+async function isDirect(pool: pg.Pool): Promise<boolean> {
+  const client = await pool.connect();
+  const {rows} = await client
+    .query<{pid: number}>('SELECT pg_backend_pid() AS pid')
+    .finally(() => client.release());
+  return 'processID' in client && client.processID === rows[0]!.pid;
+}
+
+function openRemote(connectionString: string, queryTimeoutMs: number) {
   const pool = new pg.Pool({
     connectionString,
     keepAlive: true,
     connectionTimeoutMillis: 10_000,
-    query_timeout: 60_000,
-    idle_in_transaction_session_timeout: 30_000,
+    query_timeout: queryTimeoutMs,
   });
   return {pool, close: () => pool.end()};
 }
 
-async function migrate(pool: pg.Pool): Promise<void> {
-  const dbClient = await pool
-    .connect()
-    .catch((error: NodeJS.ErrnoException) => {
-      throw new Error(
-        `the database at DATABASE_URL cannot be used: ${error.message || error.code}`,
-      );
-    });
-  try {
-    await runner({
-      dbClient,
-      dir: contentPath('migrations'),
-      direction: 'up',
-      migrationsTable: 'migrations',
-      singleTransaction: true,
-      advisoryLockMode: 'wait',
-      log: () => {},
-    });
-  } finally {
-    dbClient.release();
-  }
-}
-
-/** Opens the database that the settings name, and brings its schema up to date. */
-export async function connect(settings: Settings, log: Logger) {
-  const connection = settings.DATABASE_URL
-    ? openRemote(settings.DATABASE_URL)
-    : await (await import('./embedded')).openEmbedded(settings.DATA_DIR);
+/** Opens the database that the settings name. */
+export async function connect(
+  {DATABASE_URL, DATA_DIR}: Settings,
+  log: Logger,
+  {queryTimeoutMs = QUERY_TIMEOUT_MS, onSetAside}: Options = {},
+) {
+  const {pool, close} = DATABASE_URL
+    ? openRemote(DATABASE_URL, queryTimeoutMs)
+    : await (await import('./embedded')).openEmbedded(DATA_DIR, onSetAside);
   // Without both listeners a dropped connection, idle or in use, ends the process.
-  connection.pool.on('error', error =>
+  pool.on('error', error =>
     log.warn({error}, 'A database connection was lost'),
   );
-  connection.pool.on('connect', client => client.on('error', () => {}));
+  pool.on('connect', client => client.on('error', () => {}));
   try {
-    await migrate(connection.pool);
+    const manner = DATABASE_URL
+      ? {
+          prepare: await isDirect(pool),
+          abandonAfterMs: ABANDONED_TRANSACTION_MS,
+        }
+      : {prepare: true};
+    return {
+      pool,
+      close,
+      forRequests: createDatabase(pool, manner),
+      /** Takes any SQL, and transactions that pause. */
+      forUpkeep: createDatabase(pool),
+    };
   } catch (error) {
-    await connection.close();
-    throw error;
+    await close();
+    const {message, code} = error as NodeJS.ErrnoException;
+    throw new Error(
+      `the database at DATABASE_URL cannot be used: ${message || code}`,
+    );
   }
-  return connection;
 }

@@ -1,7 +1,7 @@
 import pg from 'pg';
 import {HttpError} from '../http/errors';
 
-/** Runs one statement and returns its rows. The text must be a constant, since it is prepared. */
+/** Runs one statement and returns its rows. The text must be a constant, since it may be prepared. */
 export type Query = <Row extends pg.QueryResultRow>(
   text: string,
   values?: unknown[],
@@ -32,17 +32,32 @@ function rethrow(error: unknown): never {
 
 const statementNames = new Map<string, string>();
 
-function queryOn(client: pg.Pool | pg.PoolClient): Query {
-  return <Row extends pg.QueryResultRow>(text: string, values?: unknown[]) => {
-    if (!statementNames.has(text))
-      statementNames.set(text, `s${statementNames.size}`);
-    return client
-      .query<Row>({name: statementNames.get(text), text, values})
-      .then(({rows}) => rows, rethrow);
-  };
+function nameOf(text: string) {
+  if (!statementNames.has(text))
+    statementNames.set(text, `s${statementNames.size}`);
+  return statementNames.get(text);
 }
 
-export function createDatabase(pool: pg.Pool): Database {
+interface Manner {
+  /** Whether statements are planned once for each connection. */
+  prepare?: boolean;
+  /** How long a transaction may hold its locks after its server has gone silent. 0 is for ever. */
+  abandonAfterMs?: number;
+}
+
+export function createDatabase(
+  pool: pg.Pool,
+  {prepare = false, abandonAfterMs = 0}: Manner = {},
+): Database {
+  const queryOn =
+    (client: pg.Pool | pg.PoolClient): Query =>
+    <Row extends pg.QueryResultRow>(text: string, values?: unknown[]) =>
+      client
+        .query<Row>({name: prepare ? nameOf(text) : undefined, text, values})
+        .then(({rows}) => rows, rethrow);
+  // Set for each transaction, since PgBouncer refuses it as a start-up parameter.
+  const begin = `BEGIN; SET LOCAL idle_in_transaction_session_timeout = ${abandonAfterMs}`;
+
   return {
     query: queryOn(pool),
     async transaction(work) {
@@ -50,7 +65,7 @@ export function createDatabase(pool: pg.Pool): Database {
       const query = queryOn(client);
       let broken = false;
       try {
-        await query('BEGIN');
+        await client.query(begin).catch(rethrow);
         const result = await work(query);
         await query('COMMIT');
         return result;

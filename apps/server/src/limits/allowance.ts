@@ -6,7 +6,7 @@ export interface Allowance {
   /** Names the counter, and is the code of the refusal. */
   code: string;
   most: number;
-  per: 'hour' | 'day';
+  per: 'hour' | 'day' | 'month';
   of: string;
 }
 
@@ -32,13 +32,25 @@ async function readUsage(query: Query, {code}: Allowance, subject: string) {
   return usage;
 }
 
+/** The 429 that one more use would get, if any. */
+export async function refusalIfSpent(
+  query: Query,
+  allowance: Allowance,
+  subject: string,
+): Promise<HttpError | undefined> {
+  const usage = await readUsage(query, allowance, subject);
+  return usage && usage.used >= allowance.most
+    ? refusal(allowance, usage)
+    : undefined;
+}
+
 export async function refuseIfSpent(
   query: Query,
   allowance: Allowance,
   subject: string,
 ): Promise<void> {
-  const usage = await readUsage(query, allowance, subject);
-  if (usage && usage.used >= allowance.most) throw refusal(allowance, usage);
+  const refused = await refusalIfSpent(query, allowance, subject);
+  if (refused) throw refused;
 }
 
 /** Counts one use. False when none is left. */
@@ -70,6 +82,18 @@ export async function spend(
     throw refusal(allowance, await readUsage(query, allowance, subject));
 }
 
+export async function giveBack(
+  query: Query,
+  allowance: Allowance,
+  subject: string,
+  uses = 1,
+): Promise<void> {
+  await query(
+    'UPDATE allowances SET used = greatest(used - $3, 0) WHERE subject = $1 AND name = $2',
+    [subject, allowance.code, uses],
+  );
+}
+
 /** Spends one use on `work`, and gives it back if a service behind the server is down. */
 export async function spendOn<T>(
   query: Query,
@@ -81,12 +105,8 @@ export async function spendOn<T>(
   try {
     return await work();
   } catch (error) {
-    if (error instanceof HttpError && error.status >= 500) {
-      await query(
-        'UPDATE allowances SET used = used - 1 WHERE subject = $1 AND name = $2 AND used > 0',
-        [subject, allowance.code],
-      );
-    }
+    if (error instanceof HttpError && error.status >= 500)
+      await giveBack(query, allowance, subject);
     throw error;
   }
 }

@@ -82,7 +82,11 @@ const suffix = fc.oneof(
 
 const ROUTES = [
   ['POST', '/auth/code', {email: 'a@example.com', locale: 'ar'}],
-  ['POST', '/auth/verify', {email: 'a@example.com', code: '123456'}],
+  [
+    'POST',
+    '/auth/verify',
+    {email: 'a@example.com', code: '123456', device: 'iPhone'},
+  ],
   ['POST', '/auth/refresh', {refreshToken: 'a.b.c'}],
   ['POST', '/auth/sign-out', {refreshToken: 'a.b.c'}],
   [
@@ -93,9 +97,14 @@ const ROUTES = [
       disclaimerAccepted: true,
       aiConsent: false,
       disclosureVersion: 'v',
+      aiConsentTurn: undefined,
+      decided: {msAgo: 0, notBefore: at(0)},
+      declined: false,
     },
   ],
   ['DELETE', '/account', {}],
+  ['DELETE', '/account/sessions/others', {}],
+  ['DELETE', '/account/sessions/:id', {}],
   ['PUT', '/account/push-token', {token: 't', platform: 'ios'}],
   ['DELETE', '/account/push-token', {token: 't'}],
   ['POST', '/sync', {cursor: null, changes: [meal()]}],
@@ -106,6 +115,7 @@ const ROUTES = [
     '/health',
     '/account',
     '/account/export',
+    '/account/sessions',
     '/meals/disclosure',
     '/foods/search',
     '/workouts',

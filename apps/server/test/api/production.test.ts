@@ -6,7 +6,7 @@ import {newEmail, outcome} from '../client';
 import {startTestServer} from '../harness';
 
 const inbox: {to: string[]; raw: string}[] = [];
-let refusing = false;
+let refusal: [number, string] | undefined;
 let server;
 
 const smtp = new SMTPServer({
@@ -14,7 +14,12 @@ const smtp = new SMTPServer({
   disableReverseLookup: true,
   disabledCommands: ['STARTTLS'],
   onRcptTo: ({address}, _session, done) =>
-    done(refusing ? new Error(`No room for ${address}`) : undefined),
+    done(
+      refusal &&
+        Object.assign(new Error(`${refusal[1]}: ${address}`), {
+          responseCode: refusal[0],
+        }),
+    ),
   async onData(stream, {envelope}, done) {
     inbox.push({
       to: envelope.rcptTo.map(({address}) => address),
@@ -70,18 +75,25 @@ test.each([
   },
 );
 
-test('refused mail uses up no code, spoils no earlier one and logs no address', async () => {
-  const email = newEmail();
-  await ask(email);
-  refusing = true;
-  for (let tries = 0; tries < 6; tries++)
-    expect(outcome(await ask(email))).toBe('503 mail_unavailable');
-  refusing = false;
-  expect(outcome(await verifyLastCode(email))).toBe('200');
-  expect(outcome(await ask(email))).toBe('200');
-  expect(server.printed.join()).toContain('EENVELOPE');
-  expect(server.printed.join()).not.toContain(email);
-});
+test.each([
+  [451, '4.3.0 Try later', '503 mail_unavailable'],
+  [550, '5.7.1 Relaying denied', '503 mail_unavailable'],
+  [550, '5.1.1 No such user', '422 email_refused'],
+])(
+  'mail refused with %i %s answers %s, uses up no code and logs no address',
+  async (status, reason, answer) => {
+    const email = newEmail();
+    await ask(email);
+    refusal = [status, reason];
+    for (let tries = 0; tries < 6; tries++)
+      expect(outcome(await ask(email))).toBe(answer);
+    refusal = undefined;
+    expect(outcome(await verifyLastCode(email))).toBe('200');
+    expect(outcome(await ask(email))).toBe('200');
+    expect(server.printed.join()).toContain('EENVELOPE');
+    expect(server.printed.join()).not.toContain(email);
+  },
+);
 
 test('with the mail server down, those signed in carry on', async () => {
   const email = newEmail();
