@@ -13,7 +13,7 @@ test.each(['unauthorized', 'account_deleted'])(
     const {http, credentials} = createHttp('', {
       read: vi.fn(),
       write: vi.fn(),
-      remove: vi.fn(),
+      remove: async () => {},
     });
     const ended = vi.fn();
     credentials.onEnded(ended);

@@ -27,7 +27,7 @@ const CODE = new RegExp(
 export const signInCodeSchema = z
   .string()
   .transform(text => plainDigits(text).replace(/[\s-]/g, ''))
-  .pipe(z.string().regex(CODE, 'not_six_digits'));
+  .pipe(z.string().regex(CODE, 'not_a_code'));
 
 export interface User {
   id: string;

@@ -9,8 +9,4 @@ export const LIMITS = {
   unknownFieldsLength: 4000,
   nameLength: 200,
   queryLength: 300,
-  codeMinutes: 10,
-  triesPerCode: 5,
-  codesPerHour: 5,
-  wrongTriesPerDay: 15,
 } as const;

@@ -1,4 +1,5 @@
 import type {CodeDelivery, Locale, Tokens, User} from '@wellness/core';
+import {isEnding, type SignInEnding} from './createHttp';
 import {failureCode} from './failure';
 import {http} from './http';
 
@@ -10,11 +11,15 @@ export async function requestSignInCode(email: string, locale: Locale) {
   ).data;
 }
 
-export async function redeemSignInCode(email: string, code: string) {
+export async function redeemSignInCode(
+  email: string,
+  code: string,
+  device: string,
+) {
   return (
     await http.post<Tokens & {user: User}>(
       '/auth/verify',
-      {email, code},
+      {email, code, device},
       anonymous,
     )
   ).data;
@@ -24,13 +29,14 @@ export async function revokeRefreshToken(refreshToken: string) {
   await http.post('/auth/sign-out', {refreshToken}, anonymous);
 }
 
-export function wasAccountDeleted(refreshToken: string): Promise<boolean> {
+/** Asks again about a token that was refused, since the account may have been deleted since. */
+export function howSignInEnded(refreshToken: string): Promise<SignInEnding> {
   return http.post('/auth/refresh', {refreshToken}, anonymous).then(
-    () => false,
+    () => 'refresh_refused',
     (error: unknown) => {
       const code = failureCode(error);
-      if (code !== 'account_deleted' && code !== 'refresh_refused') throw error;
-      return code === 'account_deleted';
+      if (!isEnding(code)) throw error;
+      return code;
     },
   );
 }

@@ -14,7 +14,14 @@ declare module 'axios' {
   }
 }
 
-type SignInEnding = 'refresh_refused' | 'account_deleted';
+const ENDINGS = [
+  'refresh_refused',
+  'session_ended',
+  'account_deleted',
+] as const;
+export type SignInEnding = (typeof ENDINGS)[number];
+export const isEnding = (code: string): code is SignInEnding =>
+  ENDINGS.some(ending => ending === code);
 
 const RENEW_EARLY_MS = 30_000;
 
@@ -23,6 +30,7 @@ export function createHttp(baseURL: string, vault: TokenVault) {
   let tokens: Tokens | null = null;
   let renewAt = 0;
   let signInsEnded = 0;
+  let serverAheadMs = 0;
   let renewal: Promise<void> | null = null;
   let notifyEnded: (ending: SignInEnding) => void = () => {};
 
@@ -61,12 +69,19 @@ export function createHttp(baseURL: string, vault: TokenVault) {
     return request;
   });
 
+  http.interceptors.response.use(response => {
+    const sentAt = Date.parse(String(response.headers.date));
+    const mayBeCached = response.headers['cache-control'] !== 'no-store';
+    if (sentAt && !mayBeCached) serverAheadMs = sentAt - Date.now();
+    return response;
+  });
+
   http.interceptors.response.use(null, async (error: AxiosError) => {
     const code = failureCode(error);
     const request = error.config;
     // A late refusal must not end the next user's sign-in, or be tried again with their token.
     if (request?.signInsEnded !== signInsEnded) throw error;
-    if (code === 'refresh_refused' || code === 'account_deleted') {
+    if (isEnding(code)) {
       if (tokens) notifyEnded(code);
     } else if (
       error.response?.status === 401 &&
@@ -81,24 +96,31 @@ export function createHttp(baseURL: string, vault: TokenVault) {
 
   const credentials = {
     keep,
-    /** Resolves to whether the keychain held any. */
+    /** Resolves to whether the keychain held any. An entry that cannot be decrypted fails every time, so it counts as none. */
     async restore() {
-      tokens = await vault.read();
-      renewAt = tokens
-        ? jwtDecode<{exp: number}>(tokens.accessToken).exp * 1000 -
-          RENEW_EARLY_MS
-        : 0;
+      try {
+        tokens = await vault.read();
+        renewAt = tokens
+          ? jwtDecode<{exp: number}>(tokens.accessToken).exp * 1000 -
+            RENEW_EARLY_MS
+          : 0;
+      } catch {
+        tokens = null;
+      }
       return tokens !== null;
     },
     async forget() {
       tokens = null;
       signInsEnded++;
-      await vault.remove();
+      // Tokens count only beside a stored user, so a broken keychain need not stop the app.
+      await vault.remove().catch(console.error);
     },
     refreshToken: () => tokens?.refreshToken,
     onEnded(listener: typeof notifyEnded) {
       notifyEnded = listener;
     },
   };
-  return {http, credentials};
+  /** The server's clock in ms, to within a second, going by its last reply. */
+  const serverTime = () => Date.now() + serverAheadMs;
+  return {http, credentials, serverTime};
 }

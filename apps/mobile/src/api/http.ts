@@ -2,7 +2,10 @@ import {tokenVault} from '#/lib/keychain';
 import {SERVER_URL} from '#/lib/serverUrl';
 import {createHttp} from './createHttp';
 
-export const {http, credentials} = createHttp(SERVER_URL, tokenVault);
+export const {http, credentials, serverTime} = createHttp(
+  SERVER_URL,
+  tokenVault,
+);
 
 /** Catalogues give media either as a full address or as a path on our server. */
 export function mediaUrl(pathOrUrl: string): string {

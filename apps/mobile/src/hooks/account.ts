@@ -1,16 +1,31 @@
 import {useState} from 'react';
 import {fetchAccountExport} from '#/api/account';
+import {requestSignInCode} from '#/api/auth';
+import {diary} from '#/diary';
 import {saveJsonFile} from '#/lib/saveJsonFile';
 import {changeAccount} from '#/session/accountChanges';
 import {syncNow} from '#/session/syncing';
-import {useUiState} from '#/state/store';
+import {store, useUiState} from '#/state/store';
+import {codeAbandoned, codeAwaited} from '#/state/welcome';
 import {useDiary} from './diary';
 import {currentDay} from './today';
 
-export {requestSignInCode} from '#/api/auth';
 export {deleteAccount, signInWithCode, signOut} from '#/session/signInAndOut';
 
 export const useEmail = () => useUiState(state => state.account.user?.email);
+
+export const useWelcome = () => useUiState(state => state.welcome);
+
+export async function askForCode(email: string): Promise<void> {
+  const {locale} = store.getState().language;
+  const {delivery} = await requestSignInCode(email, locale);
+  store.dispatch(codeAwaited({email, delivery}));
+}
+
+export const enterEarlierCode = (email: string) =>
+  void store.dispatch(codeAwaited({email, delivery: 'email'}));
+
+export const changeEmail = () => void store.dispatch(codeAbandoned());
 
 export const acceptDisclaimer = () => changeAccount({disclaimerAccepted: true});
 
@@ -36,7 +51,19 @@ export function useEntryStage() {
   return justSetUp && !hasPace ? 'pace' : 'home';
 }
 
-export async function exportMyData(): Promise<void> {
+/** What the server does not have yet is added as `unsent`. Resolves to whether there was any. */
+export async function exportMyData(): Promise<boolean> {
   await syncNow();
-  await saveJsonFile(`rifq-${currentDay()}.json`, await fetchAccountExport());
+  const unsent = (await diary.readUnsent()).map(({change, removedAt}) => ({
+    kind: change.kind,
+    record: change.record,
+    deleted: removedAt ? true : change.deleted,
+  }));
+  const synced = await fetchAccountExport();
+  await saveJsonFile(
+    `rifq-${currentDay()}.json`,
+    // Joined as text, since years of entries take a phone seconds to parse.
+    `${synced.slice(0, -1)},"unsent":${JSON.stringify(unsent)}}`,
+  );
+  return unsent.length > 0;
 }

@@ -2,11 +2,12 @@ import {useQuery} from '@tanstack/react-query';
 import {failureCode} from '#/api/failure';
 import {fetchDisclosure} from '#/api/meals';
 import {KEPT_OFFLINE, queryClient} from '#/api/queryCache';
-import {changeAccount} from '#/session/accountChanges';
-import {syncNow} from '#/session/syncing';
-import {consentRevoked, consentState} from '#/state/account';
-import {store, useUiState} from '#/state/store';
+import {grantConsent, hasConsent, refreshAccount} from '#/session/consent';
+import {consentState} from '#/state/account';
+import {useUiState} from '#/state/store';
 import {useLocale} from './language';
+
+export {refreshAccount, revokeConsent, takeBackGrant} from '#/session/consent';
 
 const DISCLOSURE_KEY = ['meals', 'disclosure'];
 
@@ -25,24 +26,26 @@ export function useDisclosure({fresh = false} = {}) {
   return useQuery({
     queryKey: [...DISCLOSURE_KEY, locale],
     queryFn: () => fetchDisclosure(locale),
-    staleTime: fresh ? 0 : 3_600_000,
+    staleTime: 3_600_000,
+    // Not by age, which means nothing once the phone's clock has been set back.
+    refetchOnMount: fresh ? 'always' : true,
+    refetchOnReconnect: fresh ? 'always' : true,
     ...KEPT_OFFLINE,
   });
 }
 
-/** Agrees to the disclosure that was shown. If the server has a newer one, that is fetched and this rejects. */
+/**
+ * Agrees to the disclosure that was shown, and resolves to whether that still stands.
+ * If the server knows of a newer disclosure or revocation, that is fetched and this rejects.
+ */
 export async function agreeToDisclosure(disclosureVersion: string) {
   try {
-    await changeAccount({aiConsent: true, disclosureVersion});
+    await grantConsent(disclosureVersion);
+    return hasConsent();
   } catch (error) {
     if (failureCode(error) === 'disclosure_changed')
       await queryClient.invalidateQueries({queryKey: DISCLOSURE_KEY});
+    if (failureCode(error) === 'consent_changed') await refreshAccount();
     throw error;
   }
-}
-
-/** Acts on this phone at once. The server is told as soon as it can be reached. */
-export function revokePhotoConsent(): void {
-  store.dispatch(consentRevoked(new Date().toISOString()));
-  void syncNow();
 }

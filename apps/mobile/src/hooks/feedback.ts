@@ -1,5 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
-import {LIMITS} from '@wellness/core';
+import {CODE_LIMITS} from '@wellness/core';
 import {useTranslation} from 'react-i18next';
 import {failureCode} from '#/api/failure';
 
@@ -18,7 +18,7 @@ export function useServerCall<Input = void, Output = void>(
   });
   const known = failureCode(error) as 'internal';
   const failure = error
-    ? t([known, 'internal'], {minutes: LIMITS.codeMinutes})
+    ? t([known, 'internal'], {minutes: CODE_LIMITS.minutes})
     : null;
   return {run: mutate, busy: isPending, failure, result: data, reset};
 }

@@ -8,6 +8,7 @@ import {NewMealScreen} from '#/screens/meals/NewMealScreen';
 import {PhotoMealScreen} from '#/screens/meals/PhotoMealScreen';
 import {MoodScreen} from '#/screens/mood/MoodScreen';
 import {PrivacyScreen} from '#/screens/privacy/PrivacyScreen';
+import {PhonesScreen} from '#/screens/profile/PhonesScreen';
 import {LookBackScreen} from '#/screens/progress/LookBackScreen';
 import {RemindersScreen} from '#/screens/reminders/RemindersScreen';
 import {PaceScreen} from '#/screens/routine/PaceScreen';
@@ -51,6 +52,7 @@ export const ROUTES = {
     Fasting: () => FastingScreen,
     Reminders: () => RemindersScreen,
     Privacy: () => PrivacyScreen,
+    Phones: () => PhonesScreen,
     Sources: () => SourcesScreen,
     Shop: () => ShopScreen,
   },

@@ -1,26 +1,47 @@
-import type {AccountPatch} from '@wellness/core';
+import type {AccountPatch, User} from '@wellness/core';
 import {patchAccount} from '#/api/account';
 import {createTurns} from '#/lib/turns';
 import {revocationSent, userReported} from '#/state/account';
+import {localeSent} from '#/state/language';
 import {store} from '#/state/store';
 
-// In turns, so that a grant can never overtake the revocation before it.
+// In turns, so that a grant can never overtake the revocation before it, nor an old answer a new one.
 const inTurn = createTurns();
 
-async function send(patch: AccountPatch) {
-  store.dispatch(userReported(await patchAccount(patch)));
-}
+const report = (user: User) => void store.dispatch(userReported(user));
 
-export function sendUnsentRevocation(): Promise<void> {
-  return inTurn(async () => {
-    if (!store.getState().account.unsentRevocationAt) return;
-    await send({aiConsent: false});
+async function sendRevocation() {
+  const {unsentRevocationAt, revocation} = store.getState().account;
+  if (!unsentRevocationAt) return;
+  report(
+    await patchAccount({
+      aiConsent: false,
+      declined: revocation?.declined,
+      // An age holds even if this phone's clock is wrong.
+      decided: revocation && {
+        msAgo: Math.max(Date.now() - Date.parse(unsentRevocationAt), 0),
+        notBefore: revocation.notBefore,
+      },
+    }),
+  );
+  if (store.getState().account.revocation === revocation)
     store.dispatch(revocationSent());
-  });
 }
 
-/** Needs a connection, and rejects without one. */
-export async function changeAccount(patch: AccountPatch): Promise<void> {
-  await sendUnsentRevocation();
-  await inTurn(() => send(patch));
+async function sendLocale() {
+  const {locale, unsent} = store.getState().language;
+  if (!unsent) return;
+  report(await patchAccount({locale}));
+  store.dispatch(localeSent(locale));
 }
+
+/** Tells the server what was chosen on this phone without waiting for it. */
+export const sendUnsentChoices = () =>
+  inTurn(() => sendRevocation().then(sendLocale));
+
+/** Makes a call that answers with the user, after any unsent revocation. Rejects without a connection. */
+export const callAccount = (call: () => Promise<User>) =>
+  inTurn(() => sendRevocation().then(call).then(report));
+
+export const changeAccount = (patch: AccountPatch) =>
+  callAccount(() => patchAccount(patch));

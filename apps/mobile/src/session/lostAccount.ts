@@ -1,4 +1,4 @@
-import {wasAccountDeleted} from '#/api/auth';
+import {howSignInEnded} from '#/api/auth';
 import {credentials} from '#/api/http';
 import {storedValue} from '#/lib/storage';
 import {store} from '#/state/store';
@@ -17,5 +17,8 @@ export async function noteRefusedSignIn(): Promise<void> {
 /** A restore can lose a recent account. Its owner then signs in to a new one, and this phone has the only copy. */
 export async function serverLostAccountOf(email: string): Promise<boolean> {
   const last = await refused.read();
-  return last?.email === email && !(await wasAccountDeleted(last.refreshToken));
+  return (
+    last?.email === email &&
+    (await howSignInEnded(last.refreshToken)) === 'refresh_refused'
+  );
 }

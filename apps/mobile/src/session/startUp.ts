@@ -23,7 +23,7 @@ export async function startUp(): Promise<void> {
   if (!hasTokens || !store.getState().account.user) await expireSignIn();
 
   credentials.onEnded(ending => {
-    (ending === 'account_deleted' ? wipePhone() : expireSignIn()).catch(
+    (ending === 'refresh_refused' ? expireSignIn() : wipePhone(ending)).catch(
       reportFailedSave,
     );
   });

@@ -8,7 +8,7 @@ import {createTurns} from '#/lib/turns';
 import {userReported} from '#/state/account';
 import {store} from '#/state/store';
 import {syncFailed, syncSucceeded} from '#/state/syncHealth';
-import {sendUnsentRevocation} from './accountChanges';
+import {sendUnsentChoices} from './accountChanges';
 
 const AFTER_WRITE_MS = 400;
 const LONGEST_RETRY_MS = 5 * 60_000;
@@ -20,7 +20,7 @@ let timer: ReturnType<typeof setTimeout> | undefined;
 const currentUser = () => store.getState().account.user;
 
 async function exchange(request: SyncRequest) {
-  await sendUnsentRevocation();
+  await sendUnsentChoices();
   const before = currentUser();
   const reply = await exchangeChanges(request);
   // If the account changed meanwhile, this reply may describe it as it was.

@@ -4,9 +4,10 @@ import {showLanguage} from '#/i18n';
 import {account} from './account';
 import {language, shownDigits} from './language';
 import {syncHealth} from './syncHealth';
+import {welcome} from './welcome';
 
 export const store = configureStore({
-  reducer: combineSlices(account, language, syncHealth),
+  reducer: combineSlices(account, language, syncHealth, welcome),
 });
 export type UiState = ReturnType<typeof store.getState>;
 export const useUiState = useSelector.withTypes<UiState>();

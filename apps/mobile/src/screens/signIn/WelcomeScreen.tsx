@@ -1,15 +1,15 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Heading, LanguageSwitch, Screen, Text} from '#/components';
-import {CodeForm, type SentCode} from './components/CodeForm';
+import {useWelcome} from '#/hooks/account';
+import {CodeForm} from './components/CodeForm';
 import {EmailForm} from './components/EmailForm';
+import {EndingNotice} from './components/EndingNotice';
 import {Sunrise} from './components/Sunrise';
 
 export function WelcomeScreen() {
   const {t} = useTranslation(['signIn', 'common']);
-  const [sent, setSent] = useState<SentCode | null>(null);
-  const [lastEmail, setLastEmail] = useState('');
+  const {email, delivery} = useWelcome();
   return (
     <Screen>
       <View className="self-end pt-2">
@@ -24,16 +24,11 @@ export function WelcomeScreen() {
           {t('tagline')}
         </Text>
       </View>
-      {sent ? (
-        <CodeForm
-          {...sent}
-          onChangeEmail={() => {
-            setLastEmail(sent.email);
-            setSent(null);
-          }}
-        />
+      <EndingNotice />
+      {delivery ? (
+        <CodeForm email={email} delivery={delivery} />
       ) : (
-        <EmailForm initialEmail={lastEmail} onSent={setSent} />
+        <EmailForm initialEmail={email} />
       )}
     </Screen>
   );

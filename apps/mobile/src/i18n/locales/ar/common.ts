@@ -55,7 +55,6 @@ export const common = {
     invalid_text: 'في النص رمز لا يمكن حفظه.',
     invalid_email: 'يُرجى إدخال بريد إلكتروني مثل name@example.com',
     not_a_code: 'الرمز ناقص أو فيه زيادة.',
-    not_six_digits: 'يتكوّن الرمز من ستة أرقام.',
     invalid_date: 'هذا التاريخ غير موجود في التقويم. يُرجى مراجعة اليوم والشهر.',
     year_not_full: 'يُرجى كتابة السنة بأرقامها الأربعة.',
     age_out_of_range:

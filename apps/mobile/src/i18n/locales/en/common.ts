@@ -56,7 +56,6 @@ export const common = {
     invalid_text: 'This has a character that cannot be saved.',
     invalid_email: 'Enter an e-mail address such as name@example.com.',
     not_a_code: 'Enter all the digits of the code.',
-    not_six_digits: 'The code has six digits.',
     invalid_date:
       'That date is not on the calendar. Check the day and the month.',
     year_not_full: 'Enter the year with all four digits.',

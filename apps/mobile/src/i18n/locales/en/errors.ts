@@ -5,13 +5,21 @@ export const errors = {
   invalid_code:
     'That code is wrong or has expired. A code lasts {{minutes}} minutes.',
   too_many_codes:
-    'Several codes were sent to this address already. Use the latest, or try again in an hour.',
-  too_many_tries: 'Too many wrong codes. Please ask for a new one later.',
+    'Several codes have gone to this mailbox. Use the latest, or ask again in a little while.',
+  too_many_tries:
+    'That code has ended after too many wrong tries. Tap “Send again” for a new, longer one.',
+  email_refused:
+    'E-mail cannot be delivered to this address. Check its spelling, or use another.',
   mail_unavailable:
     'The e-mail could not be sent. Please try again in a little while.',
-  rate_limited: 'Too many requests. Please try again in a little while.',
+  rate_limited:
+    'Many codes were asked for from this network. If you have an account, your code is in your mail. Otherwise try another network.',
+  too_many_grants:
+    'Consent was changed many times today. You can give it again tomorrow.',
+  consent_changed:
+    'Consent was just withdrawn on another phone. Agree again if you want it on.',
   database_unavailable:
-    'The server is not ready. Please try again in a little while.',
+    'The service is not ready. Please try again in a little while.',
   disclosure_changed:
     'How photos are handled has just changed. Please read it again.',
 };

@@ -20,7 +20,7 @@ export const privacy = {
     retention: 'How long it is kept',
     removed: 'What is removed first',
     removedDetail: 'Location and camera details.',
-    unread: 'We could not read from the server how it handles photos.',
+    unread: 'We could not load how photos are handled.',
   },
   standing: {
     on: 'Photo analysis is on',
@@ -42,7 +42,7 @@ export const privacy = {
       'Your steps. They are read from the health store, never changed and never uploaded.',
     synced: 'Syncs to your account',
     syncedDetail:
-      'Your e-mail, profile and weights, meals without their photos, water, mood, workouts, achievements, and your routine, fasting and reminder settings.',
+      'Your e-mail, profile and weights, meals without their photos, water, mood, workouts, achievements, your routine, fasting and reminder settings, and the model of each signed-in phone.',
     search: 'Your search words',
     notToUsda: 'They go to this app’s server only, and not to USDA.',
     toUsda:

@@ -10,6 +10,33 @@ export const profile = {
   shop: 'Shop',
   export: 'Export my data',
   exportDetail: 'Everything in your account, as one JSON file',
+  exportUnsent:
+    'Your latest changes have not synced yet. They are in the file too, at its end, under “unsent”.',
+  phones: {
+    title: 'Signed-in phones',
+    this: 'This phone',
+    others: 'Other phones',
+    none: 'No other phone is signed in to your account.',
+    lost: 'Lost one, or don’t recognise it? Tap it to sign it out.',
+    unnamed: 'Unnamed phone',
+    since: 'Signed in {{date}}',
+    lastUsed: 'Last used {{date}}, about {{time}}',
+    unread: 'We could not load your phones.',
+    confirm: 'Sign out and erase',
+    one: {
+      title: 'Sign out {{name}}?',
+      message:
+        'It loses access at once, and erases its copy of your diary when it next connects. Entries that it has not synced will be lost.',
+      done: 'That phone is signed out.',
+    },
+    all: {
+      action: 'Sign out all other phones',
+      title: 'Sign out all other phones?',
+      message:
+        'They lose access at once, and erase their copies of your diary when they next connect. Entries that they have not synced will be lost.',
+      done: 'Your other phones are signed out.',
+    },
+  },
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
@@ -19,7 +46,7 @@ export const profile = {
     unsent_one: '{{count}} change has not synced, and would be lost.',
     unsent_other: '{{count}} changes have not synced, and would be lost.',
     revocationUnsent:
-      'The server has not heard yet that you withdrew photo consent. If you sign out now, withdraw it again next time.',
+      'Your withdrawal of photo consent has not reached your account yet. If you sign out now, withdraw it again next time.',
   },
   delete: {
     action: 'Delete account',

@@ -9,11 +9,23 @@ export const signIn = {
     terminal:
       'This server sends no e-mail yet. Look in the terminal where it runs for the code for {{email}}',
   },
-  code: 'Six-digit code',
+  code: 'Sign-in code',
   signIn: 'Sign in',
   resend: 'Send again',
-  resent: 'A new code is on its way.',
+  resent: 'Your code is on its way.',
   changeEmail: 'Change e-mail',
+  ended: {
+    expired:
+      'Your sign-in has ended. Your diary is still on this phone: sign in with the same e-mail to carry on.',
+    unsent_one:
+      '{{count}} change is waiting to sync, and another e-mail would erase it.',
+    unsent_other:
+      '{{count}} changes are waiting to sync, and another e-mail would erase them.',
+    session_ended:
+      'This phone was signed out from another one, and its copy of the diary was erased. Sign in to bring back what had synced.',
+    account_deleted:
+      'The account was deleted, so its diary was erased from this phone too. You can start again with any e-mail.',
+  },
   fetching: 'Bringing your diary to this phone…',
   fetchStalled: 'We need a connection once, to bring your diary to this phone.',
   notice: {

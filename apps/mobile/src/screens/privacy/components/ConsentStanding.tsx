@@ -1,13 +1,14 @@
 import {localDay} from '@wellness/core';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button, Card, Heading, Icon, Notice, Text} from '#/components';
 import {useOnline} from '#/hooks/connection';
 import {
-  revokePhotoConsent,
+  refreshAccount,
+  revokeConsent,
   useConsent,
   useConsentDecidedAt,
 } from '#/hooks/consent';
@@ -26,6 +27,7 @@ export function ConsentStanding() {
   const syncFailing = useSyncFailing();
   const [asking, setAsking] = useState(false);
   const granted = consent === 'granted';
+  useEffect(() => void refreshAccount(), [asking]);
   return (
     <Card main testID="consent-standing">
       <View role="status" className="flex-row items-center gap-3">
@@ -53,7 +55,7 @@ export function ConsentStanding() {
       <Button
         variant="soft"
         label={t(granted ? 'standing.revoke' : 'standing.give')}
-        onPress={granted ? revokePhotoConsent : () => setAsking(true)}
+        onPress={granted ? revokeConsent : () => setAsking(true)}
       />
       <PhotoConsentDialog
         open={asking}

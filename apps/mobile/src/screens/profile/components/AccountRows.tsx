@@ -1,9 +1,11 @@
+import {useNavigation} from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
 import DoorOpen from 'lucide-react-native/icons/door-open';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ErrorText, Row, RowGroup} from '#/components';
+import {ErrorText, Notice, Row, RowGroup} from '#/components';
 import {exportMyData, useEmail} from '#/hooks/account';
 import {useServerCall} from '#/hooks/feedback';
 import {DeleteAccountDialog} from './DeleteAccountDialog';
@@ -11,6 +13,7 @@ import {SignOutDialog} from '../SignOutDialog';
 
 export function AccountRows() {
   const {t} = useTranslation(['profile', 'common']);
+  const navigation = useNavigation();
   const [confirming, setConfirming] = useState<'signOut' | 'delete' | null>(
     null,
   );
@@ -19,12 +22,18 @@ export function AccountRows() {
   return (
     <RowGroup>
       <Row
+        icon={Smartphone}
+        label={t('phones.title')}
+        onPress={() => navigation.navigate('Phones')}
+      />
+      <Row
         icon={Download}
         label={t('export')}
         detail={exporting.busy ? t('common:loading') : t('exportDetail')}
         onPress={() => exporting.busy || exporting.run()}
       />
       <ErrorText>{exporting.failure}</ErrorText>
+      {exporting.result && <Notice message={t('exportUnsent')} />}
       <Row
         icon={DoorOpen}
         label={t('signOut.action')}

@@ -4,28 +4,18 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {Button, Card, ErrorText, FormField} from '#/components';
-import {requestSignInCode} from '#/hooks/account';
+import {askForCode, enterEarlierCode} from '#/hooks/account';
 import {useServerCall} from '#/hooks/feedback';
-import {useLocale} from '#/hooks/language';
-import type {SentCode} from './CodeForm';
 
 const resolver = zodResolver(z.object({email: emailSchema}));
 
-interface Props {
-  initialEmail: string;
-  onSent: (sent: SentCode) => void;
-}
-
-export function EmailForm({initialEmail, onSent}: Props) {
+export function EmailForm({initialEmail}: {initialEmail: string}) {
   const {t} = useTranslation('signIn');
-  const locale = useLocale();
   const {control, handleSubmit} = useForm({
     resolver,
     defaultValues: {email: initialEmail},
   });
-  const request = useServerCall(async (email: string) =>
-    onSent({email, ...(await requestSignInCode(email, locale))}),
-  );
+  const request = useServerCall(askForCode);
   const submit = handleSubmit(({email}) => request.run(email));
   return (
     <Card main>
@@ -47,9 +37,7 @@ export function EmailForm({initialEmail, onSent}: Props) {
         <Button
           variant="plain"
           label={t('haveCode')}
-          onPress={handleSubmit(({email}) =>
-            onSent({email, delivery: 'email'}),
-          )}
+          onPress={handleSubmit(({email}) => enterEarlierCode(email))}
         />
       )}
     </Card>
