@@ -19,7 +19,11 @@ export function packedFiles() {
     packagePath('packages/core/src/foods/packed', file);
   return [
     {path: pathOf('catalogue.json'), text: `{${tables.join(',\n')}}\n`},
-    {path: pathOf('units.json'), text: `${lines(data.units)}\n`},
+    // Core imports this one, and Node would ask for an import attribute if it were JSON.
+    {
+      path: pathOf('units.ts'),
+      text: `// Written by \`npm run foods:check\`.\nexport default ${lines(data.units)};\n`,
+    },
   ];
 }
 

@@ -2,7 +2,7 @@ import type {Locale} from '../account';
 import {formatNumber, type Digits} from '../numbers';
 import type {Amount} from './amount';
 import type {Named, Unit} from './catalogueData';
-import packedUnits from './packed/units.json';
+import packedUnits from './packed/units';
 
 /** The unit that every food has. */
 export const GRAMS = 'g';

@@ -1,4 +1,5 @@
-[
+// Written by `npm run foods:check`.
+export default [
 {"id":"one","nameEn":"whole","nameAr":"حبة","pluralEn":"whole","formsAr":["حبتان","حبات"],"step":1},
 {"id":"small","nameEn":"small","nameAr":"حبة صغيرة","pluralEn":"small","formsAr":["حبتان صغيرتان","حبات صغيرة"],"step":1},
 {"id":"medium","nameEn":"medium","nameAr":"حبة متوسطة","pluralEn":"medium","formsAr":["حبتان متوسطتان","حبات متوسطة"],"step":1},
@@ -44,4 +45,4 @@
 {"id":"cob","nameEn":"cob","nameAr":"كوز","pluralEn":"cobs","formsAr":["كوزان","أكواز","كوزًا"],"step":1},
 {"id":"patty","nameEn":"patty","nameAr":"قرص","pluralEn":"patties","formsAr":["قرصان","أقراص","قرصًا"],"step":1},
 {"id":"triangle","nameEn":"triangle","nameAr":"مثلث","pluralEn":"triangles","formsAr":["مثلثان","مثلثات","مثلثًا"],"step":1}
-]
+];
