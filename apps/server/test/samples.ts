@@ -31,6 +31,22 @@ export const meal = changeOf('meal', {
   createdAt: at(0),
 });
 
+/** A man of thirty whose target is 2,759 kcal. */
+export const profile = changeOf('profile', {
+  date: '2027-01-01',
+  updatedAt: '2027-01-01T00:00:00.000Z',
+  sex: 'male',
+  birthDate: '1996-06-15',
+  heightCm: 180,
+  weightKg: 80,
+  weighed: true,
+  activity: 'moderate',
+  goal: 'maintain',
+  waterGoalMl: 2000,
+  cupMl: 250,
+  stepGoal: 8000,
+});
+
 type Sample = ReturnType<typeof water>;
 
 export const edited = ({kind, record}: Sample, fields: object) => ({

@@ -1,8 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import axios, {AxiosError} from 'axios';
+import {vi} from 'vitest';
 import {createHttp} from '../../src/api/createHttp';
 import {DiaryStore} from '../../src/diary/DiaryStore';
-import {UNDATED_PAGE} from '../../src/diary/layout';
+import {everyPage} from '../../src/diary/layout';
 import {syncDiary} from '../../src/diary/sync';
 import {saveDrafts} from '../../src/diary/writes';
 
@@ -41,14 +42,14 @@ export async function openDiary(storage, months: string[] = []) {
 }
 
 export async function everyChange(diary: DiaryStore): Promise<any[]> {
-  const {pages} = await diary.read([
-    UNDATED_PAGE,
-    ...Object.keys(diary.view.head.calendar),
-  ]);
+  const {pages} = await diary.read(everyPage(diary.view.head));
   return Object.values(pages).flatMap(page =>
     Object.values(page.entries).map(entry => entry.change),
   );
 }
+
+/** Moves a faked clock on. */
+export const wait = (ms: number) => vi.setSystemTime(Date.now() + ms);
 
 type Loss = 'request' | 'reply' | undefined;
 
@@ -76,14 +77,12 @@ export async function signedInPhone(server, email: string) {
     diary: undefined as unknown as DiaryStore,
     endings: [] as string[],
     loses: (_path: string): Loss | Promise<Loss> => undefined,
-    now: () => new Date(),
+    clockErrorMs: 0,
+    now: () => new Date(Date.now() + phone.clockErrorMs),
+    held: () => everyChange(phone.diary),
     save: (...drafts) => saveDrafts(phone.diary, drafts, phone.now()),
-    sync: () =>
-      syncDiary(
-        phone.diary,
-        async request => (await client.http.post('/sync', request)).data,
-        () => phone.now(),
-      ),
+    exchange: async request => (await client.http.post('/sync', request)).data,
+    sync: () => syncDiary(phone.diary, phone.exchange, phone.now),
     refreshToken: () => client.credentials.refreshToken(),
     async restart() {
       client = createHttp(server.url, vault);
