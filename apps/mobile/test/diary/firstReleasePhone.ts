@@ -2,7 +2,8 @@ const KNOWN_FIELDS = {
   meal: 'id date mealType name kcal proteinG carbsG fatG source fdcId grams createdAt',
   water: 'id date ml createdAt',
   mood: 'id date mood',
-  profile: 'id date sex birthDate heightCm weightKg weighed activity goal lossAdvisedFor waterGoalMl cupMl stepGoal',
+  profile:
+    'id date sex birthDate heightCm weightKg weighed activity goal lossAdvisedFor waterGoalMl cupMl stepGoal',
 };
 
 const keyOf = ({kind, record}) =>
@@ -14,7 +15,8 @@ export function firstReleasePhone(exchange: (request: object) => Promise<any>) {
   const unsent = new Set<any>();
   let cursor = null;
   return {
-    held: async () => [...held.values()].filter(({kind}) => kind in KNOWN_FIELDS),
+    held: async () =>
+      [...held.values()].filter(({kind}) => kind in KNOWN_FIELDS),
     async save({kind, record, deleted}) {
       const stored = held.get(keyOf({kind, record}));
       const after = stored ? Date.parse(stored.record.updatedAt) + 1 : 0;
@@ -33,14 +35,16 @@ export function firstReleasePhone(exchange: (request: object) => Promise<any>) {
       return change;
     },
     async sync() {
-      for (let more = true; more || unsent.size > 0; ) {
+      for (let more = true; more || unsent.size > 0;) {
         const changes = [...unsent];
         const reply = await exchange({cursor, changes});
-        if (reply.rejected.length > 0) throw new Error(reply.rejected[0].message);
+        if (reply.rejected.length > 0)
+          throw new Error(reply.rejected[0].message);
         ({cursor, more} = reply);
         for (const change of changes) unsent.delete(change);
         for (const change of reply.changes) {
-          if (!unsent.has(held.get(keyOf(change)))) held.set(keyOf(change), change);
+          if (!unsent.has(held.get(keyOf(change))))
+            held.set(keyOf(change), change);
         }
       }
     },

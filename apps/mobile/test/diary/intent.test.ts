@@ -2,7 +2,13 @@ import {changeKey, profileOn, weighInOn} from '@wellness/core';
 import {afterAll, beforeAll, describe, expect, test, vi} from 'vitest';
 import {newEmail} from '../../../server/test/client';
 import {startTestServer} from '../../../server/test/harness';
-import {deletionOf, edited, meal, mood, profile} from '../../../server/test/samples';
+import {
+  deletionOf,
+  edited,
+  meal,
+  mood,
+  profile,
+} from '../../../server/test/samples';
 import {bringBack, deleteHidden, hideRecords} from '../../src/diary/removals';
 import {unsentCount} from '../../src/diary/sync';
 import {movedTo} from '../../src/diary/writes';
@@ -40,9 +46,12 @@ async function syncAll(...phones) {
 
 const recordsOf = async (phone, wanted: string) =>
   (await phone.held())
-    .flatMap(({kind, record, deleted}) => (kind === wanted && !deleted ? record : []))
+    .flatMap(({kind, record, deleted}) =>
+      kind === wanted && !deleted ? record : [],
+    )
     .sort((x, y) => x.date.localeCompare(y.date));
-const profileAt = async (phone, day) => profileOn(await recordsOf(phone, 'profile'), day)!;
+const profileAt = async (phone, day) =>
+  profileOn(await recordsOf(phone, 'profile'), day)!;
 const weighIn = (date, kg) => ({kind: 'weighIn', record: weighInOn(date, kg)});
 
 async function editProfile(phone, date, fields) {
@@ -54,31 +63,53 @@ async function editProfile(phone, date, fields) {
 describe.each(['A', 'B'])('when %s syncs first', first => {
   const meet = (a, b) => (first === 'A' ? syncAll(a, b) : syncAll(b, a));
 
-  test.each(['2027-02-09', '2027-02-10', '2027-03-01'])('a weigh-in on %s and four changed goals all hold', async day => {
-    const {a, b, old} = await phonesWith(profile());
-    const goals = {goal: 'lose', activity: 'light', waterGoalMl: 3000, cupMl: 330};
-    await editProfile(a, '2027-02-10', goals);
-    wait(1000);
-    await b.save(weighIn(day, 79));
-    await meet(a, b);
-    await old.sync();
-    for (const phone of [a, b, old]) {
-      expect(await profileAt(phone, '2027-03-02')).toMatchObject({...goals, weightKg: 79, calorieTarget: 1934});
-      expect(await profileAt(phone, day)).toMatchObject({date: day, weighed: true});
-      expect(await profileAt(phone, '2027-02-08')).toMatchObject({calorieTarget: 2759});
-    }
-  });
+  test.each(['2027-02-09', '2027-02-10', '2027-03-01'])(
+    'a weigh-in on %s and four changed goals all hold',
+    async day => {
+      const {a, b, old} = await phonesWith(profile());
+      const goals = {
+        goal: 'lose',
+        activity: 'light',
+        waterGoalMl: 3000,
+        cupMl: 330,
+      };
+      await editProfile(a, '2027-02-10', goals);
+      wait(1000);
+      await b.save(weighIn(day, 79));
+      await meet(a, b);
+      await old.sync();
+      for (const phone of [a, b, old]) {
+        expect(await profileAt(phone, '2027-03-02')).toMatchObject({
+          ...goals,
+          weightKg: 79,
+          calorieTarget: 1934,
+        });
+        expect(await profileAt(phone, day)).toMatchObject({
+          date: day,
+          weighed: true,
+        });
+        expect(await profileAt(phone, '2027-02-08')).toMatchObject({
+          calorieTarget: 2759,
+        });
+      }
+    },
+  );
 
-  test.each([{name: 'Koshari'}, {}])('a correction survives %j from the other phone', async fields => {
-    const lunch = meal({kcal: 100});
-    const {a, b} = await phonesWith(lunch);
-    await a.save(edited(lunch, {kcal: 180}));
-    wait(1000);
-    await b.save(edited(lunch, fields));
-    await meet(a, b);
-    for (const phone of [a, b])
-      expect(await recordsOf(phone, 'meal')).toMatchObject([{kcal: 180, ...fields}]);
-  });
+  test.each([{name: 'Koshari'}, {}])(
+    'a correction survives %j from the other phone',
+    async fields => {
+      const lunch = meal({kcal: 100});
+      const {a, b} = await phonesWith(lunch);
+      await a.save(edited(lunch, {kcal: 180}));
+      wait(1000);
+      await b.save(edited(lunch, fields));
+      await meet(a, b);
+      for (const phone of [a, b])
+        expect(await recordsOf(phone, 'meal')).toMatchObject([
+          {kcal: 180, ...fields},
+        ]);
+    },
+  );
 
   test('two edits of what was eaten are never mixed', async () => {
     const lunch = meal({foodId: 'koshari', grams: 300});
@@ -87,7 +118,9 @@ describe.each(['A', 'B'])('when %s syncs first', first => {
     wait(1000);
     await b.save(edited(lunch, {fatG: 20}));
     await meet(a, b);
-    expect(await recordsOf(a, 'meal')).toMatchObject([{foodId: 'koshari', grams: 300, kcal: 450, fatG: 20}]);
+    expect(await recordsOf(a, 'meal')).toMatchObject([
+      {foodId: 'koshari', grams: 300, kcal: 450, fatG: 20},
+    ]);
   });
 
   test('a delete that was undone on both phones never happened, and an edit holds', async () => {
@@ -101,26 +134,32 @@ describe.each(['A', 'B'])('when %s syncs first', first => {
     }
     await b.save(edited(lunch, {kcal: 550}));
     await meet(a, b);
-    expect(await recordsOf(a, 'meal')).toMatchObject([{id: lunch.record.id, kcal: 550}]);
+    expect(await recordsOf(a, 'meal')).toMatchObject([
+      {id: lunch.record.id, kcal: 550},
+    ]);
   });
 
   test('the same move on two phones gives one meal', async () => {
     const lunch: any = meal();
     const {a, b} = await phonesWith(lunch);
-    for (const phone of [a, b]) await phone.save(...movedTo('2027-01-31', lunch));
+    for (const phone of [a, b])
+      await phone.save(...movedTo('2027-01-31', lunch));
     await meet(a, b);
     expect(await recordsOf(a, 'meal')).toMatchObject([{date: '2027-01-31'}]);
   });
 
-  test.each([10 * 60_000, 3653 * 86_400_000])('a clock that is %d ms fast wins nothing', async errorMs => {
-    const {a, b} = await phonesWith();
-    a.clockErrorMs = errorMs;
-    await a.save(mood({mood: 1}));
-    wait(5000);
-    await b.save(mood({mood: 5}));
-    await meet(a, b);
-    expect(await recordsOf(a, 'mood')).toMatchObject([{mood: 5}]);
-  });
+  test.each([10 * 60_000, 3653 * 86_400_000])(
+    'a clock that is %d ms fast wins nothing',
+    async errorMs => {
+      const {a, b} = await phonesWith();
+      a.clockErrorMs = errorMs;
+      await a.save(mood({mood: 1}));
+      wait(5000);
+      await b.save(mood({mood: 5}));
+      await meet(a, b);
+      expect(await recordsOf(a, 'mood')).toMatchObject([{mood: 5}]);
+    },
+  );
 });
 
 test('a form that was left open changes only what was changed in it', async () => {
@@ -130,7 +169,9 @@ test('a form that was left open changes only what was changed in it', async () =
   await syncAll(a, b);
   await b.save({...edited(lunch, {name: 'Koshari'}), from: lunch.record});
   await syncAll(b, a);
-  expect(await recordsOf(a, 'meal')).toMatchObject([{kcal: 180, name: 'Koshari'}]);
+  expect(await recordsOf(a, 'meal')).toMatchObject([
+    {kcal: 180, name: 'Koshari'},
+  ]);
 });
 
 test('an edit of a meal that was deleted meanwhile is kept, once', async () => {
@@ -151,7 +192,9 @@ test('a phone whose edit lost to a delete is told', async () => {
   await a.save(deletionOf(lunch));
   await b.save(edited(lunch, {kcal: 550}));
   await syncAll(a, b);
-  expect(b.diary.view.head.setAside).toMatchObject([{code: 'deleted_elsewhere', change: {record: {kcal: 550}}}]);
+  expect(b.diary.view.head.setAside).toMatchObject([
+    {code: 'deleted_elsewhere', change: {record: {kcal: 550}}},
+  ]);
 });
 
 test('a weight from the first release can be corrected, deleted and set again, and later days follow', async () => {
@@ -165,16 +208,26 @@ test('a weight from the first release can be corrected, deleted and set again, a
     [weighIn('2027-01-30', 78), 78],
   ]) {
     await a.save(draft);
-    expect(await profileAt(a, '2027-02-02')).toMatchObject({weightKg, cupMl: 330});
+    expect(await profileAt(a, '2027-02-02')).toMatchObject({
+      weightKg,
+      cupMl: 330,
+    });
     await syncAll(a, old);
     for (const phone of [a, old])
-      expect(await profileAt(phone, '2027-02-02')).toMatchObject({weightKg, cupMl: 330});
+      expect(await profileAt(phone, '2027-02-02')).toMatchObject({
+        weightKg,
+        cupMl: 330,
+      });
   }
 });
 
 test('a field from a later release survives edits by this one and the first', async () => {
   const {a, old, email} = await phonesWith();
-  const lunch = meal({foodId: 'koshari', fibreG: {soluble: 3}, updatedAt: new Date().toISOString()});
+  const lunch = meal({
+    foodId: 'koshari',
+    fibreG: {soluble: 3},
+    updatedAt: new Date().toISOString(),
+  });
   await (await server.signIn(email)).sync([lunch]);
   await syncAll(a, old);
   const {fibreG, ...known}: any = lunch.record;
@@ -182,7 +235,9 @@ test('a field from a later release survives edits by this one and the first', as
   wait(1000);
   await a.save({kind: 'meal', record: {...known, mealType: 'dinner'}});
   await syncAll(old, a);
-  expect(await recordsOf(a, 'meal')).toMatchObject([{name: 'Koshari', mealType: 'dinner', foodId: 'koshari', fibreG}]);
+  expect(await recordsOf(a, 'meal')).toMatchObject([
+    {name: 'Koshari', mealType: 'dinner', foodId: 'koshari', fibreG},
+  ]);
 });
 
 test('a kind that the server lacks stays in the diary, blocks nothing, and is tried again', async () => {
@@ -207,17 +262,33 @@ test(
     const {a, b, old, email} = await phonesWith(profile());
     const meant = await simulate([a, b, old], OPERATIONS);
     const standing = changes =>
-      Object.fromEntries(changes.map(change => [changeKey(change), change.deleted ? null : change.record]));
+      Object.fromEntries(
+        changes.map(change => [
+          changeKey(change),
+          change.deleted ? null : change.record,
+        ]),
+      );
     const everything = await (await server.signIn(email)).pullAll();
 
     expect(meant.size).toBeGreaterThan(OPERATIONS / 10);
     expect(standing(everything)).toMatchObject(Object.fromEntries(meant));
-    expect(everything.map(changeKey).filter(key => !meant.has(key)).sort()).toEqual(['profile/2027-01-01']);
-    expect(standing(await old.held())).toEqual(standing(everything.filter(({kind}) => kind !== 'weighIn')));
+    expect(
+      everything
+        .map(changeKey)
+        .filter(key => !meant.has(key))
+        .sort(),
+    ).toEqual(['profile/2027-01-01']);
+    expect(standing(await old.held())).toEqual(
+      standing(everything.filter(({kind}) => kind !== 'weighIn')),
+    );
     for (const {diary, held} of [a, b]) {
       expect(standing(await held())).toEqual(standing(everything));
       expect(unsentCount(diary.view.head)).toBe(0);
-      expect(diary.view.head.setAside.filter(({code}) => code !== 'deleted_elsewhere')).toEqual([]);
+      expect(
+        diary.view.head.setAside.filter(
+          ({code}) => code !== 'deleted_elsewhere',
+        ),
+      ).toEqual([]);
     }
   },
 );

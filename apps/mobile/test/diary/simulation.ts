@@ -1,6 +1,12 @@
 import {addDays, changeKey, profileOn, weighInOn} from '@wellness/core';
 import fc from 'fast-check';
-import {deletionOf, edited, meal, mood, water} from '../../../server/test/samples';
+import {
+  deletionOf,
+  edited,
+  meal,
+  mood,
+  water,
+} from '../../../server/test/samples';
 import {bringBack, hideRecords} from '../../src/diary/removals';
 import {unsentCount} from '../../src/diary/sync';
 import {movedTo} from '../../src/diary/writes';
@@ -78,16 +84,25 @@ export async function simulate(phones: any[], operations: number) {
 
   async function setMood(phone) {
     const date = anyDay(5);
-    const held = (await heldBy(phone, 'mood')).find(one => one.record.date === date);
+    const held = (await heldBy(phone, 'mood')).find(
+      one => one.record.date === date,
+    );
     const options = phone.diary && held ? [1, 2, 3, null] : [1, 2, 3];
-    await write(phone, mood({date, mood: otherThan(held?.record.mood, options)}));
+    await write(
+      phone,
+      mood({date, mood: otherThan(held?.record.mood, options)}),
+    );
   }
 
   async function editProfile(phone) {
     const date = anyDay(20);
     const versions = (await heldBy(phone, 'profile')).map(one => one.record);
     const shown: any = profileOn(versions, date);
-    const from = {...shown, date, weighed: shown.weighed && shown.date === date};
+    const from = {
+      ...shown,
+      date,
+      weighed: shown.weighed && shown.date === date,
+    };
     const weightKg = 60 + (count++ % 400) / 10;
     const fields = oneOf([
       {stepGoal: 1000 + count},
@@ -96,7 +111,11 @@ export async function simulate(phones: any[], operations: number) {
     ]);
     await (phone.diary && fields.weighed
       ? write(phone, {kind: 'weighIn', record: weighInOn(date, weightKg)})
-      : write(phone, {kind: 'profile', record: {...from, ...fields}, from}, fields));
+      : write(
+          phone,
+          {kind: 'profile', record: {...from, ...fields}, from},
+          fields,
+        ));
   }
 
   const taps = [
@@ -114,7 +133,8 @@ export async function simulate(phones: any[], operations: number) {
 
   async function syncBadly(phone, meanwhile = taps) {
     phone.loses = async () => {
-      if (!phone.storage.full && below(4) === 0) await oneOf(meanwhile)?.(phone);
+      if (!phone.storage.full && below(4) === 0)
+        await oneOf(meanwhile)?.(phone);
       return oneOf(['request', 'reply', undefined, undefined, undefined]);
     };
     await phone.sync();
@@ -139,7 +159,12 @@ export async function simulate(phones: any[], operations: number) {
   for (let done = 0; done < operations; done++) {
     const phone = oneOf(phones);
     try {
-      await oneOf([...taps, ...Array(4).fill(syncBadly), deleteAndUndo, mishap])(phone);
+      await oneOf([
+        ...taps,
+        ...Array(4).fill(syncBadly),
+        deleteAndUndo,
+        mishap,
+      ])(phone);
     } catch (error: any) {
       if (!/Timed out|disk is full/.test(error.message)) throw error;
     }

@@ -1,5 +1,5 @@
 import {readFileSync} from 'node:fs';
-import {addMonths, dayCounts, KINDS} from '@wellness/core';
+import {addMonths, dayCounts, KINDS, weighInOn} from '@wellness/core';
 import {expect, test} from 'vitest';
 import {deletionOf, meal, mood, water} from '../../../server/test/samples';
 import {unsentCount} from '../../src/diary/sync';
@@ -98,17 +98,40 @@ test('a store from a later release is refused and left as it is', async () => {
   expect(storage.writes).toEqual([]);
 });
 
-test('a store in the first format opens whole', async () => {
-  const sample = JSON.parse(
-    readFileSync(`${import.meta.dirname}/first-store.json`, 'utf8'),
+const firstStore = () =>
+  JSON.parse(readFileSync(`${import.meta.dirname}/first-store.json`, 'utf8'));
+const storageOf = sample =>
+  memoryStorage(
+    Object.fromEntries(
+      Object.entries(sample).map(([key, value]) => [
+        key,
+        JSON.stringify(value),
+      ]),
+    ),
   );
-  const values = Object.entries(sample).map(([key, value]) => [
-    key,
-    JSON.stringify(value),
-  ]);
-  const diary = await openDiary(memoryStorage(Object.fromEntries(values)), [
-    '2027-02',
-  ]);
+
+test('what the first release pulled without knowing it is filed in its place', async () => {
+  const sample = firstStore();
+  const record = {
+    ...weighInOn('2027-03-05', 78),
+    updatedAt: '2027-03-05T08:00:00.000Z',
+  };
+  sample['diary/undated'].entries[`weighIn/${record.id}`] = {
+    change: {kind: 'weighIn', record},
+  };
+  const storage = storageOf(sample);
+  await openDiary(storage);
+  const {view} = await openDiary(storage, ['2027-03']);
+  expect(view.undated.weighIn).toBeUndefined();
+  expect(view.profiles.at(-1)).toMatchObject({
+    date: '2027-03-05',
+    weightKg: 78,
+    weighed: true,
+  });
+});
+
+test('a store in the first format opens whole', async () => {
+  const diary = await openDiary(storageOf(firstStore()), ['2027-02']);
 
   expect(diary.view.profiles).toMatchObject([
     {date: '2027-01-01', calorieTarget: 2759},

@@ -1,8 +1,14 @@
-import {waterMl} from '@wellness/core';
-import {afterAll, beforeAll, expect, test} from 'vitest';
+import {LIMITS, waterMl} from '@wellness/core';
+import {afterAll, beforeAll, expect, onTestFinished, test} from 'vitest';
 import {newEmail} from '../../../server/test/client';
 import {startTestServer} from '../../../server/test/harness';
-import {edited, meal, mood, water} from '../../../server/test/samples';
+import {
+  deletionOf,
+  edited,
+  meal,
+  mood,
+  water,
+} from '../../../server/test/samples';
 import {unsentCount} from '../../src/diary/sync';
 import {everyChange, signedInPhone} from './testPhone';
 
@@ -139,4 +145,30 @@ test('a 401 is met with one refresh, and the call goes through', async () => {
   await phone.sync();
   expect(paths).toEqual(['/sync', '/auth/refresh', '/sync']);
   expect(await everyChange(phone.diary)).toHaveLength(1);
+});
+
+test('a full account keeps new entries on the phone, still takes edits and deletes, and then has room', async () => {
+  const {recordsPerAccount} = LIMITS;
+  onTestFinished(() => void Object.assign(LIMITS, {recordsPerAccount}));
+  Object.assign(LIMITS, {recordsPerAccount: 2});
+  const [member, phone] = await account(1);
+  const [lunch, cup] = [meal(), water()];
+  await phone.save(lunch, cup, mood());
+  await phone.sync();
+  expect(phone.diary.view.head).toMatchObject({
+    accountFull: true,
+    setAside: [],
+  });
+  expect(logOf(phone).mood).toBe(4);
+  expect(await member.pullAll()).toHaveLength(2);
+
+  await phone.save(edited(lunch, {kcal: 600}), deletionOf(cup));
+  await phone.sync();
+  await phone.sync();
+  expect(phone.diary.view.head.accountFull).toBe(false);
+  expect(await member.pullAll()).toMatchObject([
+    {record: {kcal: 600}},
+    {deleted: true},
+    {kind: 'mood'},
+  ]);
 });

@@ -20,6 +20,7 @@ export interface Clock {
 
 // A smaller difference is the request's own journey.
 const TOLERANCE_MS = 2000;
+const SLIGHTLY_FAST_MS = 5 * 60_000;
 const REMEMBERED_TIMES = 24;
 
 export function senderClock(now: Date, sentAt: string | undefined): Clock {
@@ -39,13 +40,14 @@ export function onServerTime(
   const corrected = (claim: string) =>
     (timed[claim] ??= instant(Math.min(timeOf(claim) + behindMs, +now)));
 
-  // With no clock to go by, a time to come counts as its arrival. Two such times keep their order.
+  // With no clock to go by, a time to come counts as its arrival. Two that are far off keep their order.
   function notAhead(claim: string) {
     if (timed[claim] || timeOf(claim) <= +now) return timed[claim] ?? claim;
     const [next] = Object.keys(timed)
       .filter(other => other > claim && timed[other]!.endsWith(` ${other}`))
       .sort();
-    const arrival = next ? timeOf(timed[next]!) : +now;
+    const isSlight = timeOf(claim) - +now < SLIGHTLY_FAST_MS;
+    const arrival = next && !isSlight ? timeOf(timed[next]!) : +now;
     return (timed[claim] = `${instant(arrival)} ${instant(timeOf(claim))}`);
   }
 

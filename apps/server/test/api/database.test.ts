@@ -4,7 +4,7 @@ import pg from 'pg';
 import {expect, onTestFinished, test, vi} from 'vitest';
 import {openEmbedded} from '../../src/db/embedded';
 import {createTestDatabase} from '../harness';
-import {water} from '../samples';
+import {mood, water} from '../samples';
 import {serverForTest} from './servers';
 
 async function openDatabase(adminUrl?: string) {
@@ -16,14 +16,19 @@ async function openDatabase(adminUrl?: string) {
   return {database, pool, close: () => pool.end()};
 }
 
-test('a database of the first format opens whole', async () => {
-  const {database, pool, close} = await openDatabase();
-  await pool.query(
+async function openFirstDatabase() {
+  const opened = await openDatabase();
+  await opened.pool.query(
     fs.readFileSync(
       join(import.meta.dirname, '../fixtures/first-database.sql'),
       'utf8',
     ),
   );
+  return opened;
+}
+
+test('a database of the first format opens whole', async () => {
+  const {database, pool, close} = await openFirstDatabase();
   const {rows} = await pool.query(
     'SELECT body FROM public.records ORDER BY seq',
   );
@@ -52,6 +57,23 @@ test('a database of the first format opens whole', async () => {
     changes: [cup],
   });
   expect((await member.sync(await member.pullAll())).rejected).toEqual([]);
+});
+
+test('a weight of the first format becomes a weigh-in, and a time to come stops winning', async () => {
+  const {database, pool, close} = await openFirstDatabase();
+  await pool.query(`UPDATE public.records SET body = jsonb_set(body, '{record,weighed}', 'true') WHERE kind = 'profile';
+    UPDATE public.records SET body = jsonb_set(body, '{record,updatedAt}', '"2999-01-01T00:00:00.000Z"')`);
+  await close();
+
+  const member = await (
+    await serverForTest({database})
+  ).signIn('first@example.com');
+  const {changes} = await member.sync([
+    mood({mood: 1, updatedAt: new Date().toISOString()}),
+  ]);
+  const recordOf = wanted => changes.find(({kind}) => kind === wanted).record;
+  expect(recordOf('weighIn')).toMatchObject({date: '2027-02-10', weightKg: 80});
+  expect(recordOf('mood').mood).toBe(1);
 });
 
 test('the embedded database flushes each commit, admits one server, and keeps its file format', async () => {

@@ -271,3 +271,44 @@ test('records sent with no time apply in order, and a replay changes nothing', a
   await member.sync([off]);
   expect(await member.pullAll()).toMatchObject([off]);
 });
+
+test('a time to come counts as its arrival, and its replay wins nothing', async () => {
+  const fast = mood({mood: 1, updatedAt: '2999-01-01T00:00:00Z'});
+  await member.sync([fast]);
+  await member.sync([
+    mood({mood: 5, updatedAt: new Date(Date.now() + 1).toISOString()}),
+  ]);
+  await member.sync([fast]);
+  expect(await member.pullAll()).toMatchObject([{record: {mood: 5}}]);
+});
+
+test('two versions with one time that differ only inside a field have one winner', async () => {
+  const versions = [1, 2].map(count =>
+    meal({id: 'eggs', amount: {count, unit: 'egg'}}),
+  );
+  const other = await server.signIn();
+  for (const version of versions) await member.sync([version]);
+  for (const version of versions.toReversed()) await other.sync([version]);
+  expect(await other.pullAll()).toEqual(await member.pullAll());
+});
+
+test('a record that is keyed by date can be deleted and set again', async () => {
+  const again = mood({mood: 2, updatedAt: at(2)});
+  await member.sync([mood(), deletionOf(mood())]);
+  expect(await member.pullAll()).toMatchObject([{deleted: true}]);
+  await member.sync([again]);
+  expect(await member.pullAll()).toEqual([again]);
+});
+
+test('unknown fields are kept, within a limit', async () => {
+  const noted = water({note: {with: ['lemon']}});
+  const {rejected} = await member.sync([
+    noted,
+    water({note: 'x'.repeat(4000)}),
+    water({note: '\0'}),
+  ]);
+  expect(rejected).toMatchObject(
+    [1, 2].map(index => ({index, code: 'invalid_record'})),
+  );
+  expect(await member.pullAll()).toEqual([noted]);
+});
