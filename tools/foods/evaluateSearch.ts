@@ -1,34 +1,25 @@
-import {LIMITS} from '@wellness/core';
-import {searchCatalogue} from '../../apps/server/src/foods/search';
+import {readdirSync} from 'node:fs';
+import {basename, join} from 'node:path';
 import {packagePath} from '../../apps/server/src/paths';
 import {scoreSearch} from './scoreSearch';
 
-const TIMED_ROUNDS = 50;
+const QUERIES = packagePath('tools/foods/queries');
 
-const results = scoreSearch(
-  process.argv[2] ?? packagePath('tools/foods/queries/held-out.csv'),
-);
-const missed = results.filter(({rank}) => rank === 0);
-for (const {query, found} of missed) {
-  console.log(`Missed "${query}": ${found.join(', ') || 'nothing'}`);
-}
+const named = process.argv.slice(2);
+const heldOut = readdirSync(QUERIES)
+  .filter(file => file.includes('held-out'))
+  .map(file => join(QUERIES, file));
 
-function cpuMs(queries: string[]): string {
-  const start = process.cpuUsage();
-  for (let round = 0; round < TIMED_ROUNDS; round++) {
-    for (const query of queries) searchCatalogue(query, 20);
+for (const path of named.length > 0 ? named : heldOut) {
+  const results = scoreSearch(path);
+  const share = (most: number) => {
+    const count = results.filter(({rank}) => rank > 0 && rank <= most).length;
+    return `${count} of ${results.length} (${((100 * count) / results.length).toFixed(1)}%)`;
+  };
+  console.log(
+    `${basename(path)}: first ${share(1)}, in the first three ${share(3)}`,
+  );
+  for (const {query, found} of results.filter(({rank}) => rank !== 1)) {
+    console.log(`  "${query}" gave ${found || 'nothing'}`);
   }
-  const ms = process.cpuUsage(start).user / 1000;
-  return (ms / TIMED_ROUNDS / queries.length).toFixed(2);
 }
-
-const queries = results.map(({query}) => query);
-const longest = queries.map((_, at) =>
-  [...queries.slice(at), ...queries].join(' ').slice(0, LIMITS.queryLength),
-);
-const share = (count: number) =>
-  `${count} of ${results.length} (${((100 * count) / results.length).toFixed(1)}%)`;
-console.log(`First: ${share(results.filter(({rank}) => rank === 1).length)}`);
-console.log(`In the first three: ${share(results.length - missed.length)}`);
-console.log(`CPU time: ${cpuMs(queries)} ms a query`);
-console.log(`At ${LIMITS.queryLength} characters: ${cpuMs(longest)} ms`);

@@ -22,7 +22,7 @@ export function packedFiles() {
     // Core imports this one, and Node would ask for an import attribute if it were JSON.
     {
       path: pathOf('units.ts'),
-      text: `// Written by \`npm run foods:check\`.\nexport default ${lines(data.units)};\n`,
+      text: `// Written by \`npm run foods:check\`.\nexport default ${lines(data.units.map(({typed, typedPlural, ...unit}) => unit))};\n`,
     },
   ];
 }

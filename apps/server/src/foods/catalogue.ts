@@ -6,11 +6,12 @@ import {
   type Locale,
 } from '@wellness/core';
 import {contentPath} from '../paths';
+import {readBrands} from './brandRows';
 import {readFigures, readFoodRows} from './foodRows';
 import {per100gOf} from './recipes';
 import {keyedBy} from './table';
 import {portionsOf, readUnits} from './unitRows';
-import {readWords} from './wordRows';
+import {readRegionalWords, readWords} from './wordRows';
 
 export interface CatalogueFood extends SearchedFood {
   /**
@@ -55,10 +56,13 @@ export function loadFoodCatalogue(): CatalogueFood[] {
 
 export function loadCatalogueData(): CatalogueData {
   const folder = contentPath('foods');
+  const units = readUnits(folder);
   return {
-    units: readUnits(folder),
+    units,
     foods: loadFoodCatalogue(),
+    brands: readBrands(folder, loadFoodCatalogue(), units),
     words: readWords(folder),
+    regional: readRegionalWords(folder),
   };
 }
 

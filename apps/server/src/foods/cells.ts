@@ -1,4 +1,4 @@
-import {LIMITS, plainDigits} from '@wellness/core';
+import {LIMITS, plainDigits, plainWords} from '@wellness/core';
 import {z} from 'zod';
 
 const numeral = z
@@ -30,6 +30,8 @@ export const split = (text: string, separator: string) =>
     .map(part => part.trim())
     .filter(Boolean);
 
+export const words = z.string().transform(plainWords);
+
 export const list = z.string().transform(text => split(text, '|'));
 
 /** Reads "slice 30 | loaf 400" and "rice 150 + butter 5". */
@@ -47,6 +49,9 @@ export const weighedList = (separator: string) =>
         .array(z.object({key: z.string(), grams: weight}))
         .min(1, 'give at least one name with its grams'),
     );
+
+export const keyword = <Word extends string>(allowed: readonly Word[]) =>
+  z.preprocess(text => String(text).toLowerCase(), z.enum(allowed));
 
 /** For a column that may be missing, or a cell that may be empty. */
 export const optional = <Cell extends z.ZodType>(cell: Cell) =>

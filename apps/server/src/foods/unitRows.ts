@@ -1,7 +1,7 @@
 import {join} from 'node:path';
 import type {Unit, UnitWeight} from '@wellness/core';
 import {z} from 'zod';
-import {list, namedSchema, optional, weighedList, weight} from './cells';
+import {list, namedSchema, optional, weighedList, weight, words} from './cells';
 import {contentError, keyedBy, readTable, type Located} from './table';
 
 const USUAL_STEP = 0.5;
@@ -11,6 +11,8 @@ const unitSchema = namedSchema.extend({
   arabic_forms: optional(list),
   step: optional(weight),
   same_as: optional(weighedList('|')),
+  typed: optional(words),
+  typed_plural: optional(words),
 });
 
 export function readUnits(folder: string): Unit[] {
@@ -24,6 +26,8 @@ export function readUnits(folder: string): Unit[] {
       pluralEn: row.english_plural ?? row.english,
       formsAr: row.arabic_forms ?? [],
       step: row.step ?? USUAL_STEP,
+      typed: row.typed,
+      typedPlural: row.typed_plural,
       ...(same && {sameAs: {count: same.grams, unit: same.unit}}),
     };
   });

@@ -1,5 +1,6 @@
 import type {Locale} from '../account';
 import type {Digits} from '../numbers';
+import {brandedFoods} from './branded';
 import type {
   CatalogueData,
   CatalogueFood,
@@ -11,27 +12,32 @@ import type {Food, Portion, WeighedFood} from './food';
 import {FoodFinder, type Searcher} from './FoodFinder';
 import {variationOf} from './homeCooking';
 import {householdPortions} from './household';
-import {FoodIndex} from './matching/FoodIndex';
-import {readWordLists} from './matching/terms';
+import {groupBy} from './matching/groupBy';
+import {Matcher} from './matching/Matcher';
 import {cuisineOf} from './regions';
+import {Lexicon} from './typed/Lexicon';
 import {nameIn, unitOf} from './units';
 
 export class FoodCatalogue {
   private readonly foods: Map<string, CatalogueFood>;
   private readonly units: Map<string, Unit>;
-  private built?: FoodIndex;
+  private byMark?: Map<string, CatalogueFood[]>;
+  private built?: Matcher;
+  readonly lexicon: Lexicon;
 
   constructor(private readonly data: CatalogueData) {
     this.foods = new Map(data.foods.map(food => [food.id, food]));
+    for (const food of data.brands.flatMap(brand =>
+      brandedFoods(brand, this.foods),
+    ))
+      this.foods.set(food.id, food);
+    this.lexicon = new Lexicon(data.units);
     this.units = new Map(data.units.map(unit => [unit.id, unit]));
   }
 
   /** Built for the first search: opening a saved meal needs none. */
-  get index(): FoodIndex {
-    return (this.built ??= new FoodIndex(
-      this.data.foods,
-      readWordLists(this.data.words),
-    ));
+  get matcher(): Matcher {
+    return (this.built ??= new Matcher(this.data, id => this.entry(id)));
   }
 
   finder(searcher: Searcher): FoodFinder {
@@ -48,12 +54,31 @@ export class FoodCatalogue {
     return food && this.present(food, locale);
   }
 
+  /** For a meal that was saved without its food's id: by its name in either language, or else by USDA's id. */
+  idNamed(name: string, fdcId?: number | null): string | undefined {
+    this.byMark ??= groupBy(this.data.foods, food => [
+      food.nameEn,
+      food.nameAr,
+      `#${food.fdcId}`,
+    ]);
+    return (this.byMark.get(name) ?? this.byMark.get(`#${fdcId ?? ''}`))?.[0]
+      ?.id;
+  }
+
+  loggedAs(
+    {name, fdcId}: {name: string; fdcId?: number | null},
+    locale: Locale,
+  ): Food | undefined {
+    return this.food(this.idNamed(name, fdcId) ?? '', locale);
+  }
+
   present(food: CatalogueFood, locale: Locale): Food {
     return {
       id: food.id,
       name: nameIn(food, locale),
       fdcId: food.fdcId,
       per100g: food.per100g,
+      ...(food.brand && {approximates: nameIn(food.brand, locale)}),
       portions: householdPortions(food).map(portion =>
         this.namePortion(portion, locale),
       ),

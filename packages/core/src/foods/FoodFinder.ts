@@ -1,9 +1,16 @@
 import type {Locale} from '../account';
+import {LIMITS} from '../limits';
+import type {CatalogueFood} from './catalogueData';
 import type {Food, FoodMatches} from './food';
 import type {FoodCatalogue} from './FoodCatalogue';
-import {nameKey} from './names';
+import {PersonalFoods} from './matching/PersonalFoods';
+import type {Speaker} from './matching/regionalWords';
+import {nameKey, plainWords} from './names';
+import {Pantry} from './typed/Pantry';
+import {readPieces, type Piece} from './typed/pieces';
+import {readPlate} from './typed/plate';
 
-const MOST_RESULTS = 20;
+const MOST = {personal: 8, ours: 20};
 
 export interface Searcher {
   locale: Locale;
@@ -15,24 +22,103 @@ export interface Searcher {
   recent?: readonly Food[];
 }
 
+/** The words of a text apart from its amounts, in the parts that its commas make. */
+function partsOf(text: string, pieces: Piece[]): string[][] {
+  const parts: string[][] = [[]];
+  let end = 0;
+  for (const piece of pieces) {
+    if (piece.kind === 'quantity') continue;
+    const isStop = piece.kind === 'joint' && piece.joint === 'stop';
+    if (isStop || /[,(]| - /.test(text.slice(end, piece.start))) parts.push([]);
+    if (!isStop) parts.at(-1)!.push(piece.word);
+    end = piece.end;
+  }
+  // "Can" is an amount of nothing, and the start of "cantaloupe".
+  return pieces.some(piece => piece.kind === 'word')
+    ? parts.filter(words => words.length > 0)
+    : [plainWords(text)];
+}
+
+const namesOf = ({nameEn, nameAr, aliases, brand}: CatalogueFood) =>
+  brand
+    ? [`${brand.nameEn} ${nameEn}`, `${nameAr} ${brand.nameAr}`]
+    : [nameEn, nameAr, ...aliases];
+
+const distinct = <Each extends {id: string}>(foods: Each[]) =>
+  foods.filter(({id}, at) => foods.findIndex(food => food.id === id) === at);
+
 /** Searches the catalogue and one person's foods together. */
 export class FoodFinder {
+  private readonly locale: Locale;
+  private readonly speaker: Speaker;
+  private readonly personal: PersonalFoods;
+  private readonly pantry: Pantry;
+
   constructor(
     private readonly catalogue: FoodCatalogue,
-    private readonly searcher: Searcher,
-  ) {}
+    {locale, region, own = [], recent = []}: Searcher,
+  ) {
+    const {matcher} = catalogue;
+    const eaten = recent.flatMap(({id}) => catalogue.entry(id) ?? []);
+    this.locale = locale;
+    this.speaker = {
+      region,
+      eaten: eaten.map(food => nameKey(`${food.nameEn} ${food.nameAr}`)),
+    };
+    this.personal = new PersonalFoods(
+      [...own, ...recent].map(food => {
+        const entry = catalogue.entry(food.id);
+        return {
+          food,
+          isOwn: !entry,
+          names: entry ? namesOf(entry) : [food.name],
+        };
+      }),
+      matcher.index,
+    );
+    this.pantry = new Pantry(
+      matcher,
+      this.personal,
+      this.speaker,
+      new Set(eaten.map(food => food.id)),
+    );
+  }
 
-  search(text: string): FoodMatches {
-    const {locale, own = [], recent = []} = this.searcher;
-    const key = nameKey(text);
-    const foods = [
-      ...[...own, ...recent].filter(
-        food => key && nameKey(food.name).includes(key),
-      ),
-      ...this.catalogue.index
-        .search(text, MOST_RESULTS)
-        .map(food => this.catalogue.present(food, locale)),
-    ].filter(({id}, at, all) => all.findIndex(food => food.id === id) === at);
-    return {foods, plate: [], unknown: []};
+  search(typed: string): FoodMatches {
+    const {catalogue, locale, pantry} = this;
+    const text = typed.slice(0, LIMITS.queryLength);
+    const pieces = readPieces(text, catalogue.lexicon, pantry);
+    const {plate, unknown, isClear} = readPlate(
+      text,
+      pieces,
+      pantry,
+      catalogue,
+      locale,
+    );
+    const unread = typed.slice(text.length).trim();
+
+    const parts = partsOf(text, pieces);
+    const nearest = catalogue.matcher.search(parts, this.speaker, MOST.ours);
+    // Commas may divide one long name, whose best match is none of its parts.
+    const isMeal =
+      isClear &&
+      parts.length === 1 &&
+      !(
+        nearest[0] && catalogue.matcher.index.mentions(nearest[0], parts.flat())
+      );
+    const ours = distinct([
+      ...(isMeal ? plate.flatMap(({id}) => catalogue.entry(id) ?? []) : []),
+      ...nearest,
+    ]);
+    return {
+      foods: distinct([
+        ...this.personal.search(text, parts.flat()).slice(0, MOST.personal),
+        ...ours
+          .slice(0, MOST.ours)
+          .map(food => catalogue.present(food, locale)),
+      ]),
+      plate,
+      unknown: unread ? [...unknown, unread] : unknown,
+    };
   }
 }

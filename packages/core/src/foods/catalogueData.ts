@@ -31,6 +31,10 @@ export const WORD_ROLES = [
   'filler',
   'description',
   'link',
+  'category',
+  'flavour',
+  'flavoured',
+  'restricted',
 ] as const;
 export type WordRole = (typeof WORD_ROLES)[number];
 
@@ -52,6 +56,9 @@ export interface Unit extends Named {
   step: number;
   /** "Two eggs" is no unit of its own. */
   sameAs?: Amount;
+  /** The plain words that people type for it. */
+  typed?: string[];
+  typedPlural?: string[];
 }
 
 export interface CatalogueRecipe {
@@ -70,11 +77,36 @@ export interface CatalogueFood extends Named {
   per100g: Nutrients;
   /** Edible weights, the usual serving first. Never empty. */
   portions: UnitWeight[];
+  /** The brand that this plain food stands in for. */
+  brand?: Named;
+}
+
+/** A product's name says what the food is, as Molto's does. A maker's leaves that to the other words. */
+export const BRAND_KINDS = ['product', 'maker'] as const;
+
+export interface Brand extends Named {
+  id: string;
+  aliases: string[];
+  kind: (typeof BRAND_KINDS)[number];
+  /** The country in whose dialect its packs are labelled. */
+  country?: string;
+  /** Plain foods at their pack or order sizes, the best known first. */
+  range: (UnitWeight & {id: string})[];
+}
+
+/** One meaning of a word. Its first holds wherever no other does. */
+export interface RegionalWord {
+  word: string;
+  means: string[];
+  /** Two-letter countries and regions, in lower case. */
+  places: string[];
 }
 
 /** What the server reads from the catalogue's files, and the phone from their packed copy. */
 export interface CatalogueData {
   units: Unit[];
   foods: CatalogueFood[];
+  brands: Brand[];
   words: {role: WordRole; words: string[]}[];
+  regional: RegionalWord[];
 }

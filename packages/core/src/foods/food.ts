@@ -24,7 +24,11 @@ export interface Food {
 
 /** One food of a typed meal. Its name and `per100g` allow for `cooking`, and its portions include the amount's unit. */
 export interface TypedFood extends WeighedFood {
+  /** Its part of the text. */
+  typed: string;
   amount: Amount;
+  /** False when the text gave no amount, so that this is the usual serving. */
+  stated: boolean;
   /** Only when the text says so, as in "tea with two sugars". */
   cooking?: Cooking;
 }

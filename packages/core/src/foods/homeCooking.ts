@@ -155,9 +155,6 @@ export function variationOf(
   servingGrams: number,
   byId: FoodById,
 ) {
-  return (food.group === 'drink' ? sweetness : richness)(
-    food,
-    servingGrams,
-    byId,
-  );
+  if (food.group === 'drink') return sweetness(food, servingGrams, byId);
+  return food.brand ? undefined : richness(food, servingGrams, byId);
 }

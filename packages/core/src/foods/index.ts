@@ -1,4 +1,5 @@
 export * from './amount';
+export {plainFoodId} from './branded';
 export * from './catalogueData';
 export * from './cooking';
 export type {CookingChoice, CookingOffer} from './cookingOffer';

@@ -8,6 +8,13 @@ export interface Nutrients {
   fatG: number;
 }
 
+/** What one food of a meal may come to. */
+export const SERVING_RANGES = {
+  kcal: {min: 0, max: 5000},
+  macro: {min: 0, max: 500},
+  grams: {min: 0.1, max: 5000},
+};
+
 // Pure fat has 902 kcal, and USDA's own macros can come to a little over 100 g.
 export const PER_100G_RANGES = {
   kcal: {min: 0, max: 950},

@@ -1,39 +1,42 @@
-import {LIMITS} from '../../limits';
-import {sum} from '../../numbers';
 import type {CatalogueFood} from '../catalogueData';
 import {plainWords} from '../names';
-import {groupBy} from './groupBy';
-import {Scoreboard, type MatchedTerm, type Use} from './Scoreboard';
+import {ALIAS_WORTH, groupWords, Names, type Name} from './Names';
+import {readQuery, type ReadTerm} from './query';
+import {Restrictions} from './Restrictions';
+import {Scoreboard, type MatchedTerm} from './Scoreboard';
 import {mendSpaces} from './spaces';
-import {weighTerms, type Term, type WordLists} from './terms';
+import {withoutArticle} from './spelling';
+import {
+  namesAFood,
+  weighTerms,
+  weightOf,
+  type Term,
+  type WordLists,
+} from './terms';
 import {Vocabulary} from './vocabulary';
-import {WholeNames} from './wholeNames';
 
-const MOST_WORDS = 10;
 const LEADERS = 2;
 const LEAST_SHARE_OF_BEST = 0.5;
-/** A food's own name beats the same words as another's alias. */
-const ALIAS_WORTH = 0.99;
 /** Only word order tells milk chocolate from chocolate milk. */
 const OWN_NAME_WORTH = 1.01;
+const SPELT_ALIAS_WORTH = (1 + OWN_NAME_WORTH) / 2;
 /** A name one slip from the query moves this far towards this share of a perfect score. */
 const NEAR_NAME = {pull: 0.7, likeness: 0.88};
+const QUOTED_WORTH = 0.1;
+const CANDIDATES = 12;
+/** "Sirloin" is enough for sirloin steak, but "pie" is in too many names to mean any one. */
+const PART_OF_NAME = {enough: 0.68 * ALIAS_WORTH, least: 0.3, mostRivals: 4};
 
-/** People add the kind of food to its name: "cashew nuts", "سمك سردين". */
-const GROUP_WORDS: Partial<Record<CatalogueFood['group'], string>> = {
-  fruit: 'fruit فاكهة',
-  bread: 'bread خبز',
-  meat: 'meat لحم',
-  fish: 'fish سمك',
-  nut: 'nuts مكسرات',
-  drink: 'drink مشروب شراب',
-  salad: 'salad سلطة',
-  soup: 'soup شوربة',
-  bakery: 'pastry معجنات',
-  sweet: 'dessert حلويات حلى',
-};
+/** A food with its score, where 1 is a name that has the query's words and no others. */
+export interface Scored {
+  food: CatalogueFood;
+  fit: number;
+}
 
-const weightOf = (terms: Term[]) => sum(terms.map(term => term.weight));
+export interface Identified extends Scored {
+  /** The words of the food's longest name that was said in full, if any was. */
+  name?: string[];
+}
 
 /** In "tea without milk", the last two words name no food, and count only for names that have both. */
 function heedNegation(term: MatchedTerm, at: number, query: MatchedTerm[]) {
@@ -50,77 +53,141 @@ function heedNegation(term: MatchedTerm, at: number, query: MatchedTerm[]) {
   return {...term, matches, describes: true};
 }
 
+/** Matches plain words with the catalogue's names. */
 export class FoodIndex {
-  private readonly uses: Map<string, Use[]>;
-  private readonly vocabulary: Vocabulary;
-  private readonly wholeNames: WholeNames;
+  readonly names: Names;
+  readonly vocabulary: Vocabulary;
+  private readonly restrictions: Restrictions;
   private readonly scoreboard: Scoreboard;
 
   constructor(
     private readonly foods: CatalogueFood[],
-    private readonly lists: WordLists,
+    readonly lists: WordLists,
   ) {
-    const names = foods.flatMap(({nameEn, nameAr, aliases}, food) =>
-      [nameEn, nameAr, ...aliases].map((text, at) => ({
-        food,
-        words: plainWords(text),
-        isAlias: at > 1,
-      })),
-    );
-    const texts = [
-      ...names.map(name => ({...name, worth: name.isAlias ? ALIAS_WORTH : 1})),
-      ...foods.map(({group}, food) => ({
-        food,
-        words: plainWords(GROUP_WORDS[group] ?? ''),
-        worth: 0,
-      })),
-    ];
-    const uses = texts.flatMap(({words, food, worth}, name) => {
-      const terms = weighTerms(words, lists);
-      return terms.map(({word, weight}) => ({
-        word,
-        food,
-        name,
-        share: (worth * weight) / weightOf(terms),
-      }));
-    });
-    this.uses = groupBy(uses, use => [use.word]);
-    this.vocabulary = new Vocabulary(this.uses, lists.synonyms);
-    this.wholeNames = new WholeNames(names);
-    this.scoreboard = new Scoreboard(foods.length, texts.length);
+    this.names = new Names(foods, lists);
+    this.vocabulary = new Vocabulary(this.names.uses, lists.synonyms);
+    this.restrictions = new Restrictions(foods, this.names, lists.restricted);
+    this.scoreboard = new Scoreboard(foods.length, this.names.count);
   }
 
-  search(text: string, limit: number): CatalogueFood[] {
-    const words = plainWords(text.slice(0, LIMITS.nameLength));
+  /** The nearest foods, even if none has every word. */
+  search(parts: string[][], limit: number): Scored[] {
+    const words = parts.flat();
+    const query = this.match(readQuery(parts, this.vocabulary, this.lists));
+    const fits = this.fits(query, words);
+    if (this.names.spelt(words).length === 0) {
+      this.raiseNearNames(fits, words);
+      this.raiseQuotedNames(fits, parts, query);
+    }
+    const ranked = this.restrictions.allowed(rank(fits), words);
+    const leaders = ranked.slice(0, LEADERS);
+    const found = new Set([
+      ...leaders,
+      ...this.passedOver(query, leaders),
+      ...ranked.slice(0, limit),
+    ]);
+    return [...found]
+      .slice(0, limit)
+      .map(food => ({food: this.foods[food]!, fit: fits.get(food) ?? 0}));
+  }
+
+  /** Only the foods that the words surely name, best first. */
+  identify(words: string[]): Identified[] {
     const terms = weighTerms(
-      mendSpaces(words.slice(0, MOST_WORDS), this.vocabulary),
+      mendSpaces(words, this.vocabulary),
       this.lists,
+    ).map(term => ({
+      ...term,
+      readings: this.vocabulary.read(term.word, 'strict'),
+    }));
+    const query = this.match(terms);
+    const naming = terms.filter((_, at) => !query[at]!.describes);
+    const spelt = this.names.spelt(words);
+    const isReadable =
+      naming.length > 0 && naming.every(term => term.readings.size > 0);
+    if (!isReadable && spelt.length === 0) return [];
+
+    const fits = this.fits(query, words);
+    const candidates = this.restrictions
+      .allowed(rank(fits), words)
+      .slice(0, CANDIDATES)
+      .flatMap(food => {
+        const whole = spelt.find(name => name.food === food);
+        const reading = whole
+          ? {name: whole.words, share: 1}
+          : isReadable && this.explain(food, naming, terms);
+        return reading
+          ? {...reading, food: this.foods[food]!, fit: fits.get(food)!}
+          : [];
+      });
+    const {enough, least, mostRivals} = PART_OF_NAME;
+    return candidates.filter(
+      ({share}) => share >= (candidates.length > mostRivals ? enough : least),
     );
-    const query = terms
+  }
+
+  /** Whether each word that names a food is somewhere in this one's names. */
+  mentions({nameEn, nameAr, aliases}: CatalogueFood, words: string[]): boolean {
+    const its = plainWords([nameEn, nameAr, ...aliases].join(' ')).map(
+      withoutArticle,
+    );
+    return words
+      .map(withoutArticle)
+      .filter(word => namesAFood(word, this.lists))
+      .every(word =>
+        its.some(each => this.vocabulary.read(word, 'strict').has(each)),
+      );
+  }
+
+  /** How much of a food's name the terms make up. Undefined if one that names a food is in none of its names. */
+  private explain(food: number, naming: ReadTerm[], terms: ReadTerm[]) {
+    const names = this.names.ofFood[food]!;
+    const isIn = (name: Name, {readings}: ReadTerm) =>
+      name.terms.some(({word}) => readings.has(word));
+    const isKind = ({readings}: ReadTerm) =>
+      groupWords(this.foods[food]!).some(word => readings.has(word));
+    if (
+      !naming.every(
+        term => isKind(term) || names.some(name => isIn(name, term)),
+      )
+    )
+      return undefined;
+    const isSaid = ({word}: Term) =>
+      terms.some(term => term.readings.has(word));
+    const shareOf = (name: Name) =>
+      weightOf(name.terms.filter(isSaid)) / weightOf(name.terms);
+    const [fullest] = names
+      .filter(name => name.terms.every(term => term.describes || isSaid(term)))
+      .sort((a, b) => b.terms.length - a.terms.length);
+    return {name: fullest?.words, share: Math.max(...names.map(shareOf))};
+  }
+
+  private match(terms: ReadTerm[]): MatchedTerm[] {
+    return terms
       .map(term => ({
         ...term,
-        matches: this.match(term.word, term === terms.at(-1)),
+        matches: [...term.readings]
+          .map(([word, confidence]) => ({
+            uses: this.names.uses.get(word) ?? [],
+            confidence,
+          }))
+          .sort((a, b) => b.confidence - a.confidence),
       }))
       .map(heedNegation);
-    const ranked = this.rankFoods(words, query, limit);
-    const leaders = ranked.splice(0, LEADERS);
-    return [
-      ...new Set([...leaders, ...this.passedOver(query, leaders), ...ranked]),
-    ]
-      .slice(0, limit)
-      .map(food => this.foods[food]!);
   }
 
-  private rankFoods(words: string[], query: MatchedTerm[], limit: number) {
-    const scores = this.scoreboard.score(query);
-    const perfect = weightOf(query);
-    const spelt = this.wholeNames.spelt(words);
-    if (spelt.length === 0) this.raiseNearNames(scores, words, perfect);
-    for (const {food, isAlias} of spelt) {
-      const worth = isAlias ? ALIAS_WORTH : OWN_NAME_WORTH;
-      scores[food] = Math.max(scores[food]!, worth * perfect);
+  private fits(query: MatchedTerm[], words: string[]) {
+    const fits = this.scoreboard.score(query);
+    for (const {food, isAlias} of this.names.spelt(words)) {
+      fits.set(
+        food,
+        Math.max(
+          fits.get(food) ?? 0,
+          isAlias ? SPELT_ALIAS_WORTH : OWN_NAME_WORTH,
+        ),
+      );
     }
-    return rank(scores, limit);
+    return fits;
   }
 
   /** The best food for the words that the leaders lack: "rice and saloona" must offer more than rice. */
@@ -130,44 +197,58 @@ export class FoodIndex {
         !describes &&
         !matches.some(({uses}) => uses.some(use => leaders.includes(use.food))),
     );
-    return lacking.length > 0 ? rank(this.scoreboard.score(lacking), 1) : [];
+    if (lacking.length === 0) return [];
+    const words = lacking.map(term => term.word);
+    return this.restrictions
+      .allowed(rank(this.scoreboard.score(lacking)), words)
+      .slice(0, 1);
   }
 
-  private match(typed: string, mayBeUnfinished: boolean) {
-    return [...this.vocabulary.read(typed, mayBeUnfinished)]
-      .map(([word, confidence]) => ({
-        uses: this.uses.get(word) ?? [],
-        confidence,
-      }))
-      .sort((a, b) => b.confidence - a.confidence);
-  }
-
-  private raiseNearNames(
-    scores: Float64Array,
-    words: string[],
-    perfect: number,
+  /** A name that stands whole in the query beats one whose words are scattered through it. */
+  private raiseQuotedNames(
+    fits: Map<number, number>,
+    parts: string[][],
+    query: Term[],
   ) {
-    const likeness = 1 - 1 / words.join('').length;
-    const goal = perfect * Math.min(likeness, NEAR_NAME.likeness);
-    const near = this.wholeNames.withinOneSlip(words).map(name => name.food);
-    for (const food of new Set(near)) {
-      scores[food]! += NEAR_NAME.pull * Math.max(0, goal - scores[food]!);
+    const raises = new Map<number, number>();
+    for (const {food, terms} of parts.flatMap(words =>
+      this.names.quotedIn(words),
+    )) {
+      const quoted = query.filter(({word}) =>
+        terms.some(term => term.word === word),
+      );
+      raises.set(
+        food,
+        Math.max(
+          raises.get(food) ?? 0,
+          (QUOTED_WORTH * weightOf(quoted)) / weightOf(query),
+        ),
+      );
+    }
+    for (const [food, raise] of raises) {
+      if (fits.has(food)) fits.set(food, fits.get(food)! + raise);
+    }
+  }
+
+  private raiseNearNames(fits: Map<number, number>, words: string[]) {
+    const goal = Math.min(1 - 1 / words.join('').length, NEAR_NAME.likeness);
+    for (const food of new Set(
+      this.names.withinOneSlip(words).map(name => name.food),
+    )) {
+      const fit = fits.get(food) ?? 0;
+      fits.set(food, fit + NEAR_NAME.pull * Math.max(0, goal - fit));
     }
   }
 }
 
 /** Food numbers, best first. A tie goes to the earlier food, which is the plainer. */
-function rank(scores: Float64Array, limit: number): number[] {
-  const ranked: number[] = [];
-  let toBeat = 0;
-  for (let food = 0; food < scores.length; food++) {
-    const score = scores[food]!;
-    if (score <= toBeat) continue;
-    const place = ranked.findLastIndex(other => scores[other]! >= score) + 1;
-    ranked.splice(place, 0, food);
-    if (ranked.length > limit) toBeat = scores[ranked.pop()!]!;
-  }
-  return ranked.filter(
-    food => scores[food]! >= scores[ranked[0]!]! * LEAST_SHARE_OF_BEST,
-  );
+function rank(fits: Map<number, number>): number[] {
+  const least = Math.max(...fits.values()) * LEAST_SHARE_OF_BEST;
+  const kept: {food: number; fit: number}[] = [];
+  fits.forEach((fit, food) => {
+    if (fit >= least) kept.push({food, fit});
+  });
+  return kept
+    .sort((a, b) => b.fit - a.fit || a.food - b.food)
+    .map(each => each.food);
 }

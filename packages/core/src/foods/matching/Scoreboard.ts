@@ -1,8 +1,7 @@
-import type {Term} from './terms';
+import {weightOf, type Term} from './terms';
 
 /** A word in one of a food's names or aliases. Foods and names are numbered. */
 export interface Use {
-  word: string;
   food: number;
   name: number;
   /** The word's part of the name's weight. */
@@ -29,7 +28,6 @@ export class Scoreboard {
       lastTerm: new Int8Array(foodCount),
       lent: new Float64Array(foodCount),
       found: new Float64Array(foodCount),
-      score: new Float64Array(foodCount),
     };
     this.names = {
       lastTerm: new Int8Array(nameCount),
@@ -38,16 +36,18 @@ export class Scoreboard {
     };
   }
 
-  /** Scores by food number, valid until the next call. */
-  score(query: MatchedTerm[]): Float64Array {
+  /** Scores by food number, where 1 is perfect. */
+  score(query: MatchedTerm[]): Map<number, number> {
     const {foods, names} = this;
+    const scores = new Map<number, number>();
+    const perfect = weightOf(query);
     for (const {food, name} of this.tally(query)) {
       const unexplained = Math.max(0, 1 - names.explained[name]!);
-      const found = foods.found[food]! + names.found[name]!;
+      const found = (foods.found[food]! + names.found[name]!) / perfect;
       const score = Math.fround(found * (1 - PLAINNESS * unexplained));
-      if (score > foods.score[food]!) foods.score[food] = score;
+      if (score > (scores.get(food) ?? 0)) scores.set(food, score);
     }
-    return foods.score;
+    return scores;
   }
 
   /** Returns the uses that name a food: "grilled" alone does not, beside another word. */

@@ -1,6 +1,6 @@
 import type {CatalogueData, WordRole} from '../catalogueData';
 import {isArabic} from '../names';
-import {withoutArticle} from './spelling';
+import {stem, withoutArticle} from './spelling';
 
 export interface Term {
   word: string;
@@ -24,10 +24,30 @@ export function readWordLists(rows: CatalogueData['words']) {
     fillers: new Set(listed('filler').flat()),
     descriptions: new Set(listed('description').flat()),
     links: new Set(listed('link').flat()),
+    categories: new Set(listed('category').flat()),
+    flavours: new Set(listed('flavour').flat().map(stem)),
+    flavoured: new Set(listed('flavoured').flat().map(stem)),
+    restricted: new Set(listed('restricted').flat()),
   };
 }
 
 export type WordLists = ReturnType<typeof readWordLists>;
+
+const isNumber = (word: string) => /^\d+$/.test(word);
+
+export const namesAFood = (
+  word: string,
+  {fillers, descriptions, links}: WordLists,
+) =>
+  !(
+    fillers.has(word) ||
+    descriptions.has(word) ||
+    links.has(word) ||
+    isNumber(word)
+  );
+
+export const weightOf = (terms: Term[]) =>
+  terms.reduce((total, term) => total + term.weight, 0);
 
 /** In "a slice of mango cake with cream", cake counts most, then mango, then cream. */
 export function weighTerms(words: string[], lists: WordLists): Term[] {
@@ -38,7 +58,7 @@ export function weighTerms(words: string[], lists: WordLists): Term[] {
     const word = withoutArticle(written);
     const links = lists.links.has(word);
     if (head && (links || /^[وب]ال../.test(written))) accompanies = true;
-    const describes = lists.descriptions.has(word) || /^\d+(g|ml)?$/.test(word);
+    const describes = lists.descriptions.has(word) || isNumber(word);
     if (lists.fillers.has(word) || (links && !describes)) continue;
     const weight =
       (describes ? WEIGHT.description : WEIGHT.other) *

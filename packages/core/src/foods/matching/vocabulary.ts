@@ -2,10 +2,14 @@ import {distance} from 'fastest-levenshtein';
 import {groupBy} from './groupBy';
 import {consonants, pronounce} from './sound';
 import {isArabic} from '../names';
-import {isSlip, omissions, SHORTEST_MISSPELT, stem} from './spelling';
+import {SHORTEST_MISSPELT, Slips} from './Slips';
+import {stem} from './spelling';
 
 /** Known words that a typed word may mean, each with a confidence up to 1. */
-type Readings = Map<string, number>;
+export type Readings = Map<string, number>;
+
+/** A search may offer what a word resembles, or what its last word begins. A typed meal may not guess. */
+type Leeway = 'strict' | 'loose' | 'unfinished';
 
 const CONFIDENCE = {
   synonym: 0.97,
@@ -22,40 +26,47 @@ const JOINED_PARTICLES = ['و', 'ب', 'بل'];
 const SHORTEST_IN_OTHER_ACCENT = 6;
 const LIKENESS = {least: 0.5, same: 0.8};
 
-const beginnings = (word: string) =>
-  Array.from({length: word.length - 1}, (_, at) => word.slice(0, at + 1));
+const MOST_REMEMBERED = 5000;
+
+/** The shorter a word, the likelier that its neighbour in spelling is another word altogether. */
+const leastSure = ({length}: string) =>
+  length >= 7 ? 0.74 : length >= 5 ? 0.8 : 0.84;
 
 const likeness = (a: string, b: string, edits = distance(a, b)) =>
   1 - edits / Math.max(a.length, b.length);
 
 export class Vocabulary {
-  private readonly sounds: Map<string, string>;
+  private readonly words: Set<string>;
   private readonly synonyms: Map<string, string[][]>;
   private readonly byStem: Map<string, string[]>;
-  private readonly byBeginning: Map<string, string[]>;
-  private readonly byOmission: Map<string, string[]>;
-  private readonly byConsonants: Map<string, string[]>;
-  private readonly bySoundOmission: Map<string, string[]>;
+  private readonly byFirstLetter: Map<string, string[]>;
+  private readonly bySound: Map<string, string[]>;
+  private readonly soundsByConsonants: Map<string, string[]>;
+  private readonly slips = new Slips(() => this.words);
+  private readonly soundSlips = new Slips(() => this.bySound.keys());
+  private readonly remembered = new Map<string, Readings>();
 
   constructor(
     private readonly uses: Map<string, unknown[]>,
     synonymSets: string[][],
   ) {
-    const words = [...new Set([...uses.keys(), ...synonymSets.flat()])];
-    this.sounds = new Map(words.map(word => [word, pronounce(word)]));
+    this.words = new Set([...uses.keys(), ...synonymSets.flat()]);
     this.synonyms = groupBy(synonymSets, set => set);
-    this.byStem = groupBy(words, word => [stem(word)]);
-    this.byBeginning = groupBy(words, beginnings);
-    this.byOmission = groupBy(words, word => [
-      ...omissions(word),
-      ...omissions(singular(word)),
+    this.byStem = groupBy(this.words, word => [stem(word)]);
+    this.byFirstLetter = groupBy(this.words, word => [word[0]!]);
+    this.bySound = groupBy(this.words, word => [pronounce(word)]);
+    this.soundsByConsonants = groupBy(this.bySound.keys(), sound => [
+      consonants(sound),
     ]);
-    this.byConsonants = groupBy(words, word => [
-      consonants(this.sounds.get(word)!),
-    ]);
-    this.bySoundOmission = groupBy(words, word =>
-      omissions(this.sounds.get(word)!),
-    );
+  }
+
+  lists(word: string): boolean {
+    return this.words.has(word);
+  }
+
+  /** Whether a known word starts so. */
+  begins(typed: string): boolean {
+    return this.lists(typed) || this.completions(typed).length > 0;
   }
 
   knows(word: string): boolean {
@@ -63,10 +74,34 @@ export class Vocabulary {
   }
 
   hasLikelyReading(word: string): boolean {
-    return Math.max(...this.read(word, true).values()) >= CONFIDENCE.unfinished;
+    return (
+      Math.max(...this.read(word, 'unfinished').values()) >=
+      CONFIDENCE.unfinished
+    );
   }
 
-  read(typed: string, mayBeUnfinished: boolean): Readings {
+  read(typed: string, leeway: Leeway): Readings {
+    const key = `${leeway} ${typed}`;
+    if (this.remembered.size > MOST_REMEMBERED) this.remembered.clear();
+    const readings =
+      this.remembered.get(key) ??
+      new Map(
+        [...this.guess(typed, leeway)].filter(
+          ([, confidence]) =>
+            leeway !== 'strict' || confidence >= leastSure(typed),
+        ),
+      );
+    this.remembered.set(key, readings);
+    return readings;
+  }
+
+  private completions(typed: string): string[] {
+    return (this.byFirstLetter.get(typed.slice(0, 1)) ?? []).filter(
+      word => word !== typed && word.startsWith(typed),
+    );
+  }
+
+  private guess(typed: string, leeway: Leeway): Readings {
     const readings: Readings = new Map();
     this.addInflections(readings, typed, 1);
     const known = readings.size > 0;
@@ -78,8 +113,9 @@ export class Vocabulary {
           this.addSameSounds(readings, rest, CONFIDENCE.joinedParticle);
       }
     }
-    const isShort = typed.length < SHORTEST_MISSPELT;
-    if (mayBeUnfinished || !(known || isShort)) {
+    const isShort =
+      typed.length < SHORTEST_MISSPELT + (leeway === 'strict' ? 2 : 0);
+    if (leeway === 'unfinished' || (leeway === 'loose' && !known && !isShort)) {
       this.addCompletions(readings, typed, known);
     }
     if (isShort) return readings;
@@ -109,7 +145,7 @@ export class Vocabulary {
 
   /** Nearly finished words come first, and so do words that many foods use. */
   private addCompletions(readings: Readings, typed: string, known: boolean) {
-    for (const word of this.byBeginning.get(typed) ?? []) {
+    for (const word of this.completions(typed)) {
       const finished = typed.length / word.length;
       const common = Math.min(this.uses.get(word)?.length ?? 0, 10) / 10;
       const bonus = known ? -0.1 : 0.12 * finished + 0.08 * common;
@@ -122,7 +158,7 @@ export class Vocabulary {
    * "بوريه" looks like a form of "بوري", mullet, and is still a purée.
    */
   private addSameSounds(readings: Readings, typed: string, trust: number) {
-    const listed = this.sounds.has(typed);
+    const listed = this.lists(typed);
     for (const {word, alike} of this.soundAlikes(typed)) {
       if (alike < LIKENESS.same) continue;
       if (!listed || isArabic(word) !== isArabic(typed)) {
@@ -135,31 +171,36 @@ export class Vocabulary {
   private addOtherAccents(readings: Readings, typed: string) {
     const sound = pronounce(typed);
     if (sound.length < SHORTEST_IN_OTHER_ACCENT) return;
-    for (const key of omissions(sound)) {
-      for (const word of this.bySoundOmission.get(key) ?? []) {
-        if (isSlip(sound, this.sounds.get(word)!)) {
-          this.addInflections(readings, word, CONFIDENCE.otherAccent);
-        }
-      }
+    for (const word of this.soundSlips
+      .from(sound)
+      .flatMap(near => this.bySound.get(near)!)) {
+      this.addInflections(readings, word, CONFIDENCE.otherAccent);
     }
   }
 
   private soundAlikes(typed: string) {
     const sound = pronounce(typed);
-    return (this.byConsonants.get(consonants(sound)) ?? [])
-      .map(word => ({word, alike: likeness(sound, this.sounds.get(word)!)}))
+    return (this.soundsByConsonants.get(consonants(sound)) ?? [])
+      .flatMap(near =>
+        this.bySound
+          .get(near)!
+          .map(word => ({word, alike: likeness(sound, near)})),
+      )
       .filter(({alike}) => alike >= LIKENESS.least);
   }
 
   /** A word that is one slip away and also sounds alike beats one that is only either. */
   private addCorrections(readings: Readings, typed: string) {
-    const trust = this.byBeginning.has(typed)
+    const trust = this.begins(typed)
       ? CONFIDENCE.misspeltOrUnfinished
       : CONFIDENCE.misspelt;
+    // The catalogue lists some foods only in the plural.
     const slips = new Set(
-      omissions(typed)
-        .flatMap(key => this.byOmission.get(key) ?? [])
-        .filter(word => isSlip(typed, word) || isSlip(typed, singular(word))),
+      [typed, `${typed}s`].flatMap(each =>
+        this.slips
+          .from(each)
+          .filter(word => each === typed || word.endsWith('s')),
+      ),
     );
     for (const word of slips) {
       const startsAlike = word[0] === typed[0] ? 1 : 0.9;
@@ -173,8 +214,4 @@ export class Vocabulary {
       this.addInflections(readings, word, trust * confidence);
     }
   }
-}
-
-function singular(word: string): string {
-  return word.replace(/s$/, '');
 }

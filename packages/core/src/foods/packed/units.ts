@@ -16,6 +16,7 @@ export default [
 {"id":"glass","nameEn":"glass","nameAr":"كأس","pluralEn":"glasses","formsAr":["كأسان","كؤوس","كأسًا"],"step":0.5},
 {"id":"teaglass","nameEn":"tea glass","nameAr":"كأس شاي","pluralEn":"tea glasses","formsAr":["كأسا شاي","كؤوس شاي"],"step":1},
 {"id":"finjan","nameEn":"small cup","nameAr":"فنجان","pluralEn":"small cups","formsAr":["فنجانان","فناجين","فنجانًا"],"step":1},
+{"id":"spoon","nameEn":"spoon","nameAr":"ملعقة","pluralEn":"spoon","formsAr":[],"step":0.5,"sameAs":{"count":1,"unit":"tbsp"}},
 {"id":"tbsp","nameEn":"tablespoon","nameAr":"ملعقة كبيرة","pluralEn":"tablespoons","formsAr":["ملعقتان كبيرتان","ملاعق كبيرة"],"step":1},
 {"id":"tsp","nameEn":"teaspoon","nameAr":"ملعقة صغيرة","pluralEn":"teaspoons","formsAr":["ملعقتان صغيرتان","ملاعق صغيرة"],"step":1},
 {"id":"ladle","nameEn":"ladle","nameAr":"مغرفة","pluralEn":"ladles","formsAr":["مغرفتان","مغارف"],"step":1},

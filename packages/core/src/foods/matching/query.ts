@@ -1,0 +1,71 @@
+import {mendSpaces} from './spaces';
+import {withoutArticle} from './spelling';
+import {namesAFood, weighTerms, type Term, type WordLists} from './terms';
+import type {Readings, Vocabulary} from './vocabulary';
+
+export interface ReadTerm extends Term {
+  readings: Readings;
+}
+
+const MOST_WORDS = 20;
+/** In "Acme Farms, Potato Chips, Sour Cream", the middle part says what it is. */
+const PART_WORTH = {maker: 0.35, main: 1, detail: 0.5};
+/** Beside a word that we know, a strange one is more often a brand than a bad typo. */
+const LEAST_BESIDE_KNOWN = 0.7;
+
+const surest = (readings: Readings) => Math.max(0, ...readings.values());
+
+/** The terms of a search, from its comma-separated parts. */
+export function readQuery(
+  typedParts: string[][],
+  vocabulary: Vocabulary,
+  lists: WordLists,
+): ReadTerm[] {
+  let room = MOST_WORDS;
+  const parts = typedParts.map(words => {
+    const kept = words.slice(0, room);
+    room -= kept.length;
+    return mendSpaces(kept, vocabulary);
+  });
+  const last = withoutArticle(parts.flat().at(-1) ?? '');
+  const read = (word: string) =>
+    vocabulary.read(word, word === last ? 'unfinished' : 'loose');
+  const naming = (words: string[]) =>
+    words.map(withoutArticle).filter(word => namesAFood(word, lists));
+  const knows = (word: string) => vocabulary.knows(word);
+
+  const [first = -1, second] = parts.flatMap((words, at) =>
+    naming(words).some(knows) ? at : [],
+  );
+  const opensWithMaker =
+    first === 0 &&
+    naming(parts[0]!).some(
+      (word, _, all) =>
+        !knows(word) || (all.length === 1 && lists.categories.has(word)),
+    );
+  const main = opensWithMaker ? (second ?? first) : first;
+  const isReadable = (word: string) =>
+    main < 0 ||
+    parts.flat().length <= 2 ||
+    !namesAFood(word, lists) ||
+    surest(read(word)) >= LEAST_BESIDE_KNOWN;
+
+  const terms = new Map<string, ReadTerm>();
+  (main < 0 ? [parts.flat()] : parts).forEach((words, at) => {
+    const worth =
+      PART_WORTH[
+        at < main ? 'maker' : at === main || main < 0 ? 'main' : 'detail'
+      ];
+    const readable = words.filter(word =>
+      (at < main ? knows : isReadable)(withoutArticle(word)),
+    );
+    for (const term of weighTerms(readable, lists)) {
+      const weight = worth * term.weight;
+      const isFiller = main >= 0 && lists.fillers.has(term.word);
+      if (!isFiller && weight > (terms.get(term.word)?.weight ?? 0)) {
+        terms.set(term.word, {...term, weight, readings: read(term.word)});
+      }
+    }
+  });
+  return [...terms.values()];
+}

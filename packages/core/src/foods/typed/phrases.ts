@@ -1,0 +1,194 @@
+import {measuresOf} from '../amount';
+import {SIDES, WITHOUT} from './grammar';
+import {inCatalogue, type Named, type Pantry} from './Pantry';
+import type {JointPiece, Piece, QuantityPiece, WordPiece} from './pieces';
+import type {Quantity} from './quantities';
+import type {Span} from './tokens';
+
+/** Words that name one food or, without `food`, that were not understood. */
+export interface Phrase extends Span {
+  kind: 'phrase';
+  words: string[];
+  food?: Named['food'];
+}
+
+export type Part = Phrase | JointPiece | QuantityPiece;
+type Run = (WordPiece | JointPiece)[];
+
+const LONGEST_PHRASE = 10;
+/** The cheapest reading wins: few foods, each close to a name, and few words left over. */
+const COST = {
+  food: 1,
+  misfit: 2,
+  noJoint: 0.5,
+  strangeWord: 2.6,
+  chatter: 0.01,
+};
+const COUNTED_SINGLY = ['one', 'medium', 'egg'];
+
+const wordsOf = (run: Run) => run.map(piece => piece.word);
+const saysAnd = (word: string) => word === 'and' || word.startsWith('و');
+const saysWith = (text: string) =>
+  / (with|and|on|in) | (ب|و|مع |على )/.test(text);
+
+/** Splits words that no amount or comma divides into foods: "mac and cheese" is one, "رز وبامية" two. */
+class RunReader {
+  constructor(
+    private readonly run: Run,
+    private readonly pantry: Pantry,
+    private readonly amount?: Quantity,
+  ) {}
+
+  read(): Part[] {
+    const best: {cost: number; parts: Part[]}[] = [{cost: 0, parts: []}];
+    const offer = (from: number, to: number, cost: number, parts: Part[]) => {
+      const total = best[from]!.cost + cost;
+      if (total < (best[to]?.cost ?? Infinity))
+        best[to] = {cost: total, parts: [...best[from]!.parts, ...parts]};
+    };
+    this.run.forEach((piece, from) => {
+      if (piece.kind === 'joint') return offer(from, from + 1, 0, [piece]);
+      if (this.pantry.isChatter(piece.word))
+        offer(from, from + 1, COST.chatter, []);
+      else
+        offer(from, from + 1, COST.strangeWord, [this.phrase(from, from + 1)]);
+      if (
+        this.run
+          .slice(Math.max(0, from - 1), from + 1)
+          .some(({word}) => WITHOUT.includes(word))
+      )
+        return;
+
+      const joint = this.attachedWith(piece, from);
+      const opening =
+        from === 0 || joint || this.run[from - 1]!.kind === 'joint'
+          ? 0
+          : COST.noJoint;
+      for (
+        let to = from + 1;
+        to <= Math.min(this.run.length, from + LONGEST_PHRASE);
+        to++
+      ) {
+        const named = this.identify(from, to);
+        if (!named) continue;
+        const cost =
+          COST.food + opening + COST.misfit * Math.max(0, 0.98 - named.fit);
+        offer(from, to, cost, [
+          ...(joint ? [joint] : []),
+          {...this.phrase(from, to), food: named.food},
+        ]);
+      }
+    });
+    return best.at(-1)!.parts;
+  }
+
+  private phrase(from: number, to: number): Phrase {
+    const run = this.run.slice(from, to);
+    return {
+      kind: 'phrase',
+      words: wordsOf(run),
+      start: run[0]!.start,
+      end: run.at(-1)!.end,
+    };
+  }
+
+  /** The ب of "بزيت", which is not that of "بيض". */
+  private attachedWith(
+    {word, start}: Run[number],
+    at: number,
+  ): JointPiece | undefined {
+    const isAttached =
+      at > 0 &&
+      word.startsWith('ب') &&
+      (word.startsWith('بال') || !this.pantry.isWholeName([word])) &&
+      word.length > 3 &&
+      this.pantry.confidence(word.slice(1)) > 0.9;
+    return isAttached
+      ? {kind: 'joint', joint: 'with', word: 'ب', start, end: start}
+      : undefined;
+  }
+
+  private identify(from: number, to: number): Named | undefined {
+    const run = this.run.slice(from, to);
+    const joints = run.flatMap((piece, at) =>
+      piece.kind === 'joint' ? piece : (this.attachedWith(piece, at) ?? []),
+    );
+    if (run.at(-1)!.kind === 'joint' || joints.length > 2) return undefined;
+    const words = wordsOf(run);
+    if (this.attachedWith(run[0]!, from)) words[0] = words[0]!.slice(1);
+    const named = this.pantry.identify(
+      words,
+      from === 0 ? this.amount?.unit : undefined,
+    );
+    if (!named || joints.length === 0) return named;
+    const head = wordsOf(run.filter(piece => piece.start < joints[0]!.start));
+    const isOneDish = joints.every(joint =>
+      this.holdsTogether(named, joint, run),
+    );
+    return isOneDish && !(from === 0 && this.countsOnly(head, named))
+      ? named
+      : undefined;
+  }
+
+  /** "Pizza with chicken" is a chicken pizza, but "banana with bread" is no banana bread. */
+  private holdsTogether(
+    {food, name}: Named,
+    joint: JointPiece,
+    run: Run,
+  ): boolean {
+    const entry = inCatalogue(food);
+    if (!name) return false;
+    if (joint.joint === 'and') {
+      return entry?.brand
+        ? this.pantry.isProperName(wordsOf(run))
+        : name.slice(1).some(word => saysAnd(word) && word !== 'ورق');
+    }
+    if (!entry) return true;
+    const next = run[run.indexOf(joint) + 1]!;
+    if (next === run.at(-1) && this.pantry.describes(next.word)) return true;
+    if (entry.brand && joint.word !== 'ب') return false;
+    if (joint.word.startsWith('مع'))
+      return entry.group === 'drink' || entry.group === 'grain';
+    if (joint.word === 'with' && SIDES.includes(next.word)) return false;
+    return [name.join(' '), entry.nameEn, entry.nameAr].some(saysWith);
+  }
+
+  /** "3 dates with milk" counts dates, not glasses of the drink of that name. */
+  private countsOnly(head: string[], dish: Named): boolean {
+    if (!this.amount?.count || (this.amount.unit ?? 'one') !== 'one')
+      return false;
+    const isCounted = (named?: Named) =>
+      named &&
+      measuresOf(named.food).some(({unit}) => COUNTED_SINGLY.includes(unit));
+    return Boolean(isCounted(this.pantry.identify(head))) && !isCounted(dish);
+  }
+}
+
+export function readPhrases(pieces: Piece[], pantry: Pantry): Part[] {
+  const parts: Part[] = [];
+  let run: Run = [];
+  function endRun() {
+    const before = parts.at(-1);
+    parts.push(
+      ...new RunReader(
+        run,
+        pantry,
+        before?.kind === 'quantity' ? before.quantity : undefined,
+      ).read(),
+    );
+    run = [];
+  }
+  for (const piece of pieces) {
+    if (
+      piece.kind === 'quantity' ||
+      (piece.kind === 'joint' && piece.joint === 'stop')
+    ) {
+      endRun();
+      parts.push(piece);
+    } else {
+      run.push(piece);
+    }
+  }
+  endRun();
+  return parts;
+}

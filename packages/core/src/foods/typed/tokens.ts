@@ -1,0 +1,62 @@
+import {parseTypedNumber, plainDigits} from '../../numbers';
+import {plainWords} from '../names';
+
+/** Where something stands in the typed text. */
+export interface Span {
+  start: number;
+  end: number;
+}
+
+export interface Token extends Span {
+  /** A plain word, a number's digits, or "," for any mark that ends an item. */
+  word: string;
+  /** For digits. NaN when they could mean two numbers, as 1.200 could. */
+  value?: number;
+}
+
+export const STOP = ',';
+
+const DIGIT = '[0-9٠-٩۰-۹０-９]';
+const UNSEEN = '\\u061c\\u200b-\\u200f\\u202a-\\u202e\\u2066-\\u2069\\ufeff';
+const LIST_NUMBER = `^ *${DIGIT}{1,2}[.)-] `;
+const NUMBER = `(?:${DIGIT}+|(?<![^\\s(+])[.٫]${DIGIT}+)(?:[.,٫٬،/⁄:]${DIGIT}+)*(?: ?[%٪])?|[¼½¾⅓⅔⅛]`;
+const MARK = '\\bw/o?(?![a-z])|[,،;؛+\\n.!?؟/|•&×*]';
+const SIGNS: Record<string, string> = {
+  '&': 'and',
+  '×': 'x',
+  '*': 'x',
+  'w/': 'with',
+  'w/o': 'without',
+};
+// A digit between Latin letters is a letter of chat Arabic, as in "ta3meya".
+const WORD = /\p{L}(?:[\p{L}\p{M}'’‘`]|(?<=[a-wyz])[235-9](?=[a-z]))*/u;
+const TOKEN = new RegExp(
+  `(${LIST_NUMBER})|(${NUMBER})|(${MARK})|${WORD.source}(?:[${UNSEEN}]+${WORD.source})*`,
+  'gimu',
+);
+
+function readDigits(typed: string): Omit<Token, keyof Span> {
+  const text = plainDigits(typed).normalize('NFKD');
+  const word = text.replace(/\D/g, '');
+  // A percentage describes the food.
+  if (/[%٪]/.test(text)) return {word};
+  const [above = NaN, below = 1, more] = text
+    .split(/[/⁄]/)
+    .map(part => Number(parseTypedNumber(part)));
+  return {word, value: more === undefined ? above / below : NaN};
+}
+
+export function readTokens(text: string): Token[] {
+  return [...text.matchAll(TOKEN)].flatMap((match): Token[] => {
+    const [typed, listNumber, digits, mark] = match;
+    const span = {start: match.index, end: match.index + typed.length};
+    if (listNumber ?? mark)
+      return [{...span, word: SIGNS[typed.toLowerCase()] ?? STOP}];
+    return digits
+      ? [{...span, ...readDigits(digits)}]
+      : plainWords(typed).map(word => ({
+          ...span,
+          word: word === 'n' ? 'and' : word,
+        }));
+  });
+}
