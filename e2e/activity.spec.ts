@@ -87,7 +87,7 @@ deviceTest(
     await expect(phone.id('steps-today')).toContainText('—');
 
     await changeDevice(phone, 'health', {broken: true, totals: WEEK});
-    await expect(phone.text('activity:readFailed')).toBeVisible();
+    await expect(phone.text('activity:failed.title')).toBeVisible();
     await phone.look('steps-failed');
     await phone.page.evaluate('device.health.broken = false');
     await phone.button('retry').click();

@@ -24,8 +24,8 @@ const diary = () => [
   workout('01-22', 600),
 
   meal({...on('02-03'), kcal: 4000}),
-  meal({...on('02-04'), kcal: 2400}),
-  meal({...on('02-07'), kcal: 2000}),
+  meal({...on('02-04'), kcal: 2400, proteinG: 110}),
+  meal({...on('02-07'), kcal: 2000, proteinG: 90}),
   meal({...on('02-10'), kcal: 1300}),
   water({...on('02-04'), ml: 2500}),
   water({...on('02-05'), ml: 1000}),
@@ -43,7 +43,7 @@ const totals = {
 
 for (const {os, locale} of DEVICES) {
   deviceTest(
-    `reports average the logged days, each against the goals that held then (${os}, ${locale})`,
+    `reports average the finished days that were logged, each against the goals that held then (${os}, ${locale})`,
     async ({newMember, deviceOf}) => {
       const phone = await deviceOf(await newMember(diary()), {
         os,
@@ -71,28 +71,34 @@ for (const {os, locale} of DEVICES) {
         await phone.look(card);
       }
 
+      await expect(phone.id('brief-calories')).toContainText(
+        phone.formats.number(2200),
+      );
+      await phone.button('reports:week.title').click();
       await expectFigures('weekly-report', {
-        calories: [1900, days(3), 2259],
+        calories: [2200, days(2), 2259],
+        protein: [100, days(2), 113],
         water: [1750, days(2), reached(1)],
-        steps: [8900, days(3), reached(2)],
+        steps: [11_250, days(2), reached(2)],
         mood: [t('moods.4')],
-        workouts: [t('reports:counts.minutes', {count: 8})],
+        activeMinutes: [t('reports:counts.minutes', {count: 8})],
       });
       // Water is on the week's first two days, so its bars are where reading starts.
       const waterBars = await phone
-        .id('weekly-report')
+        .id('report-water')
         .getByTestId('bars')
-        .nth(1)
         .boundingBox();
       expect(waterBars!.x > 180).toBe(locale === 'ar');
 
+      await phone.back();
+      await phone.button('reports:month.title').click();
       await phone.button('earlierMonth').click();
       await expectFigures('monthly-summary', {
         calories: [2200, days(4), 2509],
         water: [1500, days(3), reached(1)],
         steps: [8600, days(2), reached(1)],
         mood: [t('moods.3')],
-        workouts: [t('reports:counts.workouts', {count: 3}), 22, days(2)],
+        activeMinutes: [t('reports:counts.workouts', {count: 3}), 22, days(2)],
       });
 
       const arrow = await phone.button('earlierMonth').boundingBox();

@@ -4,7 +4,7 @@ import {device} from './support/device';
 
 async function connect() {
   await openApp();
-  await press('Tap to connect');
+  await press('Tap to connect steps');
   await press('Connect steps');
 }
 
@@ -30,4 +30,15 @@ test('a day not yet walked shows zero, and a dash once access is withdrawn', asy
   device.health.granted = false;
   await returnToApp();
   expect(screen.getByTestId('steps-today')).toHaveTextContent(/—/);
+});
+
+test('a failed read is not blamed on access, and can be tried again', async () => {
+  Object.assign(device.health, {broken: true, totals: {[TODAY]: 4200}});
+  await connect();
+  expect(screen.getByText('No steps could be read')).toBeOnTheScreen();
+  expect(screen.queryByText(/is off/)).toBeNull();
+
+  device.health.broken = false;
+  await press('Try again');
+  expect(screen.getByTestId('steps-today')).toHaveTextContent(/4,200/);
 });

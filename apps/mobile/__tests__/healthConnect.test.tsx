@@ -48,3 +48,13 @@ test('a day that the store no longer tells about keeps its count', async () => {
   await returnToApp();
   expect([kept('2027-01-20'), kept(TODAY)]).toEqual([9000, 700]);
 });
+
+test('a read that fails the next morning shows a dash and says why', async () => {
+  await openWith({[TODAY]: 6000});
+  device.health.broken = true;
+  jest.setSystemTime(new Date('2027-02-11T09:00'));
+  await returnToApp();
+  expect(screen.getByTestId('steps-card')).toHaveTextContent(
+    /—Steps could not be read/,
+  );
+});

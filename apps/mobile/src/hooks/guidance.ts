@@ -3,6 +3,8 @@ import {useCallback, useState} from 'react';
 import {useOnline} from './connection';
 import {useHabitCalendar, useRecords} from './diary';
 import {useFast} from './fasting';
+import {useWeekStep} from './ideas';
+import {usePastWeek} from './lookBack';
 import {useProfile} from './profile';
 import {CAN_REMIND} from './reminders';
 import {usePace, useWorkoutWeekdays} from './routine';
@@ -20,8 +22,11 @@ function useGuidanceFacts(): GuidanceFacts {
   const {pace, restartedOn} = usePace();
   const {next} = useProgramme();
   const reminding = useRecords('reminder').some(({enabled}) => enabled);
+  const pastWeek = usePastWeek();
   return {
     today,
+    pastWeek,
+    weekStep: useWeekStep(pastWeek),
     pace,
     restartedOn,
     hour: useHour(),
@@ -50,5 +55,10 @@ export function useGuidance() {
   const held = shown?.day === facts.today ? shown.suggestion : undefined;
   const finished = held && isStepDone(held, facts) ? held : undefined;
   if (!finished && held !== suggestion) setShown(latest);
-  return {suggestion, finished, moveOn: useCallback(() => setShown(null), [])};
+  return {
+    suggestion,
+    finished,
+    weekStep: facts.weekStep,
+    moveOn: useCallback(() => setShown(null), []),
+  };
 }

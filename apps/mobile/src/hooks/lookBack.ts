@@ -1,42 +1,64 @@
 import {
   addDays,
-  adviseGoal,
-  goalAnswer,
+  fastOn,
+  firstDayOfDiary,
+  gatherEvidence,
   lastWholeWeek,
-  moodPatterns,
-  PATTERN_DAYS,
-  type GoalAdvice,
+  LOOK_BACK_DAYS,
+  type Day,
+  type Evidence,
   type PastWeek,
 } from '@wellness/core';
-import {useDayLogs, useHabitCalendar, useRecords} from './diary';
-import {saveProfile, useProfileVersions} from './profile';
-import {markTakenUp} from './routine';
+import {useMemo} from 'react';
+import {useCatalogue} from './catalogue';
+import {
+  useDayLogs,
+  useDiary,
+  useHabitCalendar,
+  useMonthsRead,
+  useRecords,
+} from './diary';
+import {useProfileVersions} from './profile';
 import {useToday} from './today';
+import {useWorkoutCatalogue} from './workouts';
 
-export const usePastWeek = () => lastWholeWeek(useHabitCalendar(), useToday());
-
-export function useGoalAdvice({from, to}: PastWeek) {
-  const week = useDayLogs(from, to);
-  const facts = {
-    today: useToday(),
-    profiles: useProfileVersions(),
-    fasting: useRecords('fasting'),
-    dismissals: useRecords('dismissal'),
-  };
-  return {
-    advice: week && adviseGoal({...facts, week}),
-    answer: goalAnswer(facts.dismissals, to),
-  };
-}
-
-export async function takeGoalAdvice({goal, proposed}: GoalAdvice) {
-  if (await saveProfile({[goal]: proposed})) await markTakenUp(goal);
-}
-
-/** Null until the last few weeks have been read. */
-export function useMoodPatterns() {
+/** The day from which the person's weeks run. */
+function useStartedOn(): Day {
+  const noted = useRecords('pace')[0]?.startedOn;
+  const calendar = useHabitCalendar();
   const today = useToday();
-  const logs = useDayLogs(addDays(today, 1 - PATTERN_DAYS), today);
+  const firstMonth = useDiary(view => view.head.profileMonths[0]);
+  const read = useMonthsRead(noted || !firstMonth ? [] : [firstMonth]);
+  const joinedOn = useDiary(view =>
+    read ? view.profiles[0]?.date : undefined,
+  );
+  return noted ?? firstDayOfDiary(calendar, joinedOn, today);
+}
+
+export const usePastWeek = () =>
+  lastWholeWeek(useHabitCalendar(), useStartedOn(), useToday());
+
+/** Null until the weeks have been read. */
+export function useEvidence({to}: PastWeek): Evidence | null {
+  const month = useDayLogs(addDays(to, 1 - LOOK_BACK_DAYS), to);
+  const today = useToday();
   const profiles = useProfileVersions();
-  return logs && moodPatterns(logs, profiles);
+  const fasting = useRecords('fasting');
+  const mayEatLess = false;
+  const foods = useCatalogue();
+  const workouts = useWorkoutCatalogue().data?.workouts;
+  return useMemo(
+    () =>
+      month && profiles.length > 0
+        ? gatherEvidence(month, {
+            today,
+            profiles,
+            wasFasted: day => Boolean(fastOn(fasting, day)),
+            mayEatLess,
+            foods,
+            workouts: workouts ?? [],
+          })
+        : null,
+    [month, today, profiles, fasting, mayEatLess, foods, workouts],
+  );
 }

@@ -1,11 +1,36 @@
-import {buildReport, type Day, type Report} from '@wellness/core';
-import {useDeferredValue, useMemo} from 'react';
+import {
+  activeWeek,
+  addDays,
+  ageOn,
+  buildReport,
+  WEEK_DAYS,
+  type Day,
+  type Report,
+} from '@wellness/core';
+import {useMemo} from 'react';
 import {useDayLogs} from './diary';
-import {useProfileVersions} from './profile';
+import {useProfile, useProfileVersions} from './profile';
+import {useToday} from './today';
+import {useWorkoutCatalogue} from './workouts';
 
-/** Null until the range's months are read. It follows a moment behind, so no tap waits for a chart. */
+export const weekEndingOn = (day: Day) =>
+  [addDays(day, 1 - WEEK_DAYS), day] as const;
+
+/** Null until the range's months are read. */
 export function useReport(from: Day, to: Day): Report | null {
-  const logs = useDeferredValue(useDayLogs(from, to), null);
+  const logs = useDayLogs(from, to);
   const profiles = useProfileVersions();
-  return useMemo(() => logs && buildReport(logs, profiles), [logs, profiles]);
+  const today = useToday();
+  return useMemo(
+    () => logs && buildReport(logs, profiles, today),
+    [logs, profiles, today],
+  );
+}
+
+/** The seven days that end on `day`. Null until they are read. */
+export function useActiveWeek(day: Day) {
+  const week = useDayLogs(...weekEndingOn(day));
+  const age = ageOn(useProfile(day).birthDate, day);
+  const workouts = useWorkoutCatalogue().data?.workouts;
+  return week && activeWeek(week, age, workouts ?? []);
 }

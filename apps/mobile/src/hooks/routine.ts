@@ -1,24 +1,33 @@
 import {
+  stageOf,
   withPace,
-  type Dismissal,
+  type Day,
   type Pace,
   type PaceChoice,
   type Weekday,
 } from '@wellness/core';
 import {diary} from '#/diary';
-import {save, useRecords} from './diary';
-import {currentDay} from './today';
+import {save, useHabitCalendar, useRecords} from './diary';
+import {currentDay, useToday} from './today';
 
 const UNANSWERED: PaceChoice = {pace: 'skipped', restartedOn: null};
 const NO_WEEKDAYS: Weekday[] = [];
+/** An answer cannot be deleted, and one as old as this holds nothing back. */
+const LONG_AGO = '1970-01-01';
 
 export const usePace = (): PaceChoice => useRecords('pace')[0] ?? UNANSWERED;
 
-export function savePace(pace: Pace): Promise<boolean> {
+export const useStage = () =>
+  stageOf(useHabitCalendar(), usePace(), useToday());
+
+export function savePace(pace: Pace, startedOn?: Day): Promise<boolean> {
   const {head, undated} = diary.view;
   const before = undated.pace?.[0] ?? UNANSWERED;
   const choice = withPace(head.calendar, before, pace, currentDay());
-  return save({kind: 'pace', record: {id: 'pace', ...choice}});
+  return save({
+    kind: 'pace',
+    record: {id: 'pace', ...choice, ...(startedOn && {startedOn})},
+  });
 }
 
 /** Empty until days are chosen. */
@@ -28,21 +37,19 @@ export const useWorkoutWeekdays = () =>
 export const saveWorkoutWeekdays = (weekdays: Weekday[]) =>
   save({kind: 'workoutWeek', record: {id: 'workoutWeek', weekdays}});
 
-const saveAnswer = (id: string, times: number) =>
-  save({kind: 'dismissal', record: {id, date: currentDay(), times}});
+export const answerTo = (id: string, times: number, date = currentDay()) => ({
+  kind: 'dismissal' as const,
+  record: {id, date, times},
+});
 
-export const markTakenUp = (id: string) => saveAnswer(id, 0);
+export const markTakenUp = (id: string) => save(answerTo(id, 0));
 
 export function putOff(id: string): Promise<boolean> {
   const before = diary.view.undated.dismissal?.find(answer => answer.id === id);
   const saidToday = before?.date === currentDay() && before.times > 0;
-  return saveAnswer(id, (before?.times ?? 0) + (saidToday ? 0 : 1));
+  return save(answerTo(id, (before?.times ?? 0) + (saidToday ? 0 : 1)));
 }
 
-export const bringBack = (dismissals: readonly Dismissal[]) =>
-  save(
-    ...dismissals.map(record => ({
-      kind: 'dismissal' as const,
-      record: {...record, times: 0},
-    })),
-  );
+/** As if these had never been answered. */
+export const bringBack = (ids: readonly string[]) =>
+  save(...ids.map(id => answerTo(id, 0, LONG_AGO)));

@@ -24,17 +24,15 @@ export function useStepUpkeep(): void {
   useQuery({...stepsQuery, notifyOnChangeProps: []});
 }
 
-/** Never rejects: a failure shows through `useStepReadFailed`. */
+/** Never rejects: a failure shows through `useStepAccess`. */
 export function refreshSteps(): Promise<void> {
   return queryClient.refetchQueries({queryKey: stepsQuery.queryKey});
 }
 
-export function useStepAccess(): StepAccess | 'checking' {
+export function useStepAccess(): StepAccess | 'checking' | 'failed' {
   const {data, isError} = useQuery(stepsQuery);
-  return data ?? (isError ? 'noData' : 'checking');
+  return isError ? 'failed' : (data ?? 'checking');
 }
-
-export const useStepReadFailed = () => useQuery(stepsQuery).isError;
 
 /** Today's count is known only while the store can be read. Earlier days keep what was read. */
 export function useSteps(day: Day) {

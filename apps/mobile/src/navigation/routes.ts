@@ -9,7 +9,11 @@ import {PhotoMealScreen} from '#/screens/meals/PhotoMealScreen';
 import {MoodScreen} from '#/screens/mood/MoodScreen';
 import {PrivacyScreen} from '#/screens/privacy/PrivacyScreen';
 import {PhonesScreen} from '#/screens/profile/PhonesScreen';
+import {AchievementsScreen} from '#/screens/progress/AchievementsScreen';
 import {LookBackScreen} from '#/screens/progress/LookBackScreen';
+import {MonthsScreen} from '#/screens/progress/MonthsScreen';
+import {StreaksScreen} from '#/screens/progress/StreaksScreen';
+import {WeeklyReportScreen} from '#/screens/progress/WeeklyReportScreen';
 import {RemindersScreen} from '#/screens/reminders/RemindersScreen';
 import {PaceScreen} from '#/screens/routine/PaceScreen';
 import {RoutineScreen} from '#/screens/routine/RoutineScreen';
@@ -45,6 +49,10 @@ export const ROUTES = {
     Activity: () => ActivityScreen,
     Player: () => PlayerScreen,
     LookBack: () => LookBackScreen,
+    Streaks: () => StreaksScreen,
+    Achievements: () => AchievementsScreen,
+    WeeklyReport: () => WeeklyReportScreen,
+    Months: () => MonthsScreen,
     Target: () => TargetScreen,
     Weight: () => WeightScreen,
     EditProfile: () => EditProfileScreen,

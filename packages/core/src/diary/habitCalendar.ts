@@ -6,7 +6,10 @@ import type {DayLog} from './dayLog';
 export const HABITS = ['water', 'meals', 'mood', 'steps', 'workouts'] as const;
 export type Habit = (typeof HABITS)[number];
 
-/** For each habit, bit n is set when day n + 1 of the month counts. */
+/**
+ * For each habit, bit n is set when day n + 1 of the month counts. Exercise
+ * logged by hand marks a day for `workouts`, and adds nothing to `workoutCount`.
+ */
 type MonthMarks = Record<Habit, number> & {workoutCount: number};
 
 /**
@@ -32,7 +35,7 @@ export function markMonth(
     if (log.water.length > 0) marks.water |= bit;
     if (log.meals.length > 0) marks.meals |= bit;
     if (log.mood !== null) marks.mood |= bit;
-    if (log.workouts.length > 0) marks.workouts |= bit;
+    if (log.workouts.length + log.exercise.length > 0) marks.workouts |= bit;
     if (
       log.steps !== null &&
       log.steps >= (profileOn(profiles, log.day)?.stepGoal ?? Infinity)

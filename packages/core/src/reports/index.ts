@@ -1,1 +1,3 @@
+export * from './activeWeek';
+export * from './average';
 export * from './report';

@@ -1,61 +1,76 @@
 import type {Day} from '../days';
-import {waterMl, type DayLog} from '../diary';
+import {activeMinutes, waterMl, type DayLog} from '../diary';
 import {totalNutrients} from '../foods';
-import {mean, sum} from '../numbers';
+import {sum} from '../numbers';
 import type {Profile} from '../records';
-import {dailyCalorieTarget, profileOn} from '../target';
+import {dailyCalorieTarget, macroTarget, profileOn} from '../target';
+import {dailyAverage, type DailyAverage} from './average';
 
-export const MEASURES = [
-  'calories',
-  'water',
-  'steps',
-  'mood',
-  'workouts',
-] as const;
-export type Measure = (typeof MEASURES)[number];
+/** Each is null when the day has no entry, which is not the same as zero. */
+export const DAILY_VALUES = {
+  calories: ({meals}) => (meals.length > 0 ? totalNutrients(meals).kcal : null),
+  // Someone who enters only calories has not eaten no protein.
+  protein: ({meals}) => totalNutrients(meals).proteinG || null,
+  water: log => waterMl(log) || null,
+  steps: log => log.steps,
+  mood: log => log.mood,
+  activeMinutes: log => activeMinutes(log) || null,
+} satisfies Record<string, (log: DayLog) => number | null>;
+
+export type Measure = keyof typeof DAILY_VALUES;
+export const MEASURES = Object.keys(DAILY_VALUES) as Measure[];
+
+const DAILY_GOALS: Partial<
+  Record<Measure, (profile: Profile, day: Day) => number>
+> = {
+  calories: dailyCalorieTarget,
+  protein: (profile, day) =>
+    macroTarget('proteinG', dailyCalorieTarget(profile, day)),
+  water: profile => profile.waterGoalMl,
+  steps: profile => profile.stepGoal,
+};
 
 export interface MeasuredDay {
   day: Day;
-  /** Null when the day has no entry, which is not the same as zero. */
   value: number | null;
   /** The goal that held on that day, for measures that have one. */
   goal: number | null;
 }
 
-/** Averages are over the days that have an entry, and null when there is none. */
 interface MeasureSummary {
   days: MeasuredDay[];
   loggedDays: number;
   total: number;
-  average: number | null;
+  average: DailyAverage | null;
+  /** Over the same days as the average. */
   averageGoal: number | null;
   daysAtGoal: number;
 }
 
-export type Report = Record<Measure, MeasureSummary> & {workoutSeconds: number};
+export type Report = Record<Measure, MeasureSummary> & {workouts: number};
 
 /** `profiles` are the versions that cover the logs, sorted by date. */
 export function buildReport(
   logs: readonly DayLog[],
   profiles: readonly Profile[],
+  today: Day,
 ): Report {
-  function summarise(
-    valueOf: (log: DayLog) => number | null,
-    goalOf?: (profile: Profile, day: Day) => number,
-  ): MeasureSummary {
-    const days = logs.map(log => {
-      const profile = profileOn(profiles, log.day);
-      const goal = profile && goalOf ? goalOf(profile, log.day) : null;
-      return {day: log.day, value: valueOf(log), goal};
-    });
+  const held = logs.map(log => profileOn(profiles, log.day));
+
+  function summarise(measure: Measure): MeasureSummary {
+    const days = logs.map((log, index) => ({
+      day: log.day,
+      value: DAILY_VALUES[measure](log),
+      goal:
+        (held[index] && DAILY_GOALS[measure]?.(held[index], log.day)) ?? null,
+    }));
     const logged = days.filter(({value}) => value !== null);
-    const values = logged.map(({value}) => value!);
     return {
       days,
       loggedDays: logged.length,
-      total: sum(values),
-      average: mean(values),
-      averageGoal: mean(logged.flatMap(({goal}) => goal ?? [])),
+      total: sum(logged.map(({value}) => value!)),
+      average: dailyAverage(logged, ({value}) => value, today),
+      averageGoal: dailyAverage(logged, ({goal}) => goal, today)?.value ?? null,
       daysAtGoal: logged.filter(
         ({value, goal}) => goal !== null && value! >= goal,
       ).length,
@@ -63,22 +78,7 @@ export function buildReport(
   }
 
   return {
-    calories: summarise(
-      ({meals}) => (meals.length > 0 ? totalNutrients(meals).kcal : null),
-      dailyCalorieTarget,
-    ),
-    water: summarise(
-      log => waterMl(log) || null,
-      profile => profile.waterGoalMl,
-    ),
-    steps: summarise(
-      log => log.steps,
-      profile => profile.stepGoal,
-    ),
-    mood: summarise(log => log.mood),
-    workouts: summarise(log => log.workouts.length || null),
-    workoutSeconds: sum(
-      logs.flatMap(log => log.workouts.map(done => done.durationSec)),
-    ),
-  };
+    ...Object.fromEntries(MEASURES.map(each => [each, summarise(each)])),
+    workouts: sum(logs.map(log => log.workouts.length)),
+  } as Report;
 }

@@ -1,5 +1,5 @@
 import {addDays, daysBetween, type Day} from '../days';
-import {lastWholeWeek} from './lookBack';
+import {DAYS_WORTH_A_LOOK_BACK} from './lookBack';
 import {isRamadanNear} from './ramadan';
 import {daysInRuns, ENTERED_HABITS, runsOf} from './runs';
 import {SMALL_STEPS, type GuidanceFacts, type SmallStep} from './smallSteps';
@@ -36,7 +36,6 @@ const DAILY_STEPS = [
 
 const DAYS_ON_OFFER = 3;
 const DAYS_AWAY = 3;
-const DAYS_WORTH_A_LOOK_BACK = 3;
 /** By how often "Not now" was said. After the third time it is never offered again. */
 const DAYS_PUT_OFF = [0, 3, 7];
 
@@ -49,10 +48,7 @@ export const isInvitation = (id: string) =>
 export const habitOfDailyStep = (id: Suggestion) =>
   DAILY_STEPS.find(([step]) => step === id)?.[1];
 
-export function isStepDone(
-  id: Suggestion,
-  facts: GuidanceFacts,
-): id is SmallStep {
+export function isStepDone(id: string, facts: GuidanceFacts): id is SmallStep {
   return isSmallStep(id) && SMALL_STEPS[id].isDone(facts);
 }
 
@@ -82,8 +78,7 @@ function welcome(lastEntry: Day, facts: GuidanceFacts) {
 }
 
 function invitation(practiceDay: number, facts: GuidanceFacts) {
-  const {today, calendar, pace, fast, restartedOn} = facts;
-  const week = lastWholeWeek(calendar, today);
+  const {today, pastWeek: week, pace, fast, restartedOn} = facts;
   const daysSettled = practiceDay - DAYS_TO_ROUTINE;
   const isDue = {
     ramadan:
@@ -144,7 +139,9 @@ function smallStep(practiceDay: number, facts: GuidanceFacts) {
 }
 
 /** The one thing that Home suggests now, if any. */
-export function nextSuggestion(facts: GuidanceFacts): Suggestion | undefined {
+export function nextSuggestion(
+  facts: GuidanceFacts,
+): Suggestion | 'weekStep' | undefined {
   const {today, calendar, dismissals} = facts;
   const saidNotNowToday = dismissals.some(
     ({id, date, times}) =>
@@ -159,5 +156,8 @@ export function nextSuggestion(facts: GuidanceFacts): Suggestion | undefined {
     return welcome(addDays(today, earlier.to), facts);
 
   const practiceDay = daysPractised(entered, facts, today, -1) + 1;
-  return invitation(practiceDay, facts) ?? smallStep(practiceDay, facts);
+  return (
+    invitation(practiceDay, facts) ??
+    (facts.weekStep ? 'weekStep' : smallStep(practiceDay, facts))
+  );
 }

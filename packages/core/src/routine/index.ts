@@ -1,12 +1,12 @@
 export * from './achievements';
 export * from './fasting';
-export * from './goalAdvice';
 export * from './guidance';
+export * from './ideas';
 export * from './lookBack';
-export * from './patterns';
 export * from './reminderFit';
 export {ENTERED_HABITS, hasTried} from './runs';
 export type {GuidanceFacts, SmallStep} from './smallSteps';
 export * from './stages';
 export * from './streaks';
+export * from './weekChanges';
 export * from './workoutWeek';

@@ -1,7 +1,12 @@
-import {addDays, dayRange, type Day} from '../days';
+import {addDays, dayRange, daysBetween, type Day} from '../days';
 import {dayCounts, HABITS, type Habit, type HabitCalendar} from '../diary';
-import {daysInRuns, ENTERED_HABITS, runsOf} from './runs';
+import {ENTERED_HABITS, runsOf} from './runs';
 import {WEEK_DAYS} from './streaks';
+
+/** A week with fewer logged days has too little to look back on. */
+export const DAYS_WORTH_A_LOOK_BACK = 3;
+/** The week looked back on, and the three before it. */
+export const LOOK_BACK_DAYS = 4 * WEEK_DAYS;
 
 export interface PastWeek {
   /** 1 for the person's first week. */
@@ -9,40 +14,46 @@ export interface PastWeek {
   from: Day;
   to: Day;
   daysEntered: number;
-  /** Only habits that counted on some day, the steadiest first. */
-  wentWell: {habit: Habit; days: number; moreThanBefore: boolean}[];
+  /** The habit that counted on the most days, if any did. */
+  steadiest?: {habit: Habit; days: number};
+}
+
+/** For a diary that did not note the day it began: its first entry, but never before `joinedOn`. */
+export function firstDayOfDiary(
+  calendar: HabitCalendar,
+  joinedOn: Day | undefined,
+  today: Day,
+): Day {
+  const [first] = runsOf(calendar, ENTERED_HABITS, today);
+  const entered = addDays(today, first?.from ?? 0);
+  return joinedOn && joinedOn > entered ? joinedOn : entered;
 }
 
 /**
- * The latest whole week. Weeks run from the person's first entry, so the first
- * look back comes on their eighth day, in any language.
+ * The latest whole week. Weeks run from the person's first day, so the first
+ * look back comes on their eighth, in any language.
  */
 export function lastWholeWeek(
   calendar: HabitCalendar,
+  startedOn: Day,
   today: Day,
 ): PastWeek | null {
-  const entered = runsOf(calendar, ENTERED_HABITS, today);
-  const age = -(entered[0]?.from ?? 0);
-  if (age < WEEK_DAYS) return null;
-  const number = Math.floor(age / WEEK_DAYS);
-  const end = -(age % WEEK_DAYS) - 1;
-  const start = end - WEEK_DAYS + 1;
-  const [from, to] = [addDays(today, start), addDays(today, end)];
+  const number = Math.floor(daysBetween(startedOn, today) / WEEK_DAYS);
+  if (number < 1) return null;
+  const from = addDays(startedOn, (number - 1) * WEEK_DAYS);
+  const to = addDays(from, WEEK_DAYS - 1);
   const week = dayRange(from, to);
-  const before = week.map(day => addDays(day, -WEEK_DAYS));
-  const wentWell = HABITS.map(habit => {
-    const countIn = (range: Day[]) =>
-      range.filter(day => dayCounts(calendar, habit, day)).length;
-    const days = countIn(week);
-    return {habit, days, moreThanBefore: number > 1 && days > countIn(before)};
-  })
+  const daysWith = (...habits: Habit[]) =>
+    week.filter(day => habits.some(habit => dayCounts(calendar, habit, day)))
+      .length;
+  const [steadiest] = HABITS.map(habit => ({habit, days: daysWith(habit)}))
     .filter(({days}) => days > 0)
     .sort((a, b) => b.days - a.days);
   return {
     number,
     from,
     to,
-    daysEntered: daysInRuns(entered, start, end),
-    wentWell,
+    daysEntered: daysWith(...ENTERED_HABITS),
+    steadiest,
   };
 }

@@ -2,6 +2,8 @@ import type {Day} from '../days';
 import {dayCounts, type Habit, type HabitCalendar} from '../diary';
 import {PROFILE_DEFAULTS, type Dismissal} from '../records';
 import {fastTouchesHour, type FastSetting} from './fasting';
+import type {Idea} from './ideas';
+import type {PastWeek} from './lookBack';
 import {ENTERED_HABITS, hasTried} from './runs';
 import type {PaceChoice} from './stages';
 
@@ -10,6 +12,9 @@ export interface GuidanceFacts extends PaceChoice {
   hour: number;
   calendar: HabitCalendar;
   dismissals: readonly Dismissal[];
+  pastWeek: PastWeek | null;
+  /** The idea that was accepted for this week. */
+  weekStep: Idea | undefined;
   /** Today's fast, if there is one. */
   fast: FastSetting | undefined;
   stepGoal: number;
@@ -44,7 +49,8 @@ export const SMALL_STEPS = {
   firstMood: {isDone: tried('mood'), isPossible: anyTime},
   firstMeal: {isDone: tried('meals'), isPossible: notFasting},
   firstWorkout: {
-    isDone: tried('workouts'),
+    isDone: ({calendar}) =>
+      Object.values(calendar).some(marks => marks.workoutCount > 0),
     isPossible: facts =>
       facts.canPlayWorkout && notAtNight(facts) && notFasting(facts),
   },

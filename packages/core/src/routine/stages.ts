@@ -41,15 +41,20 @@ export function stageOf(
   return {stage: underway ? 'rhythm' : 'firstSteps', days};
 }
 
-/** "Just starting" brings the small steps back for someone who had finished them. */
+/**
+ * Turning to "Just starting" brings the small steps back for someone who had
+ * finished them. Turning away again restores their count of days.
+ */
 export function withPace(
   calendar: HabitCalendar,
-  {restartedOn}: PaceChoice,
+  before: PaceChoice,
   pace: Pace,
   today: Day,
 ): PaceChoice {
+  if (pace !== 'starting') return {pace, restartedOn: null};
+  const {restartedOn} = before;
   const restarts =
-    pace === 'starting' &&
+    before.pace !== pace &&
     stageOf(calendar, {pace, restartedOn}, today).stage === 'routine';
   return {pace, restartedOn: restarts ? today : restartedOn};
 }

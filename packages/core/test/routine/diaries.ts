@@ -26,6 +26,7 @@ const COUNTING = {
   mood: 3,
   steps: 8000,
   workouts: [{}],
+  exercise: [{}],
 };
 
 /** From each habit's days, given as days ago. */

@@ -1,7 +1,18 @@
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
-import {isStepDone, nextSuggestion} from '../../src';
+import {
+  firstDayOfDiary,
+  isStepDone,
+  lastWholeWeek,
+  nextSuggestion,
+} from '../../src';
 import {ago, answer, anyHabits, calendarOf, fast, span, TODAY} from './diaries';
+
+function diaryOf(habits, {today = TODAY}: any) {
+  const calendar = calendarOf(habits);
+  const startedOn = firstDayOfDiary(calendar, undefined, today);
+  return {calendar, pastWeek: lastWholeWeek(calendar, startedOn, today)};
+}
 
 const factsOf = (habits, others: object = {}): any => ({
   today: TODAY,
@@ -16,7 +27,7 @@ const factsOf = (habits, others: object = {}): any => ({
   steps: 'off',
   reminders: 'off',
   ...others,
-  calendar: calendarOf(habits),
+  ...diaryOf(habits, others),
 });
 const suggest = (habits, others?: object) =>
   nextSuggestion(factsOf(habits, others));
@@ -72,6 +83,24 @@ test.each([
     all(span(7, 1)),
     {...SET_UP, dismissals: [answer('lookBack', 0, 0)]},
     'dailyCup',
+  ],
+  [
+    'an accepted idea takes the place of the daily step',
+    all(span(11, 1)),
+    {weekStep: {}},
+    'weekStep',
+  ],
+  [
+    'a return is welcomed before the week’s idea',
+    all(span(12, 4)),
+    {weekStep: {}},
+    'welcomeCup',
+  ],
+  [
+    'a logged walk is not the first workout',
+    {...basics([1]), exercise: [1]},
+    {},
+    'firstWorkout',
   ],
   ['two days away', all(span(6, 3)), SET_UP, 'dailyCup'],
   ['three days away', all(span(7, 4)), {}, 'welcomeCup'],

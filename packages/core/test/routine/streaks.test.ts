@@ -71,6 +71,17 @@ describe('stages', () => {
       ).restartedOn;
     expect([restartOf(15), restartOf(100)]).toEqual([null, TODAY]);
   });
+
+  test('choosing "Just starting" again changes nothing, and a restart can be taken back', () => {
+    const calendar = calendarOf({water: span(100, 1)});
+    expect(withPace(calendar, beginner, 'starting', TODAY)).toEqual(beginner);
+    const restarted = {...beginner, restartedOn: TODAY};
+    const back = withPace(calendar, restarted, 'routine', TODAY);
+    expect(stageOf(calendar, back, TODAY)).toEqual({
+      stage: 'routine',
+      days: 100,
+    });
+  });
 });
 
 describe('achievements', () => {
@@ -115,6 +126,12 @@ describe('achievements', () => {
       tenWorkouts: true,
       season1: true,
     });
+  });
+
+  test('exercise logged by hand keeps the streak, and is not one of the ten workouts', () => {
+    const habits = {workouts: [13], exercise: span(12, 1)};
+    expect(streakOf(calendarOf(habits), 'workouts', TODAY).current).toBe(13);
+    expect(standings(habits).tenWorkouts).toBe('1/10');
   });
 
   test('a recorded one outlives its entries', () => {

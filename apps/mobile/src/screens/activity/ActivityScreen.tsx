@@ -1,46 +1,53 @@
-import {addDays, type Day} from '@wellness/core';
+import type {Day} from '@wellness/core';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Bar, Card, Loading, Notice, Screen, Text} from '#/components';
+import {Bar, Card, Screen, Text} from '#/components';
 import {BarChart} from '#/components/BarChart';
-import {useReport} from '#/hooks/reports';
-import {refreshSteps, useStepReadFailed, useSteps} from '#/hooks/steps';
+import {useFormats} from '#/hooks/language';
+import {useReport, weekEndingOn} from '#/hooks/reports';
+import {refreshSteps, useSteps} from '#/hooks/steps';
+import {syncNow} from '#/hooks/sync';
 import {useToday} from '#/hooks/today';
+import type {ScreenProps} from '#/navigation/routes';
+import {ActiveWeekCard} from './ActiveWeekCard';
 import {AccessHelp} from './components/AccessHelp';
+import {DayExercise} from './components/DayExercise';
 import {MovementGuidance} from './components/MovementGuidance';
 
-function StepsWeek({today}: {today: Day}) {
+function StepsWeek({day}: {day: Day}) {
   const {t} = useTranslation(['activity', 'reports']);
-  const report = useReport(addDays(today, -6), today);
+  const steps = useReport(...weekEndingOn(day))?.steps;
+  if (!steps?.loggedDays) return null;
   return (
-    <Card title={t('week')}>
-      {report ? (
-        <BarChart
-          label={t('steps')}
-          tone="olive"
-          days={report.steps.days}
-          describe={count => t('reports:counts.steps', {count})}
-        />
-      ) : (
-        <Loading />
-      )}
+    <View className="gap-2.5 pt-2">
+      <BarChart
+        label={t('steps')}
+        tone="olive"
+        days={steps.days}
+        describe={count => t('reports:counts.steps', {count})}
+      />
       <Text variant="caption" tone="quiet">
         {t('aboutChart')}
       </Text>
-    </Card>
+    </View>
   );
 }
 
-export function ActivityScreen() {
-  const {t} = useTranslation(['activity', 'common']);
+export function ActivityScreen({route}: ScreenProps<{day?: Day} | undefined>) {
+  const {t} = useTranslation('activity');
+  const formats = useFormats();
   const today = useToday();
-  const {access, known, figure, goal, share} = useSteps(today);
-  const failed = useStepReadFailed();
+  const day = route.params?.day ?? today;
+  const {known, figure, goal, share} = useSteps(day);
   return (
-    <Screen title={t('title')} onRefresh={refreshSteps}>
+    <Screen
+      title={t('title')}
+      onRefresh={() => Promise.all([syncNow(), refreshSteps()])}>
       <Card main>
         <View accessible testID="steps-today">
-          <Text center>{t('today')}</Text>
+          <Text center>
+            {day === today ? t('today') : t('onDay', {day: formats.day(day)})}
+          </Text>
           <Text variant="display" tone={known ? 'olive' : 'quiet'} center>
             {figure}
           </Text>
@@ -48,17 +55,11 @@ export function ActivityScreen() {
             {t('goal', {goal})}
           </Text>
         </View>
-        {known && <Bar share={share} tone="olive" />}
+        {known ? <Bar share={share} tone="olive" /> : <AccessHelp />}
+        <StepsWeek day={day} />
       </Card>
-      {failed ? (
-        <Notice
-          message={t('readFailed')}
-          action={{label: t('common:retry'), onPress: refreshSteps}}
-        />
-      ) : (
-        <AccessHelp />
-      )}
-      {access === 'connected' && <StepsWeek today={today} />}
+      <DayExercise day={day} />
+      <ActiveWeekCard day={day} />
       <MovementGuidance today={today} />
     </Screen>
   );

@@ -1,20 +1,49 @@
-import {useNavigation} from '@react-navigation/native';
+import type {PastWeek} from '@wellness/core';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Screen} from '#/components';
-import {LookBack} from './components/LookBack';
-import {StageCard} from './components/StageCard';
+import {Card, EmptyState, Loading, Screen} from '#/components';
+import {useEvidence, usePastWeek} from '#/hooks/lookBack';
+import {markTakenUp} from '#/hooks/routine';
+import {DateRange} from './components/DateRange';
+import {IdeaCard} from './components/IdeaCard';
+import {WhatChanged} from './components/WhatChanged';
 
-export function LookBackScreen() {
-  const {t} = useTranslation(['progress', 'common']);
-  const navigation = useNavigation();
+function LookBack({week}: {week: PastWeek}) {
+  const {t} = useTranslation('progress');
+  const evidence = useEvidence(week);
+  // However it was reached, Today need not invite to it again.
+  useEffect(() => void markTakenUp('lookBack'), [week.to]);
   return (
     <Screen
-      title={t('lookBack.title')}
-      footer={
-        <Button label={t('common:done')} onPress={() => navigation.goBack()} />
-      }>
-      <StageCard />
-      <LookBack />
+      title={t(week.number === 1 ? 'lookBack.first' : 'lookBack.title')}
+      headerEnd={<DateRange from={week.from} to={week.to} />}>
+      {evidence ? (
+        <>
+          <WhatChanged week={week} evidence={evidence} />
+          {week.steadiest && <IdeaCard evidence={evidence} />}
+        </>
+      ) : (
+        <Loading />
+      )}
+    </Screen>
+  );
+}
+
+export function LookBackScreen() {
+  const {t} = useTranslation('progress');
+  const week = usePastWeek();
+  return week ? (
+    <LookBack week={week} />
+  ) : (
+    <Screen title={t('lookBack.title')}>
+      <Card>
+        <EmptyState
+          icon={Lightbulb}
+          title={t('lookBack.first')}
+          message={t('lookBack.waiting')}
+        />
+      </Card>
     </Screen>
   );
 }

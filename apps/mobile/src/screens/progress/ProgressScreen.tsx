@@ -1,34 +1,43 @@
-import {useIsFocused} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import {Activity} from 'react';
-import {useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Screen, TabTitle} from '#/components';
+import {Row, RowGroup, Screen, TabTitle} from '#/components';
+import {usePastWeek} from '#/hooks/lookBack';
+import {useStage} from '#/hooks/routine';
 import {refreshSteps} from '#/hooks/steps';
 import {syncNow} from '#/hooks/sync';
-import {Reports} from './components/Reports';
-import {Achievements} from './components/Achievements';
-import {LookBack} from './components/LookBack';
-import {Patterns} from './components/Patterns';
+import {Doors} from './components/Doors';
 import {StageCard} from './components/StageCard';
-import {Streaks} from './components/Streaks';
+import {WeekInBrief} from './components/WeekInBrief';
+
+function LookBackRow() {
+  const {t} = useTranslation('routine');
+  const navigation = useNavigation();
+  return (
+    usePastWeek() && (
+      <RowGroup>
+        <Row
+          testID="open-look-back"
+          icon={Lightbulb}
+          tone="ochre"
+          label={t('suggestions.lookBack.title')}
+          onPress={() => navigation.navigate('LookBack')}
+        />
+      </RowGroup>
+    )
+  );
+}
 
 function Progress() {
   const {t} = useTranslation();
-  // The tap shows the top of the tab at once, and what lies below follows.
-  const opened = useDeferredValue(true, false);
   return (
     <Screen onRefresh={() => Promise.all([syncNow(), refreshSteps()])}>
       <TabTitle>{t('tabs.Progress')}</TabTitle>
-      <StageCard />
-      <Streaks />
-      <Achievements />
-      {opened && (
-        <>
-          <LookBack />
-          <Patterns />
-          <Reports />
-        </>
-      )}
+      <WeekInBrief />
+      <LookBackRow />
+      <Doors />
+      {useStage().stage !== 'routine' && <StageCard />}
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import {AddMealSheet} from '#/screens/meals/AddMealSheet';
 import {FinishedStep} from './components/FinishedStep';
 import {MoodSheet} from '#/screens/mood/MoodSheet';
 import {SuggestionOffer, type StepSheet} from './components/SuggestionOffer';
+import {WeekStep} from './components/WeekStep';
 import {WorkoutDaysSheet} from '#/screens/workouts/WorkoutDaysSheet';
 
 const MealSheet = memo(AddMealSheet);
@@ -14,7 +15,7 @@ const MealSheet = memo(AddMealSheet);
 /** Home's one suggestion. */
 export function GuidanceCard() {
   const today = useToday();
-  const {suggestion, finished, moveOn} = useGuidance();
+  const {suggestion, finished, weekStep, moveOn} = useGuidance();
   const [sheet, setSheet] = useState<StepSheet>();
   const [offerHeight, setOfferHeight] = useState<number>();
   const closeSheet = useCallback(() => setSheet(undefined), []);
@@ -38,6 +39,8 @@ export function GuidanceCard() {
               hasNext={Boolean(suggestion)}
               onMoveOn={moveOn}
             />
+          ) : suggestion === 'weekStep' ? (
+            <WeekStep idea={weekStep!} />
           ) : (
             <SuggestionOffer suggestion={suggestion!} onOpenSheet={setSheet} />
           )}

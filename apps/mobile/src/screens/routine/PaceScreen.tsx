@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button, Heading, Screen, Text, Touchable} from '#/components';
 import {savePace} from '#/hooks/routine';
+import {currentDay} from '#/hooks/today';
 import {Plant} from './Plant';
 
 const ANSWERS = [
@@ -18,7 +19,7 @@ export function PaceScreen() {
           testID="skip-pace"
           variant="plain"
           label={t('pace.skip')}
-          onPress={() => savePace('skipped')}
+          onPress={() => savePace('skipped', currentDay())}
         />
       }>
       <View className="grow justify-center gap-2.5 py-4">
@@ -28,7 +29,7 @@ export function PaceScreen() {
         {ANSWERS.map(({pace, stage}) => (
           <Touchable
             key={pace}
-            onPress={() => savePace(pace)}
+            onPress={() => savePace(pace, currentDay())}
             className="flex-row items-center gap-4 rounded-main bg-card p-4">
             <Plant stage={stage} />
             <View className="flex-1 gap-1">

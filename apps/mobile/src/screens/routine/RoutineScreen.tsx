@@ -30,7 +30,8 @@ function GuidanceSettings() {
           variant="soft"
           label={t('pace.bringBack')}
           onPress={async () =>
-            (await bringBack(postponed)) && showToast(t('pace.broughtBack'))
+            (await bringBack(postponed.map(({id}) => id))) &&
+            showToast(t('pace.broughtBack'))
           }
         />
       )}

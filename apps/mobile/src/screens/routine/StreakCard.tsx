@@ -11,7 +11,6 @@ import {useAchievementName, useAchievements} from '#/hooks/achievements';
 import {useFormats} from '#/hooks/language';
 import {useStreakNote, useStreaks} from '#/hooks/streaks';
 import {useToday} from '#/hooks/today';
-import {HABIT_MARKS} from './habitMarks';
 
 function useHeadline(lead: Streak | undefined): [title: string, note: string] {
   const {t} = useTranslation('progress');
@@ -22,21 +21,6 @@ function useHeadline(lead: Streak | undefined): [title: string, note: string] {
     return [t('streaks.fresh'), noteOn({...lead, recent: 0})];
   const habit = t(`habits.${lead.habit}`);
   return [t('streaks.going', {habit, count: lead.current}), noteOn(lead)];
-}
-
-function OtherStreak({habit, current}: Streak) {
-  const {t} = useTranslation('progress');
-  const days = t('days', {count: current});
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label={`${t(`habits.${habit}`)}: ${days}`}
-      className="flex-row items-center gap-1.5 rounded-full bg-page px-2.5 py-1">
-      <Icon {...HABIT_MARKS[habit]} size={16} />
-      <Text variant="caption">{days}</Text>
-    </View>
-  );
 }
 
 function EarnedToday() {
@@ -66,13 +50,10 @@ const StreakSummary = memo(function StreakSummary({
   const navigation = useNavigation();
   const lead = leadingStreak(streaks);
   const [title, note] = useHeadline(lead);
-  const others = streaks.filter(
-    streak => streak !== lead && streak.current > 0,
-  );
   return (
     <Touchable
       testID="streak-card"
-      onPress={() => navigation.navigate('Tabs', {screen: 'Progress'})}
+      onPress={() => navigation.navigate('Streaks')}
       className="gap-2 rounded-card bg-card px-4 py-3">
       <View className="flex-row items-center gap-3">
         <Icon of={Sprout} tone="olive" />
@@ -84,13 +65,6 @@ const StreakSummary = memo(function StreakSummary({
         </View>
         <Icon of={ChevronRight} tone="quiet" size={18} mirror />
       </View>
-      {others.length > 0 && (
-        <View className="flex-row flex-wrap gap-1.5 ps-8">
-          {others.map(streak => (
-            <OtherStreak key={streak.habit} {...streak} />
-          ))}
-        </View>
-      )}
       <EarnedToday />
     </Touchable>
   );

@@ -1,27 +1,36 @@
 export const reports = {
-  week: {
-    title: 'تقرير الأسبوع',
-    about: 'آخر سبعة أيام. الخط المتقطع هو هدفك.',
-    empty: 'لا تسجيلات هذا الأسبوع بعد',
-  },
+  week: {title: 'تقرير الأسبوع', empty: 'لا تسجيلات هذا الأسبوع بعد'},
   month: {title: 'ملخص الشهر', empty: 'لا تسجيلات في هذا الشهر'},
+  about:
+    'الخط المتقطع هو هدفك. لا تدخل في المتوسط الأيام الخالية، ولا اليوم قبل نهايته.',
   emptyHint: 'هنا تجتمع الوجبات والماء والخطوات والمزاج والتمارين.',
   nothing: 'لا تسجيلات',
+  brief: {
+    title: 'آخر سبعة أيام',
+    calories: 'يوميًا، والهدف {{goal}}',
+    protein: 'بروتين يوميًا، والهدف {{goal}}',
+    water: 'ماء يوميًا، والهدف {{goal}}',
+    steps: 'يوميًا، والهدف {{goal}}',
+    mood: 'متوسط المزاج',
+    activeMinutes: 'نشاط، والموصى به {{goal}}',
+  },
   names: {
     calories: 'السعرات',
+    protein: 'البروتين',
     water: 'الماء',
     steps: 'الخطوات',
     mood: 'المزاج',
-    workouts: 'التمارين',
+    activeMinutes: 'التمارين والرياضة',
   },
   notes: {
     calories: 'متوسط {{days}}، والهدف {{target}} سعرة.',
-    water: 'متوسط {{days}}.',
-    steps: 'متوسط {{days}}.',
-    mood: 'متوسط {{days}}.',
-    workouts: 'المجموع {{minutes}} في {{days}}.',
+    protein: 'متوسط {{days}}، والهدف {{target}} غ.',
+    average: 'متوسط {{days}}.',
+    reached: 'متوسط {{days}}. تحقّق الهدف في {{reached}}.',
+    total: 'المجموع في {{days}}.',
+    withWorkouts: 'المجموع في {{days}}، ومنه {{workouts}}.',
+    onlyToday: 'يدخل اليوم في المتوسط بعد نهايته.',
   },
-  goalReached: 'تحقّق الهدف في {{days}}.',
   counts: {
     days_zero: '{{count}} يوم',
     days_one: 'يوم واحد',
@@ -52,7 +61,7 @@ export const reports = {
   spokenDayWithGoal: '{{day}}: {{value}} من {{goal}}',
   crash: {
     title: 'حدث خطأ غير متوقع',
-    message: 'تعذّر عرض هذه الصفحة. كل تسجيلاتك المحفوظة بأمان.',
+    message: 'تعذّر عرض هذه الصفحة. تسجيلاتك كلها محفوظة.',
     action: 'العودة إلى البداية',
   },
 };

@@ -3,6 +3,7 @@ export {common} from './common';
 export {errors} from './errors';
 export {fasting} from './fasting';
 export {foods} from './foods';
+export {ideas} from './ideas';
 export {mealList} from './mealList';
 export {meals} from './meals';
 export {mood} from './mood';

@@ -4,7 +4,7 @@ export const progress = {
     meals: 'Meals',
     mood: 'Mood',
     steps: 'Steps',
-    workouts: 'Workouts',
+    workouts: 'Workouts and exercise',
   },
   days_one: '{{count}} day',
   days_other: '{{count}} days',
@@ -19,7 +19,7 @@ export const progress = {
       water: 'A cup of water',
       mood: 'A mood',
       meals: 'A meal',
-      workouts: 'A warm-up',
+      workouts: 'A warm-up or a walk',
     },
     tried: 'done',
     untried: 'still to try',
@@ -53,57 +53,31 @@ export const progress = {
     new: 'Earned today: {{names}}',
   },
   lookBack: {
-    title: 'Looking back',
+    title: 'Your week',
     first: 'Your first week',
-    latest: 'Your past week',
-    range: 'What went well from {{from}} to {{to}}',
-    waiting: 'A week after your first entry, you will see here what went well.',
+    changed: 'What changed',
+    wentWellTitle: 'What went well',
+    newWeekTitle: 'A fresh start',
+    figures: {
+      activeMinutes: 'Active minutes',
+      cups: 'Water a day',
+      steps: 'Steps a day',
+      protein: 'Protein a day',
+      mood: 'Mood',
+    },
+    from: 'from {{before}}',
+    waiting: 'A week after you begin, you will see here what went well.',
     newWeek:
       'A new week has begun. What goes well in it will be here at its end.',
     wentWell: {
-      water: 'You logged water {{when}}',
-      meals: 'You logged meals {{when}}',
-      mood: 'You noted your mood {{when}}',
-      steps: 'You reached your step goal {{when}}',
-      workouts: 'You worked out {{when}}',
+      water: 'You logged water {{when}}.',
+      meals: 'You logged meals {{when}}.',
+      mood: 'You noted your mood {{when}}.',
+      steps: 'You reached your step goal {{when}}.',
+      workouts: 'You were active {{when}}.',
     },
     everyDay: 'every day',
     onDays_one: 'on {{count}} day',
     onDays_other: 'on {{count}} days',
-    more: 'More than the week before',
-  },
-  goals: {
-    title: 'One idea for this week',
-    stepGoal: {
-      higher:
-        'You walked about {{typical}} steps on a typical day. Would a goal of {{proposed}} suit you?',
-      lower:
-        'You walked about {{typical}} steps on a typical day. A goal of {{proposed}} would be closer to hand.',
-      changed: 'Your step goal is now {{value}}.',
-    },
-    waterGoalMl: {
-      higher:
-        'You logged about {{typical}} ml of water on a typical day. Would a goal of {{proposed}} ml suit you?',
-      lower:
-        'You logged about {{typical}} ml of water on a typical day. A goal of {{proposed}} ml would be closer to hand.',
-      changed: 'Your water goal is now {{value}} ml.',
-    },
-    take: 'Use {{value}}',
-    keep: 'Keep {{value}}',
-  },
-  patterns: {
-    title: 'Patterns',
-    waiting:
-      'Patterns need a mood on {{total}} days of the last four weeks. You have {{done}} so far.',
-    none: 'Nothing stands out in the last four weeks. If something does, it will appear here.',
-    workouts: 'Your mood was higher on the {{days}} days you worked out.',
-    steps:
-      'Your mood was higher on the {{days}} days you reached your step goal.',
-    water:
-      'Your mood was higher on the {{days}} days you reached your water goal.',
-    figures:
-      '{{higher}} out of {{top}} on average, and {{lower}} on other days',
-    caution:
-      'Seen in your last four weeks. It does not show that one causes the other.',
   },
 };

@@ -104,13 +104,13 @@ export const routine = {
     },
     lookBack: {
       title: 'A look back at your week',
-      reason: 'See what went well. It takes less than a minute.',
+      reason: 'What went well and what changed, in under a minute.',
       action: 'Have a look',
     },
     settled: {
       title: 'This is your routine now',
       reason:
-        '{{days}} days of looking after yourself. The small steps end here.',
+        '{{days}} days of looking after yourself. From here, a weekly look back is enough.',
       action: 'See progress',
     },
     ramadan: {

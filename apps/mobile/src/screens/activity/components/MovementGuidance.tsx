@@ -1,17 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
-import {ADULT_AGE, ageOn, PROFILE_DEFAULTS, type Day} from '@wellness/core';
+import {
+  ADULT_AGE,
+  ageOn,
+  PROFILE_DEFAULTS,
+  WHO_GUIDANCE,
+  type Day,
+} from '@wellness/core';
 import {useTranslation} from 'react-i18next';
 import {Button, Card, Text} from '#/components';
 import {useProfile} from '#/hooks/profile';
 
-// WHO guidelines on physical activity and sedentary behaviour, 2020.
-const WHO = {
-  teenMinutes: 60,
-  adultAge: ADULT_AGE,
-  least: 150,
-  most: 300,
-  olderAge: 65,
-};
+const WHO = {...WHO_GUIDANCE, adultAge: ADULT_AGE};
 
 export function MovementGuidance({today}: {today: Day}) {
   const {t} = useTranslation('activity');

@@ -2,7 +2,6 @@ import {
   DAYS_TO_ROUTINE,
   ENTERED_HABITS,
   hasTried,
-  stageOf,
   STAGES,
 } from '@wellness/core';
 import Circle from 'lucide-react-native/icons/circle';
@@ -11,8 +10,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Bar, Card, Heading, Icon, Text} from '#/components';
 import {useHabitCalendar} from '#/hooks/diary';
-import {usePace} from '#/hooks/routine';
-import {useToday} from '#/hooks/today';
+import {useStage} from '#/hooks/routine';
 import {Plant} from '#/screens/routine/Plant';
 
 function Firsts() {
@@ -45,7 +43,7 @@ function Firsts() {
 
 export function StageCard() {
   const {t} = useTranslation('progress');
-  const {stage, days} = stageOf(useHabitCalendar(), usePace(), useToday());
+  const {stage, days} = useStage();
   const notes = {
     firstSteps: t('stage.tryEach'),
     rhythm: t('stage.towardsRoutine', {done: days, total: DAYS_TO_ROUTINE}),

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {Text, Touchable, type Action} from '#/components';
+import {Text, Touchable, useAnnouncement, type Action} from '#/components';
 
 interface Props {
   title: string;
@@ -11,13 +11,12 @@ interface Props {
 
 /** Words beside two stacked buttons. With large text the buttons share a row underneath. */
 export function GuidanceLayout({title, note, testID, children}: Props) {
+  useAnnouncement(title, {changesOnly: true});
   return (
     <View
       testID={testID}
       className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
-      <View
-        aria-live="polite"
-        className="basis-words-176 shrink grow-[99] gap-0.5">
+      <View role="status" className="basis-words-176 shrink grow-[99] gap-0.5">
         <Text weight="medium">{title}</Text>
         <Text variant="label" tone="quiet">
           {note}

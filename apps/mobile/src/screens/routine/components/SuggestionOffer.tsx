@@ -46,7 +46,7 @@ function useActions(
     gentleSteps: () => saveProfile({stepGoal: GENTLE_STEP_GOAL}),
     workoutDays: () => open('workoutDays'),
     lookBack: () => navigation.navigate('LookBack'),
-    settled: () => navigation.navigate('Tabs', {screen: 'Progress'}),
+    settled: () => navigation.navigate('Achievements'),
     ramadan: () => navigation.navigate('Fasting'),
   };
 }

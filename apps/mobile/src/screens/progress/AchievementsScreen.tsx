@@ -2,11 +2,12 @@ import {dayParts, localDay, type AchievementStanding} from '@wellness/core';
 import Mountain from 'lucide-react-native/icons/mountain';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card, Icon, Ring, Text} from '#/components';
+import {Card, Icon, Ring, Screen, Text} from '#/components';
 import {useAchievementName, useAchievements} from '#/hooks/achievements';
 import {useFormats} from '#/hooks/language';
 import {useToday} from '#/hooks/today';
 import {HABIT_MARKS} from '#/screens/routine/habitMarks';
+import {StageCard} from './components/StageCard';
 
 const EMBLEMS = {
   firstMeal: HABIT_MARKS.meals.of,
@@ -55,15 +56,18 @@ function Badge({standing}: {standing: AchievementStanding}) {
   );
 }
 
-export function Achievements() {
+export function AchievementsScreen() {
   const {t} = useTranslation('progress');
   return (
-    <Card title={t('achievements.title')}>
-      <View className="flex-row flex-wrap gap-x-2 gap-y-4">
-        {useAchievements().map(standing => (
-          <Badge key={standing.code} standing={standing} />
-        ))}
-      </View>
-    </Card>
+    <Screen title={t('achievements.title')}>
+      <StageCard />
+      <Card>
+        <View className="flex-row flex-wrap gap-x-2 gap-y-4">
+          {useAchievements().map(standing => (
+            <Badge key={standing.code} standing={standing} />
+          ))}
+        </View>
+      </Card>
+    </Screen>
   );
 }

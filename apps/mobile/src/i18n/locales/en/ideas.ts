@@ -1,0 +1,202 @@
+export const ideas = {
+  title: 'One thing to try',
+  accept: 'I’ll try it',
+  decline: 'Not this week',
+  thisWeek: 'This week’s small step',
+  doneToday: 'Done today',
+  accepted: 'It is on Today, and your next look back will say how it went.',
+  declined: 'That’s fine. This idea won’t come back unless you ask for it.',
+  reconsider: 'Change my answer',
+  none: 'Nothing to suggest this week. Ideas come only when your diary clearly shows something.',
+  outcome: {
+    title: 'Last week: {{step}}',
+    notSeen: 'It didn’t show in your diary, and that’s fine.',
+    seen: 'Your diary shows it on {{days}}.',
+    seenMore: 'Your diary shows it on {{days}}, up from {{before}}.',
+    seenAsBefore:
+      'Your diary shows it on {{days}}, and on {{before}} the week before.',
+  },
+  times_one: 'once',
+  times_other: '{{count}} times',
+  minutes_one: '{{count}} minute',
+  minutes_other: '{{count}} minutes',
+  fats: {oil: 'oil', ghee: 'ghee', butter: 'butter'},
+  fewerSpoons: {
+    '1': 'No sugar instead of one spoon',
+    '2': 'One spoon of sugar instead of two',
+    '3': 'Two spoons of sugar instead of three',
+    '4': 'Three spoons of sugar instead of four',
+  },
+  kinds: {
+    sweetDrink: {
+      evidence:
+        'You had “{{name}}” {{times}}. {{fewerSpoons}} is about {{kcal}} kcal less a day.',
+      step: '{{fewerSpoons}} in “{{name}}”',
+    },
+    softDrink: {
+      evidence:
+        'You had a sweet fizzy drink on {{days}}. Water in place of one is about {{kcal}} kcal less.',
+      step: 'A day with water in place of a fizzy drink',
+    },
+    lighterCooking: {
+      evidence:
+        'You had “{{name}}” {{times}} in four weeks. With half the {{fat}}, the same helping is about {{kcal}} kcal less.',
+      step: '“{{name}}” with less {{fat}}',
+    },
+    addSnack: {
+      evidence:
+        'On {{days}} with three meals you logged about {{usual}} a day, well under your target of {{aim}}. If that was everything, a snack would do you good.',
+      step: 'A snack between meals',
+    },
+    breakfastProtein: {
+      evidence:
+        'Your breakfasts had about {{usual}} of protein. A boiled egg adds {{others}}, and helps a breakfast last.',
+      step: 'An egg, or other protein, at breakfast',
+    },
+    suhoorProtein: {
+      evidence:
+        'Your suhoor had about {{usual}} of protein. A boiled egg adds {{others}}, and helps it last into the day.',
+      step: 'An egg, or other protein, at suhoor',
+    },
+    vegetables: {
+      evidence:
+        'Your meals had few or no vegetables on {{days}}. A small salad, or a cucumber and a tomato, is an easy thing to add.',
+      step: 'Salad or vegetables beside a meal',
+    },
+    fruit: {
+      evidence:
+        'Your diary had little or no fruit on {{days}}. Whatever is in season would do, after a meal or between two.',
+      step: 'A piece of fruit',
+    },
+    wholegrain: {
+      evidence:
+        'You had “{{name}}” {{times}}. The wholegrain kind has more fibre, and you could try it at one meal.',
+      step: 'The wholegrain kind in place of “{{name}}”',
+    },
+    oldFavourite: {
+      evidence:
+        'A few weeks ago you had “{{name}}” {{times}}, and it hasn’t been in your diary since. It could be nice to have again.',
+      step: '“{{name}}” again',
+    },
+    fish: {
+      evidence:
+        'In the last four weeks you logged {{days}} of meals with no fish. One fish meal would make a change, and tinned tuna counts.',
+      step: 'One meal with fish',
+    },
+    dryWeekday: {
+      evidence:
+        'On {{weekday}}s you log about {{usual}} of water, and on other days {{others}}. A filled bottle within reach could help.',
+      step: '{{aim}} of water on {{weekday}}',
+    },
+    nightWater: {
+      evidence:
+        'You logged about {{usual}} of water on fasting days. One more cup between iftar and suhoor would bring it to about {{aim}}.',
+      step: '{{aim}} of water between iftar and suhoor',
+    },
+    oneMoreCup: {
+      evidence:
+        'You logged about {{usual}} of water a day. One more cup, with a meal perhaps, would bring it to about {{aim}}.',
+      step: 'One more cup, to make {{aim}} a day',
+    },
+    morningCup: {
+      evidence:
+        'On {{days}}, you logged your first cup of water after noon. One in the morning gives the day a head start.',
+      step: 'A cup of water before noon',
+    },
+    exerciseWater: {
+      evidence:
+        'On days with half an hour of exercise or more, you log about {{usual}} of water, no more than on other days. A cup afterwards helps replace what you sweat.',
+      step: 'An extra cup after exercise, to make {{aim}}',
+    },
+    waterGoalMl: {
+      evidence:
+        'You logged about {{usual}} of water a day. Would a goal of {{aim}} suit you better than {{replaces}}?',
+      step: 'Your new goal: {{aim}} of water a day',
+    },
+    moodAndWater: {
+      evidence:
+        'In four weeks you noted a mood on {{days}} when you reached your water goal. It averaged {{mood}} out of {{top}}, and {{otherMood}} when you didn’t. That may be chance, but it is worth a try.',
+      step: '{{aim}} of water, and see how you feel',
+    },
+    moodAndExercise: {
+      evidence:
+        'In four weeks you noted a mood on {{days}} with exercise. It averaged {{mood}} out of {{top}}, and {{otherMood}} on other days. That may be chance, but it is worth a try.',
+      step: 'Some exercise, and see how you feel',
+    },
+    backToSport: {
+      evidence:
+        'You logged “{{sport}}” {{times}} in the three weeks before this one. If you enjoyed it, is there a day for it this week?',
+      step: 'Time for “{{sport}}” again',
+    },
+    stillWeekday: {
+      evidence:
+        'On {{weekday}}s you walk about {{usual}}, and on other days {{others}}. A short walk would narrow the gap.',
+      step: '{{aim}} on {{weekday}}',
+    },
+    iftarWalk: {
+      evidence:
+        'You fasted on {{days}}. An easy walk of {{aim}}, an hour or two after iftar, is a gentle way to keep moving.',
+      step: 'A walk of {{aim}} after iftar',
+    },
+    shortWalk: {
+      evidence:
+        'You kept your diary on {{days}}. Exercise can go in it too, and a walk of {{aim}} counts.',
+      step: 'A walk of {{aim}}',
+    },
+    oneMoreDay: {
+      evidence:
+        'You were active on {{days}}, for {{usual}} in all. Another day, with just {{aim}}, would build on that.',
+      step: 'One more active day',
+    },
+    strengthDay: {
+      evidence:
+        'You were active for {{usual}}. WHO also advises two strength days a week, and a short strength workout at home makes one.',
+      step: 'A strength workout, at home or at the gym',
+    },
+    longerWalk: {
+      evidence:
+        'You went for a walk {{times}}, and the longest took {{usual}}. One of this week’s could go a little further.',
+      step: 'One walk of {{aim}}',
+    },
+    stepGoal: {
+      evidence:
+        'You walked about {{usual}} a day. Would a goal of {{aim}} suit you better than {{replaces}}?',
+      step: 'Your new goal: {{aim}} a day',
+    },
+    moodAndSteps: {
+      evidence:
+        'In four weeks you noted a mood on {{days}} when you reached your step goal. It averaged {{mood}} out of {{top}}, and {{otherMood}} when you didn’t. That may be chance, but it is worth a try.',
+      step: '{{aim}}, and see how you feel',
+    },
+    gentleWeek: {
+      evidence:
+        'You felt low on {{days}}. This week needs no new goal, only a little time for yourself. If the feeling stays, talking to someone you trust, or to a doctor, can help.',
+      step: 'A quiet moment, then note how you feel',
+    },
+    restDay: {
+      evidence:
+        'You trained on {{days}}. Muscles grow stronger while they rest, so a day off is part of training.',
+      step: 'A day off training',
+    },
+    heavyWeekday: {
+      evidence:
+        '{{weekday}}s have felt heavier lately: {{mood}} out of {{top}}, beside {{otherMood}} on other days. You could keep a little of that day for something you enjoy.',
+      step: 'A break on {{weekday}}, then note how you feel',
+    },
+    lateCaffeine: {
+      evidence:
+        'You had tea or coffee in the evening on {{days}}. Caffeine lasts for hours, so anise or chamomile may make sleep easier.',
+      step: 'An evening without tea or coffee',
+    },
+    earlyNight: {
+      evidence:
+        'On {{days}} you made entries after midnight. If your days allow it, one earlier night could feel good.',
+      step: 'In bed before midnight',
+    },
+    easyDay: {
+      evidence:
+        'You trained on {{days}}. On a day off, one of the short warm-ups in Workouts is an easy way to loosen up.',
+      step: 'A gentle warm-up on a day off',
+    },
+  },
+};

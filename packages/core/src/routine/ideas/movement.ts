@@ -1,0 +1,134 @@
+import {weekdayOf} from '../../days';
+import {activeMinutes, hasEntries, type DayLog} from '../../diary';
+import {activeWeek, isStrengthDay, WHO_GUIDANCE} from '../../reports';
+import {ageOn} from '../../target';
+import {
+  betterMood,
+  ENOUGH_DAYS,
+  fittedGoal,
+  groupsOf,
+  lowWeekday,
+  moodAtGoal,
+  reachesAim,
+  roundedTo,
+  usualOf,
+} from './reading';
+import type {Evidence, IdeaRules} from './rule';
+
+const SHORT_WALK = {minutes: 10, steps: 1000};
+const SMALL_INCREASE_MINUTES = 15;
+const MINUTES_BEFORE_STRENGTH = 45;
+const LONG_WALK_MINUTES = 45;
+
+const reached = reachesAim('steps');
+const wasActive = (log: DayLog) => activeMinutes(log) > 0;
+const sessionsIn = (logs: readonly DayLog[]) =>
+  logs.flatMap(log => log.exercise);
+const walksIn = (logs: readonly DayLog[]) =>
+  sessionsIn(logs).filter(({sport}) => sport === 'walk');
+const movementIn = ({week, profile, today, workouts}: Evidence) =>
+  activeWeek(week, ageOn(profile.birthDate, today), workouts);
+
+/** Someone who reaches their step goal is moving, whatever they log. */
+const walksEnough = (evidence: Evidence) =>
+  (usualOf('steps', evidence.week, evidence) ?? 0) >= evidence.profile.stepGoal;
+
+export const MOVEMENT_IDEAS = {
+  moodAndExercise: {
+    whenFasting: 'too',
+    find: evidence => betterMood(evidence, wasActive),
+    kept: wasActive,
+  },
+  backToSport: {
+    find({week, earlier}) {
+      const recent = sessionsIn(week).map(({sport}) => sport);
+      const [missed] = groupsOf(
+        sessionsIn(earlier),
+        ({sport}) => sport !== 'other' && !recent.includes(sport) && sport,
+      );
+      if (missed && missed.length >= 2)
+        return {sport: missed[0].sport, times: missed.length};
+    },
+    kept: ({exercise}, {sport}) => exercise.some(done => done.sport === sport),
+  },
+  stillWeekday: {
+    unit: 'steps',
+    find(evidence) {
+      const low = lowWeekday('steps', evidence);
+      if (low && low.usual < evidence.profile.stepGoal)
+        return {...low, aim: roundedTo(500, low.usual) + SHORT_WALK.steps};
+    },
+    kept: ({day, steps}, {weekday, aim = 0}) =>
+      weekdayOf(day) === weekday && (steps ?? 0) >= aim,
+  },
+  iftarWalk: {
+    unit: 'minutes',
+    whenFasting: 'only',
+    pressing: true,
+    find(evidence) {
+      const {minutes, advisedMinutes} = movementIn(evidence);
+      const days = evidence.week.filter(({day}) =>
+        evidence.wasFasted(day),
+      ).length;
+      if (days >= ENOUGH_DAYS && minutes < advisedMinutes / 2)
+        return {days, aim: SHORT_WALK.minutes};
+    },
+    kept: reachesAim('activeMinutes'),
+  },
+  shortWalk: {
+    unit: 'minutes',
+    find(evidence) {
+      const {week} = evidence;
+      if (!week.some(wasActive) && !walksEnough(evidence))
+        return {days: week.filter(hasEntries).length, aim: SHORT_WALK.minutes};
+    },
+    kept: reachesAim('activeMinutes'),
+  },
+  oneMoreDay: {
+    unit: 'minutes',
+    find(evidence) {
+      const {minutes, advisedMinutes} = movementIn(evidence);
+      const days = evidence.week.filter(wasActive).length;
+      const hasRoom = minutes < advisedMinutes && !walksEnough(evidence);
+      if (days > 0 && days <= ENOUGH_DAYS && hasRoom)
+        return {days, usual: minutes, aim: SMALL_INCREASE_MINUTES};
+    },
+    kept: wasActive,
+  },
+  strengthDay: {
+    unit: 'minutes',
+    find(evidence) {
+      const {adult, minutes, strengthDays} = movementIn(evidence);
+      // Without the list of workouts, a strength workout cannot be told from a warm-up.
+      if (!adult || evidence.workouts.length === 0) return;
+      if (
+        minutes >= MINUTES_BEFORE_STRENGTH &&
+        strengthDays < WHO_GUIDANCE.strengthDays
+      )
+        return {usual: minutes, days: strengthDays};
+    },
+    kept: (log, _, {workouts}) => isStrengthDay(log, workouts),
+  },
+  longerWalk: {
+    unit: 'minutes',
+    find({week}) {
+      const walks = walksIn(week).map(({minutes}) => minutes);
+      const usual = Math.max(...walks);
+      if (walks.length >= 2 && usual < LONG_WALK_MINUTES)
+        return {times: walks.length, usual, aim: usual + SHORT_WALK.minutes};
+    },
+    kept: (log, {aim = 0}) => walksIn([log]).some(walk => walk.minutes >= aim),
+  },
+  stepGoal: {
+    unit: 'steps',
+    setsGoal: 'stepGoal',
+    find: fittedGoal('stepGoal', {
+      up: 500,
+      down: 1000,
+      least: 3000,
+      most: 12_000,
+    }),
+    kept: reached,
+  },
+  moodAndSteps: {unit: 'steps', find: moodAtGoal('stepGoal'), kept: reached},
+} satisfies IdeaRules;

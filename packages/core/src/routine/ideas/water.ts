@@ -1,0 +1,101 @@
+import {weekdayOf} from '../../days';
+import {activeMinutes, waterMl, type DayLog} from '../../diary';
+import {
+  ENOUGH_DAYS,
+  fittedGoal,
+  hoursOf,
+  isOrdinaryWeek,
+  lowWeekday,
+  moodAtGoal,
+  reachesAim,
+  roundedTo,
+  unfasted,
+  usualOf,
+} from './reading';
+import type {Evidence, IdeaRules} from './rule';
+
+const NOON = 12;
+const SWEATY_MINUTES = 30;
+
+const reached = reachesAim('water');
+const wasSweaty = (log: DayLog) => activeMinutes(log) >= SWEATY_MINUTES;
+
+/** In whole cups, so that logging cups can reach it exactly. */
+const aboutACupMore = (usual: number, {profile: {cupMl}}: Evidence) =>
+  roundedTo(cupMl, usual) + cupMl;
+
+/** Never past the person's own goal. */
+function oneMoreCup(logs: readonly DayLog[], evidence: Evidence) {
+  const usual = usualOf('water', logs, evidence);
+  if (!usual) return;
+  const aim = aboutACupMore(usual, evidence);
+  if (aim <= evidence.profile.waterGoalMl) return {usual, aim};
+}
+
+export const WATER_IDEAS = {
+  dryWeekday: {
+    unit: 'ml',
+    find(evidence) {
+      const low = lowWeekday('water', evidence);
+      if (low && low.usual < evidence.profile.waterGoalMl)
+        return {...low, aim: aboutACupMore(low.usual, evidence)};
+    },
+    kept: (log, {weekday, aim = 0}) =>
+      weekdayOf(log.day) === weekday && waterMl(log) >= aim,
+  },
+  nightWater: {
+    unit: 'ml',
+    whenFasting: 'only',
+    pressing: true,
+    find: evidence =>
+      oneMoreCup(
+        evidence.week.filter(({day}) => evidence.wasFasted(day)),
+        evidence,
+      ),
+    kept: reached,
+  },
+  oneMoreCup: {
+    unit: 'ml',
+    find: evidence =>
+      isOrdinaryWeek(evidence)
+        ? oneMoreCup(evidence.week, evidence)
+        : undefined,
+    kept: reached,
+  },
+  morningCup: {
+    find(evidence) {
+      const days = unfasted(evidence.week, evidence).filter(({water}) => {
+        const hours = hoursOf(water);
+        // Cups that were all entered at once say nothing of when they were drunk.
+        return new Set(hours).size > 1 && Math.min(...hours) >= NOON;
+      }).length;
+      if (days >= ENOUGH_DAYS) return {days};
+    },
+    kept: ({water}) => hoursOf(water).some(hour => hour < NOON),
+  },
+  exerciseWater: {
+    unit: 'ml',
+    find(evidence) {
+      const logs = unfasted(evidence.month, evidence);
+      const quiet = logs.filter(log => !wasSweaty(log));
+      const usual = usualOf('water', logs.filter(wasSweaty), evidence);
+      const others = usualOf('water', quiet, evidence);
+      if (!usual || !others || !evidence.week.some(wasSweaty)) return;
+      if (usual <= Math.min(others, evidence.profile.waterGoalMl))
+        return {usual, others, aim: aboutACupMore(usual, evidence)};
+    },
+    kept: (log, {aim = 0}) => wasSweaty(log) && waterMl(log) >= aim,
+  },
+  waterGoalMl: {
+    unit: 'ml',
+    setsGoal: 'waterGoalMl',
+    find: fittedGoal('waterGoalMl', {
+      up: 250,
+      down: 250,
+      least: 1500,
+      most: 3000,
+    }),
+    kept: reached,
+  },
+  moodAndWater: {unit: 'ml', find: moodAtGoal('waterGoalMl'), kept: reached},
+} satisfies IdeaRules;
