@@ -21,7 +21,7 @@ function findPrograms(): string {
 }
 
 /** Postgres refuses to run as root. */
-function unprivilegedOwner() {
+export function unprivilegedOwner() {
   if (process.getuid?.() !== 0) return undefined;
   return {
     uid: Number(outputOf('id', '-u', 'nobody')),
@@ -29,7 +29,7 @@ function unprivilegedOwner() {
   };
 }
 
-async function freePort(): Promise<number> {
+export async function freePort(): Promise<number> {
   const probe = createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
   const {port} = probe.address() as AddressInfo;
