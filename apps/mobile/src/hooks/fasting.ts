@@ -10,12 +10,18 @@ import {
   type FastSetting,
   type MealType,
 } from '@wellness/core';
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {diary} from '#/diary';
 import {save, useRecords} from './diary';
 import {currentDay, useHour} from './today';
 
 export const useFast = (day: Day) => fastOn(useRecords('fasting'), day);
+
+export function useWasFasted(): (day: Day) => boolean {
+  const versions = useRecords('fasting');
+  return useCallback(day => Boolean(fastOn(versions, day)), [versions]);
+}
 
 /** The switch and its times, as last set. */
 export const useFastSetting = (): FastSetting =>
