@@ -5,10 +5,11 @@ import {SERVER_URL} from './serverUrl';
 
 /** Feeds React Query's two managers, from which the whole app learns "online" and "in front". */
 export function watchConnection(): void {
-  // "Online" means that our own server answers. By default iOS would ask Google.
+  // "Online" means that our own server answers, well or not. By default iOS would ask Google.
   NetInfo.configure({
     reachabilityUrl: `${SERVER_URL}/health`,
-    reachabilityTest: response => Promise.resolve(response.status === 204),
+    reachabilityTest: response =>
+      Promise.resolve([204, 503].includes(response.status)),
     useNativeReachability: false,
   });
   NetInfo.addEventListener(({isConnected, isInternetReachable}) =>

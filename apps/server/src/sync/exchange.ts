@@ -1,28 +1,29 @@
 import {firstProfileDay} from '@wellness/core';
 import type {Database, Query} from '../db/database';
 import type {Clock} from './clock';
-import {formatCursor, type Cursor} from './cursor';
+import {formatCursor} from './cursor';
 import {
   appendChanges,
   lockRecords,
   readProfilesFrom,
   readSnapshot,
   roomLeft,
+  type Puller,
 } from './records';
 import {byKey, presented, settle, type CheckedChange} from './settle';
 
-/** Returns undefined if the account is gone, or another call wrote between the read and the write. */
-async function attempt(
-  query: Query,
-  userId: string,
-  cursor: Cursor,
-  sent: CheckedChange[],
-  clock: Clock,
-) {
+interface Call extends Puller {
+  sent: CheckedChange[];
+  clock: Clock;
+}
+
+/** Returns undefined if the account or the sign-in is gone, or another call wrote between the read and the write. */
+async function attempt(query: Query, call: Call) {
+  const {userId, sent, clock} = call;
   const valid = sent.flatMap(checked =>
     'change' in checked ? checked.change : [],
   );
-  const snapshot = await readSnapshot(query, userId, cursor, valid);
+  const snapshot = await readSnapshot(query, call, valid);
   if (!snapshot) return undefined;
 
   const firstDay = firstProfileDay(valid);
@@ -63,18 +64,12 @@ async function attempt(
  * A pull is one statement and a write is two, with no transaction around them.
  * Only a call that loses a race with the same user's other phone waits for a lock.
  */
-export async function exchange(
-  db: Database,
-  userId: string,
-  cursor: Cursor,
-  sent: CheckedChange[],
-  clock: Clock,
-) {
+export async function exchange(db: Database, call: Call) {
   return (
-    (await attempt(db.query, userId, cursor, sent, clock)) ??
+    (await attempt(db.query, call)) ??
     db.transaction(async query => {
-      await lockRecords(query, userId);
-      return attempt(query, userId, cursor, sent, clock);
+      await lockRecords(query, call.userId);
+      return attempt(query, call);
     })
   );
 }

@@ -1,15 +1,19 @@
+import {LIMITS, recordKey, TIMELINE_KINDS, type Change} from '@wellness/core';
 import {
-  LIMITS,
-  KINDS,
-  recordKey,
-  TIMELINE_KINDS,
-  type Change,
-} from '@wellness/core';
-import {ACCOUNT_COLUMNS, type AccountRow} from '../account/accounts';
+  ACCOUNT_COLUMNS,
+  signedInAs,
+  type AccountRow,
+} from '../account/accounts';
 import type {Query} from '../db/database';
 import type {Cursor} from './cursor';
 
-export interface Head {
+export interface Puller {
+  userId: string;
+  sessionId: string;
+  cursor: Cursor;
+}
+
+interface Head {
   epoch: string;
   seq: number;
 }
@@ -38,7 +42,7 @@ const READ_SNAPSHOT = `
             WHERE user_id = $1 AND seq > CASE WHEN resumes THEN $4 ELSE 0 END
             ORDER BY seq LIMIT ${LIMITS.changesPerCall}) AS oldest
     ) AS pulled
-  WHERE id = $1`;
+  WHERE id = $1 AND ${signedInAs('$6')}`;
 
 const APPEND = `
   WITH head AS (
@@ -59,8 +63,7 @@ const keyOf = (change: Change) => ({kind: change.kind, key: recordKey(change)});
 /** All that one sync call reads, in one statement and so from one moment. */
 export async function readSnapshot(
   query: Query,
-  userId: string,
-  cursor: Cursor,
+  {userId, sessionId, cursor}: Puller,
   sent: Change[],
 ) {
   const [snapshot] = await query<Snapshot>(READ_SNAPSHOT, [
@@ -69,6 +72,7 @@ export async function readSnapshot(
     cursor.head,
     cursor.position,
     JSON.stringify(sent.map(keyOf)),
+    sessionId,
   ]);
   return snapshot;
 }
@@ -130,16 +134,4 @@ export async function appendChanges(
 
 export async function lockRecords(query: Query, userId: string): Promise<void> {
   await query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
-}
-
-export async function recordsByKind(query: Query, userId: string) {
-  const rows = await query<{kind: string; records: unknown[]}>(
-    `SELECT kind, json_agg(body -> 'record' ORDER BY body #>> '{record,date}', seq) AS records
-     FROM records WHERE user_id = $1 AND NOT body ? 'deleted' GROUP BY kind`,
-    [userId],
-  );
-  return Object.fromEntries<unknown[]>([
-    ...Object.keys(KINDS).map((kind): [string, unknown[]] => [kind, []]),
-    ...rows.map(({kind, records}) => [kind, records] as const),
-  ]);
 }

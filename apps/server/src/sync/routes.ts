@@ -22,17 +22,20 @@ const syncRequest = z.object({
 
 export function syncRoutes({db, gate}: Services): Router {
   return Router().post('/sync', async (request, response) => {
-    const {account, ...reply} = await gate.asCaller(request, async userId => {
-      const now = new Date();
-      const {cursor, sentAt, changes} = await readJson(request, syncRequest);
-      return exchange(
-        db,
-        userId,
-        parseCursor(cursor),
-        changes.map(change => checkSent(change, now)),
-        senderClock(now, sentAt),
-      );
-    });
+    const {account, ...reply} = await gate.asCaller(
+      request,
+      async (userId, sessionId) => {
+        const now = new Date();
+        const {cursor, sentAt, changes} = await readJson(request, syncRequest);
+        return exchange(db, {
+          userId,
+          sessionId,
+          cursor: parseCursor(cursor),
+          sent: changes.map(change => checkSent(change, now)),
+          clock: senderClock(now, sentAt),
+        });
+      },
+    );
     response.json({...reply, user: gate.present(account)} satisfies SyncReply);
   });
 }
