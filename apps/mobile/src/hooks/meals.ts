@@ -1,6 +1,7 @@
 import {
   addDays,
   monthOf,
+  RECENT_MEAL_DAYS,
   type Day,
   type Draft,
   type Meal,
@@ -15,12 +16,10 @@ import {showToast} from '#/lib/toast';
 import {removeWithUndo, save, useDayLogs} from './diary';
 import {useToday} from './today';
 
-const RECENT_DAYS = 60;
-
 /** The latest first. Empty until their months have been read. */
 export function useRecentMeals(): Meal[] {
   const today = useToday();
-  const logs = useDayLogs(addDays(today, -RECENT_DAYS), today);
+  const logs = useDayLogs(addDays(today, -RECENT_MEAL_DAYS), today);
   return useMemo(() => logs?.flatMap(log => log.meals).reverse() ?? [], [logs]);
 }
 

@@ -1,5 +1,6 @@
 import {presentOwnFood, type Food, type OwnFood} from '@wellness/core';
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
+import {v4 as uuid} from 'uuid';
 import {i18n} from '#/i18n';
 import {removeWithUndo, save, useRecords} from './diary';
 import {useLocale} from './language';
@@ -11,6 +12,15 @@ export function useOwnFoods(): Food[] {
     () => records.map(record => presentOwnFood(record, locale)),
     [records, locale],
   );
+}
+
+/** The id that a form saves under, and its record as it was when the form opened, if there was one. */
+export function useOpenedFood(wantedId: string | undefined) {
+  const records = useRecords('ownFood');
+  return useState(() => ({
+    id: wantedId ?? uuid(),
+    editing: records.find(({id}) => id === wantedId),
+  }))[0];
 }
 
 /** Meals keep their own figures, so no past day changes. */

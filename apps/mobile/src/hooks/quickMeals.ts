@@ -1,16 +1,19 @@
 import {
   addDays,
+  inLanguage,
   quickMeals,
   USUAL_MEAL_DAYS,
   type Day,
   type QuickMeal,
+  type Serving,
 } from '@wellness/core';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useCatalogue} from './catalogue';
 import {useDayLogs} from './diary';
 import {useMealTypeLabel, useUsualMealType} from './fasting';
 import {useStars} from './favourites';
-import {useFormats} from './language';
+import {useFormats, useLocale} from './language';
 import {logAgain} from './meals';
 import {useHour, useToday} from './today';
 
@@ -25,6 +28,14 @@ export function useQuickMeals(day: Day) {
     () => logs && quickMeals(logs, stars, {day, mealType, hour}),
     [logs, stars, day, mealType, hour],
   );
+}
+
+/** Gives the function that names a catalogue food in today's language. */
+export function useInLanguage() {
+  const catalogue = useCatalogue();
+  const locale = useLocale();
+  return (serving: Serving) =>
+    catalogue ? inLanguage(serving, catalogue, locale) : serving;
 }
 
 /** Gives the function that logs a meal on `day` at one tap. */

@@ -4,8 +4,11 @@ import {FastingScreen} from '#/screens/fasting/FastingScreen';
 import {EditMealScreen} from '#/screens/meals/EditMealScreen';
 import {FoodSearchScreen} from '#/screens/meals/FoodSearchScreen';
 import {MealsScreen} from '#/screens/meals/MealsScreen';
+import {MyFoodsScreen} from '#/screens/meals/MyFoodsScreen';
 import {NewMealScreen} from '#/screens/meals/NewMealScreen';
+import {OwnFoodScreen} from '#/screens/meals/OwnFoodScreen';
 import {PhotoMealScreen} from '#/screens/meals/PhotoMealScreen';
+import {RecipeScreen} from '#/screens/meals/RecipeScreen';
 import {MoodScreen} from '#/screens/mood/MoodScreen';
 import {PrivacyScreen} from '#/screens/privacy/PrivacyScreen';
 import {PhonesScreen} from '#/screens/profile/PhonesScreen';
@@ -44,6 +47,9 @@ export const ROUTES = {
     FoodSearch: () => FoodSearchScreen,
     NewMeal: () => NewMealScreen,
     EditMeal: () => EditMealScreen,
+    MyFoods: () => MyFoodsScreen,
+    OwnFood: () => OwnFoodScreen,
+    Recipe: () => RecipeScreen,
     Water: () => WaterScreen,
     Mood: () => MoodScreen,
     Activity: () => ActivityScreen,

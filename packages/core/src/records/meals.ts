@@ -1,6 +1,11 @@
 import {z} from 'zod';
 import {daySchema} from '../days';
-import {amountSchema, cookingSchema, per100gSchema} from '../foods';
+import {
+  amountSchema,
+  cookingSchema,
+  per100gSchema,
+  SERVING_RANGES,
+} from '../foods';
 import {numberWithin} from '../numbers';
 import {idSchema, instantSchema, nameSchema, recordFields} from './fields';
 import {recordKind} from './kindRules';
@@ -8,11 +13,7 @@ import {recordKind} from './kindRules';
 export const MEAL_TYPES = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
 export type MealType = (typeof MEAL_TYPES)[number];
 
-export const MEAL_RANGES = {
-  kcal: {min: 0, max: 5000},
-  macro: {min: 0, max: 500},
-  grams: {min: 0.1, max: 5000},
-};
+export const MEAL_RANGES = SERVING_RANGES;
 
 /** In a recipe or a favourite plate. */
 export const MOST_FOODS = 60;
@@ -83,6 +84,8 @@ export const ownFoodSchema = z.object({
   name: nameSchema,
   per100g: per100gSchema,
   servingGrams: numberWithin(MEAL_RANGES.grams).nullable(),
+  /** What a serving is called: a plate, say, or a slice. */
+  unit: amountSchema.shape.unit,
   /** Its label gave the figures of a serving, not of 100 g. */
   perServing: z.boolean(),
   recipe: recipeSchema.nullable(),

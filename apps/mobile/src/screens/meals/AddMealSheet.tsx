@@ -9,6 +9,7 @@ import {View} from 'react-native';
 import {OfflineBanner, Sheet, Text} from '#/components';
 import {useOnline} from '#/hooks/connection';
 import {useConsent} from '#/hooks/consent';
+import {dayParams} from '#/hooks/visit';
 import {PhotoConsentDialog} from '#/screens/privacy/PhotoConsentDialog';
 import {QuickMeals} from './components/quick/QuickMeals';
 import {OtherDayNote} from './components/OtherDayNote';
@@ -87,7 +88,7 @@ export function AddMealSheet({day, open, onClose}: Props) {
     onClose();
     setStep('ways');
     // The sheet holds the focus until it has gone, and the next screen's field needs it.
-    requestAnimationFrame(() => navigation.navigate(way, {day}));
+    requestAnimationFrame(() => navigation.navigate(way, dayParams(day)));
   }
 
   return (

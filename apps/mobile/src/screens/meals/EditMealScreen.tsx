@@ -7,10 +7,12 @@ import {MealForm} from './components/form/MealForm';
 
 export function EditMealScreen({
   route,
-}: ScreenProps<{day: Day; mealId: string}>) {
-  const {day, mealId} = route.params;
+}: ScreenProps<{day: Day; mealId?: string; plateId?: string}>) {
+  const {day, mealId, plateId} = route.params;
   const [meal] = useState(
-    useLogged(day, 'meals').find(({id}) => id === mealId),
+    useLogged(day, 'meals').find(each =>
+      plateId ? each.plateId === plateId : each.id === mealId,
+    ),
   );
   const {t} = useTranslation('meals');
   return (

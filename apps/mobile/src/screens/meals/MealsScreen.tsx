@@ -1,4 +1,5 @@
-import {MEAL_TYPES, totalNutrients, type Day} from '@wellness/core';
+import {platesOf, sittingsOf, totalNutrients, type Day} from '@wellness/core';
+import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import Target from 'lucide-react-native/icons/target';
 import Utensils from 'lucide-react-native/icons/utensils';
 import {useTranslation} from 'react-i18next';
@@ -16,21 +17,21 @@ import {useLogged} from '#/hooks/diary';
 import {useMealTypeLabel} from '#/hooks/fasting';
 import {useFormats} from '#/hooks/language';
 import {syncNow} from '#/hooks/sync';
+import {useVisitedDay} from '#/hooks/visit';
 import type {ScreenProps} from '#/navigation/routes';
 import {AddMealButton} from './components/day/AddMealButton';
 import {CalorieSummary} from './components/day/CalorieSummary';
-import {MealRow} from './components/day/MealRow';
+import {PlateRow} from './components/day/PlateRow';
 import {WeekAverageRow} from './components/day/WeekAverageRow';
 
-export function MealsScreen({route, navigation}: ScreenProps<{day: Day}>) {
-  const {day} = route.params;
-  const {t} = useTranslation(['mealList', 'target', 'common']);
+export function MealsScreen({
+  route,
+  navigation,
+}: ScreenProps<{day?: Day} | undefined>) {
+  const [day] = useVisitedDay(route.params?.day);
+  const {t} = useTranslation(['mealList', 'foods', 'target', 'common']);
   const meals = useLogged(day, 'meals');
   const labelOf = useMealTypeLabel(day);
-  const groups = MEAL_TYPES.map(mealType => ({
-    mealType,
-    eaten: meals.filter(meal => meal.mealType === mealType),
-  })).filter(({eaten}) => eaten.length > 0);
   return (
     <Screen
       title={useFormats().day(day)}
@@ -48,7 +49,7 @@ export function MealsScreen({route, navigation}: ScreenProps<{day: Day}>) {
           />
         </Card>
       )}
-      {groups.map(({mealType, eaten}) => (
+      {sittingsOf(meals).map(({mealType, meals: eaten}) => (
         <View
           key={mealType}
           testID={`meals-${mealType}`}
@@ -59,14 +60,8 @@ export function MealsScreen({route, navigation}: ScreenProps<{day: Day}>) {
               {t('common:units.kcal', {value: totalNutrients(eaten).kcal})}
             </Text>
           </View>
-          {eaten.map(meal => (
-            <MealRow
-              key={meal.id}
-              meal={meal}
-              onEdit={() =>
-                navigation.navigate('EditMeal', {day, mealId: meal.id})
-              }
-            />
+          {platesOf(eaten).map(plate => (
+            <PlateRow key={plate[0]!.plateId ?? plate[0]!.id} plate={plate} />
           ))}
         </View>
       ))}
@@ -77,6 +72,12 @@ export function MealsScreen({route, navigation}: ScreenProps<{day: Day}>) {
           label={t('target:title')}
           detail={t('target:how')}
           onPress={() => navigation.navigate('Target', {day})}
+        />
+        <Row
+          icon={CookingPot}
+          label={t('foods:own.title')}
+          detail={t('foods:own.holds')}
+          onPress={() => navigation.navigate('MyFoods')}
         />
       </RowGroup>
     </Screen>

@@ -6,14 +6,15 @@ import {
   type Day,
 } from '@wellness/core';
 import {useTranslation} from 'react-i18next';
+import {currentDay} from '#/hooks/today';
 import type {ScreenProps} from '#/navigation/routes';
 import {MealForm} from './components/form/MealForm';
 import {handedOver} from './handOver';
 
 export function NewMealScreen({
   route,
-}: ScreenProps<{day: Day; draftId?: string}>) {
-  const {day, draftId} = route.params;
+}: ScreenProps<{day?: Day; draftId?: string}>) {
+  const {day = currentDay(), draftId} = route.params;
   const {foods, name} = handedOver(draftId);
   const {t} = useTranslation('meals');
   return (

@@ -1,6 +1,7 @@
 import {estimatedPlate, type Day} from '@wellness/core';
 import {useTranslation} from 'react-i18next';
 import {usePhotoAnalysis} from '#/hooks/photoAnalysis';
+import {currentDay} from '#/hooks/today';
 import type {ScreenProps} from '#/navigation/routes';
 import {MealForm} from './components/form/MealForm';
 import {AnalysingStep} from './components/photo/AnalysingStep';
@@ -8,8 +9,8 @@ import {CameraStep} from './components/photo/CameraStep';
 import {NoEstimateStep} from './components/photo/NoEstimateStep';
 
 /** Camera, analysis and form are steps of one screen, so that the photo never enters navigation state. */
-export function PhotoMealScreen({route, navigation}: ScreenProps<{day: Day}>) {
-  const {day} = route.params;
+export function PhotoMealScreen({route, navigation}: ScreenProps<{day?: Day}>) {
+  const {day = currentDay()} = route.params;
   const {t} = useTranslation('meals');
   const {analysis, analyse, discard} = usePhotoAnalysis();
   if (!analysis) {

@@ -1,14 +1,30 @@
-import {totalNutrients, type Serving} from '@wellness/core';
+import {amountOf, GRAMS, type Serving} from '@wellness/core';
 import {useTranslation} from 'react-i18next';
-import {useFormats} from '#/hooks/language';
+import {useAmountWords} from './components/form/useAmountWords';
 
-/** The calories and, for a single weighed food, the grams. */
-export function usePortionWords() {
-  const {t} = useTranslation();
-  const formats = useFormats();
-  return (servings: readonly Serving[]) => {
-    const kcal = t('units.kcal', {value: totalNutrients(servings).kcal});
-    const grams = servings.length === 1 && servings[0]!.grams;
-    return grams ? formats.list([kcal, t('units.g', {value: grams})]) : kcal;
-  };
+/** What there is to say of a serving's size and cooking, such as "2 loaves (180 g)" and "rich". In brief, "2 loaves". */
+export function usePortionWords({brief = false} = {}) {
+  const {t} = useTranslation('foods');
+  const words = useAmountWords();
+
+  function sizeOf(serving: Serving) {
+    const amount = amountOf(serving);
+    const counted = amount && amount.unit !== GRAMS && words.amount(amount);
+    const weight = serving.grams !== null && words.weight(serving.grams);
+    return counted && weight && !brief && typeof serving.cooking !== 'number'
+      ? t('portion.weighing', {amount: counted, weight})
+      : counted || weight;
+  }
+
+  function cookingOf({cooking}: Serving) {
+    if (cooking === 0) return t('portion.noSugar');
+    if (typeof cooking === 'number')
+      return t('portion.sugar', {count: cooking});
+    return cooking && cooking !== 'usual' && t(`portion.${cooking}`);
+  }
+
+  return (serving: Serving): string[] =>
+    [sizeOf(serving), !brief && cookingOf(serving)].flatMap(
+      phrase => phrase || [],
+    );
 }

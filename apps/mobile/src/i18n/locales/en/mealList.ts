@@ -14,8 +14,23 @@ export const mealList = {
     left: '{{value}} kcal left',
     above: '{{value}} kcal above target',
   },
+  plate: {
+    foods_one: '{{count}} food',
+    foods_other: '{{count}} foods',
+    actions: 'More for {{name}}',
+    edit: 'Edit',
+    repeat: 'Repeat today',
+    move: 'Move to another day or meal',
+  },
+  move: {
+    title: 'Move the meal',
+    meal: 'Meal',
+    confirm: 'Move',
+    done: 'Moved to {{meal}}, {{day}}',
+  },
   sheet: {
     title: 'Add a meal',
+    forDay: 'For {{day}}',
     photo: 'Photo',
     search: 'Search food',
     manual: 'Manual',

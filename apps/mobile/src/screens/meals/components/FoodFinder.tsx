@@ -1,139 +1,138 @@
-import {LIMITS, nutrientsFor, type Food} from '@wellness/core';
+import {useNavigation} from '@react-navigation/native';
+import {
+  LIMITS,
+  type FoodOffer,
+  type Meal,
+  type MealMatches,
+} from '@wellness/core';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import SearchX from 'lucide-react-native/icons/search-x';
-import {memo, useDeferredValue, useState} from 'react';
+import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {
   Button,
   Card,
-  Chip,
-  EmptyState,
   Field,
   Loading,
   OfflineBanner,
-  RowGroup,
   Screen,
-  Text,
 } from '#/components';
 import {useOnline} from '#/hooks/connection';
-import {useFoodSearch} from '#/hooks/foodSearch';
-import {FoodRow} from './FoodRow';
+import {useLoggedMeals, useMealSearch} from '#/hooks/foodSearch';
+import {handOver, type FormStart} from '../handOver';
+import {AddRow} from './ListCard';
+import {NewFoodRow} from './own/NewFoodRow';
+import {LiveResults} from './search/LiveResults';
+import type {Purpose} from './search/purpose';
+import {SearchResults} from './search/SearchResults';
+import {SearchStart} from './search/SearchStart';
+import {TypedMealCard} from './search/TypedMealCard';
 
-const EXAMPLES = [
-  'egg',
-  'bread',
-  'rice',
-  'ful',
-  'chicken',
-  'dates',
-  'salad',
-  'tea',
-] as const;
+/** What was last eaten says nothing about how much goes into a pot. */
+const NO_MEALS: Meal[] = [];
 
 interface Props {
   title: string;
-  onPick: (food: Food) => void;
-  /** Is given the search words, which make a fair name for the meal. */
-  onManual: (name: string) => void;
+  initialText?: string;
+  purpose?: Purpose;
+  headerEnd?: ReactNode;
+  /** Manual gives only a name: the words that were searched for. */
+  onPick: (start: FormStart) => void;
 }
 
-const Results = memo(function Results({
-  foods,
-  onPick,
-}: Pick<Props, 'onPick'> & {foods: Food[]}) {
-  const {t} = useTranslation(['foods', 'meals', 'common']);
-  return (
-    <RowGroup>
-      {foods.length === 0 && (
-        <EmptyState
-          icon={SearchX}
-          title={t('search.none')}
-          message={t('search.noneHint')}
-        />
-      )}
-      {foods.map((food, index) => {
-        const {name, grams = 100} = food.portions[0] ?? {};
-        return (
-          <FoodRow
-            key={index}
-            name={food.name}
-            amount={t('meals:amount.measure', {
-              name: name ?? t('meals:amount.search'),
-              grams,
-            })}
-            kcal={nutrientsFor(food.per100g, grams).kcal}
-            onPress={() => onPick(food)}
-          />
-        );
-      })}
-    </RowGroup>
-  );
-});
+const isSeveral = ({plate, unknown}: MealMatches) =>
+  plate.length + unknown.length > 1;
 
-export function FoodFinder({title, onPick, onManual}: Props) {
-  const {t} = useTranslation(['foods', 'meals', 'common']);
-  const [typed, setTyped] = useState('');
-  const {words, tooLong, reply, failed, retry} = useFoodSearch(typed);
-  // Drawing a long list must not hold up the next letter.
-  const foods = useDeferredValue(reply?.foods);
+export function FoodFinder({
+  initialText = '',
+  purpose = 'meal',
+  onPick,
+  ...header
+}: Props) {
+  const {t} = useTranslation(['foods', 'meals']);
+  const navigation = useNavigation();
   const online = useOnline();
+  const meals = useLoggedMeals();
+  const forMeal = purpose === 'meal';
+  const search = useMealSearch(forMeal ? meals : NO_MEALS);
+  const [typed, setTyped] = useState(initialText);
+  const [swaps, setSwaps] = useState(new Map<string, string>());
+  const words = typed.trim();
+  const tooLong = words.length > LIMITS.queryLength;
+  const found = useMemo(
+    () => (words && !tooLong ? search?.find(words, swaps) : undefined),
+    [search, words, tooLong, swaps],
+  );
+
+  function pick({part, food, picked}: FoodOffer) {
+    if (part) setSwaps(new Map(swaps).set(part, food.id));
+    else onPick({foods: [picked]});
+  }
+
+  function checkMeal() {
+    if (!found?.plate.length) return;
+    const foods = found.plate.map(({picked}) => picked);
+    onPick({foods, unknown: found.unknown});
+  }
+
+  const name = found && isSeveral(found) ? (found.unknown[0] ?? '') : words;
+  const newFood = forMeal ? (
+    <NewFoodRow name={name} />
+  ) : (
+    <AddRow
+      label={t('own.newLabel')}
+      onPress={() =>
+        navigation.navigate('OwnFood', {draftId: handOver({name})})
+      }
+    />
+  );
   return (
     <Screen
-      title={title}
+      {...header}
       footer={
-        <Button
-          variant="soft"
-          icon={PencilLine}
-          label={t('meals:ways.manual')}
-          onPress={() => onManual(words)}
-          className="border border-clay"
-        />
+        forMeal &&
+        !found?.plate.length && (
+          <Button
+            variant="soft"
+            icon={PencilLine}
+            label={t('meals:ways.manual')}
+            onPress={() => onPick({name})}
+            className="border border-clay"
+          />
+        )
       }>
       <Card>
         <Field
+          testID="food-search"
           autoFocus
           autoCorrect={false}
           enterKeyHint="search"
-          label={t('search.label')}
+          label={t(`${purpose}.label`)}
           placeholder={t('search.placeholder')}
           value={typed}
           onChangeText={setTyped}
+          onSubmitEditing={checkMeal}
           error={
             tooLong ? t('search.tooLong', {length: LIMITS.queryLength}) : null
           }
         />
       </Card>
       {!online && <OfflineBanner message={t('search.offline')} />}
-      {online && failed && (
-        <OfflineBanner
-          message={t('search.failed')}
-          action={{label: t('common:retry'), onPress: retry}}
+      {!search && <Loading />}
+      {search && !words && (
+        <SearchStart
+          search={search}
+          purpose={purpose}
+          onPick={pick}
+          onType={setTyped}
+          newFood={newFood}
         />
       )}
-      {online && reply?.usdaUnavailable && (
-        <OfflineBanner message={t('search.withoutUsda')} />
+      {found && found.plate.length > 0 && (
+        <TypedMealCard meal={found} purpose={purpose} onCheck={checkMeal} />
       )}
-      {foods && <Results foods={foods} onPick={onPick} />}
-      {online && words !== '' && !foods && !failed && (
-        <Loading label={t('search.busy')} />
-      )}
-      {online && words === '' && !foods && (
-        <Card title={t('search.examplesTitle')}>
-          <View className="flex-row flex-wrap gap-1.5">
-            {EXAMPLES.map(food => t(`search.examples.${food}`)).map(name => (
-              <Chip
-                key={name}
-                label={name}
-                onPress={() => setTyped(name)}
-                className="grow basis-words-72"
-              />
-            ))}
-          </View>
-          <Text variant="label" tone="quiet">
-            {t('search.about')}
-          </Text>
-        </Card>
+      {found && <SearchResults found={found} onPick={pick} newFood={newFood} />}
+      {online && search && found && !isSeveral(found) && (
+        <LiveResults search={search} words={words} onPick={pick} />
       )}
     </Screen>
   );

@@ -7,11 +7,14 @@ import {useToday} from '#/hooks/today';
 
 /** Names the day that a meal goes to, unless it is today. */
 export function OtherDayNote({day}: {day: Day}) {
-  const {t} = useTranslation('meals');
+  const {t} = useTranslation('mealList');
   const formats = useFormats();
   return (
     useToday() !== day && (
-      <Notice icon={Calendar} message={t('forDay', {day: formats.day(day)})} />
+      <Notice
+        icon={Calendar}
+        message={t('sheet.forDay', {day: formats.day(day)})}
+      />
     )
   );
 }

@@ -1,5 +1,10 @@
 import {usePreventRemove} from '@react-navigation/native';
-import {foodItem, manualItem, type PlateItem} from '@wellness/core';
+import {
+  manualItem,
+  presetServing,
+  servingItem,
+  type PlateItem,
+} from '@wellness/core';
 import {useFormats} from '#/hooks/language';
 import {FoodFinder} from '../FoodFinder';
 
@@ -16,8 +21,13 @@ export function ItemFinder({title, onFound, onBack}: Props) {
   return (
     <FoodFinder
       title={title}
-      onPick={food => onFound(foodItem(food, editable))}
-      onManual={name => onFound(manualItem(name))}
+      onPick={({foods: [food] = [], name}) =>
+        onFound(
+          food
+            ? servingItem(presetServing(food, []), editable)
+            : manualItem(name),
+        )
+      }
     />
   );
 }

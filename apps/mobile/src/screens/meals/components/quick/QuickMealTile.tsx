@@ -1,5 +1,6 @@
-import type {QuickMeal} from '@wellness/core';
+import {totalNutrients, type QuickMeal} from '@wellness/core';
 import Plus from 'lucide-react-native/icons/plus';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Icon, Text, Touchable} from '#/components';
 import {useFormats} from '#/hooks/language';
@@ -14,8 +15,15 @@ interface Props {
 }
 
 export function QuickMealTile({meal, title, onPress, testID}: Props) {
-  const foods = useFormats().list(meal.servings.map(({name}) => name));
-  const portion = usePortionWords()(meal.servings);
+  const {t} = useTranslation();
+  const formats = useFormats();
+  const portionOf = usePortionWords({brief: true});
+  const {servings} = meal;
+  const foods = formats.list(servings.map(({name}) => name));
+  const portion = formats.list([
+    ...(servings.length === 1 ? portionOf(servings[0]!) : []),
+    t('units.kcal', {value: totalNutrients(servings).kcal}),
+  ]);
   return (
     <Touchable
       testID={testID}

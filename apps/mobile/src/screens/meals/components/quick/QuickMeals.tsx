@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button, Heading, useLook} from '#/components';
 import {useMealTypeLabel} from '#/hooks/fasting';
-import {useQuickLog, useQuickMeals} from '#/hooks/quickMeals';
+import {useInLanguage, useQuickLog, useQuickMeals} from '#/hooks/quickMeals';
 import {useToday} from '#/hooks/today';
 import {QuickMealTile} from './QuickMealTile';
 
@@ -15,12 +15,16 @@ export function QuickMeals({day, onPicked}: {day: Day; onPicked: () => void}) {
   const isToday = day === useToday();
   const labelOf = useMealTypeLabel(day);
   const offers = useQuickMeals(day);
+  const inLanguage = useInLanguage();
   const log = useQuickLog(day);
   const [showingAll, setShowingAll] = useState(false);
   // Two rows each, so that the sheet's three options stay near. Large text fits one tile in a row.
   const twoRows = useLook().textScale > 1.15 ? 2 : 4;
   return GROUPS.map(group => {
-    const meals = offers?.[group] ?? [];
+    const meals = (offers?.[group] ?? []).map(meal => ({
+      ...meal,
+      servings: meal.servings.map(inLanguage),
+    }));
     const whole = group === 'yesterday';
     const limit = showingAll || whole ? Infinity : twoRows;
     return (

@@ -1,0 +1,36 @@
+import type {FoodOffer} from '@wellness/core';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Text} from '#/components';
+import {ListCard} from '../ListCard';
+import {OfferRow} from './OfferRow';
+
+interface Props {
+  title: string;
+  offers: FoodOffer[];
+  onPick: (offer: FoodOffer) => void;
+  /** Rows that follow the foods. */
+  children?: ReactNode;
+  testID: string;
+}
+
+export function OfferList({offers, onPick, children, ...card}: Props) {
+  const {t} = useTranslation('foods');
+  return (
+    offers.length > 0 && (
+      <ListCard
+        {...card}
+        end={
+          <Text variant="caption" tone="quiet">
+            {t('kcal')}
+          </Text>
+        }>
+        {/* Keyed by place, so that a keystroke rewrites the rows and builds none. */}
+        {offers.map((offer, place) => (
+          <OfferRow key={place} offer={offer} onPress={() => onPick(offer)} />
+        ))}
+        {children}
+      </ListCard>
+    )
+  );
+}

@@ -1,0 +1,67 @@
+import type {FoodOffer, MealMatches} from '@wellness/core';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, Text} from '#/components';
+import {ListCard} from '../ListCard';
+import {OfferList} from './OfferList';
+
+/** About a screenful, which keeps a keystroke quick. */
+const FIRST_ROWS = 8;
+
+interface Props {
+  found: MealMatches;
+  onPick: (offer: FoodOffer) => void;
+  newFood: ReactNode;
+}
+
+export function SearchResults({found, onPick, newFood}: Props) {
+  const {t} = useTranslation('foods');
+  const [shownWhole, setShownWhole] = useState<MealMatches>();
+  const rows = shownWhole === found ? Infinity : FIRST_ROWS;
+  // However many foods are familiar, the catalogue's best stay in view.
+  const familiar = found.familiar.slice(
+    0,
+    Math.max(rows / 2, rows - found.others.length),
+  );
+  const others = found.others.slice(0, rows - familiar.length);
+  const matches = found.familiar.length + found.others.length;
+  const ending =
+    matches > rows ? (
+      <Button
+        variant="plain"
+        label={t('search.more')}
+        onPress={() => setShownWhole(found)}
+      />
+    ) : (
+      newFood
+    );
+
+  if (matches + found.plate.length === 0) {
+    return (
+      <ListCard title={t('search.none')}>
+        <Text variant="label" tone="quiet" className="pb-3 pt-1">
+          {t('search.noneHint')}
+        </Text>
+        {newFood}
+      </ListCard>
+    );
+  }
+  return (
+    <>
+      <OfferList
+        testID="familiar-foods"
+        title={t(familiar[0]?.part ? 'typed.swaps' : 'search.familiar')}
+        offers={familiar}
+        onPick={onPick}>
+        {others.length === 0 && ending}
+      </OfferList>
+      <OfferList
+        testID="catalogue-foods"
+        title={t('search.catalogue')}
+        offers={others}
+        onPick={onPick}>
+        {ending}
+      </OfferList>
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import {totalNutrients, type MealMatches} from '@wellness/core';
+import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button, Card, Heading, Icon, Text} from '#/components';
+import {OfferRow} from './OfferRow';
+import type {Purpose} from './purpose';
+
+interface Props {
+  meal: MealMatches;
+  purpose: Purpose;
+  onCheck: () => void;
+}
+
+/** What a typed line was understood to hold. */
+export function TypedMealCard({meal, purpose, onCheck}: Props) {
+  const {t} = useTranslation(['foods', 'common']);
+  const {kcal} = totalNutrients(meal.plate.map(({serving}) => serving));
+  return (
+    <Card main testID="typed-meal">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Heading>{t(`${purpose}.found`)}</Heading>
+        <Text variant="heading" weight="semibold" tone="clay">
+          {t('common:units.kcal', {value: kcal})}
+        </Text>
+      </View>
+      <View className="border-t border-tint pt-1">
+        {meal.plate.map((offer, place) => (
+          <OfferRow
+            key={place}
+            offer={offer}
+            onPress={meal.plate.length === 1 ? onCheck : undefined}
+          />
+        ))}
+        {meal.unknown.map((words, place) => (
+          <View
+            key={place}
+            testID="typed-unknown"
+            className="min-h-12 flex-row items-center gap-3 py-2">
+            <View className="flex-1">
+              <Text weight="medium">{words}</Text>
+              <Text variant="label" tone="ochre">
+                {t('typed.unknown')}
+              </Text>
+            </View>
+            <Icon of={CircleHelp} tone="ochre" />
+          </View>
+        ))}
+      </View>
+      <Button
+        testID="check-meal"
+        label={t(`${purpose}.check`)}
+        onPress={onCheck}
+      />
+    </Card>
+  );
+}
