@@ -4,11 +4,12 @@ import {numberWithin, wholeWithin} from '../numbers';
 import {ageOn} from '../target/age';
 import {
   ACTIVITY_LEVELS,
-  dailyCalorieTarget,
   GOALS,
+  MINIMUM_TARGET_KCAL,
   SEXES,
-  type BodyFacts,
 } from '../target/calorieTarget';
+import {targetOn, type TargetFacts} from '../target/targetOn';
+import {HEIGHT_UNITS, WEIGHT_UNITS} from '../target/units';
 import {LOSS_CONCERNS} from '../target/weightLossCare';
 import {recordFields} from './fields';
 import {recordKind} from './kindRules';
@@ -20,6 +21,9 @@ export const PROFILE_RANGES = {
   waterGoalMl: {min: 500, max: 6000},
   cupMl: {min: 50, max: 1500},
   stepGoal: {min: 1000, max: 50_000},
+  ownKcal: {min: MINIMUM_TARGET_KCAL, max: 6000},
+  ownProteinG: {min: 30, max: 1000},
+  checkInKcal: {min: -200, max: 400},
 };
 
 export const PROFILE_DEFAULTS = {waterGoalMl: 2000, cupMl: 250, stepGoal: 8000};
@@ -32,6 +36,7 @@ export const profileNumberRules = {
   waterGoalMl: wholeWithin(PROFILE_RANGES.waterGoalMl),
   cupMl: wholeWithin(PROFILE_RANGES.cupMl),
   stepGoal: wholeWithin(PROFILE_RANGES.stepGoal),
+  ownKcal: wholeWithin(PROFILE_RANGES.ownKcal),
 };
 
 export function isAllowedAge(birthDate: Day, day: Day): boolean {
@@ -48,6 +53,17 @@ const profileFactsSchema = z.object({
   activity: z.enum(ACTIVITY_LEVELS),
   goal: z.enum(GOALS),
   lossAdvisedFor: z.enum(LOSS_CONCERNS).nullable().default(null),
+  adviceCoversLowWeight: z.boolean().nullish(),
+  gentleGoal: z.boolean().nullish(),
+  goalWeightKg: profileNumberRules.weightKg.nullish(),
+  ownKcal: profileNumberRules.ownKcal.nullish(),
+  ownProteinG: wholeWithin(PROFILE_RANGES.ownProteinG).nullish(),
+  checkInKcal: wholeWithin(PROFILE_RANGES.checkInKcal).nullish(),
+  /** When a check-in was last answered, either way. */
+  checkedInOn: daySchema.nullish(),
+  /** How figures are shown. Until one is chosen, the phone's region decides. */
+  weightUnit: z.enum(WEIGHT_UNITS).nullish(),
+  heightUnit: z.enum(HEIGHT_UNITS).nullish(),
 });
 export type ProfileFacts = z.infer<typeof profileFactsSchema>;
 
@@ -62,12 +78,12 @@ interface Dated {
 const dayOf = ({date, updatedAt}: Dated) =>
   date === FROM_THE_START ? updatedAt.slice(0, 10) : date;
 
-export function withCalorieTarget<Version extends BodyFacts & Dated>(
+export function withCalorieTarget<Version extends TargetFacts & Dated>(
   version: Version,
 ) {
   return {
     ...version,
-    calorieTarget: dailyCalorieTarget(version, dayOf(version)),
+    calorieTarget: targetOn(version, dayOf(version)),
   };
 }
 

@@ -30,31 +30,30 @@ const ACTIVITY_FACTOR = {
   active: 1.725,
   very: 1.9,
 };
-const GOAL_KCAL = {lose: -500, maintain: 0, gain: 300};
+export const GOAL_KCAL = {lose: -500, maintain: 0, gain: 300};
 export const MINIMUM_TARGET_KCAL = 1200;
 
-/** The target as whole-number lines: resting + activity + goal + floor = target. */
-export function explainTarget(body: BodyFacts, day: Day) {
+/** The customary energy in a kilogram of body weight: 3,500 kcal a pound. */
+export const KCAL_PER_KG = 7700;
+
+/** The formula in whole numbers. `maintenance` is resting × activity, before the goal and the floor. */
+export function formulaParts(body: BodyFacts, day: Day) {
   const exactResting =
     10 * body.weightKg +
     6.25 * body.heightCm -
     5 * ageOn(body.birthDate, day) +
     SEX_OFFSET_KCAL[body.sex];
   const factor = ACTIVITY_FACTOR[body.activity];
-  const goal = GOAL_KCAL[body.goal];
-  const computed = roundTo(exactResting * factor + goal);
-  const target = Math.max(MINIMUM_TARGET_KCAL, computed);
-  const resting = roundTo(exactResting);
   return {
-    resting,
+    resting: roundTo(exactResting),
     factor,
-    activity: computed - goal - resting,
-    goal,
-    floor: target - computed,
-    target,
+    maintenance: roundTo(exactResting * factor),
+    goal: GOAL_KCAL[body.goal],
   };
 }
 
-export function dailyCalorieTarget(profile: BodyFacts, day: Day): number {
-  return explainTarget(profile, day).target;
+/** The formula alone. What holds for a person, with their choices, is `targetOn`. */
+export function dailyCalorieTarget(body: BodyFacts, day: Day): number {
+  const {maintenance, goal} = formulaParts(body, day);
+  return Math.max(MINIMUM_TARGET_KCAL, maintenance + goal);
 }

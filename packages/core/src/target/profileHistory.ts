@@ -19,3 +19,19 @@ export function weightHistory(versions: readonly Profile[]): WeighIn[] {
     .filter(version => version.weighed)
     .map(({date, weightKg}) => ({date, weightKg}));
 }
+
+/** The versions as they will be once the weigh-ins of `days` are deleted. */
+export function withoutWeighIns(
+  versions: readonly Profile[],
+  days: readonly Day[],
+): Profile[] {
+  const isKept = ({weighed, date}: Profile) => weighed && !days.includes(date);
+  let weightKg = (versions.find(isKept) ?? versions[0])?.weightKg;
+  let follows = false;
+  return versions.map(version => {
+    if (version.weighed) follows = !isKept(version);
+    if (follows) return {...version, weightKg: weightKg!, weighed: false};
+    weightKg = version.weightKg;
+    return version;
+  });
+}
