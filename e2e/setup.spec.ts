@@ -115,7 +115,7 @@ for (const [answer, target] of [
     await acceptDisclaimer(phone);
     await answerSetup(phone, {...girl, careAnswer: answer});
     await expect(phone.id('target')).toHaveText(target);
-    await expect(phone.text('target:floor')).toBeVisible({
+    await expect(phone.text('target:lines.floor.name')).toBeVisible({
       visible: answer === 'advised',
     });
     await expect(phone.text('setup:care.pregnancy')).toBeVisible({

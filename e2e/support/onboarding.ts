@@ -42,5 +42,4 @@ export async function answerSetup(
     await phone.button(`setup:care.${careAnswer}`).click();
   }
   await finish('goal');
-  await finish('habits');
 }

@@ -1,72 +1,89 @@
+import {lruMemoize} from '@reduxjs/toolkit';
 import {
-  dailyCalorieTarget,
   monthOf,
   profileOn,
+  targetOn,
   weighInOn,
-  weightHistory,
-  withLossCare,
+  withOutdatedCleared,
+  withoutWeighIns,
   type Day,
   type Draft,
   type Profile,
-  type ProfileFacts,
+  type ProfileChanges,
+  type WeighIn,
 } from '@wellness/core';
 import {useMemo, useRef} from 'react';
 import {v4 as uuid} from 'uuid';
 import {diary} from '#/diary';
+import type {DiaryView} from '#/diary/view';
 import {save, useDiary, useMonthsRead} from './diary';
 import {currentDay} from './today';
 
+/** A deleted weigh-in waits for its Undo to lapse, but the targets follow at once. */
+const versionsIn = lruMemoize(({head, pages, profiles}: DiaryView) => {
+  const removed = Object.keys(head.unsentByPage)
+    .flatMap(name => Object.values(pages[name]?.entries ?? {}))
+    .flatMap(({change, removedAt}) =>
+      removedAt && change.kind === 'weighIn' ? change.record.date! : [],
+    );
+  return removed.length > 0 ? withoutWeighIns(profiles, removed) : profiles;
+});
+
 /** The versions that cover every month read so far, for core's `profileOn`. */
-export const useProfileVersions = () => useDiary(view => view.profiles);
+export const useProfileVersions = () => useDiary(versionsIn);
 
 /** The profile and goals that held on `day`, with the target for the person's age on that day. */
 export function useProfile(day: Day): Profile {
   useMonthsRead([monthOf(day)]);
-  const stored = useDiary(view => profileOn(view.profiles, day));
+  const stored = useDiary(view => profileOn(versionsIn(view), day));
   // A screen may render once more while sign-out is closing it.
   const lastSeen = useRef(stored);
   const profile = (lastSeen.current = stored ?? lastSeen.current)!;
   return useMemo(
-    () => ({...profile, calorieTarget: dailyCalorieTarget(profile, day)}),
+    () => ({...profile, calorieTarget: targetOn(profile, day)}),
     [profile, day],
   );
 }
 
-/** The changes hold from today, and earlier days keep theirs. A new weight is today's weigh-in. */
-export function saveProfile(
-  changes: Partial<ProfileFacts>,
-  {weighIn = false} = {},
-): Promise<boolean> {
+/** A weight among the changes is weighed for what it outdates. Only a weigh-in stores it. */
+function versionDrafts(changes: ProfileChanges): Draft[] {
   const today = currentDay();
-  const {profiles} = diary.view;
-  const current = profileOn(profiles, today);
-  const facts = withLossCare({...current, ...changes} as ProfileFacts, today);
-  const {weightKg} = current ?? facts;
+  const versions = versionsIn(diary.view);
+  const current = profileOn(versions, today);
+  const {weightKg, ...edits} = withOutdatedCleared(current, changes, today);
+  if (Object.keys(edits).length === 0) return [];
   // After a flight west a version may be dated tomorrow, and it must not undo this edit.
-  const days = [
-    today,
-    ...profiles.map(({date}) => date).filter(date => date > today),
-  ];
-  const drafts = days.map((date): Draft => {
-    const version = {id: uuid(), date, weightKg, weighed: false};
+  const later = versions.map(({date}) => date).filter(date => date > today);
+  return [today, ...later].map(date => {
+    const held = profileOn(versions, date);
+    const from = {weightKg, ...held, id: uuid(), date, weighed: false};
     return {
       kind: 'profile',
-      record: {...facts, ...version},
-      from: current && {...current, ...version},
+      record: {...from, ...edits} as Profile,
+      from: held && from,
     };
   });
-  if (weighIn || facts.weightKg !== current?.weightKg)
-    drafts.push({kind: 'weighIn', record: weighInOn(today, facts.weightKg)});
-  return save(...drafts);
 }
 
-/** Weigh-ins from the latest `monthCount` months in which the profile changed, oldest first. */
-export function useWeightHistory(monthCount: number) {
-  const allMonths = useDiary(view => view.head.profileMonths);
-  const months = allMonths.slice(-monthCount);
-  useMonthsRead(months);
-  const weighIns = weightHistory(useProfileVersions()).filter(({date}) =>
-    months.includes(monthOf(date)),
-  );
-  return {weighIns, hasEarlier: allMonths.length > monthCount};
+const weighInDraft = ({date, weightKg}: WeighIn) =>
+  ({kind: 'weighIn', record: weighInOn(date, weightKg)}) as const;
+
+/** The changes hold from today, and earlier days keep theirs. A weight is today's weigh-in. */
+export function saveProfile(changes: ProfileChanges): Promise<boolean> {
+  const {weightKg} = changes;
+  return weightKg
+    ? saveWeighIn({date: currentDay(), weightKg}, changes)
+    : save(...versionDrafts(changes));
+}
+
+/** `changes` hold from today, and name the weight only if it is now the latest. */
+export function saveWeighIn(
+  weighIn: WeighIn,
+  changes: ProfileChanges,
+  replaced?: WeighIn,
+): Promise<boolean> {
+  const drafts = [...versionDrafts(changes), weighInDraft(weighIn)];
+  if (replaced && replaced.date !== weighIn.date)
+    drafts.push({...weighInDraft(replaced), deleted: true});
+  return save(...drafts);
 }

@@ -42,6 +42,9 @@ export interface Evidence extends Record<keyof typeof ENERGY_NEEDS, number> {
     | 'recentWeighIn'
     | 'someFood'
     | null;
+  /** The mean of the whole days. */
+  eatenKcal: number;
+  kgPerWeek: number;
   use: EnergyUse | null;
 }
 
@@ -52,7 +55,7 @@ function quantile(values: readonly number[], share: number): number {
 }
 
 /** The weights near a median-slope line, by the index of their day. */
-function believableWeights(days: readonly EnergyDay[]): Map<number, number> {
+function believableWeights(days: readonly EnergyDay[]) {
   const all = days.flatMap(({weightKg}, at) =>
     weightKg ? {at, kg: weightKg} : [],
   );
@@ -62,11 +65,12 @@ function believableWeights(days: readonly EnergyDay[]): Map<number, number> {
   const slope = slopes.length > 0 ? quantile(slopes, 0.5) : 0;
   const levels = all.map(({at, kg}) => kg - slope * at);
   const level = quantile(levels, 0.5);
-  return new Map(
+  const weights = new Map(
     all
       .filter((_, index) => Math.abs(levels[index]! / level - 1) <= SLIP_SHARE)
       .map(({at, kg}) => [at, kg]),
   );
+  return {weights, kgPerWeek: 7 * slope};
 }
 
 /** A day under half of a hearty one was only partly logged. */
@@ -82,40 +86,42 @@ export function weighEvidence({days: all, formulaKcal}: Diary): Evidence {
   const began = recent.findIndex(({kcal, weightKg}) => kcal || weightKg);
   const days = began < 0 ? [] : recent.slice(began);
   const isWhole = wholeDayTest(days);
-  const weights = believableWeights(days);
-  const counts = {
+  const {weights, kgPerWeek} = believableWeights(days);
+  const eatenKcal = mean(days.filter(isWhole).map(({kcal}) => kcal!)) ?? 0;
+  const found = {
     days: days.length,
     wholeDays: days.slice(-ENERGY_NEEDS.days).filter(isWhole).length,
     weighIns: weights.size,
+    eatenKcal,
+    kgPerWeek,
   };
   const lacking = (missing: Evidence['missing']) => ({
-    ...counts,
+    ...found,
     missing,
     use: null,
   });
 
   for (const need of ['days', 'wholeDays', 'weighIns'] as const)
-    if (counts[need] < ENERGY_NEEDS[need]) return lacking(need);
+    if (found[need] < ENERGY_NEEDS[need]) return lacking(need);
   const weighedAt = [...weights.keys()];
   if (days.length - weighedAt.at(-1)! > WEIGH_IN_SPREAD.lastWithinDays)
     return lacking('recentWeighIn');
   if (weighedAt.at(-1)! - weighedAt[0]! < WEIGH_IN_SPREAD.overDays)
     return lacking('weighInSpread');
 
-  const usualKcal = mean(days.filter(isWhole).map(({kcal}) => kcal!))!;
   const {kcal, sd} = filterEnergyUse(
     days.map((day, at) => ({
       weightKg: weights.get(at) ?? null,
       ...(isWhole(day)
         ? {kcal: day.kcal!, kcalSd: KCAL_SD.whole}
-        : {kcal: usualKcal, kcalSd: KCAL_SD.guessed}),
+        : {kcal: eatenKcal, kcalSd: KCAL_SD.guessed}),
     })),
     formulaKcal,
   );
   if (!(kcal >= LEAST_BELIEVABLE_SHARE * formulaKcal))
     return lacking('someFood');
   return {
-    ...counts,
+    ...found,
     missing: null,
     use: {
       kcal: roundTo(kcal),

@@ -4,6 +4,7 @@ export * from './calorieTarget';
 export * from './checkIn';
 export * from './energyUse';
 export * from './macroSplit';
+export * from './profileEdit';
 export * from './profileHistory';
 export * from './targetOn';
 export * from './typedBirthDate';

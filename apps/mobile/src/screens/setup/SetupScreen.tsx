@@ -8,70 +8,102 @@ import {useStoredDraft} from '#/hooks/drafts';
 import {useFormats} from '#/hooks/language';
 import {saveProfile} from '#/hooks/profile';
 import {useToday} from '#/hooks/today';
+import {useBodyUnits} from '#/hooks/weight';
 import {SignOutDialog} from '#/screens/profile/SignOutDialog';
+import {weightAsTyped} from '#/screens/target/BodyFields';
+import {TargetExplanation} from '#/screens/target/TargetExplanation';
+import {useCareQuestions} from '#/screens/target/useCareQuestions';
 import {AboutSection} from './components/AboutSection';
 import {ActivitySection} from './components/ActivitySection';
 import {BodySection} from './components/BodySection';
 import {GoalSection} from './components/GoalSection';
 import {HabitsSection} from './components/HabitsSection';
-import {useLossCare} from '#/screens/target/LossCareDialog';
-import {TargetExplanation} from '#/screens/target/TargetExplanation';
 import {
+  bodyFormSchema,
   profileFormSchema,
+  takeCareAnswer,
   typedProfile,
+  unitsOf,
   useProfileForm,
   type TypedProfile,
-} from '#/screens/target/profileForm';
+} from './profileForm';
 
 const STEPS = [
   {Questions: AboutSection, fields: ['sex', 'birthDate']},
   {Questions: BodySection, fields: ['heightCm', 'weightKg']},
   {Questions: ActivitySection, fields: ['activity']},
   {Questions: GoalSection, fields: ['goal']},
-  {Questions: HabitsSection, fields: ['waterGoalMl', 'cupMl', 'stepGoal']},
 ] as const;
+
+const measuresSchema = bodyFormSchema.pick({heightCm: true, weightKg: true});
 
 const useSetupDraft = () =>
   useStoredDraft<{stepIndex: number; typed: TypedProfile}>('setup');
+
+/** The first release kept a height and a weight as bare text, always metric. */
+function upgraded({heightCm, weightKg, ...rest}: TypedProfile): TypedProfile {
+  return {
+    ...rest,
+    heightCm: typeof heightCm === 'string' ? {unit: 'cm', text: heightCm} : heightCm,
+    weightKg: typeof weightKg === 'string' ? {unit: 'kg', text: weightKg} : weightKg,
+  };
+}
 
 function SetupSteps({draft}: {draft: ReturnType<typeof useSetupDraft>}) {
   const {t} = useTranslation(['setup', 'target', 'common']);
   const today = useToday();
   const formats = useFormats();
-  const form = useProfileForm(
-    draft.restored?.typed ?? typedProfile({}, formats.editable),
-  );
+  const form = useProfileForm({
+    ...typedProfile(useBodyUnits(), formats.editable),
+    ...(draft.restored && upgraded(draft.restored.typed)),
+  });
   const typed = useWatch({control: form.control}) as TypedProfile;
-  const [stepIndex, setStepIndex] = useState(draft.restored?.stepIndex ?? 0);
-  const [correcting, setCorrecting] = useState(false);
+  const [stepIndex, setStepIndex] = useState(
+    Math.min(STEPS.length, draft.restored?.stepIndex ?? 0),
+  );
+  const [refusals, setRefusals] = useState(0);
   const [leaving, setLeaving] = useState(false);
+  const {question, checkWeight, checkCare} = useCareQuestions();
   const step = STEPS[stepIndex];
-  const facts = profileFormSchema.safeParse(typed).data;
+  const body = bodyFormSchema.safeParse(typed).data;
+  const units = unitsOf(form.getValues());
 
   function goTo(index: number) {
-    setCorrecting(false);
+    setRefusals(0);
     setStepIndex(index);
   }
 
-  const {withCare, careDialog} = useLossCare(({goal, lossAdvisedFor}) => {
-    form.setValue('goal', goal);
-    form.setValue('lossAdvisedFor', lossAdvisedFor);
-    goTo(STEPS.length);
-  });
+  /** False when the user went back to the form from a question about this step's answers. */
+  async function isConfirmed() {
+    if (step?.Questions === BodySection) {
+      const measures = {...measuresSchema.parse(typed), ...units, date: today};
+      const weight = await checkWeight(measures, []);
+      if (weight && weight.weightUnit !== units.weightUnit)
+        form.setValue(
+          'weightKg',
+          weightAsTyped(weight.weightKg, weight.weightUnit, formats.editable),
+        );
+      return weight !== null;
+    }
+    if (step?.Questions !== GoalSection || !body) return true;
+    const care = await checkCare(body);
+    if (care) takeCareAnswer(form, care);
+    return care !== null;
+  }
 
   async function advance() {
-    if (step && !(await form.trigger(step.fields, {shouldFocus: true})))
-      setCorrecting(true);
-    else if (stepIndex < STEPS.length - 1) goTo(stepIndex + 1);
-    else if (!facts) goTo(0);
-    else if (step) withCare(facts);
-    else if (await saveProfile(facts)) draft.discard();
+    if (!step && !body) goTo(0);
+    else if (!(await form.trigger(step?.fields))) setRefusals(refusals + 1);
+    else if (step) {
+      if (await isConfirmed()) goTo(stepIndex + 1);
+    } else if (await saveProfile({...profileFormSchema.parse(typed), ...units}))
+      draft.discard();
   }
 
   useEffect(() => draft.keep({stepIndex, typed}), [draft, stepIndex, typed]);
   useEffect(() => {
-    if (correcting) void form.trigger(step?.fields);
-  }, [correcting, form, step, typed]);
+    if (refusals > 0) void form.trigger(step?.fields);
+  }, [refusals, form, step, typed]);
   const stepBack = stepIndex > 0 ? () => goTo(stepIndex - 1) : null;
   useAndroidBack(stepBack);
 
@@ -83,6 +115,7 @@ function SetupSteps({draft}: {draft: ReturnType<typeof useSetupDraft>}) {
           ? t('step', {step: stepIndex + 1, total: STEPS.length})
           : t('target:title')
       }
+      failedSaves={refusals}
       onBack={stepBack ?? (() => setLeaving(true))}
       footer={
         <Button
@@ -98,9 +131,9 @@ function SetupSteps({draft}: {draft: ReturnType<typeof useSetupDraft>}) {
           <step.Questions form={form} />
         </>
       ) : (
-        facts && <TargetExplanation body={facts} day={today} />
+        body && <TargetExplanation body={body} day={today}><HabitsSection form={form} /></TargetExplanation>
       )}
-      {careDialog}
+      {question}
       {leaving && <SignOutDialog onClose={() => setLeaving(false)} />}
     </Screen>
   );

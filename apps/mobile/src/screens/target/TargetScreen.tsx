@@ -5,6 +5,9 @@ import {useFormats} from '#/hooks/language';
 import {useProfile} from '#/hooks/profile';
 import {useToday} from '#/hooks/today';
 import type {ScreenProps} from '#/navigation/routes';
+import {CareNote} from './CareNote';
+import {CheckInCard} from './components/CheckIn';
+import {TargetChoices} from './components/TargetChoices';
 import {TargetExplanation} from './TargetExplanation';
 
 export function TargetScreen({
@@ -26,10 +29,12 @@ export function TargetScreen({
           />
         )
       }>
-      {day !== today && (
+      {day === today ? <CareNote /> : (
         <Notice message={t('asOf', {day: formats.day(day, 'withYear')})} />
       )}
-      <TargetExplanation body={useProfile(day)} day={day} />
+      <TargetExplanation body={useProfile(day)} day={day}>
+        {day === today && (<><TargetChoices /><CheckInCard /></>)}
+      </TargetExplanation>
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ export const setup = {
     },
     body: {
       title: 'Your height and weight',
-      why: 'A larger body needs more energy. A close guess is fine, and you can change it any time.',
+      why: 'What a body needs depends on its height and weight. A close guess is fine, and you can change it any time.',
     },
     activity: {
       title: 'What is a usual week like?',
@@ -20,14 +20,20 @@ export const setup = {
     },
     habits: {
       title: 'Water and steps',
-      why: 'These fill the bars on your day. They are ready to use as they are.',
+      why: 'These are ready to use as they are.',
     },
   },
   sex: {label: 'Sex', female: 'Female', male: 'Male'},
   birth: {label: 'Date of birth', date: 'Day', month: 'Month', year: 'Year'},
   fields: {
     heightCm: 'Height (cm)',
+    heightFt: 'Height (ft)',
+    heightIn: 'Inches',
+    heightUnit: 'Unit of height',
+    feetRule: 'Enter whole feet, then the inches, from {{min}} to {{max}}.',
     weightKg: 'Weight (kg)',
+    weightLb: 'Weight (lb)',
+    weightUnit: 'Unit of weight',
     waterGoalMl: 'Water a day (ml)',
     cupMl: 'Cup size (ml)',
     stepGoal: 'Steps a day',

@@ -3,7 +3,7 @@ import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Chips, ErrorText, Field, Text, useRuleMessage} from '#/components';
-import type {SectionProps} from '#/screens/target/profileForm';
+import type {SectionProps} from '../profileForm';
 import {Section} from './Section';
 
 const DATE_PARTS = ['date', 'month', 'year'] as const;

@@ -2,7 +2,7 @@ import {ACTIVITY_LEVELS} from '@wellness/core';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Choices, ErrorText, useRuleMessage} from '#/components';
-import type {SectionProps} from '#/screens/target/profileForm';
+import type {SectionProps} from '../profileForm';
 import {Section} from './Section';
 
 export function ActivitySection({form: {control}}: SectionProps) {

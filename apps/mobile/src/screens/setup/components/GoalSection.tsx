@@ -1,37 +1,31 @@
-import {GOALS, lossConcern, type ProfileFacts} from '@wellness/core';
-import {useState} from 'react';
+import {GOALS, type ProfileChanges, type ProfileFacts} from '@wellness/core';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Choices, Notice} from '#/components';
-import {useToday} from '#/hooks/today';
+import {Choices, Notice, Text} from '#/components';
+import {GoalPace} from '#/screens/target/GoalPace';
+import {useCareQuestions} from '#/screens/target/useCareQuestions';
 import {
-  profileFormSchema,
+  bodyFormSchema,
+  takeCareAnswer,
+  unitsOf,
   type SectionProps,
-} from '#/screens/target/profileForm';
-import {LossCareDialog} from '#/screens/target/LossCareDialog';
+} from '../profileForm';
 import {Section} from './Section';
 
-const bodySchema = profileFormSchema.pick({
-  birthDate: true,
-  heightCm: true,
-  weightKg: true,
-});
+interface Props extends SectionProps {
+  /** The choices that this form does not hold. */
+  saved?: ProfileChanges;
+}
 
-export function GoalSection({form: {control, setValue}}: SectionProps) {
-  const {t} = useTranslation('setup');
-  const today = useToday();
-  const typed = useWatch({control});
-  const [asking, setAsking] = useState(false);
-  const body = bodySchema.safeParse(typed).data;
-  const concern = body ? lossConcern(body, today) : null;
-  const needsAdvice = concern !== null && typed.lossAdvisedFor !== concern;
+export function GoalSection({form, saved}: Props) {
+  const {t} = useTranslation(['setup', 'target']);
+  const typed = useWatch({control: form.control});
+  const {question, checkCare} = useCareQuestions();
+  const body = bodyFormSchema.safeParse(typed).data;
 
-  function choose(goal: ProfileFacts['goal']) {
-    setAsking(false);
-    setValue('goal', goal, {shouldDirty: true});
-    setValue('lossAdvisedFor', goal === 'lose' ? concern : null, {
-      shouldDirty: true,
-    });
+  async function choose(goal: ProfileFacts['goal']) {
+    const care = body ? await checkCare({...body, goal}) : {};
+    if (care) takeCareAnswer(form, {goal, ...care});
   }
 
   return (
@@ -44,19 +38,29 @@ export function GoalSection({form: {control, setValue}}: SectionProps) {
           detail: t(`goal.${value}.effect`),
         }))}
         value={typed.goal}
-        onChange={goal =>
-          goal === 'lose' && needsAdvice ? setAsking(true) : choose(goal)
-        }
+        onChange={choose}
       />
+      {saved?.ownKcal ? (
+        <Notice message={t('target:edit.ownHolds', {value: saved.ownKcal})} />
+      ) : (
+        body &&
+        body.goal !== 'maintain' && (
+          <>
+            <Text weight="medium" className="pt-1">{t('target:pace.title')}</Text>
+            <GoalPace
+              facts={{...saved, ...body}}
+              unit={unitsOf(form.getValues()).weightUnit}
+              onChange={gentle =>
+                form.setValue('gentleGoal', gentle, {shouldDirty: true})
+              }
+            />
+          </>
+        )
+      )}
       {typed.goal === 'lose' && typed.sex === 'female' && (
         <Notice message={t('care.pregnancy')} />
       )}
-      {asking && concern && (
-        <LossCareDialog
-          concern={concern}
-          onAnswer={advised => choose(advised ? 'lose' : 'maintain')}
-        />
-      )}
+      {question}
     </Section>
   );
 }

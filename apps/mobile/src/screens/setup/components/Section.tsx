@@ -1,8 +1,6 @@
-import {PROFILE_RANGES, type profileNumberRules} from '@wellness/core';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card, FormField, Text} from '#/components';
-import type {SectionProps} from '#/screens/target/profileForm';
+import {Card, Text} from '#/components';
 
 interface Props {
   name: 'about' | 'body' | 'activity' | 'goal' | 'habits';
@@ -19,20 +17,5 @@ export function Section({name, children}: Props) {
       </Text>
       {children}
     </Card>
-  );
-}
-
-export function ProfileNumber({
-  form,
-  name,
-}: SectionProps & {name: keyof typeof profileNumberRules}) {
-  const {t} = useTranslation('setup');
-  return (
-    <FormField
-      control={form.control}
-      name={name}
-      label={t(`fields.${name}`)}
-      range={PROFILE_RANGES[name]}
-    />
   );
 }

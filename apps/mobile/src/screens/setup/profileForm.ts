@@ -8,30 +8,41 @@ import {
   profileNumberRules,
   SEXES,
   typedBirthDate,
+  typedHeight,
   typedNumber,
-  type ProfileFacts,
+  typedWeight,
+  type BodyUnits,
+  type ProfileChanges,
 } from '@wellness/core';
 import {useForm} from 'react-hook-form';
 import {z} from 'zod';
 import {currentDay} from '#/hooks/today';
+import {heightAsTyped, weightAsTyped} from '#/screens/target/BodyFields';
 
-export const profileFormSchema = z.object({
+/** The answers that decide the target. */
+export const bodyFormSchema = z.object({
   sex: z.enum(SEXES, 'not_chosen'),
   birthDate: typedBirthDate(currentDay),
-  heightCm: typedNumber(profileNumberRules.heightCm),
-  weightKg: typedNumber(profileNumberRules.weightKg),
+  heightCm: typedHeight,
+  weightKg: typedWeight,
   activity: z.enum(ACTIVITY_LEVELS, 'not_chosen'),
   goal: z.enum(GOALS),
   lossAdvisedFor: z.enum(LOSS_CONCERNS).nullable(),
+  adviceCoversLowWeight: z.boolean(),
+  gentleGoal: z.boolean(),
+});
+
+export const profileFormSchema = bodyFormSchema.extend({
   waterGoalMl: typedNumber(profileNumberRules.waterGoalMl),
   cupMl: typedNumber(profileNumberRules.cupMl),
   stepGoal: typedNumber(profileNumberRules.stepGoal),
 });
 
-export type TypedProfile = Partial<z.input<typeof profileFormSchema>>;
+type Typed = z.input<typeof profileFormSchema>;
+export type TypedProfile = Partial<Typed>;
 
 export function typedProfile(
-  known: Partial<ProfileFacts>,
+  known: ProfileChanges & BodyUnits,
   show: (value: number) => string,
 ): TypedProfile {
   const facts = {...PROFILE_DEFAULTS, ...known};
@@ -44,26 +55,39 @@ export function typedProfile(
       month: text(birth?.month),
       year: text(birth?.year),
     },
-    heightCm: text(facts.heightCm),
-    weightKg: text(facts.weightKg),
+    heightCm: heightAsTyped(facts.heightCm, facts.heightUnit, show),
+    weightKg: weightAsTyped(facts.weightKg, facts.weightUnit, show),
     activity: facts.activity,
     goal: facts.goal ?? 'maintain',
     lossAdvisedFor: facts.lossAdvisedFor ?? null,
+    adviceCoversLowWeight: facts.adviceCoversLowWeight ?? false,
+    gentleGoal: facts.gentleGoal ?? false,
     waterGoalMl: text(facts.waterGoalMl),
     cupMl: text(facts.cupMl),
     stepGoal: text(facts.stepGoal),
   };
 }
 
+export const unitsOf = ({heightCm, weightKg}: Typed): BodyUnits => ({
+  heightUnit: heightCm.unit,
+  weightUnit: weightKg.unit,
+});
+
 const resolver = zodResolver(profileFormSchema);
 
 export function useProfileForm(defaultValues: TypedProfile) {
-  return useForm<z.input<typeof profileFormSchema>, unknown, ProfileFacts>({
-    resolver,
-    defaultValues,
-  });
+  return useForm({resolver, defaultValues});
 }
 
 export interface SectionProps {
   form: ReturnType<typeof useProfileForm>;
+}
+
+/** Puts the answer to the question of care into the form. */
+export function takeCareAnswer(
+  {setValue}: SectionProps['form'],
+  answer: ProfileChanges,
+) {
+  for (const field of ['goal', 'lossAdvisedFor', 'adviceCoversLowWeight'] as const)
+    if (field in answer) setValue(field, answer[field]!, {shouldDirty: true});
 }
