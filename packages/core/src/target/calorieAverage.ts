@@ -17,8 +17,6 @@ export function calorieAverage(
   return {
     days: logged.length,
     eaten: average(({meals}) => totalNutrients(meals).kcal),
-    target: average(({day}) =>
-      targetOn(profileOn(profiles, day)!, day),
-    ),
+    target: average(({day}) => targetOn(profileOn(profiles, day)!, day)),
   };
 }

@@ -9,7 +9,7 @@ import {
   ENERGY_WINDOW_DAYS,
   weighEvidence,
   type EnergyDay,
-  type Evidence,
+  type EnergyEvidence,
 } from './energyUse';
 import {profileOn, weightHistory} from './profileHistory';
 import {checkInKcalOn, targetOn} from './targetOn';
@@ -48,7 +48,7 @@ type Verdict =
   /** `stays`: the estimate differs from the figure in use, but the rules allow no change. */
   | {kind: 'learning' | 'fasting' | 'fits' | 'stays'};
 
-export type CheckIn = Verdict & {evidence: Evidence};
+export type CheckIn = Verdict & {evidence: EnergyEvidence};
 
 function daysUnsettledByFasting(
   from: Day,
@@ -85,12 +85,13 @@ function isLoggedInFull(days: EnergyDay[], versions: readonly Profile[]) {
 }
 
 function verdictOn(
-  {use}: Evidence,
+  {use}: EnergyEvidence,
   days: EnergyDay[],
   {today, versions}: CheckInFacts,
 ): Verdict {
   const profile = profileOn(versions, today)!;
-  const nextOn = profile.checkedInOn && addDays(profile.checkedInOn, EVERY_DAYS);
+  const nextOn =
+    profile.checkedInOn && addDays(profile.checkedInOn, EVERY_DAYS);
   if (nextOn && today < nextOn) return {kind: 'answered', nextOn};
 
   const {min, max} = PROFILE_RANGES.checkInKcal;

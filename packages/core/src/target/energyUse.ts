@@ -34,7 +34,7 @@ const SLIP_SHARE = 0.03;
 const LEAST_BELIEVABLE_SHARE = 0.75;
 const RANGE_SDS = 1.65;
 
-export interface Evidence extends Record<keyof typeof ENERGY_NEEDS, number> {
+export interface EnergyEvidence extends Record<keyof typeof ENERGY_NEEDS, number> {
   /** The first thing that stands between the diary and an estimate. */
   missing:
     | keyof typeof ENERGY_NEEDS
@@ -81,7 +81,7 @@ function wholeDayTest(days: readonly EnergyDay[]) {
 }
 
 /** The estimate, with the evidence behind it or what it lacks. */
-export function weighEvidence({days: all, formulaKcal}: Diary): Evidence {
+export function weighEvidence({days: all, formulaKcal}: Diary): EnergyEvidence {
   const recent = all.slice(-ENERGY_WINDOW_DAYS);
   const began = recent.findIndex(({kcal, weightKg}) => kcal || weightKg);
   const days = began < 0 ? [] : recent.slice(began);
@@ -95,7 +95,7 @@ export function weighEvidence({days: all, formulaKcal}: Diary): Evidence {
     eatenKcal,
     kgPerWeek,
   };
-  const lacking = (missing: Evidence['missing']) => ({
+  const lacking = (missing: EnergyEvidence['missing']) => ({
     ...found,
     missing,
     use: null,

@@ -48,11 +48,14 @@ export function EditProfileScreen({
   const submit = form.handleSubmit(async answers => {
     const typed = {...answers, ...unitsOf(form.getValues())};
     const edits = changedFacts(shown, typed);
-    const weight = edits.weightKg ? await checkWeight({...typed, date: today}, weighIns) : {};
+    const weight = edits.weightKg
+      ? await checkWeight({...typed, date: today}, weighIns)
+      : {};
     if (!weight) return;
     const changes = {...edits, ...weight};
     const care = await checkCare({...profile, ...changes});
-    if (care) setSaved(await saveProfile({...changedFacts(shown, changes), ...care}));
+    if (care)
+      setSaved(await saveProfile({...changedFacts(shown, changes), ...care}));
   });
 
   useEffect(() => {

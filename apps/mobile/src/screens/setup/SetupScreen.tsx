@@ -44,8 +44,10 @@ const useSetupDraft = () =>
 function upgraded({heightCm, weightKg, ...rest}: TypedProfile): TypedProfile {
   return {
     ...rest,
-    heightCm: typeof heightCm === 'string' ? {unit: 'cm', text: heightCm} : heightCm,
-    weightKg: typeof weightKg === 'string' ? {unit: 'kg', text: weightKg} : weightKg,
+    heightCm:
+      typeof heightCm === 'string' ? {unit: 'cm', text: heightCm} : heightCm,
+    weightKg:
+      typeof weightKg === 'string' ? {unit: 'kg', text: weightKg} : weightKg,
   };
 }
 
@@ -131,7 +133,11 @@ function SetupSteps({draft}: {draft: ReturnType<typeof useSetupDraft>}) {
           <step.Questions form={form} />
         </>
       ) : (
-        body && <TargetExplanation body={body} day={today}><HabitsSection form={form} /></TargetExplanation>
+        body && (
+          <TargetExplanation body={body} day={today}>
+            <HabitsSection form={form} />
+          </TargetExplanation>
+        )
       )}
       {question}
       {leaving && <SignOutDialog onClose={() => setLeaving(false)} />}

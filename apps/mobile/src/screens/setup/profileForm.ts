@@ -76,7 +76,7 @@ export const unitsOf = ({heightCm, weightKg}: Typed): BodyUnits => ({
 const resolver = zodResolver(profileFormSchema);
 
 export function useProfileForm(defaultValues: TypedProfile) {
-  return useForm({resolver, defaultValues});
+  return useForm<Typed, unknown, z.output<typeof profileFormSchema>>({resolver, defaultValues});
 }
 
 export interface SectionProps {
@@ -88,6 +88,10 @@ export function takeCareAnswer(
   {setValue}: SectionProps['form'],
   answer: ProfileChanges,
 ) {
-  for (const field of ['goal', 'lossAdvisedFor', 'adviceCoversLowWeight'] as const)
+  for (const field of [
+    'goal',
+    'lossAdvisedFor',
+    'adviceCoversLowWeight',
+  ] as const)
     if (field in answer) setValue(field, answer[field]!, {shouldDirty: true});
 }

@@ -69,7 +69,7 @@ function Measure<Unit extends WeightUnit | HeightUnit>(
             label={props.label}
             options={props.units.map(value => ({
               value,
-              label: t(`unit.${value as WeightUnit | HeightUnit}`),
+              label: t(`unit.${value}`),
             }))}
             value={props.unit}
             onChange={props.onUnit}
@@ -103,7 +103,9 @@ export function WeightField({value, onChange, fault, ...input}: WeightProps) {
       unit={unit}
       // A saved weight is converted. A figure that was just typed was meant in the new unit.
       onUnit={next =>
-        onChange(exact ? weightAsTyped(exact, next, editable) : {text, unit: next})
+        onChange(
+          exact ? weightAsTyped(exact, next, editable) : {text, unit: next},
+        )
       }
       error={useRuleMessage(fault, {
         min: Math.ceil(fromKg(min, unit)),

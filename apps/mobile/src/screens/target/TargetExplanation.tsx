@@ -90,7 +90,10 @@ export function TargetExplanation({
         </View>
         <View className="flex-row flex-wrap justify-around gap-2 border-t border-tint pt-2.5">
           {MACROS.map(macro => (
-            <View key={macro} testID={`target-${macro}`} className="items-center">
+            <View
+              key={macro}
+              testID={`target-${macro}`}
+              className="items-center">
               <Text variant="subheading" tone={MACRO_TONES[macro]}>
                 {t('common:units.g', {value: grams[macro]})}
               </Text>

@@ -29,11 +29,18 @@ export function TargetScreen({
           />
         )
       }>
-      {day === today ? <CareNote /> : (
+      {day === today ? (
+        <CareNote />
+      ) : (
         <Notice message={t('asOf', {day: formats.day(day, 'withYear')})} />
       )}
       <TargetExplanation body={useProfile(day)} day={day}>
-        {day === today && (<><TargetChoices /><CheckInCard /></>)}
+        {day === today && (
+          <>
+            <TargetChoices />
+            <CheckInCard />
+          </>
+        )}
       </TargetExplanation>
     </Screen>
   );

@@ -20,7 +20,9 @@ export function WeightChange({from, to}: {from: Day; to: Day}) {
         icon={Weight}
         label={t('weight.trend')}
         detail={
-          trend.changeKg === null ? undefined : words.weightChange(trend.changeKg)
+          trend.changeKg === null
+            ? undefined
+            : words.weightChange(trend.changeKg)
         }>
         <Text weight="medium">{words.weight(trend.trendKg)}</Text>
       </Row>

@@ -53,7 +53,10 @@ function TrendCard() {
       {starts.all < starts.quarter && (
         <Chips
           label={t('weight.span.label')}
-          options={SPANS.map(value => ({value, label: t(`weight.span.${value}`)}))}
+          options={SPANS.map(value => ({
+            value,
+            label: t(`weight.span.${value}`),
+          }))}
           value={span}
           onChange={setSpan}
         />

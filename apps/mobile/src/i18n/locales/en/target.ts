@@ -77,7 +77,12 @@ export const target = {
     title: 'Weight',
     trend: 'Weight trend',
     chart: 'From {{from}} on {{fromDay}} to {{to}} on {{toDay}}',
-    span: {label: 'Time shown', quarter: '3 months', year: 'A year', all: 'All'},
+    span: {
+      label: 'Time shown',
+      quarter: '3 months',
+      year: 'A year',
+      all: 'All',
+    },
     noTrend:
       'A line appears here with two recent weigh-ins. Once a week is plenty.',
     weighIn: 'Weigh in',

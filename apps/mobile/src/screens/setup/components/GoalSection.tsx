@@ -46,7 +46,9 @@ export function GoalSection({form, saved}: Props) {
         body &&
         body.goal !== 'maintain' && (
           <>
-            <Text weight="medium" className="pt-1">{t('target:pace.title')}</Text>
+            <Text weight="medium" className="pt-1">
+              {t('target:pace.title')}
+            </Text>
             <GoalPace
               facts={{...saved, ...body}}
               unit={unitsOf(form.getValues()).weightUnit}

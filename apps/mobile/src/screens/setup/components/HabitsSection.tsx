@@ -17,7 +17,10 @@ const STEP_GOALS = [
   ['usual', PROFILE_DEFAULTS.stepGoal],
 ] as const;
 
-export function HabitsSection({form, opensOn}: SectionProps & {opensOn?: 'stepGoal'}) {
+export function HabitsSection({
+  form,
+  opensOn,
+}: SectionProps & {opensOn?: 'stepGoal'}) {
   const {t} = useTranslation('setup');
   const formats = useFormats();
   const {field} = useController({control: form.control, name: 'stepGoal'});

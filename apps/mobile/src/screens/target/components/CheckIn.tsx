@@ -5,7 +5,7 @@ import {
   roundTo,
   type CheckIn,
   type CheckInOffer,
-  type Evidence,
+  type EnergyEvidence,
 } from '@wellness/core';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import {useState} from 'react';
@@ -22,7 +22,7 @@ import {TargetPreview} from '../TargetPreview';
 const roughly = (kcal: number) => 10 * roundTo(kcal / 10);
 const isOffer = (checkIn: CheckIn) => 'targetKcal' in checkIn;
 
-function EvidenceRows({evidence}: {evidence: Evidence}) {
+function EvidenceRows({evidence}: {evidence: EnergyEvidence}) {
   const {t} = useTranslation(['target', 'common']);
   const today = useToday();
   const profile = useProfile(today);
@@ -68,7 +68,7 @@ function EvidenceRows({evidence}: {evidence: Evidence}) {
   );
 }
 
-function Offer({offer}: {offer: CheckInOffer & {evidence: Evidence}}) {
+function Offer({offer}: {offer: CheckInOffer & {evidence: EnergyEvidence}}) {
   const {t} = useTranslation(['target', 'common']);
   const checkedInOn = useToday();
   const {kind, checkInKcal, targetKcal: value, evidence} = offer;
@@ -112,7 +112,9 @@ function Standing({checkIn}: {checkIn: CheckIn}) {
       return t('checkIn.answered', {day: formats.day(checkIn.nextOn)});
     if (checkIn.kind !== 'learning') return t(`checkIn.${checkIn.kind}`);
     const missing = evidence.missing!;
-    return missing === 'days' || missing === 'wholeDays' || missing === 'weighIns'
+    return missing === 'days' ||
+      missing === 'wholeDays' ||
+      missing === 'weighIns'
       ? t(`checkIn.missing.${missing}`, {
           count: ENERGY_NEEDS[missing] - evidence[missing],
         })
@@ -157,7 +159,10 @@ function OfferRow({offer}: Parameters<typeof Offer>[0]) {
         label={t('checkIn.ready')}
         onPress={() => setOpen(true)}
       />
-      <Sheet open={open} title={t('checkIn.title')} onClose={() => setOpen(false)}>
+      <Sheet
+        open={open}
+        title={t('checkIn.title')}
+        onClose={() => setOpen(false)}>
         <Offer offer={offer} />
       </Sheet>
     </View>

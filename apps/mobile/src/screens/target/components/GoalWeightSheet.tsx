@@ -25,7 +25,8 @@ export function GoalWeightSheet({onClose}: {onClose: () => void}) {
   );
   const {question, checkCare} = useCareQuestions();
   const fault = kg ? goalWeightFault(profile, kg) : null;
-  const lowest = Math.ceil(10 * fromKg(lowestHealthyKg(profile.heightCm), unit)) / 10;
+  const lowest =
+    Math.ceil(10 * fromKg(lowestHealthyKg(profile.heightCm), unit)) / 10;
 
   async function saveAndClose(changes: ProfileChanges) {
     if (await saveProfile(changes)) onClose();
@@ -34,7 +35,10 @@ export function GoalWeightSheet({onClose}: {onClose: () => void}) {
   async function submit() {
     markTried();
     if (!kg || fault) return;
-    const changes = {goalWeightKg: kg, ...changedFacts(units, {weightUnit: unit})};
+    const changes = {
+      goalWeightKg: kg,
+      ...changedFacts(units, {weightUnit: unit}),
+    };
     const care = await checkCare({...profile, ...changes});
     if (care) await saveAndClose({...changes, ...care});
   }

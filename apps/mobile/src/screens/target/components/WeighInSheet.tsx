@@ -90,7 +90,10 @@ export function WeighInSheet({saved, deletable, onClose}: Props) {
         icon={CalendarDays}
         label={date === today ? t('weight.today') : formats.day(date)}
         detail={
-          sameDay && t('weight.replaces', {weight: words.weight(sameDay.weightKg, typed.unit)})
+          sameDay &&
+          t('weight.replaces', {
+            weight: words.weight(sameDay.weightKg, typed.unit),
+          })
         }
         onPress={() => setChoosingDay(true)}
       />

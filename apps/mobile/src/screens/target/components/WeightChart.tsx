@@ -104,7 +104,9 @@ export const WeightChart = memo(function WeightChart({
         <View
           className="absolute start-0 top-0 justify-end"
           // It stands on the side of its line that has room.
-          style={goalY > height / 2 ? {height: goalY - 2} : {marginTop: goalY + 2}}>
+          style={
+            goalY > height / 2 ? {height: goalY - 2} : {marginTop: goalY + 2}
+          }>
           <Text variant="caption" tone="olive">
             {t('goalWeight.line', {weight: words.weight(goalKg)})}
           </Text>

@@ -1,9 +1,4 @@
-import {
-  addDays,
-  weightHistory,
-  weightTrend,
-  type Day,
-} from '@wellness/core';
+import {addDays, weightHistory, weightTrend, type Day} from '@wellness/core';
 import {useMemo} from 'react';
 import {useDiary, useMonthsRead} from '#/hooks/diary';
 import {useProfileVersions} from '#/hooks/profile';

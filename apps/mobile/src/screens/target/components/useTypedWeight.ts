@@ -8,7 +8,9 @@ import {weightAsTyped} from '../BodyFields';
 export function useTypedWeight(savedKg: number | null | undefined) {
   const {weightUnit} = useBodyUnits();
   const {editable} = useFormats();
-  const [value, onChange] = useState(weightAsTyped(savedKg, weightUnit, editable));
+  const [value, onChange] = useState(
+    weightAsTyped(savedKg, weightUnit, editable),
+  );
   const [tried, setTried] = useState(false);
   const {data: kg, error} = typedWeight.safeParse(value);
   const fault = tried ? error?.issues[0]?.message : undefined;

@@ -31,7 +31,10 @@ function curveThrough(spots: Spot[]): string {
     // Across a long gap a steep slope would swing the curve past both ends.
     const within = (y: number) =>
       Math.min(Math.max(from.y, to.y), Math.max(Math.min(from.y, to.y), y));
-    const leaving = at(from.x + third, within(from.y + third * slopes[index - 1]!));
+    const leaving = at(
+      from.x + third,
+      within(from.y + third * slopes[index - 1]!),
+    );
     const arriving = at(to.x - third, within(to.y - third * slopes[index]!));
     return `C${leaving} ${arriving} ${at(to.x, to.y)}`;
   });
