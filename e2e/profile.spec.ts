@@ -109,8 +109,9 @@ for (const locale of LOCALES) {
     const phone = await phoneOf(member, {locale});
     await phone.openTab('Profile');
     await phone.row('target:weight.title').click();
+    await phone.button('target:weight.weighIn').click();
     await phone
-      .field('target:weight.today')
+      .field('setup:fields.weightKg')
       .fill(locale === 'ar' ? '٥٩٫٥' : '59,5');
     await phone.button('save').click();
     await expect(phone.text('setup:care.underweight')).toBeVisible();

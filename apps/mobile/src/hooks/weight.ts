@@ -3,7 +3,6 @@ import {
   bodyUnitsIn,
   checkInOn,
   ENERGY_WINDOW_DAYS,
-  fastOn,
   feetAndInches,
   fromKg,
   mayOfferLess,
@@ -15,7 +14,8 @@ import {
 } from '@wellness/core';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDayLogs, useDiary, useMonthsRead, useRecords} from './diary';
+import {useDayLogs, useDiary, useMonthsRead} from './diary';
+import {useWasFasted} from './fasting';
 import {phoneRegion} from './language';
 import {useProfileVersions} from './profile';
 
@@ -71,9 +71,9 @@ export function useMayOfferLess(day: Day): boolean {
 export function useCheckIn(today: Day) {
   const logs = useDayLogs(addDays(today, -ENERGY_WINDOW_DAYS), today);
   const versions = useProfileVersions();
-  const fasts = useRecords('fasting');
-  return useMemo(() => {
-    const isFasted = (day: Day) => fastOn(fasts, day) !== undefined;
-    return logs && checkInOn({today, logs, versions, isFasted});
-  }, [today, logs, versions, fasts]);
+  const isFasted = useWasFasted();
+  return useMemo(
+    () => logs && checkInOn({today, logs, versions, isFasted}),
+    [today, logs, versions, isFasted],
+  );
 }

@@ -34,7 +34,10 @@ const SLIP_SHARE = 0.03;
 const LEAST_BELIEVABLE_SHARE = 0.75;
 const RANGE_SDS = 1.65;
 
-export interface EnergyEvidence extends Record<keyof typeof ENERGY_NEEDS, number> {
+export interface EnergyEvidence extends Record<
+  keyof typeof ENERGY_NEEDS,
+  number
+> {
   /** The first thing that stands between the diary and an estimate. */
   missing:
     | keyof typeof ENERGY_NEEDS

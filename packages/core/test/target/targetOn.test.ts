@@ -1,8 +1,18 @@
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
 import {
-  adviceNeeded, backToMaintaining, checkChange, confirmedAdvice, dailyCalorieTarget, formulaParts,
-  lossConcerns, macroTargetsOn, monthlyChangeKg, targetLines, targetOn, withOutdatedCleared,
+  adviceNeeded,
+  backToMaintaining,
+  checkChange,
+  confirmedAdvice,
+  dailyCalorieTarget,
+  formulaParts,
+  lossConcerns,
+  macroTargetsOn,
+  monthlyChangeKg,
+  targetLines,
+  targetOn,
+  withOutdatedCleared,
 } from '../../src';
 import {anyBody, TODAY} from '../arbitraries';
 import {body, man, teenager, woman} from './people';
@@ -20,9 +30,13 @@ const anyChoices = fc
   )
   .map(([facts, choices]) => ({...facts, ...choices}));
 
-const maintenance = (facts, day = TODAY) => formulaParts(facts, day).maintenance;
+const maintenance = (facts, day = TODAY) =>
+  formulaParts(facts, day).maintenance;
 const advised = facts => ({...facts, ...confirmedAdvice(facts, TODAY)});
-const edited = (facts, changes) => ({...facts, ...withOutdatedCleared(facts, changes, TODAY)});
+const edited = (facts, changes) => ({
+  ...facts,
+  ...withOutdatedCleared(facts, changes, TODAY),
+});
 
 describe('the target on a day', () => {
   test.each([
@@ -41,26 +55,46 @@ describe('the target on a day', () => {
 
   test('is the formula for anyone who has chosen nothing and needs no advice', () => {
     fc.assert(
-      fc.property(anyBody, facts => targetOn(advised(facts), TODAY) === dailyCalorieTarget(facts, TODAY)),
+      fc.property(
+        anyBody,
+        facts =>
+          targetOn(advised(facts), TODAY) === dailyCalorieTarget(facts, TODAY),
+      ),
     );
   });
 
   test('keeps the floor, and maintenance for the unadvised, whatever was chosen', () => {
     fc.assert(
       fc.property(anyChoices, facts => {
-        const least = lossConcerns(facts, TODAY).length > 0 ? maintenance(facts) : 0;
-        expect(targetOn(facts, TODAY)).toBeGreaterThanOrEqual(Math.max(1200, least));
-        expect(targetLines(facts, TODAY).every(({kcal}) => Number.isInteger(kcal))).toBe(true);
+        const least =
+          lossConcerns(facts, TODAY).length > 0 ? maintenance(facts) : 0;
+        expect(targetOn(facts, TODAY)).toBeGreaterThanOrEqual(
+          Math.max(1200, least),
+        );
+        expect(
+          targetLines(facts, TODAY).every(({kcal}) => Number.isInteger(kcal)),
+        ).toBe(true);
       }),
       {numRuns: 2000},
     );
   });
 
   test('has a line for each choice', () => {
-    const linesOf = facts => targetLines(facts, TODAY).slice(2).map(({name, kcal}) => `${name} ${kcal}`);
-    expect(linesOf({...woman, gentleGoal: true, checkInKcal: 100})).toEqual(['goal -500', 'gentle 250', 'checkIn 100']);
+    const linesOf = facts =>
+      targetLines(facts, TODAY)
+        .slice(2)
+        .map(({name, kcal}) => `${name} ${kcal}`);
+    expect(linesOf({...woman, gentleGoal: true, checkInKcal: 100})).toEqual([
+      'goal -500',
+      'gentle 250',
+      'checkIn 100',
+    ]);
     expect(linesOf({...woman, ownKcal: 1254})).toEqual(['goal -500', 'own 0']);
-    expect(linesOf({...woman, checkInKcal: -100})).toEqual(['goal -500', 'checkIn -100', 'floor 46']);
+    expect(linesOf({...woman, checkInKcal: -100})).toEqual([
+      'goal -500',
+      'checkIn -100',
+      'floor 46',
+    ]);
     expect(linesOf(teenager)).toEqual(['goal -500', 'care 500']);
   });
 
@@ -80,18 +114,26 @@ describe('the target on a day', () => {
     const small = body('female', 60, 152, 55, 'sedentary', 'lose');
     const smallest = body('female', 70, 150, 45, 'sedentary', 'lose');
     expect(
-      [woman, {...woman, gentleGoal: true}, small, smallest].map(facts => monthlyChangeKg(facts, TODAY).toFixed(1)),
+      [woman, {...woman, gentleGoal: true}, small, smallest].map(facts =>
+        monthlyChangeKg(facts, TODAY).toFixed(1),
+      ),
     ).toEqual(['1.9', '1.0', '0.2', '0.0']);
   });
 });
 
 describe('the split', () => {
   test('of 2,759 kcal is 138, 345 and 92 g', () => {
-    expect(macroTargetsOn(man, TODAY)).toEqual({proteinG: 138, carbsG: 345, fatG: 92});
+    expect(macroTargetsOn(man, TODAY)).toEqual({
+      proteinG: 138,
+      carbsG: 345,
+      fatG: 92,
+    });
   });
 
   test('follows an own protein goal', () => {
-    expect(macroTargetsOn({...man, ownKcal: 2000, ownProteinG: 150}, TODAY)).toEqual({proteinG: 150, carbsG: 219, fatG: 58});
+    expect(
+      macroTargetsOn({...man, ownKcal: 2000, ownProteinG: 150}, TODAY),
+    ).toEqual({proteinG: 150, carbsG: 219, fatG: 58});
   });
 
   test('adds up to the target, with protein at 10–35% of it', () => {
@@ -99,7 +141,9 @@ describe('the split', () => {
       fc.property(anyChoices, facts => {
         const target = targetOn(facts, TODAY);
         const {proteinG, carbsG, fatG} = macroTargetsOn(facts, TODAY);
-        expect(Math.abs(4 * proteinG + 4 * carbsG + 9 * fatG - target)).toBeLessThan(9);
+        expect(
+          Math.abs(4 * proteinG + 4 * carbsG + 9 * fatG - target),
+        ).toBeLessThan(9);
         expect(400 * proteinG).toBeGreaterThanOrEqual(10 * target);
         expect(400 * proteinG).toBeLessThanOrEqual(35 * target);
       }),
@@ -122,7 +166,9 @@ describe('care about losing weight', () => {
       const facts = {...teenager, goal: 'maintain', ...aim};
       expect(adviceNeeded(facts, TODAY)).toBe('growing');
       expect(adviceNeeded(advised(facts), TODAY)).toBeNull();
-      expect(adviceNeeded({...facts, ...backToMaintaining(facts, TODAY)}, TODAY)).toBeNull();
+      expect(
+        adviceNeeded({...facts, ...backToMaintaining(facts, TODAY)}, TODAY),
+      ).toBeNull();
     },
   );
 
@@ -157,12 +203,20 @@ describe('care about losing weight', () => {
     expect(adviceNeeded(edited(stored, {}), TODAY)).toBe('underweight');
 
     const joinedAt18 = {...teenager, date: '2030-01-01'};
-    expect(targetOn(joinedAt18, '2029-12-31')).toBe(dailyCalorieTarget(joinedAt18, '2029-12-31'));
+    expect(targetOn(joinedAt18, '2029-12-31')).toBe(
+      dailyCalorieTarget(joinedAt18, '2029-12-31'),
+    );
   });
 });
 
 test('a new goal drops the cut and the goal weight that belonged to the old one', () => {
   const losing = {...woman, checkInKcal: -100, goalWeightKg: 70};
-  expect(withOutdatedCleared(losing, {goal: 'gain'}, TODAY)).toEqual({goal: 'gain', checkInKcal: null, goalWeightKg: null});
-  expect(withOutdatedCleared(losing, {cupMl: 330}, TODAY)).toEqual({cupMl: 330});
+  expect(withOutdatedCleared(losing, {goal: 'gain'}, TODAY)).toEqual({
+    goal: 'gain',
+    checkInKcal: null,
+    goalWeightKg: null,
+  });
+  expect(withOutdatedCleared(losing, {cupMl: 330}, TODAY)).toEqual({
+    cupMl: 330,
+  });
 });

@@ -1,6 +1,15 @@
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
-import {bodyUnitsIn, dailyCalorieTarget, feetAndInches, fromKg, roundTo, typedHeight, typedWeight, weightDoubt} from '../../src';
+import {
+  bodyUnitsIn,
+  dailyCalorieTarget,
+  feetAndInches,
+  fromKg,
+  roundTo,
+  typedHeight,
+  typedWeight,
+  weightDoubt,
+} from '../../src';
 import {TODAY} from '../arbitraries';
 import {man} from './people';
 
@@ -54,30 +63,54 @@ test('a man of 30, 5′10″ and 185 lb, moderate and maintaining, gets 2,798', 
 
 test('pounds, feet and inches read back as they were typed', () => {
   fc.assert(
-    fc.property(fc.integer({min: 670, max: 6610}), fc.integer({min: 4, max: 7}), fc.nat(23), (tenths, feet, halves) => {
-      const kg = read(typedWeight, {text: String(tenths / 10), unit: 'lb'});
-      expect(roundTo(fromKg(kg, 'lb'), 1)).toBe(tenths / 10);
-      const cm = read(typedHeight, {text: String(feet), inches: String(halves / 2), unit: 'ft'});
-      expect(feetAndInches(cm)).toEqual({feet, inches: halves / 2});
-    }),
+    fc.property(
+      fc.integer({min: 670, max: 6610}),
+      fc.integer({min: 4, max: 7}),
+      fc.nat(23),
+      (tenths, feet, halves) => {
+        const kg = read(typedWeight, {text: String(tenths / 10), unit: 'lb'});
+        expect(roundTo(fromKg(kg, 'lb'), 1)).toBe(tenths / 10);
+        const cm = read(typedHeight, {
+          text: String(feet),
+          inches: String(halves / 2),
+          unit: 'ft',
+        });
+        expect(feetAndInches(cm)).toEqual({feet, inches: halves / 2});
+      },
+    ),
   );
 });
 
 test('the region chooses the units', () => {
-  expect(['US', 'EG', 'GB'].map(region => bodyUnitsIn(region).weightUnit)).toEqual(['lb', 'kg', 'kg']);
+  expect(
+    ['US', 'EG', 'GB'].map(region => bodyUnitsIn(region).weightUnit),
+  ).toEqual(['lb', 'kg', 'kg']);
 });
 
 describe('a weight is queried', () => {
   const doubt = (weightKg, others = {}, unit: any = 'kg') =>
-    weightDoubt({date: TODAY, weightKg}, unit, 178, Object.entries<number>(others).map(([date, weightKg]) => ({date, weightKg})));
+    weightDoubt(
+      {date: TODAY, weightKg},
+      unit,
+      178,
+      Object.entries<number>(others).map(([date, weightKg]) => ({
+        date,
+        weightKg,
+      })),
+    );
 
   test('when it looks like the other unit', () => {
     expect(doubt(185)!.meant).toEqual({weightKg: 83.915, weightUnit: 'lb'});
-    expect(doubt(36.287, {}, 'lb')!.meant).toEqual({weightKg: 80, weightUnit: 'kg'});
+    expect(doubt(36.287, {}, 'lb')!.meant).toEqual({
+      weightKg: 80,
+      weightUnit: 'kg',
+    });
   });
 
   test('when it jumps from the last', () => {
-    expect(doubt(58, {'2027-02-03': 85})).toEqual({nearest: {date: '2027-02-03', weightKg: 85}});
+    expect(doubt(58, {'2027-02-03': 85})).toEqual({
+      nearest: {date: '2027-02-03', weightKg: 85},
+    });
     expect(doubt(58, {'2025-02-03': 85})).not.toBeNull();
   });
 

@@ -76,7 +76,10 @@ export const unitsOf = ({heightCm, weightKg}: Typed): BodyUnits => ({
 const resolver = zodResolver(profileFormSchema);
 
 export function useProfileForm(defaultValues: TypedProfile) {
-  return useForm<Typed, unknown, z.output<typeof profileFormSchema>>({resolver, defaultValues});
+  return useForm<Typed, unknown, z.output<typeof profileFormSchema>>({
+    resolver,
+    defaultValues,
+  });
 }
 
 export interface SectionProps {
