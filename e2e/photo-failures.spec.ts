@@ -13,8 +13,10 @@ import {
 } from './support/meals';
 import {expect} from './support/test';
 
-const refusal = (code: string) => (route: Route) =>
-  route.fulfill({status: 503, json: {error: {code, message: ''}}});
+const refusal =
+  (code: string, headers = {}) =>
+  (route: Route) =>
+    route.fulfill({status: 503, headers, json: {error: {code, message: ''}}});
 
 for (const locale of LOCALES) {
   test(`a photo without food leads to Manual (${locale})`, async ({
@@ -106,12 +108,7 @@ test('Cancel stops the upload, and a photo chosen offline waits for a retry', as
   newDiner,
 }) => {
   const {phone} = await newDiner();
-  const uploads = await standInAnalyser(
-    phone,
-    () => {},
-    route => route.abort('internetdisconnected'),
-    estimateOf('en'),
-  );
+  const uploads = await standInAnalyser(phone, () => {}, estimateOf('en'));
   await beginMeal(phone, 'photo');
   await pickFromGallery(phone);
   await expect.poll(() => uploads.length).toBe(1);
@@ -126,4 +123,25 @@ test('Cancel stops the upload, and a photo chosen offline waits for a retry', as
   await phone.setOffline(false);
   await phone.button('meals:ways.retry').click();
   await expectFigures(phone, {kcal: 560});
+});
+
+test('a busy server is tried again after the pause that it asks for, but only inside the 20 s', async ({
+  newDiner,
+}) => {
+  const {phone} = await newDiner();
+  const busy = (seconds: string) =>
+    refusal('analyser_busy', {'Retry-After': seconds});
+  const uploads = await standInAnalyser(
+    phone,
+    busy('19'),
+    busy('1'),
+    estimateOf('en'),
+  );
+  await sendPhoto(phone);
+  await expect(phone.text('meals:failures.analyser_busy.title')).toBeVisible();
+  const began = Date.now();
+  await phone.button('meals:ways.retry').click();
+  await expectFigures(phone, {kcal: 560});
+  expect(uploads).toHaveLength(3);
+  expect(Date.now() - began).toBeGreaterThan(1000);
 });

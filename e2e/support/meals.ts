@@ -1,45 +1,59 @@
 import type {Request, Route} from '@playwright/test';
-import {nutrientsFor, sum, totalNutrients, type Locale} from '@wellness/core';
+import {
+  amountWords,
+  GRAMS,
+  nutrientsFor,
+  sum,
+  totalNutrients,
+  unitName,
+  type Locale,
+} from '@wellness/core';
 import {drawPizza} from './mealsPictures';
 import type {Phone} from './Phone';
 import {expect, test as base} from './test';
 
 const FOODS = {
-  koshari: ['Koshari', 'كشري', 160, 350],
-  mujaddara: ['Mujaddara', 'مجدّرة', 140, 300],
-  lentils: ['Rice with lentils', 'أرز بالعدس', 130, 320],
-  salad: ['Green salad', 'سلطة خضراء', 20, 100],
-  bread: ['Baladi bread', 'عيش بلدي', 250, 90],
+  koshari: ['Koshari', 'كشري', 160, 350, 'plate'],
+  mujaddara: ['Mujaddara', 'مجدّرة', 140, 300, 'plate'],
+  lentils: ['Rice with lentils', 'أرز بالعدس', 130, 320, 'plate'],
+  salad: ['Green salad', 'سلطة خضراء', 20, 100, 'bowl'],
+  bread: ['Baladi bread', 'عيش بلدي', 250, 90, 'loaf'],
+  laban: ['Laban', 'لبن رائب', 40, 250, 'glass'],
 } as const;
 type FoodId = keyof typeof FOODS;
 
 export const foodName = (id: FoodId, locale: Locale) =>
   FOODS[id][locale === 'ar' ? 1 : 0];
 
-/** A stand-in's estimate. Koshari comes to 560 kcal. */
+/** A stand-in's estimate. Koshari comes to 560 kcal, and `main` says more about the first food. */
 export function estimateOf(
   locale: Locale,
   ids: FoodId[] = ['koshari'],
-  unsure = false,
+  main: object = {},
 ) {
-  const weigh = (id: FoodId) => ({
+  const weigh = (id: FoodId, place = 0) => ({
     id,
     name: foodName(id, locale),
     fdcId: null,
     per100g: {kcal: FOODS[id][2], proteinG: 5, carbsG: 27, fatG: 3.4},
-    portions: [{name: locale === 'ar' ? 'طبق' : 'plate', grams: 400}],
+    portions: [{unit: FOODS[id][4], name: '', grams: FOODS[id][3]}],
     grams: FOODS[id][3],
+    at: {x: 0.25 + place / 5, y: 0.5},
   });
-  const items = ids.map(weigh);
+  const [first, ...sides] = ids.map(weigh);
+  const alternatives = [weigh('mujaddara'), weigh('lentils')];
+  const items = [{...first, alternatives, ...main}, ...sides];
+  const total = totalNutrients(
+    items.map(item => nutrientsFor(item.per100g, item.grams)),
+  );
   return {
-    name: items[0].name,
-    ...totalNutrients(
-      items.map(item => nutrientsFor(item.per100g, item.grams)),
-    ),
+    name: first.name,
+    ...total,
+    kcalLow: 0.75 * total.kcal,
+    kcalHigh: 1.25 * total.kcal,
     grams: sum(items.map(item => item.grams)),
     items,
-    alternatives: [weigh('mujaddara'), weigh('lentils')],
-    unsure,
+    maybe: [weigh('laban', 3)],
   };
 }
 
@@ -80,9 +94,21 @@ export async function sendPhoto(phone: Phone, file?: Buffer) {
   await pickFromGallery(phone, file);
 }
 
+export const chooseUnit = (phone: Phone, unit: string) =>
+  phone.page
+    .getByRole('radio', {name: unitName(unit, phone.locale), exact: true})
+    .click();
+
+export const amountIn = ({locale}: Phone, count: number, unit: string) =>
+  amountWords({count, unit}, locale, locale === 'ar' ? 'arabic' : 'latin');
+
 export async function fillMeal(phone: Phone, typed: Record<string, string>) {
   for (const [field, text] of Object.entries(typed)) {
-    await phone.id(`meal-${field}`).fill(text);
+    const input = phone.id(`meal-${field}`);
+    await phone.id('meal-name').waitFor();
+    if (field === 'grams' && !(await input.isVisible()))
+      await chooseUnit(phone, GRAMS);
+    await input.fill(text);
   }
 }
 

@@ -1,8 +1,9 @@
 import {
-  estimateReplySchema,
+  analysisReplySchema,
   type Disclosure,
   type Locale,
 } from '@wellness/core';
+import {isAxiosError} from 'axios';
 import {http} from './http';
 
 export async function fetchDisclosure(locale: Locale) {
@@ -26,5 +27,14 @@ export async function uploadForAnalysis(
     timeout: 0,
     signal,
   });
-  return estimateReplySchema.parse(data);
+  return analysisReplySchema.parse(data);
+}
+
+/** How long a busy server asks to be left before the photo is sent again. Null for any other failure. */
+export function pauseAskedMs(error: unknown): number | null {
+  const reply = isAxiosError(error) ? error.response : undefined;
+  const seconds = Number(reply?.headers['retry-after']);
+  return reply?.status === 503 && seconds >= 0
+    ? 1000 * Math.max(1, seconds)
+    : null;
 }

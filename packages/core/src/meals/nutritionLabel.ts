@@ -1,6 +1,8 @@
 import {PER_100G_RANGES, type Nutrients} from '../foods';
 import {numberWithin, roundTo, typedNumber, type Range} from '../numbers';
 import {MEAL_RANGES} from '../records/meals';
+import {manualItem, type PlateItem} from './plateItem';
+import {typedAmount, type TypedAmount} from './typedAmount';
 
 export const LABEL_BASES = ['100g', 'serving'] as const;
 export const ENERGY_UNITS = ['kcal', 'kJ'] as const;
@@ -84,4 +86,23 @@ export function checkLabel(typed: TypedLabel): CheckedLabel {
   };
   const sound = Object.keys(problems).length === 0;
   return {label: sound ? {per100g, servingGrams} : null, problems};
+}
+
+/** What a label says so far. Until an amount is chosen, it is one serving, or else 100 g. */
+export function labelItem(
+  name: string,
+  typed: TypedLabel,
+  chosen?: TypedAmount,
+): PlateItem {
+  const grams = typedNumber(numberWithin(MEAL_RANGES.grams)).safeParse(
+    typed.servingGrams,
+  ).data;
+  const portions = grams ? [{unit: 'serving', grams}] : [];
+  const amount = typedAmount({portions}, chosen);
+  return {
+    ...manualItem(name),
+    per100g: checkLabel(typed).label?.per100g ?? null,
+    portions,
+    amount: chosen?.unit === amount.unit ? {...chosen, ...amount} : amount,
+  };
 }

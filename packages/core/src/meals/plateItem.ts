@@ -1,39 +1,140 @@
 import {z} from 'zod';
-import {nutrientsFor, type Food, type Nutrients} from '../foods';
+import {
+  GRAMS,
+  nutrientsFor,
+  type Cooking,
+  type Food,
+  type Nutrients,
+  type UnitWeight,
+} from '../foods';
 import {plainDigits, roundTo, typedNumber} from '../numbers';
 import {servingSchema, type Serving} from '../records/meals';
+import {amountOf} from './picked';
+import {foodBehind, unexplained, type Nutrient} from './remembered';
+import {
+  amountProblem,
+  amountWeighing,
+  inGrams,
+  weightOf,
+  type TypedAmount,
+} from './typedAmount';
 
-const NUTRIENTS = ['kcal', 'proteinG', 'carbsG', 'fatG'] as const;
-const NO_NUTRIENTS: Nutrients = {kcal: 0, proteinG: 0, carbsG: 0, fatG: 0};
-
-export const USUAL_COUNTS = [0.25, 0.5, 1, 1.5, 2];
-
-export type ItemField = 'name' | 'grams' | keyof Nutrients;
-/** Writes a number as the reader would type it. */
-export type ShowNumber = (value: number) => string;
-
-/** A household portion or, without a name, the amount that was pictured or logged. */
-interface Measure {
-  name?: string;
-  grams: number;
-}
+export type Figure = Nutrient | 'grams';
+type OwnFigures = Partial<Record<Figure, string | number>>;
 
 /** One food while it is being edited. */
-export interface PlateItem extends Pick<Serving, 'source' | 'fdcId'> {
-  /** What the fields show, which is exactly what is saved. */
-  typed: Record<ItemField, string>;
-  /** The figures that follow the weight. */
-  per100g: Partial<Nutrients>;
-  /** Empty when the weight is only a note, which rescales nothing. */
-  measures: Measure[];
-  measureIndex: number;
-  /** True while every figure is still the catalogue's. */
-  fromCatalogue: boolean;
+export interface PlateItem
+  extends
+    Pick<Serving, 'name' | 'source' | 'fdcId'>,
+    Pick<Food, 'approximates'> {
+  foodId: string | null;
+  cooking: Cooking | null;
+  /** Null for a meal entered by hand, which is counted in servings and whose weight is only a note. */
+  per100g: Nutrients | null;
+  portions: readonly UnitWeight[];
+  amount: TypedAmount;
+  /** The user's own figures, which stand in place of the food's. */
+  own: OwnFigures;
+  /** The weight that they were given for. */
+  ownGrams: number;
+}
+
+const servings = (count: number) => ({count, unit: 'serving', unitGrams: 100});
+
+export function manualItem(name = ''): PlateItem {
+  return {
+    name,
+    source: 'manual',
+    fdcId: null,
+    foodId: null,
+    cooking: null,
+    per100g: null,
+    portions: [],
+    amount: servings(1),
+    own: {},
+    ownGrams: 100,
+  };
+}
+
+/** This meal's eggs keep their size when the user looks at another unit and comes back. */
+function sizedBy(
+  {unit, unitGrams: grams}: TypedAmount,
+  portions: readonly UnitWeight[],
+) {
+  if (unit === GRAMS) return portions;
+  return portions.some(portion => portion.unit === unit)
+    ? portions.map(portion => (portion.unit === unit ? {unit, grams} : portion))
+    : [{unit, grams}, ...portions];
+}
+
+/** A meal as it was saved. */
+export function servingItem(serving: Serving): PlateItem {
+  const {name, source, fdcId, grams, kcal, proteinG, carbsG, fatG} = serving;
+  const item = {...manualItem(name), source, fdcId};
+  const chosen = amountOf(serving);
+  const food = foodBehind(serving);
+  if (!food || !grams) {
+    return {
+      ...item,
+      amount: {...servings(1), ...(chosen?.unit !== GRAMS && chosen)},
+      own: {kcal, proteinG, carbsG, fatG, grams: grams ?? ''},
+    };
+  }
+  const amount =
+    chosen && chosen.unit !== GRAMS
+      ? {...chosen, unitGrams: grams / chosen.count}
+      : inGrams(grams);
+  return {
+    ...item,
+    foodId: serving.foodId || null,
+    cooking: serving.cooking ?? null,
+    per100g: food.per100g,
+    portions: sizedBy(amount, []),
+    amount,
+    own: Object.fromEntries(food.typed.map(each => [each, serving[each]])),
+    ownGrams: grams,
+  };
+}
+
+/** A saved meal gains its food's other units. One that forgot its food takes this one, if it explains the figures. */
+export function withFoodKnown(item: PlateItem, food: Food): PlateItem {
+  if (!item.per100g) return item;
+  const {id, per100g, approximates} = food;
+  const more = food.portions.filter(
+    ({unit}) => !item.portions.some(portion => portion.unit === unit),
+  );
+  const known = {...item, approximates, portions: [...item.portions, ...more]};
+  if (item.foodId) return known;
+  const grams = weightOf(item.amount);
+  const figures = nutrientsFor(item.per100g, grams);
+  return figures.kcal === nutrientsFor(per100g, grams).kcal &&
+    unexplained(figures, per100g, grams).length === 0
+    ? {...known, foodId: id, per100g}
+    : item;
+}
+
+/** What the fields show, which is exactly what is saved. */
+export function shownFigures(
+  {per100g, amount, own}: PlateItem,
+  show: (value: number) => string,
+): Record<Figure, string> {
+  const grams = weightOf(amount);
+  const figures: OwnFigures = {
+    ...(per100g && {...nutrientsFor(per100g, grams), grams}),
+    ...own,
+  };
+  const text = (figure: Figure, value = figures[figure] ?? '') =>
+    typeof value === 'number' ? show(roundTo(value, 2)) : value;
+  return {
+    kcal: text('kcal'),
+    proteinG: text('proteinG'),
+    carbsG: text('carbsG'),
+    fatG: text('fatG'),
+    grams: text('grams'),
+  };
 }
 
 const rules = servingSchema.shape;
-const typedGrams = typedNumber(rules.grams.unwrap().unwrap());
-const typedFigure = typedNumber(z.number().nonnegative());
 const unweighedForm = z.object({
   name: rules.name,
   kcal: typedNumber(rules.kcal),
@@ -41,134 +142,82 @@ const unweighedForm = z.object({
   carbsG: typedNumber(rules.carbsG, 0),
   fatG: typedNumber(rules.fatG, 0),
 });
+const typedGrams = typedNumber(rules.grams.unwrap().unwrap());
 const weighedForm = unweighedForm.extend({grams: typedGrams});
+
+export const itemGrams = (item: PlateItem) =>
+  typedGrams.safeParse(shownFigures(item, String).grams).data;
 
 export interface CheckedItem {
   serving: Serving | null;
   /** A rule's code for each field that breaks one. */
-  problems: Partial<Record<ItemField, string>>;
+  problems: Partial<Record<Figure | 'name', string>>;
+}
+
+function whatToRemember({foodId, per100g, cooking, ...item}: PlateItem) {
+  const {count, unit} = item.amount;
+  const amount = {count, unit};
+  if (!per100g) return count === 1 ? {} : {amount};
+  const unitGrams = rules.unitGrams.safeParse(weightOf(item.amount) / count);
+  return {foodId, per100g, cooking, amount, unitGrams: unitGrams.data};
 }
 
 export function checkItem(item: PlateItem): CheckedItem {
-  const {typed, source, fdcId} = item;
-  const weighed = item.measures.length > 0 || plainDigits(typed.grams).trim();
-  const {data, error} = (weighed ? weighedForm : unweighedForm).safeParse(
-    typed,
+  const {name, source, fdcId} = item;
+  const typed = {name, ...shownFigures(item, String)};
+  const form = plainDigits(typed.grams).trim() ? weighedForm : unweighedForm;
+  const {data, error} = form.safeParse(typed);
+  const problems = Object.fromEntries(
+    error?.issues.map(({path, message}) => [String(path[0]), message]) ?? [],
   );
-  return {
-    serving: data ? {grams: null, ...data, source, fdcId} : null,
-    problems: Object.fromEntries(
-      error?.issues.map(({path, message}) => [String(path[0]), message]) ?? [],
-    ),
-  };
+  if (!data || amountProblem(item.amount)) return {serving: null, problems};
+  const eaten = {grams: null, ...data, source, fdcId};
+  return {serving: {...eaten, ...whatToRemember(item)}, problems};
 }
 
-const weightOf = ({typed}: PlateItem) => typedGrams.safeParse(typed.grams).data;
-
-function rescaled(item: PlateItem, show: ShowNumber): PlateItem {
-  const grams = weightOf(item);
-  if (grams === undefined) return item;
-  const figures = nutrientsFor({...NO_NUTRIENTS, ...item.per100g}, grams);
-  const typed = {...item.typed};
-  for (const nutrient of NUTRIENTS) {
-    if (nutrient in item.per100g) typed[nutrient] = show(figures[nutrient]);
-  }
-  return {...item, typed};
-}
-
-/** From now on the typed figure is the one that scales. With no weight to go by, it stays as typed. */
-function corrected(item: PlateItem, nutrient: keyof Nutrients): PlateItem {
-  const {[nutrient]: _replaced, ...others} = item.per100g;
-  const figure = typedFigure.safeParse(item.typed[nutrient]).data;
-  const grams = item.measures.length > 0 && weightOf(item);
-  const per100g =
-    figure !== undefined && grams
-      ? {...others, [nutrient]: (100 * figure) / grams}
-      : others;
-  return {...item, per100g, fromCatalogue: false};
-}
-
-export function withTyped(
+export function withFigure(
   item: PlateItem,
-  field: ItemField,
+  figure: Figure,
   text: string,
-  show: ShowNumber,
 ): PlateItem {
-  const next = {...item, typed: {...item.typed, [field]: text}};
-  if (field === 'name') return next;
-  return field === 'grams' ? rescaled(next, show) : corrected(next, field);
+  const own = {...item.own, [figure]: text};
+  return {...item, own, ownGrams: weightOf(item.amount)};
 }
 
-/** How many of the chosen measure the weight makes. Zero while there is no weight. */
-export function measureCount(item: PlateItem): number {
-  const measure = item.measures[item.measureIndex];
-  return measure ? roundTo((weightOf(item) ?? 0) / measure.grams, 2) : 0;
-}
+const typedFigure = typedNumber(z.number().nonnegative());
 
-export function withCount(
-  item: PlateItem,
-  count: number,
-  show: ShowNumber,
-): PlateItem {
-  const measure = item.measures[item.measureIndex];
-  return measure
-    ? withTyped(item, 'grams', show(count * measure.grams), show)
-    : item;
-}
-
-/** Two slices become two loaves, but 137 g becomes one loaf. */
-export function withMeasure(
-  item: PlateItem,
-  measureIndex: number,
-  show: ShowNumber,
-): PlateItem {
-  const count = measureCount(item);
-  return withCount(
-    {...item, measureIndex},
-    USUAL_COUNTS.includes(count) ? count : 1,
-    show,
+function mapOwn(
+  own: OwnFigures,
+  change: (value: number, figure: string) => number,
+): OwnFigures {
+  return Object.fromEntries(
+    Object.entries(own).map(([figure, given]) => {
+      const value =
+        typeof given === 'number' ? given : typedFigure.safeParse(given).data;
+      return [figure, value === undefined ? given : change(value, figure)];
+    }),
   );
 }
 
-export function manualItem(name = ''): PlateItem {
-  return {
-    typed: {name, grams: '', kcal: '', proteinG: '', carbsG: '', fatG: ''},
-    source: 'manual',
-    fdcId: null,
-    per100g: {},
-    measures: [],
-    measureIndex: 0,
-    fromCatalogue: false,
-  };
+/** A food's typed figures stay as typed. More servings of a hand entry can only mean more of its figures. */
+export function withAmount(item: PlateItem, amount: TypedAmount): PlateItem {
+  const times = amount.count / item.amount.count;
+  return item.per100g
+    ? {...item, amount, portions: sizedBy(amount, item.portions)}
+    : {...item, amount, own: mapOwn(item.own, value => value * times)};
 }
 
-/** Starts at the usual serving or, for a food that a photo weighed, at that weight. */
-export function foodItem(
-  food: Omit<Food, 'id'> & {grams?: number},
-  show: ShowNumber,
-): PlateItem {
-  const {name, fdcId, per100g, portions, grams} = food;
-  const weight = grams ?? portions[0]?.grams ?? 100;
-  const first = portions.find(portion => portion.grams === weight) ?? {
-    grams: weight,
-  };
-  const item: PlateItem = {
-    ...manualItem(name),
-    source: grams ? 'photo' : 'search',
-    fdcId,
-    per100g,
-    measures: [first, ...portions.filter(portion => portion !== first)],
-    fromCatalogue: true,
-  };
-  return withCount(item, 1, show);
-}
+export const withWeight = (item: PlateItem, grams: number) =>
+  withAmount(item, amountWeighing(item, grams));
 
-export function servingItem(serving: Serving, show: ShowNumber): PlateItem {
-  const {name, source, fdcId, grams} = serving;
-  let item = {...manualItem(name), source, fdcId};
-  if (grams) item = withCount({...item, measures: [{grams}]}, 1, show);
-  for (const nutrient of NUTRIENTS) {
-    item = withTyped(item, nutrient, show(serving[nutrient]), show);
-  }
-  return item;
+/** The typed figures brought to the present amount, to be offered. Null while there is nothing to offer. */
+export function withOwnScaled(item: PlateItem): PlateItem | null {
+  const grams = weightOf(item.amount);
+  if (!item.per100g || grams === item.ownGrams) return null;
+  const own = mapOwn(item.own, (value, figure) =>
+    roundTo((value * grams) / item.ownGrams, figure === 'kcal' ? 0 : 1),
+  );
+  return Object.values(own).some(value => typeof value === 'number' && value)
+    ? {...item, own, ownGrams: grams}
+    : null;
 }

@@ -1,223 +1,261 @@
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
 import {
+  amountProblem,
+  amountWeighing,
   checkItem,
-  estimatedPlate,
-  estimateReplySchema,
-  foodItem,
-  formatNumber,
+  cookingOffer,
+  keptIfUnchanged,
   manualItem,
-  measureCount,
-  nutrientsFor,
+  nearestIn,
   servingItem,
   servingSchema,
-  withCount,
-  withFoodSwapped,
-  withMeasure,
-  withTyped,
+  shownFigures,
+  weightOf,
+  withCooking,
+  withFoodKnown,
+  withOwnScaled,
 } from '../../src';
+import {
+  catalogue,
+  egg,
+  food,
+  itemOf,
+  saved,
+  step,
+  typeGrams,
+  typeIn,
+} from './plateFixtures';
 
-const show = (value: number) =>
-  formatNumber(value, 'arabic', {decimals: 2, grouped: false});
-const saved = item => checkItem(item).serving;
-const typeIn = (item, typed: Record<string, string>) =>
-  Object.entries(typed).reduce(
-    (edited, [field, text]) => withTyped(edited, field as any, text, show),
-    item,
+const juice = food('juice', 47, {glass: 250});
+const threeEggs = saved(step(step(itemOf(egg), 1), 1));
+const reopened = item => servingItem(saved(item));
+const asFirstRelease = serving => {
+  const {foodId, per100g, amount, unitGrams, cooking, ...kept} = serving;
+  return kept;
+};
+
+describe('a saved meal', () => {
+  test('of three eggs reopens as three eggs, and + makes four', () => {
+    const item = servingItem(threeEggs);
+    expect(item.amount).toMatchObject({count: 3, unit: 'egg'});
+    expect(saved(step(item, 1))).toMatchObject({
+      foodId: 'egg',
+      amount: {count: 4, unit: 'egg'},
+      grams: 200,
+      kcal: 286,
+    });
+  });
+
+  test.each(['5', '1'])(
+    'of %s g scales from its food, not from its rounded figures',
+    grams => {
+      const sip = saved(typeGrams(itemOf(juice), grams));
+      expect(saved(typeGrams(servingItem(sip), '250')).kcal).toBe(118);
+      const found = withFoodKnown(servingItem(asFirstRelease(sip)), juice);
+      expect(saved(typeGrams(found, '250')).kcal).toBe(118);
+    },
   );
 
-const toast = {
-  name: 'Toast',
-  fdcId: 1,
-  per100g: {kcal: 260, proteinG: 9, carbsG: 49, fatG: 3},
-  portions: [
-    {name: 'slice', grams: 30},
-    {name: 'loaf', grams: 500},
-  ],
-};
-const slice = foodItem(toast, show);
-const weight = fc.integer({min: 1, max: 1000});
-
-describe('an amount', () => {
-  test('two slices of 30 g at 260 kcal are 60 g and 156 kcal', () => {
-    expect(saved(withCount(slice, 2, show))).toMatchObject({
-      grams: 60,
-      kcal: 156,
-      source: 'search',
-      fdcId: 1,
+  test('from the first release keeps its own figures when the catalogue’s differ', () => {
+    const old = {...asFirstRelease(threeEggs), kcal: 300};
+    const item = withFoodKnown(servingItem(old), egg);
+    expect(saved(typeGrams(item, '75'))).toMatchObject({
+      kcal: 150,
+      foodId: null,
     });
   });
 
-  test('another measure keeps a usual count, and starts at one after any other', () => {
-    expect(
-      saved(withMeasure(withCount(slice, 0.5, show), 1, show))?.grams,
-    ).toBe(250);
-    expect(
-      saved(withMeasure(typeIn(slice, {grams: '137'}), 1, show))?.grams,
-    ).toBe(500);
-  });
-
-  test('figures depend on the last weight alone, whatever was typed on the way', () => {
-    const onTheWay = fc.array(fc.oneof(fc.string(), weight.map(String)));
-    fc.assert(
-      fc.property(onTheWay, weight, (texts, grams) => {
-        const item = [...texts, String(grams)].reduce(
-          (edited, text) => typeIn(edited, {grams: text}),
-          slice,
-        );
-        expect(saved(item)).toMatchObject(nutrientsFor(toast.per100g, grams));
-      }),
-    );
-  });
-
-  test('a food cannot be saved with its weight rubbed out', () => {
-    expect(checkItem(typeIn(slice, {grams: ''}))).toEqual({
-      serving: null,
-      problems: {grams: 'required'},
+  test('whose weight a first-release phone doubled is no longer three eggs', () => {
+    const doubled = {
+      grams: 300,
+      kcal: 430,
+      proteinG: 2.4,
+      carbsG: 30.6,
+      fatG: 1,
+    };
+    const item = servingItem({...threeEggs, ...doubled});
+    expect(saved(item)).toMatchObject({
+      ...doubled,
+      amount: {count: 300, unit: 'g'},
     });
+    expect(saved(typeGrams(item, '150')).kcal).toBe(215);
   });
-});
 
-describe('a correction', () => {
-  test('is saved as typed, and is the figure that scales afterwards', () => {
+  test('whose calories a first-release phone corrected keeps the correction', () => {
+    const item = servingItem({...threeEggs, kcal: 280});
+    expect(saved(item).kcal).toBe(280);
+    expect(saved(step(item, 1)).kcal).toBe(280);
+  });
+
+  const figure = (max: number) => fc.double({min: 0, max, noNaN: true});
+  const figures = (kcal: number, macro: number) => ({
+    kcal: figure(kcal),
+    proteinG: figure(macro),
+    carbsG: figure(macro),
+    fatG: figure(macro),
+  });
+  const weight = fc.double({min: 0.1, max: 5000, noNaN: true});
+  const always = {
+    ...figures(5000, 500),
+    name: fc.constant('Soup'),
+    source: fc.constantFrom('photo', 'search', 'manual'),
+    fdcId: fc.constant(null),
+    grams: fc.option(weight),
+  };
+  const anyMeal = fc.record(
+    {
+      ...always,
+      foodId: fc.constant('egg'),
+      per100g: fc.record(figures(950, 101)),
+      amount: fc.record({count: weight, unit: fc.constantFrom('g', 'egg')}),
+      unitGrams: weight,
+    },
+    {requiredKeys: Object.keys(always) as any},
+  );
+
+  test('that is only renamed keeps every other field exactly, whatever it held', () => {
     fc.assert(
-      fc.property(fc.integer({min: 0, max: 2500}), kcal => {
-        const item = typeIn(slice, {kcal: String(kcal)});
-        expect(saved(item)).toEqual({...saved(slice), kcal});
-        expect(saved(withCount(item, 2, show))).toMatchObject({
-          kcal: 2 * kcal,
-          proteinG: 5.4,
+      fc.property(anyMeal, (meal: any) => {
+        const opened = withFoodKnown(servingItem(meal), egg);
+        const renamed = saved({...opened, name: 'Stew'});
+        expect(keptIfUnchanged(meal, opened, renamed)).toStrictEqual({
+          ...meal,
+          name: 'Stew',
         });
-        expect(item.fromCatalogue).toBe(false);
       }),
     );
   });
 
-  test('typed while there is no weight stays when one is entered', () => {
-    const item = typeIn(slice, {grams: '', kcal: '500'});
-    expect(saved(typeIn(item, {grams: '200'}))).toMatchObject({
-      kcal: 500,
-      proteinG: 18,
-    });
+  test('reopens showing what was saved, after any edits', () => {
+    const text = fc.oneof(fc.string(), fc.nat(600).map(String));
+    const edit = fc.oneof(
+      fc.constantFrom<1 | -1>(1, -1).map(way => item => step(item, way)),
+      text.map(
+        typed => item =>
+          item.per100g ? typeGrams(item, typed) : typeIn(item, {grams: typed}),
+      ),
+      text.map(kcal => item => typeIn(item, {kcal})),
+      text.map(fatG => item => typeIn(item, {fatG})),
+    );
+    const start = fc.constantFrom(
+      itemOf(egg),
+      typeIn(manualItem('Pie'), {kcal: '301'}),
+    );
+    fc.assert(
+      fc.property(start, fc.array(edit, {maxLength: 6}), (first, edits) => {
+        const item = edits.reduce((now, next) => next(now), first);
+        const {serving, problems} = checkItem(item);
+        if (!serving) {
+          expect(
+            Object.values(problems)[0] ?? amountProblem(item.amount),
+          ).toBeDefined();
+          return;
+        }
+        const {kcal, fatG, grams, amount} = servingSchema.parse(serving);
+        const again = saved(servingItem(serving));
+        expect([again.kcal, again.fatG, again.grams, again.amount]).toEqual([
+          kcal,
+          fatG,
+          grams,
+          amount,
+        ]);
+      }),
+    );
   });
 });
 
-describe('Manual', () => {
-  test('needs a name and calories only', () => {
-    expect(checkItem(manualItem()).problems).toEqual({
-      name: 'required',
-      kcal: 'required',
+describe('what the user typed', () => {
+  test('stays when the weight is typed after it, and scaling it is only offered', () => {
+    const item = typeGrams(typeIn(itemOf(juice), {kcal: '٦٠٠'}), '300');
+    expect(saved(item)).toMatchObject({kcal: 600, grams: 300, carbsG: 30.5});
+    expect(shownFigures(item, String).kcal).toBe('٦٠٠');
+    expect(saved(withOwnScaled(item)).kcal).toBe(720);
+    expect(saved(typeGrams(reopened(item), '200')).kcal).toBe(600);
+  });
+
+  test('in a manual meal stays when its weight is corrected or cleared', () => {
+    const soup = reopened(
+      typeIn(manualItem('Soup'), {kcal: '300', grams: '25'}),
+    );
+    expect(saved(typeIn(soup, {grams: '250'}))).toMatchObject({
+      kcal: 300,
+      grams: 250,
     });
-    expect(saved(typeIn(manualItem('Tea'), {kcal: '0'}))).toMatchObject({
-      kcal: 0,
-      fatG: 0,
+    expect(saved(typeIn(soup, {grams: ''}))).toMatchObject({
+      kcal: 300,
       grams: null,
     });
   });
 
-  test('treats the weight as a note, which rescales nothing', () => {
-    const item = typeIn(manualItem('Soup'), {grams: '100', kcal: '80'});
-    expect(saved(typeIn(item, {grams: '250'}))).toMatchObject({
-      kcal: 80,
-      grams: 250,
-    });
+  test('in a manual meal is multiplied by its servings', () => {
+    const pie = reopened(typeIn(manualItem('Pie'), {kcal: '300'}));
+    const two = reopened(step(step(pie, 1), 1));
+    expect(saved(two)).toMatchObject({kcal: 600, amount: {count: 2}});
+    expect(saved(step(two, -1)).kcal).toBe(450);
   });
 
   test.each([
-    ['kcal', '1,200', 1200],
-    ['kcal', '١٬٢٥٠', 1250],
-    ['kcal', '۴۵۰', 450],
-    ['fatG', '12,5', 12.5],
-    ['kcal', '1.200', 'ambiguous_number'],
-    ['kcal', '5001', 'out_of_range'],
-    ['carbsG', '-1', 'out_of_range'],
-    ['grams', 'some', 'not_a_number'],
-  ])('reads %s typed as %s as %s', (field, text, expected) => {
-    const {serving, problems} = checkItem(
-      typeIn(manualItem('Meal'), {kcal: '1', [field]: text}),
-    );
-    expect((serving ?? problems)[field]).toBe(expected);
+    ['', 'required'],
+    ['0', 'out_of_range'],
+    ['5001', 'out_of_range'],
+    ['lots', 'not_a_number'],
+  ])('as the weight "%s" is refused as %s', (typed, problem) => {
+    const item = typeGrams(itemOf(juice), typed);
+    expect([saved(item), amountProblem(item.amount)]).toEqual([null, problem]);
+  });
+});
+
+describe('an amount', () => {
+  test('counts a weight in the food’s own unit, or else in grams', () => {
+    expect(amountWeighing(egg, 120)).toEqual({
+      count: 2,
+      unit: 'egg',
+      unitGrams: 60,
+    });
+    expect(amountWeighing(juice, 10)).toMatchObject({count: 10, unit: 'g'});
   });
 
-  test('any typing gives either a storable serving or a named problem', () => {
-    const text = fc.oneof(fc.string({unit: 'binary'}), weight.map(String));
+  test('never changes a weight by counting it', () => {
     fc.assert(
-      fc.property(fc.record({name: text, kcal: text, grams: text}), typed => {
-        const {serving, problems} = checkItem(typeIn(manualItem(), typed));
-        expect(servingSchema.safeParse(serving).success).toBe(
-          Object.keys(problems).length === 0,
-        );
+      fc.property(fc.integer({min: 1, max: 50_000}), tenths => {
+        expect(weightOf(amountWeighing(egg, tenths / 10))).toBe(tenths / 10);
       }),
     );
   });
+
+  test('becomes the nearest round count of another unit', () => {
+    expect(nearestIn({unit: 'bowl', grams: 250}, 240).count).toBe(1);
+    expect(nearestIn({unit: 'egg', grams: 50}, 150).count).toBe(3);
+  });
 });
 
-test('a saved meal that is opened and saved again is unchanged', () => {
-  const figure = fc.integer({min: 0, max: 50_000}).map(value => value / 100);
-  const figures = fc.record({
-    kcal: figure,
-    proteinG: figure,
-    carbsG: figure,
-    fatG: figure,
-    grams: fc.option(weight),
-  });
-  fc.assert(
-    fc.property(figures, drawn => {
-      const serving = {...saved(slice)!, ...drawn};
-      expect(saved(servingItem(serving, show))).toEqual(serving);
-    }),
-  );
-});
+describe('cooking', () => {
+  const kitchen = (id, grams) =>
+    catalogue.cookingChoices(id, 'en', 'latin', grams);
+  const fromCatalogue = (id: string) => itemOf(catalogue.food(id, 'en'));
 
-describe('an estimate', () => {
-  const totals = {name: 'Toast', ...toast.per100g};
-  const plateOf = reply =>
-    estimatedPlate(estimateReplySchema.parse(reply)!, show);
-  const [spot] = plateOf({
-    ...totals,
-    items: [{...toast, grams: 100}],
-    alternatives: [{...toast, name: 'Bun', grams: 80}],
-  });
-  const swappedAfter = item =>
-    withFoodSwapped({...spot, item}, spot.alternatives[0], show);
-
-  test('is "no food" only when it is empty', () => {
-    expect(estimateReplySchema.parse({})).toBeNull();
-    for (const garbled of [
-      '',
-      '{"name',
-      null,
-      [],
-      {name: 'Toast'},
-      {...totals, kcal: -1},
-    ]) {
-      expect(estimateReplySchema.safeParse(garbled).success).toBe(false);
-    }
+  test('changes the calories but not the amount, and is saved with the meal', () => {
+    const usual = fromCatalogue('molokhia');
+    const rich = reopened(withCooking(usual, 'rich', kitchen));
+    expect(saved(rich).kcal).toBeGreaterThan(saved(usual).kcal);
+    expect(rich).toMatchObject({
+      cooking: 'rich',
+      amount: usual.amount,
+      own: {},
+    });
   });
 
-  test('that weighs the same as a household portion goes by that name', () => {
-    expect(
-      foodItem({...toast, grams: 500}, show).measures.map(({name}) => name),
-    ).toEqual(['loaf', 'slice']);
+  test('counts a drink’s sugar in each cup', () => {
+    const twoCups = step(step(fromCatalogue('tea-without-sugar'), 1), 1);
+    const sweet = saved(withCooking(twoCups, 2, kitchen));
+    expect(sweet.name).toBe('Tea');
+    expect(sweet.carbsG - saved(twoCups).carbsG).toBeCloseTo(16, 0);
   });
 
-  test('with no items is one item of its totals', () => {
-    expect(plateOf(totals).map(({item}) => saved(item))).toEqual([
-      {...totals, source: 'photo', fdcId: null, grams: null},
-    ]);
-  });
-
-  test('keeps "half" or a typed weight when an alternative is picked', () => {
-    const half = swappedAfter(withCount(spot.item, 0.5, show)).item;
-    expect([saved(half)?.grams, measureCount(half)]).toEqual([40, 0.5]);
-    expect(
-      saved(swappedAfter(typeIn(spot.item, {grams: '137'})).item),
-    ).toMatchObject({name: 'Bun', grams: 137});
-  });
-
-  test('keeps the corrections to a food that was swapped out', () => {
-    const away = swappedAfter(typeIn(spot.item, {name: 'Mine', kcal: '333'}));
-    const back = withFoodSwapped(away, away.alternatives[0], show);
-    expect(saved(back.item)).toMatchObject({name: 'Mine', kcal: 333});
+  test('keeps a name that the user gave, and is not asked of an egg', () => {
+    const tea = {...fromCatalogue('tea-without-sugar'), name: 'Mum’s tea'};
+    expect(withCooking(tea, 1, kitchen).name).toBe('Mum’s tea');
+    expect(cookingOffer(fromCatalogue('boiled-egg'), kitchen)).toBeUndefined();
   });
 });

@@ -1,28 +1,46 @@
-import {servingItem, spotFor, type Day} from '@wellness/core';
+import {monthOf, savedSpot, type Day} from '@wellness/core';
+import UtensilsCrossed from 'lucide-react-native/icons/utensils-crossed';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useLogged} from '#/hooks/diary';
+import {Card, EmptyState, Loading, Screen} from '#/components';
+import {useLogged, useMonthsRead} from '#/hooks/diary';
 import type {ScreenProps} from '#/navigation/routes';
 import {MealForm} from './components/form/MealForm';
 
+/** Edits one food by its `mealId`, or every food of a `plateId`. */
 export function EditMealScreen({
   route,
 }: ScreenProps<{day: Day; mealId?: string; plateId?: string}>) {
   const {day, mealId, plateId} = route.params;
-  const [meal] = useState(
-    useLogged(day, 'meals').find(each =>
-      plateId ? each.plateId === plateId : each.id === mealId,
-    ),
-  );
   const {t} = useTranslation('meals');
-  return (
-    meal && (
-      <MealForm
-        title={t('form.edit')}
-        day={meal.date}
-        editing={meal}
-        start={show => [spotFor(servingItem(meal, show))]}
-      />
-    )
+  const read = useMonthsRead([monthOf(day)]);
+  const stored = useLogged(day, 'meals').filter(meal =>
+    plateId ? meal.plateId === plateId : meal.id === mealId,
+  );
+  // The form keeps what it opened with, whatever another phone does to it meanwhile.
+  const [opened, setOpened] = useState(stored);
+  if (opened.length === 0 && stored.length > 0) setOpened(stored);
+
+  return opened.length > 0 ? (
+    <MealForm
+      title={t('form.edit')}
+      day={day}
+      opened={opened}
+      start={() => ({spots: opened.map(savedSpot)})}
+    />
+  ) : (
+    <Screen title={t('form.edit')}>
+      <Card>
+        {read ? (
+          <EmptyState
+            icon={UtensilsCrossed}
+            title={t('gone.title')}
+            message={t('gone.message')}
+          />
+        ) : (
+          <Loading />
+        )}
+      </Card>
+    </Screen>
   );
 }

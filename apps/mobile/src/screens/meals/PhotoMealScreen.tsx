@@ -1,18 +1,21 @@
-import {estimatedPlate, type Day} from '@wellness/core';
+import {photoPlate, type Day} from '@wellness/core';
 import {useTranslation} from 'react-i18next';
+import {useFoodHabits} from '#/hooks/foodHabits';
 import {usePhotoAnalysis} from '#/hooks/photoAnalysis';
-import {currentDay} from '#/hooks/today';
 import type {ScreenProps} from '#/navigation/routes';
 import {MealForm} from './components/form/MealForm';
 import {AnalysingStep} from './components/photo/AnalysingStep';
 import {CameraStep} from './components/photo/CameraStep';
+import {LabelStep} from './components/photo/LabelStep';
 import {NoEstimateStep} from './components/photo/NoEstimateStep';
 
 /** Camera, analysis and form are steps of one screen, so that the photo never enters navigation state. */
 export function PhotoMealScreen({route, navigation}: ScreenProps<{day?: Day}>) {
-  const {day = currentDay()} = route.params;
+  const {day} = route.params;
   const {t} = useTranslation('meals');
   const {analysis, analyse, discard} = usePhotoAnalysis();
+  // Read while the camera is open, so that they are there when the answer comes.
+  const habits = useFoodHabits();
   if (!analysis) {
     return (
       <CameraStep
@@ -22,15 +25,16 @@ export function PhotoMealScreen({route, navigation}: ScreenProps<{day?: Day}>) {
     );
   }
 
-  const {photo, estimate, failure} = analysis;
-  if (estimate) {
+  const {photo, reply, failure} = analysis;
+  if (reply && 'seen' in reply)
+    return <LabelStep photo={photo} day={day} onRetake={discard} />;
+  if (reply) {
     return (
       <MealForm
         title={t('form.check')}
         day={day}
-        photo={photo}
-        unsure={estimate.unsure}
-        start={show => estimatedPlate(estimate, show)}
+        analysed={{photo, estimate: reply}}
+        start={() => photoPlate(reply, habits)}
       />
     );
   }

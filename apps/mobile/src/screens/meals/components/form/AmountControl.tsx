@@ -17,6 +17,7 @@ import {
   ErrorText,
   Text,
   Touchable,
+  useAnnouncement,
   useLook,
   useRuleMessage,
 } from '#/components';
@@ -30,10 +31,18 @@ interface Props {
   onChange: (amount: TypedAmount) => void;
   /** Save was tried, so an empty field is now worth pointing out. */
   insist?: boolean;
+  /** It counts servings whose weight is not known. */
+  weightless?: boolean;
 }
 
 /** − and + in one of the food's units. A tap on the amount lets it be typed. */
-export function AmountControl({portions, value, onChange, insist}: Props) {
+export function AmountControl({
+  portions,
+  value,
+  onChange,
+  insist,
+  weightless,
+}: Props) {
   const {t} = useTranslation('meals');
   const {colors} = useLook();
   const {editable} = useFormats();
@@ -47,6 +56,7 @@ export function AmountControl({portions, value, onChange, insist}: Props) {
   const measures = measuresOf({portions});
   const weighed = value.unit === GRAMS;
   const grams = weightOf(value);
+  useAnnouncement(words.amount(value), {changesOnly: true});
   function choose(amount: TypedAmount) {
     setTyping(false);
     onChange(amount);
@@ -79,17 +89,18 @@ export function AmountControl({portions, value, onChange, insist}: Props) {
         ) : (
           <Touchable
             testID="meal-amount"
-            aria-live="polite"
             accessibilityHint={t('amount.type')}
             onPress={() => setTyping(true)}
             className="flex-1">
-            <View className="min-h-[72px] justify-center">
+            <View role="status" className="min-h-[72px] justify-center">
               <Text variant="title" tone="clay" center>
                 {words.amount(value)}
               </Text>
-              <Text variant="label" tone="quiet" center>
-                {words.weight(grams)}
-              </Text>
+              {!weightless && (
+                <Text variant="label" tone="quiet" center>
+                  {words.weight(grams)}
+                </Text>
+              )}
             </View>
           </Touchable>
         )}

@@ -24,6 +24,7 @@ export function AmountSteps({name, value, onChange, children}: Props) {
         testID={`amount-${way}`}
         icon={way === 'more' ? Plus : Minus}
         label={name ? t(`amount.${way}Of`, {name}) : t(`amount.${way}`)}
+        repeats
         disabled={!next}
         onPress={() => next && onChange(next)}
       />

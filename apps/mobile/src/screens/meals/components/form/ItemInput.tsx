@@ -1,11 +1,16 @@
-import {MEAL_RANGES, withTyped, type ItemField} from '@wellness/core';
+import {
+  MEAL_RANGES,
+  shownFigures,
+  withFigure,
+  type Figure,
+} from '@wellness/core';
 import type {ComponentProps} from 'react';
 import {Field, useRuleMessage} from '#/components';
-import type {EditItem, PlateEntry} from './usePlate';
+import {useFormats} from '#/hooks/language';
+import type {PlateEntry} from './usePlate';
 
 export interface EditorProps {
   entry: PlateEntry;
-  onEdit: EditItem;
   /** Save was tried, so an empty field is now worth pointing out. */
   insist: boolean;
 }
@@ -20,27 +25,31 @@ const RANGES = {
 };
 
 export function ItemInput({
-  entry,
-  onEdit,
+  entry: {item, problems, edit},
   insist,
   field,
   ...rest
-}: EditorProps & ComponentProps<typeof Field> & {field: ItemField}) {
-  const problem = entry.problems[field];
+}: EditorProps & ComponentProps<typeof Field> & {field: Figure | 'name'}) {
+  const {editable} = useFormats();
+  const problem = problems[field];
   const error = useRuleMessage(
     problem !== 'required' || insist ? problem : undefined,
     RANGES[field],
   );
-  return (
+  const shared = {testID: `meal-${field}`, error, ...rest};
+  return field === 'name' ? (
     <Field
-      testID={`meal-${field}`}
-      value={entry.item.typed[field]}
-      onChangeText={text =>
-        onEdit((item, show) => withTyped(item, field, text, show))
-      }
-      error={error}
-      {...(field !== 'name' && {inputMode: 'decimal', selectTextOnFocus: true})}
-      {...rest}
+      {...shared}
+      value={item.name}
+      onChangeText={name => edit(now => ({...now, name}))}
+    />
+  ) : (
+    <Field
+      {...shared}
+      inputMode="decimal"
+      selectTextOnFocus
+      value={shownFigures(item, editable)[field]}
+      onChangeText={text => edit(now => withFigure(now, field, text))}
     />
   );
 }

@@ -20,6 +20,11 @@ interface Props {
   insist: boolean;
 }
 
+interface InputProps extends Props, Pick<CheckedLabel, 'problems'> {
+  field: LabelField;
+  label: string;
+}
+
 function LabelInput({
   value,
   onChange,
@@ -27,7 +32,7 @@ function LabelInput({
   problems,
   field,
   label,
-}: Props & CheckedLabelField) {
+}: InputProps) {
   const {code, range} = problems[field] ?? {};
   return (
     <Field
@@ -46,11 +51,6 @@ function LabelInput({
   );
 }
 
-interface CheckedLabelField extends Pick<CheckedLabel, 'problems'> {
-  field: LabelField;
-  label: string;
-}
-
 /** The figures of a nutrition label, to be copied just as they are printed. */
 export function LabelFields(props: Props) {
   const {t} = useTranslation('meals');
@@ -67,11 +67,13 @@ export function LabelFields(props: Props) {
         value={value.per}
         onChange={per => onChange({...value, per})}
       />
-      <LabelInput
-        {...input}
-        field="servingGrams"
-        label={t(`label.servingGrams.${value.per}`)}
-      />
+      <View className="flex-row">
+        <LabelInput
+          {...input}
+          field="servingGrams"
+          label={t(`label.servingGrams.${value.per}`)}
+        />
+      </View>
       <View className="h-1 rounded-full bg-ink" />
       <View className="flex-row flex-wrap items-start gap-2">
         <LabelInput

@@ -1,129 +1,149 @@
-import {
-  MEAL_TYPES,
-  type Day,
-  type Meal,
-  type PlateSpot,
-  type ShowNumber,
-} from '@wellness/core';
+import {totalNutrients, type Day, type Meal} from '@wellness/core';
+import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card, Chips, ErrorText, LeaveGuard, Screen} from '#/components';
-import {useMealTypeLabel, useUsualMealType} from '#/hooks/fasting';
+import {Card, Screen, useLook} from '#/components';
 import {savePlate} from '#/hooks/meals';
-import type {MealPhoto} from '#/lib/photo/contract';
 import {FavouriteButton} from '../../FavouriteButton';
-import {OtherDayNote} from '../OtherDayNote';
-import {AddItemButton} from './AddItemButton';
-import {AmountCard} from './AmountCard';
-import {FiguresCard} from './FiguresCard';
-import {ItemFinder} from './ItemFinder';
-import {NameCard} from './NameCard';
-import {PlateCard} from './PlateCard';
+import type {FormStart} from '../../handOver';
+import {FoodFinder} from '../FoodFinder';
+import {MarkedPhoto} from '../photo/MarkedPhoto';
+import {FoodCards} from './FoodCards';
+import {FoodPage} from './FoodPage';
+import {InnerPage} from './InnerPage';
+import {PlateCard, type Analysed} from './PlateCard';
 import {SaveButton} from './SaveButton';
-import {usePlate} from './usePlate';
-import {WhichDishCard} from './WhichDishCard';
+import {DayButton, MealTypeChips} from './SlotChoices';
+import {TextButton} from './TextButton';
+import {useMealSlot} from './useMealSlot';
+import {startingSpots, usePlate, type PlateStart} from './usePlate';
 
 interface Props {
   title: string;
-  day: Day;
-  start: (show: ShowNumber) => PlateSpot[];
-  photo?: MealPhoto;
-  /** Asks which dish it is before showing any figures to save. */
-  unsure?: boolean;
-  editing?: Meal;
+  /** Without one, the meal goes to whichever day is today. */
+  day?: Day;
+  start: PlateStart;
+  analysed?: Analysed;
+  /** The saved meals that are being edited. */
+  opened?: readonly Meal[];
 }
 
-export function MealForm({title, day, start, photo, unsure, editing}: Props) {
+/** The one form that a photo, a typed meal, a search result, a manual entry and an edit all open in. */
+export function MealForm({title, day, start, analysed, opened = []}: Props) {
   const {t} = useTranslation('meals');
   const plate = usePlate(start);
-  const labelOf = useMealTypeLabel(day);
-  const usualType = useUsualMealType(day);
-  const [presetType] = useState(editing?.mealType ?? usualType);
-  const [mealType, setMealType] = useState(presetType);
-  const [searchingTo, setSearchingTo] = useState<'add' | 'swap'>();
-  const [refused, setRefused] = useState(false);
+  const slot = useMealSlot(day, opened[0]?.mealType);
+  const {textScale} = useLook();
+  const [openPlace, setOpenPlace] = useState<number>();
+  /** The place that the search will fill. One past the last adds a food. */
+  const [soughtPlace, setSoughtPlace] = useState<number>();
+  const [refusals, setRefusals] = useState(0);
+  const {rows, entries} = plate;
+  const insist = refusals > 0;
 
-  if (searchingTo) {
+  if (soughtPlace !== undefined) {
+    const replaced = rows[soughtPlace];
+    const take = (picked: FormStart) => {
+      const found = startingSpots(picked, plate.habits);
+      replaced?.swap(found[0]!);
+      plate.add(...found.slice(replaced ? 1 : 0));
+      setSoughtPlace(undefined);
+      setRefusals(0);
+      // Only a food that is to be entered by hand needs its own page now.
+      setOpenPlace(picked.name === undefined ? undefined : soughtPlace);
+    };
     return (
-      <ItemFinder
-        title={t(`search.${searchingTo}`, {ns: 'foods'})}
-        onBack={() => setSearchingTo(undefined)}
-        onFound={item => {
-          plate[searchingTo](item);
-          setSearchingTo(undefined);
-          setRefused(false);
-        }}
-      />
+      <InnerPage onBack={() => setSoughtPlace(undefined)}>
+        <FoodFinder
+          title={t(replaced ? 'plate.replace' : 'plate.add')}
+          initialText={replaced?.doubt === 'unknown' ? replaced.item.name : ''}
+          onPick={take}
+        />
+      </InnerPage>
     );
   }
 
-  const {current, entries} = plate;
-  const choice = {onSwap: plate.swap, onSearch: () => setSearchingTo('swap')};
-  if (photo && unsure && !plate.changed) {
+  const hasRows = analysed || rows.length > 1 || rows[0]!.doubt;
+  if (hasRows && openPlace !== undefined) {
     return (
-      <Screen key="question" title={title}>
-        <WhichDishCard photo={photo} spot={current} {...choice} />
-        <LeaveGuard unsaved />
-      </Screen>
+      <InnerPage onBack={() => setOpenPlace(undefined)}>
+        <FoodPage
+          entry={rows[openPlace]!}
+          insist={insist}
+          onSearch={() => setSoughtPlace(openPlace)}
+          onDone={() => setOpenPlace(undefined)}
+        />
+      </InnerPage>
     );
   }
 
-  const unfinished = entries.find(entry => !entry.serving);
   async function save() {
-    if (!unfinished) {
-      const opened = editing ? [editing] : [];
-      const foods = entries.map((entry, place) => ({
-        serving: entry.serving!,
-        replaces: opened[place],
-      }));
-      return savePlate({foods, day, mealType, opened});
-    }
-    setRefused(true);
-    plate.open(unfinished.place);
+    const foods = plate.foodsToSave();
+    if (foods) return savePlate({...slot, foods, opened});
+    setRefusals(refusals + 1);
     return false;
   }
 
-  const pictured =
-    current.item.source === 'photo' || current.alternatives.length > 0;
-  const editor = {entry: current, onEdit: plate.edit, insist: refused};
+  const servings = entries.flatMap(entry => entry.serving ?? []);
+  const complete = servings.length > 0 && servings.length === entries.length;
+  const {kcal} = totalNutrients(servings);
+  const only = rows.length === 1 ? entries[0] : undefined;
+  const lastLine = (
+    <View className="min-h-11 flex-row items-center justify-between gap-2">
+      <TextButton
+        testID="add-food"
+        icon={Plus}
+        label={t('plate.add')}
+        onPress={() => setSoughtPlace(rows.length)}
+      />
+      {complete && <FavouriteButton servings={servings} />}
+    </View>
+  );
+  // Large text needs the room that these would take from the form.
+  const mealTypes = <MealTypeChips slot={slot} />;
+  const typesInFooter = textScale <= 1.15;
   return (
     <Screen
       title={title}
-      headerEnd={
-        current.serving && <FavouriteButton servings={[current.serving]} />
-      }
+      headerEnd={<DayButton slot={slot} />}
+      failedSaves={refusals}
       footer={
         <>
-          <ErrorText>{refused && unfinished ? t('form.mend') : null}</ErrorText>
-          <View className="flex-row flex-wrap gap-2.5">
-            <AddItemButton onPress={() => setSearchingTo('add')} />
-            <SaveButton
-              onSave={save}
-              unsaved={plate.changed || mealType !== presetType || !!photo}
-            />
-          </View>
+          {typesInFooter && mealTypes}
+          <SaveButton
+            kcal={complete ? kcal : undefined}
+            onSave={save}
+            unsaved={plate.changed || slot.changed || !!analysed}
+          />
         </>
       }>
-      <OtherDayNote day={day} />
-      {entries.length + plate.removed.length > 1 && <PlateCard plate={plate} />}
-      <NameCard {...editor} {...choice} photo={pictured ? photo : undefined} />
-      {current.item.measures.length > 0 && (
-        <AmountCard
-          item={current.item}
-          onEdit={plate.edit}
-          logged={!!editing}
-        />
+      {analysed && <MarkedPhoto photo={analysed.photo} plate={plate} />}
+      {hasRows && (
+        <PlateCard
+          plate={plate}
+          kcal={kcal}
+          analysed={analysed}
+          insist={insist && !only}
+          onOpen={setOpenPlace}
+          onSearch={setSoughtPlace}>
+          {lastLine}
+        </PlateCard>
       )}
-      <FiguresCard {...editor} />
-      <Card>
-        <Chips
-          label={t('form.mealType')}
-          options={MEAL_TYPES.map(value => ({value, label: labelOf(value)}))}
-          value={mealType}
-          onChange={setMealType}
-        />
-      </Card>
+      {only && (
+        <FoodCards entry={only} insist={insist}>
+          {!hasRows && only.item.per100g && (
+            <View className="absolute end-4 top-3.5">
+              <TextButton
+                label={t('plate.change')}
+                onPress={() => setSoughtPlace(0)}
+              />
+            </View>
+          )}
+        </FoodCards>
+      )}
+      {!hasRows && <Card className="py-1">{lastLine}</Card>}
+      {!typesInFooter && <Card>{mealTypes}</Card>}
     </Screen>
   );
 }

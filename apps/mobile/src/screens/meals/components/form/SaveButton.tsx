@@ -15,10 +15,12 @@ interface Props {
   /** Resolves to whether the meal was stored. If not, the form stays as it is. */
   onSave: () => Promise<boolean>;
   unsaved: boolean;
+  /** Named on the button, once the meal is complete. */
+  kcal?: number;
 }
 
 /** Saves once, then returns to where the meal was begun. Its state is its own, so the form does not render again. */
-export function SaveButton({onSave, unsaved}: Props) {
+export function SaveButton({onSave, unsaved, kcal}: Props) {
   const {t} = useTranslation('meals');
   const navigation = useNavigation();
   const taken = useRef(false);
@@ -44,9 +46,8 @@ export function SaveButton({onSave, unsaved}: Props) {
     <>
       <Button
         testID="save-meal"
-        label={t('form.save')}
+        label={kcal === undefined ? t('form.save') : t('form.saveKcal', {kcal})}
         onPress={saveOnce}
-        className="grow-[4]"
       />
       <LeaveGuard unsaved={unsaved && !saved} />
     </>

@@ -1,10 +1,10 @@
-import Eye from 'lucide-react-native/icons/eye';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Icon, Sheet, Text, Touchable} from '#/components';
+import {Sheet, Text} from '#/components';
 import {useLocale} from '#/hooks/language';
 import type {MealPhoto} from '#/lib/photo/contract';
+import {TextButton} from '../form/TextButton';
 import {PhotoView} from './PhotoView';
 
 const LINES = ['pixels', 'bytes', 'locale'] as const;
@@ -21,14 +21,7 @@ export function WhatWasSent({photo}: {photo: MealPhoto}) {
   };
   return (
     <>
-      <Touchable
-        onPress={() => setOpen(true)}
-        className="flex-row items-center gap-1.5">
-        <Icon of={Eye} size={18} />
-        <Text variant="label" weight="medium" tone="clay">
-          {t('sent.title')}
-        </Text>
-      </Touchable>
+      <TextButton label={t('sent.title')} onPress={() => setOpen(true)} />
       {open && (
         <Sheet open title={t('sent.title')} onClose={() => setOpen(false)}>
           <PhotoView whole photo={photo} className="h-72" />
