@@ -99,9 +99,7 @@ for (const locale of LOCALES) {
     await phone.button('meals:plate.notThere').click();
     await expect(phone.id('photo-mark')).toHaveCount(2);
     await phone.look('plate-removed');
-    await phone
-      .button('meals:plate.putBackFood', {name: foodName('koshari', locale)})
-      .click();
+    await phone.id('put-back').click();
     await phone.id('alternative').first().click();
     await row(2).getByTestId('amount-less').click();
     await phone.id('maybe').click();
@@ -126,9 +124,9 @@ for (const locale of LOCALES) {
     await phone.id('meal-actions').click();
     await phone.row('mealList:plate.edit').click();
     await expect(row(2)).toContainText(amountIn(phone, 0.5, 'loaf'));
+    await row(2).getByTestId('amount-more').click();
     await row(1).getByTestId('open-food').click();
     await phone.button('meals:plate.remove').click();
-    await row(2).getByTestId('amount-more').click();
     await phone.look('plate-reopened');
     await saveMeal(phone, 792);
 

@@ -31,6 +31,8 @@ export interface PlateItem
   cooking: Cooking | null;
   /** Null for a meal entered by hand, which is counted in servings and whose weight is only a note. */
   per100g: Nutrients | null;
+  /** A first-release meal's `per100g` is only as exact as its rounded figures for this weight. */
+  deducedAtGrams?: number;
   portions: readonly UnitWeight[];
   amount: TypedAmount;
   /** The user's own figures, which stand in place of the food's. */
@@ -89,6 +91,7 @@ export function servingItem(serving: Serving): PlateItem {
     foodId: serving.foodId || null,
     cooking: serving.cooking ?? null,
     per100g: food.per100g,
+    deducedAtGrams: serving.per100g ? undefined : grams,
     portions: sizedBy(amount, []),
     amount,
     own: Object.fromEntries(food.typed.map(each => [each, serving[each]])),
@@ -105,7 +108,8 @@ export function withFoodKnown(item: PlateItem, food: Food): PlateItem {
   );
   const known = {...item, approximates, portions: [...item.portions, ...more]};
   if (item.foodId) return known;
-  const grams = weightOf(item.amount);
+  const grams = item.deducedAtGrams;
+  if (!grams) return item;
   const figures = nutrientsFor(item.per100g, grams);
   return figures.kcal === nutrientsFor(per100g, grams).kcal &&
     unexplained(figures, per100g, grams).length === 0

@@ -224,7 +224,6 @@ export const meals = {
     notThere: 'غير موجود',
     remove: 'إزالة',
     putBack: 'إعادة',
-    putBackFood: 'إعادة {{name}}',
     usual: 'كميتك المعتادة: {{amount}}',
     usualIn: 'كميتك المعتادة: {{amount}} ({{weight}})',
     unnamed: 'صنف بلا اسم',

@@ -228,7 +228,6 @@ export const meals = {
     notThere: 'Not there',
     remove: 'Remove',
     putBack: 'Put back',
-    putBackFood: 'Put back {{name}}',
     usual: 'Your usual: {{amount}}',
     usualIn: 'Your usual: {{amount}} ({{weight}})',
     unnamed: 'Unnamed food',

@@ -60,7 +60,7 @@ function RemovedRow({entry, name}: {entry: PlateEntry; name: string}) {
   const {t} = useTranslation('meals');
   return (
     <Touchable
-      aria-label={t('plate.putBackFood', {name})}
+      testID="put-back"
       onPress={() => entry.update({removed: false})}
       className="flex-1 flex-row flex-wrap content-center items-center justify-between gap-x-3">
       <Text tone="quiet" className="shrink line-through">

@@ -55,10 +55,10 @@ function useKnownFoods({catalogue}: FoodHabits) {
   const own = useOwnFoods();
   const locale = useLocale();
   return (item: PlateItem) => {
-    const {foodId, per100g} = item;
+    const {foodId, deducedAtGrams} = item;
     const food = foodId
       ? (catalogue?.food(foodId, locale) ?? own.find(({id}) => id === foodId))
-      : per100g && catalogue?.loggedAs(item, locale);
+      : deducedAtGrams && catalogue?.loggedAs(item, locale);
     return food ? withFoodKnown(item, food) : item;
   };
 }
