@@ -124,7 +124,10 @@ for (const [locale, name] of [
       await phone.id('open-look-back').click();
       await expect(phone.id('outcome')).toHaveText(
         t('ideas:outcome.title', {step}) +
-          t('ideas:outcome.seen', {days: t('reports:counts.days', {count: 3})}),
+          t('ideas:outcome.plain', {
+            seen: t('ideas:kinds.sweetDrink.seen'),
+            days: t('reports:counts.days', {count: 3}),
+          }),
       );
       await expect(phone.id('idea')).toContainText(
         t('units.ml', {value: 1750}),

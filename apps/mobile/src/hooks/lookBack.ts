@@ -1,6 +1,5 @@
 import {
   addDays,
-  fastOn,
   firstDayOfDiary,
   gatherEvidence,
   lastWholeWeek,
@@ -18,6 +17,7 @@ import {
   useMonthsRead,
   useRecords,
 } from './diary';
+import {useWasFasted} from './fasting';
 import {useProfileVersions} from './profile';
 import {useToday} from './today';
 import {useWorkoutCatalogue} from './workouts';
@@ -43,7 +43,7 @@ export function useEvidence({to}: PastWeek): Evidence | null {
   const month = useDayLogs(addDays(to, 1 - LOOK_BACK_DAYS), to);
   const today = useToday();
   const profiles = useProfileVersions();
-  const fasting = useRecords('fasting');
+  const wasFasted = useWasFasted();
   const mayEatLess = false;
   const foods = useCatalogue();
   const workouts = useWorkoutCatalogue().data?.workouts;
@@ -53,12 +53,12 @@ export function useEvidence({to}: PastWeek): Evidence | null {
         ? gatherEvidence(month, {
             today,
             profiles,
-            wasFasted: day => Boolean(fastOn(fasting, day)),
+            wasFasted,
             mayEatLess,
             foods,
             workouts: workouts ?? [],
           })
         : null,
-    [month, today, profiles, fasting, mayEatLess, foods, workouts],
+    [month, today, profiles, wasFasted, mayEatLess, foods, workouts],
   );
 }

@@ -20,6 +20,13 @@ const A_SUNDAY = '2023-01-01';
 /** What "about" rounds to. */
 const ROUNDING = {ml: 50, steps: 100, kcal: 10, g: 1, minutes: 1};
 
+/** Fewer days than the week before go without a comparison. */
+function comparisonOf({kind, days, daysBefore}: IdeaOutcome) {
+  if (IDEAS[kind].onOneWeekday) return 'once';
+  if (days === daysBefore) return 'same';
+  return daysBefore > 0 && days > daysBefore ? 'more' : 'plain';
+}
+
 export function createIdeaWords(
   t: TFunction<typeof IDEA_NAMESPACES>,
   formats: ReturnType<typeof createFormats>,
@@ -57,10 +64,11 @@ export function createIdeaWords(
   return {
     evidence: (idea: Idea) => t(`kinds.${idea.kind}.evidence`, valuesOf(idea)),
     step: (idea: Idea) => t(`kinds.${idea.kind}.step`, valuesOf(idea)),
-    outcome({days, daysBefore}: IdeaOutcome) {
+    outcome(outcome: IdeaOutcome) {
+      const {kind, days, daysBefore} = outcome;
       if (days === 0) return t('outcome.notSeen');
-      const compared = days > daysBefore ? 'seenMore' : 'seenAsBefore';
-      return t(`outcome.${daysBefore === 0 ? 'seen' : compared}`, {
+      return t(`outcome.${comparisonOf(outcome)}`, {
+        seen: t(`kinds.${kind}.seen`, valuesOf(outcome)),
         days: inDays(days),
         before: inDays(daysBefore),
       });

@@ -1,6 +1,7 @@
-import {activeMinutes, hasEntries, type DayLog} from '../diary';
+import {activeMinutes, hasEntries, waterMl, type DayLog} from '../diary';
 import {mean, roundTo, sum} from '../numbers';
 import {DAILY_VALUES, dailyAverage} from '../reports';
+import {knownProtein} from './ideas/reading';
 import type {Evidence} from './ideas/rule';
 import {DAYS_WORTH_A_LOOK_BACK} from './lookBack';
 import {WEEK_DAYS} from './streaks';
@@ -41,14 +42,14 @@ function figureOf(
   {today, profile}: Evidence,
 ): number | null {
   if (measure === 'activeMinutes') return weeklyMinutes(logs);
-  const inCups = measure === 'cups';
-  const average = dailyAverage(
-    logs,
-    DAILY_VALUES[inCups ? 'water' : measure],
-    today,
-  );
+  const valueOf = {
+    ...DAILY_VALUES,
+    cups: (log: DayLog) => waterMl(log) / profile.cupMl || null,
+    protein: ({meals}: DayLog) => knownProtein(meals),
+  }[measure];
+  const average = dailyAverage(logs, valueOf, today);
   return average && average.days >= DAYS_WORTH_A_LOOK_BACK
-    ? average.value / (inCups ? profile.cupMl : 1)
+    ? average.value
     : null;
 }
 

@@ -3,7 +3,7 @@ import {GRAMS, RICHNESS, type Cooking, type FoodCatalogue} from '../../foods';
 import {mean, sum} from '../../numbers';
 import {SPOONS_TO_CUT, type Meal} from '../../records';
 import {dailyAverage} from '../../reports';
-import {ENOUGH_DAYS, groupsOf} from './reading';
+import {ENOUGH_DAYS, groupsOf, mealsIn} from './reading';
 import type {IdeaRule, IdeaRules} from './rule';
 
 const TIMES = {sweetened: 5, cooked: 4};
@@ -16,9 +16,6 @@ export const SOFT_DRINKS = [
   'ginger-ale',
   'malt-drink',
 ];
-
-export const mealsIn = (logs: readonly DayLog[]) =>
-  logs.flatMap(log => log.meals);
 
 const isSoftDrink = ({foodId}: Meal) => SOFT_DRINKS.includes(foodId ?? '');
 

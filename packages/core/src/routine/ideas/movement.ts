@@ -4,21 +4,28 @@ import {activeWeek, isStrengthDay, WHO_GUIDANCE} from '../../reports';
 import {ageOn} from '../../target';
 import {
   betterMood,
-  ENOUGH_DAYS,
   fittedGoal,
-  groupsOf,
   lowWeekday,
   moodAtGoal,
   reachesAim,
+} from './patterns';
+import {
+  ENOUGH_DAYS,
+  fastedDays,
+  groupsOf,
+  isOrdinaryWeek,
   roundedTo,
   usualOf,
 } from './reading';
-import type {Evidence, IdeaRules} from './rule';
+import type {Evidence, IdeaRule, IdeaRules} from './rule';
 
 const SHORT_WALK = {minutes: 10, steps: 1000};
 const SMALL_INCREASE_MINUTES = 15;
 const MINUTES_BEFORE_STRENGTH = 45;
 const LONG_WALK_MINUTES = 45;
+const MOST_STEPS = 12_000;
+const SESSIONS_OF_A_HABIT = 8;
+const GENTLE_SPORTS = ['walk', 'cycle', 'swim'] as const;
 
 const reached = reachesAim('steps');
 const wasActive = (log: DayLog) => activeMinutes(log) > 0;
@@ -26,6 +33,8 @@ const sessionsIn = (logs: readonly DayLog[]) =>
   logs.flatMap(log => log.exercise);
 const walksIn = (logs: readonly DayLog[]) =>
   sessionsIn(logs).filter(({sport}) => sport === 'walk');
+const didSport: IdeaRule['kept'] = ({exercise}, {sport}) =>
+  exercise.some(done => done.sport === sport);
 const movementIn = ({week, profile, today, workouts}: Evidence) =>
   activeWeek(week, ageOn(profile.birthDate, today), workouts);
 
@@ -49,9 +58,10 @@ export const MOVEMENT_IDEAS = {
       if (missed && missed.length >= 2)
         return {sport: missed[0].sport, times: missed.length};
     },
-    kept: ({exercise}, {sport}) => exercise.some(done => done.sport === sport),
+    kept: didSport,
   },
   stillWeekday: {
+    onOneWeekday: true,
     unit: 'steps',
     find(evidence) {
       const low = lowWeekday('steps', evidence);
@@ -67,10 +77,8 @@ export const MOVEMENT_IDEAS = {
     pressing: true,
     find(evidence) {
       const {minutes, advisedMinutes} = movementIn(evidence);
-      const days = evidence.week.filter(({day}) =>
-        evidence.wasFasted(day),
-      ).length;
-      if (days >= ENOUGH_DAYS && minutes < advisedMinutes / 2)
+      const days = fastedDays(evidence).length;
+      if (days > 0 && minutes < advisedMinutes / 2)
         return {days, aim: SHORT_WALK.minutes};
     },
     kept: reachesAim('activeMinutes'),
@@ -119,6 +127,33 @@ export const MOVEMENT_IDEAS = {
     },
     kept: (log, {aim = 0}) => walksIn([log]).some(walk => walk.minutes >= aim),
   },
+  bestDay: {
+    unit: 'steps',
+    find(evidence) {
+      const [best, ...rest] = [...evidence.week].sort(
+        (a, b) => (b.steps ?? 0) - (a.steps ?? 0),
+      );
+      const {day, steps} = best!;
+      const others = usualOf('steps', rest, evidence);
+      if (!steps || !others || steps > MOST_STEPS || !isOrdinaryWeek(evidence))
+        return;
+      const aim = Math.floor(steps / 500) * 500;
+      if (aim >= others + SHORT_WALK.steps)
+        return {weekday: weekdayOf(day), usual: steps, others, aim};
+    },
+    kept: reached,
+  },
+  newSport: {
+    find({month}) {
+      const sports = groupsOf(sessionsIn(month), ({sport}) => sport);
+      const sport = GENTLE_SPORTS.find(gentle =>
+        sports.every(([done]) => done.sport !== gentle),
+      );
+      const times = sessionsIn(month).length;
+      if (sport && times >= SESSIONS_OF_A_HABIT) return {sport, times};
+    },
+    kept: didSport,
+  },
   stepGoal: {
     unit: 'steps',
     setsGoal: 'stepGoal',
@@ -126,7 +161,7 @@ export const MOVEMENT_IDEAS = {
       up: 500,
       down: 1000,
       least: 3000,
-      most: 12_000,
+      most: MOST_STEPS,
     }),
     kept: reached,
   },

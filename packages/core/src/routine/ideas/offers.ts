@@ -26,11 +26,22 @@ export interface WeekIdea extends Idea {
   answer: 'open' | 'accepted' | 'declined';
 }
 
-/** `month` is the `LOOK_BACK_DAYS` that end with the week looked back on. */
+/** A meal saved without its food's id is known by its name. */
+const withFoodIds = (log: DayLog, {foods}: Catalogues): DayLog => ({
+  ...log,
+  meals: log.meals.map(meal =>
+    meal.foodId
+      ? meal
+      : {...meal, foodId: foods?.idNamed(meal.name, meal.fdcId)},
+  ),
+});
+
+/** `logs` are the `LOOK_BACK_DAYS` that end with the week looked back on. */
 export function gatherEvidence(
-  month: readonly DayLog[],
+  logs: readonly DayLog[],
   facts: Omit<Evidence, 'month' | 'week' | 'earlier' | 'ahead' | 'profile'>,
 ): Evidence {
+  const month = logs.map(log => withFoodIds(log, facts));
   return {
     ...facts,
     month,
@@ -136,6 +147,7 @@ export function outcomeOf(
 ): IdeaOutcome | undefined {
   const {week, earlier} = evidence;
   const step = stepOfWeek(week[0]!.day, history);
+  if (!week.some(hasEntries)) return;
   return (
     step && {
       ...step,

@@ -1,12 +1,14 @@
-import {dayRange, localDay, weekdayOf} from '../../days';
+import {localDay} from '../../days';
 import type {DayLog} from '../../diary';
-import {mean, roundTo, sum} from '../../numbers';
+import {totalNutrients} from '../../foods';
+import {roundTo} from '../../numbers';
+import type {Meal} from '../../records';
 import {DAILY_VALUES, dailyAverage, type Measure} from '../../reports';
-import {profileOn} from '../../target';
-import type {Evidence, IdeaRule} from './rule';
+import type {Evidence} from './rule';
 
 /** Days of a week that must have a figure before anything is said about it. */
 export const ENOUGH_DAYS = 4;
+export const ENOUGH_FASTED_DAYS = 3;
 
 export const roundedTo = (step: number, value: number) =>
   roundTo(value / step) * step;
@@ -29,6 +31,28 @@ export const isOrdinaryWeek = ({week, wasFasted}: Evidence) =>
 export const unfasted = (logs: readonly DayLog[], {wasFasted}: Evidence) =>
   logs.filter(({day}) => !wasFasted(day));
 
+/** The week's fasted days, if they are enough to speak of. */
+export function fastedDays({week, wasFasted}: Evidence): DayLog[] {
+  const fasted = week.filter(({day}) => wasFasted(day));
+  return fasted.length >= ENOUGH_FASTED_DAYS ? fasted : [];
+}
+
+/** Null for no meals, or when any was entered as calories alone. */
+export function knownProtein(meals: readonly Meal[]): number | null {
+  const known = meals.every(
+    ({kcal, proteinG, carbsG, fatG}) =>
+      kcal === 0 || proteinG + carbsG + fatG > 0,
+  );
+  return meals.length > 0 && known ? totalNutrients(meals).proteinG : null;
+}
+
+export const mealsIn = (logs: readonly DayLog[]) =>
+  logs.flatMap(log => log.meals);
+
+export const mainMealsIn = ({meals}: DayLog) =>
+  new Set(meals.map(meal => meal.mealType).filter(type => type !== 'snack'))
+    .size;
+
 /** The hours at which entries were made. One added on another day says nothing of its time. */
 export const hoursOf = (
   entries: readonly {date: string; createdAt: string}[],
@@ -50,107 +74,3 @@ export function groupsOf<Item>(
   }
   return [...groups.values()].sort((a, b) => b.length - a.length);
 }
-
-const WEEKDAYS_SEEN = 3;
-const OTHER_DAYS_SEEN = 10;
-const LOW_SHARE = 0.75;
-
-/** A weekday still ahead that was well under the other days every time it was logged. */
-export function lowWeekday(measure: Measure, evidence: Evidence) {
-  const logs = unfasted(evidence.month, evidence);
-  for (const day of evidence.ahead) {
-    const weekday = weekdayOf(day);
-    const same = logs.filter(log => weekdayOf(log.day) === weekday);
-    const rest = logs.filter(log => !same.includes(log));
-    const usual = usualOf(measure, same, evidence, WEEKDAYS_SEEN);
-    const others = usualOf(measure, rest, evidence, OTHER_DAYS_SEEN);
-    if (
-      usual &&
-      others &&
-      !evidence.wasFasted(day) &&
-      same.every(log => (DAILY_VALUES[measure](log) ?? 0) <= others * LOW_SHARE)
-    )
-      return {weekday, usual, others};
-  }
-}
-
-const MOOD_DAYS = 14;
-const DAYS_ON_EACH_SIDE = 5;
-const LEAST_MOOD_GAP = 0.5;
-const STANDARD_ERRORS = 2;
-
-function squaredError(moods: readonly number[]): number {
-  const middle = mean(moods)!;
-  const squares = sum(moods.map(mood => (mood - middle) ** 2));
-  return squares / (moods.length - 1) / moods.length;
-}
-
-/**
- * The mood was higher on the days that something `happened`, by more than its
- * ordinary ups and downs would explain. Null is a day that says nothing either way.
- */
-export function betterMood(
-  {month}: Evidence,
-  happened: (log: DayLog) => boolean | null,
-) {
-  const moodsWhen = (outcome: boolean) =>
-    month.flatMap(log => (happened(log) === outcome && log.mood) || []);
-  const [kept, rest] = [moodsWhen(true), moodsWhen(false)];
-  if (
-    kept.length + rest.length < MOOD_DAYS ||
-    Math.min(kept.length, rest.length) < DAYS_ON_EACH_SIDE
-  )
-    return;
-  const [mood, otherMood] = [mean(kept)!, mean(rest)!];
-  const noise = Math.sqrt(squaredError(kept) + squaredError(rest));
-  if (mood - otherMood >= Math.max(LEAST_MOOD_GAP, STANDARD_ERRORS * noise))
-    return {days: kept.length, mood, otherMood};
-}
-
-const MEASURE_OF = {stepGoal: 'steps', waterGoalMl: 'water'} as const;
-type Goal = keyof typeof MEASURE_OF;
-
-export const reachesAim =
-  (measure: Measure): IdeaRule['kept'] =>
-  (log, {aim = 0}) =>
-    (DAILY_VALUES[measure](log) ?? 0) >= aim;
-
-/** The mood was higher on the days that this goal was reached. */
-export const moodAtGoal =
-  (goal: Goal): IdeaRule['find'] =>
-  evidence => {
-    const found = betterMood(evidence, log => {
-      const value = DAILY_VALUES[MEASURE_OF[goal]](log);
-      return value
-        ? value >= profileOn(evidence.profiles, log.day)![goal]
-        : null;
-    });
-    return found && {...found, aim: evidence.profile[goal]};
-  };
-
-const DAYS_FOR_A_GOAL = 5;
-
-/** One small move of a goal towards what the person does. A goal just changed is left alone. */
-export const fittedGoal =
-  (
-    goal: Goal,
-    {up, down, least, most}: Record<'up' | 'down' | 'least' | 'most', number>,
-  ): IdeaRule['find'] =>
-  evidence => {
-    const {week, today, profile, profiles} = evidence;
-    const measure = MEASURE_OF[goal];
-    const current = profile[goal];
-    const usual = usualOf(measure, week, evidence, DAYS_FOR_A_GOAL);
-    const settled = dayRange(week[0]!.day, today).every(
-      day => profileOn(profiles, day)?.[goal] === current,
-    );
-    if (!usual || !settled || !isOrdinaryWeek(evidence)) return;
-    const reached = week.filter(
-      log => (DAILY_VALUES[measure](log) ?? 0) >= current,
-    ).length;
-    const [higher, lower] = [current + up, current - down];
-    if (reached >= DAYS_FOR_A_GOAL && usual >= higher && higher <= most)
-      return {usual, replaces: current, aim: higher};
-    if (reached <= 1 && usual <= lower && lower >= least)
-      return {usual, replaces: current, aim: lower};
-  };

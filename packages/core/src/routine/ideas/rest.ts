@@ -2,7 +2,8 @@ import {weekdayOf} from '../../days';
 import {hasEntries, type DayLog} from '../../diary';
 import type {Meal} from '../../records';
 import {isStrengthDay, type WorkoutLevels} from '../../reports';
-import {ENOUGH_DAYS, hoursOf, lowWeekday, unfasted} from './reading';
+import {lowWeekday, unkeptHabit} from './patterns';
+import {ENOUGH_DAYS, hoursOf, unfasted} from './reading';
 import type {IdeaRules} from './rule';
 
 const LOW_MOOD = 2;
@@ -68,6 +69,7 @@ export const REST_IDEAS = {
     kept: (log, _, {workouts}) => hasEntries(log) && !wasHard(log, workouts),
   },
   heavyWeekday: {
+    onOneWeekday: true,
     find(evidence) {
       const low = lowWeekday('mood', evidence);
       return (
@@ -106,4 +108,5 @@ export const REST_IDEAS = {
     kept: (log, _, {workouts}) =>
       log.workouts.length > 0 && !wasHard(log, workouts),
   },
+  noteMood: unkeptHabit('mood'),
 } satisfies IdeaRules;

@@ -39,6 +39,7 @@ export interface IdeaRule {
   setsGoal?: 'stepGoal' | 'waterGoalMl';
   /** It is done by leaving something out, which only a finished day shows. */
   needsWholeDay?: true;
+  onOneWeekday?: true;
   eatsLess?: true;
   /** By default an idea is not offered for a week that is mostly fasted. */
   whenFasting?: 'only' | 'too';

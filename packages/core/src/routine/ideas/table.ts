@@ -3,11 +3,12 @@ import {MOVEMENT_IDEAS} from './movement';
 import {NOURISHING_IDEAS} from './nourishment';
 import {REST_IDEAS} from './rest';
 import type {IdeaArea, IdeaRule} from './rule';
+import {VARIETY_IDEAS} from './variety';
 import {WATER_IDEAS} from './water';
 
 /** Within an area, the more personal ideas come first. */
 const BY_AREA = {
-  food: {...LIGHTER_FOOD_IDEAS, ...NOURISHING_IDEAS},
+  food: {...LIGHTER_FOOD_IDEAS, ...NOURISHING_IDEAS, ...VARIETY_IDEAS},
   water: WATER_IDEAS,
   movement: MOVEMENT_IDEAS,
   rest: REST_IDEAS,

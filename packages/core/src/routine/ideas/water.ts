@@ -1,13 +1,18 @@
 import {weekdayOf} from '../../days';
 import {activeMinutes, waterMl, type DayLog} from '../../diary';
 import {
-  ENOUGH_DAYS,
   fittedGoal,
-  hoursOf,
-  isOrdinaryWeek,
   lowWeekday,
   moodAtGoal,
   reachesAim,
+  unkeptHabit,
+} from './patterns';
+import {
+  ENOUGH_DAYS,
+  ENOUGH_FASTED_DAYS,
+  fastedDays,
+  hoursOf,
+  isOrdinaryWeek,
   roundedTo,
   unfasted,
   usualOf,
@@ -25,15 +30,16 @@ const aboutACupMore = (usual: number, {profile: {cupMl}}: Evidence) =>
   roundedTo(cupMl, usual) + cupMl;
 
 /** Never past the person's own goal. */
-function oneMoreCup(logs: readonly DayLog[], evidence: Evidence) {
-  const usual = usualOf('water', logs, evidence);
+function oneMoreCup(usual: number | undefined, evidence: Evidence) {
   if (!usual) return;
+  const {cupMl, waterGoalMl} = evidence.profile;
   const aim = aboutACupMore(usual, evidence);
-  if (aim <= evidence.profile.waterGoalMl) return {usual, aim};
+  if (aim <= waterGoalMl) return {usual, others: usual + cupMl, aim};
 }
 
 export const WATER_IDEAS = {
   dryWeekday: {
+    onOneWeekday: true,
     unit: 'ml',
     find(evidence) {
       const low = lowWeekday('water', evidence);
@@ -49,7 +55,7 @@ export const WATER_IDEAS = {
     pressing: true,
     find: evidence =>
       oneMoreCup(
-        evidence.week.filter(({day}) => evidence.wasFasted(day)),
+        usualOf('water', fastedDays(evidence), evidence, ENOUGH_FASTED_DAYS),
         evidence,
       ),
     kept: reached,
@@ -58,7 +64,7 @@ export const WATER_IDEAS = {
     unit: 'ml',
     find: evidence =>
       isOrdinaryWeek(evidence)
-        ? oneMoreCup(evidence.week, evidence)
+        ? oneMoreCup(usualOf('water', evidence.week, evidence), evidence)
         : undefined,
     kept: reached,
   },
@@ -97,5 +103,6 @@ export const WATER_IDEAS = {
     }),
     kept: reached,
   },
+  noteWater: unkeptHabit('water'),
   moodAndWater: {unit: 'ml', find: moodAtGoal('waterGoalMl'), kept: reached},
 } satisfies IdeaRules;
