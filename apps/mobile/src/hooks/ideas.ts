@@ -39,11 +39,13 @@ export function useIdeaAnswers({kind, week, figures, answer}: WeekIdea) {
   const goal = IDEAS[kind].setsGoal;
   return {
     accept: async () => {
-      if (goal && !(await saveProfile({[goal]: figures.aim}))) return;
-      await save(
+      const accepted = await save(
         {kind: 'idea', record: {id: kind, week, figures}},
         answerTo(kind, 0),
       );
+      // The answer goes first: a changed goal no longer bears the idea out, and another would be shown.
+      if (accepted && goal && !(await saveProfile({[goal]: figures.aim})))
+        await bringBack([kind]);
     },
     decline: () => putOff(kind),
     reconsider: async () => {

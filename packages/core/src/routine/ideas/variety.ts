@@ -1,13 +1,11 @@
 import type {DayLog} from '../../diary';
 import type {FoodCatalogue, FoodGroup} from '../../foods';
-import {sum} from '../../numbers';
 import type {Meal} from '../../records';
 import {WEEK_DAYS} from '../streaks';
+import {hasHelping, type FoodFamily} from './foodFamilies';
 import {ENOUGH_DAYS, groupsOf, mainMealsIn, mealsIn} from './reading';
 import type {IdeaRule, IdeaRules} from './rule';
 
-/** As little as three dates counts. */
-const HELPING_GRAMS = 20;
 const DAYS_OF_A_MONTH = 14;
 const OFTEN = {aWeek: 5, aFortnight: 3};
 
@@ -18,69 +16,37 @@ export const WHOLEGRAIN_FOR: Record<string, string> = {
   'plain-pasta': 'wholewheat-pasta',
 };
 const WHOLESOME: FoodGroup[] = ['fruit', 'salad', 'legume', 'soup', 'nut'];
-/** The catalogue files these under vegetables. */
-const STARCHY = /potato|fries|hash-browns|cassava|taro/;
 
-/** How much of a food is of `groups`. NaN where that is unknown, as for a dish with no recipe. */
-function shareOf(
-  id: string | null | undefined,
-  groups: FoodGroup[],
-  foods: FoodCatalogue | undefined,
-): number {
-  const food = id ? foods?.entry(id) : undefined;
-  if (!food) return NaN;
-  const {group, recipe} = food;
-  if (groups.includes(group)) return Number(!STARCHY.test(food.id));
-  if (!recipe) return group === 'dish' || group === 'soup' ? NaN : 0;
-  const grams = recipe.parts.map(
-    part => part.grams * (shareOf(part.id, groups, foods) || 0),
-  );
-  return sum(grams) / recipe.cookedGrams;
-}
-
-const gramsOf = (meal: Meal, groups: FoodGroup[], foods?: FoodCatalogue) =>
-  (meal.grams ?? NaN) * shareOf(meal.foodId, groups, foods);
-
-const hasHelping =
-  (...groups: FoodGroup[]): IdeaRule['kept'] =>
-  ({meals}, _, {foods}) =>
-    sum(meals.map(meal => gramsOf(meal, groups, foods) || 0)) >= HELPING_GRAMS;
-
-/** Only a day with two main meals, all of known foods, shows that something was absent. */
+/** Only a day with two main meals shows that something was absent. */
 const daysWithout = (
-  groups: FoodGroup[],
+  family: FoodFamily,
   logs: readonly DayLog[],
   foods?: FoodCatalogue,
 ) =>
   logs.filter(
-    log =>
-      mainMealsIn(log) >= 2 &&
-      sum(log.meals.map(meal => gramsOf(meal, groups, foods))) < HELPING_GRAMS,
+    log => mainMealsIn(log) >= 2 && hasHelping(log, family, foods) === false,
   ).length;
 
-const moreOf = (...groups: FoodGroup[]): IdeaRule => ({
+const moreOf = (family: FoodFamily): IdeaRule => ({
   whenFasting: 'too',
   find({week, foods}) {
-    const days = daysWithout(groups, week, foods);
+    const days = daysWithout(family, week, foods);
     if (days >= ENOUGH_DAYS) return {days};
   },
-  kept: hasHelping(...groups),
+  kept: (log, _, {foods}) => hasHelping(log, family, foods) === true,
 });
 
-/** Not once in four weeks. A meal that is no known food might have been it. */
-const missing = (group: FoodGroup): IdeaRule => ({
-  whenFasting: 'too',
-  find(evidence) {
-    const {month, foods} = evidence;
-    if (
-      mealsIn(month).some(meal => !groupOf(meal, foods)) ||
-      month.some(log => hasHelping(group)(log, {}, evidence))
-    )
-      return;
-    const days = daysWithout([group], month, foods);
+/** Not once in four weeks of known foods. With no meat either, it may be a choice. */
+const missing = (family: FoodFamily): IdeaRule => ({
+  ...moreOf(family),
+  find({month, foods}) {
+    const ate = (each: FoodFamily) =>
+      month.some(log => hasHelping(log, each, foods));
+    const allKnown = mealsIn(month).every(meal => groupOf(meal, foods));
+    if (!allKnown || ate(family) || !ate('meat')) return;
+    const days = daysWithout(family, month, foods);
     if (days >= DAYS_OF_A_MONTH) return {days};
   },
-  kept: hasHelping(group),
 });
 
 const groupOf = ({foodId}: Meal, foods?: FoodCatalogue) =>
@@ -91,7 +57,7 @@ const ateIt: IdeaRule['kept'] = ({meals}, {foodId}) =>
 
 /** These add or swap a food, so they suit anyone. */
 export const VARIETY_IDEAS = {
-  vegetables: moreOf('vegetable', 'salad'),
+  vegetables: moreOf('vegetable'),
   fruit: moreOf('fruit'),
   wholegrain: {
     whenFasting: 'too',
@@ -146,13 +112,6 @@ export const VARIETY_IDEAS = {
         meal => groupOf(meal, foods) === 'fruit' && meal.foodId !== foodId,
       ),
   },
-  fish: {
-    ...missing('fish'),
-    // With no meat in the diary either, it may be a choice.
-    find: evidence =>
-      evidence.month.some(log => hasHelping('meat')(log, {}, evidence))
-        ? missing('fish').find(evidence)
-        : undefined,
-  },
+  fish: missing('fish'),
   pulses: missing('legume'),
 } satisfies IdeaRules;

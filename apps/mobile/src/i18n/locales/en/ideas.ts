@@ -218,7 +218,7 @@ export const ideas = {
       evidence:
         'You had tea or coffee in the evening on {{days}}. Caffeine lasts for hours, so anise or chamomile may make sleep easier.',
       step: 'An evening without tea or coffee',
-      seen: 'You logged dinner and neither of them',
+      seen: 'You logged an evening with neither',
     },
     earlyNight: {
       evidence:
