@@ -95,7 +95,7 @@ deviceTest(
   },
 );
 
-test('a browser shows no steps, and a teenager gets the guidance for their age', async ({
+test('a browser shows no steps, and a teenager gets the guidance for their age, with a way to the step goal', async ({
   newMember,
   phoneOf,
 }) => {
@@ -106,7 +106,12 @@ test('a browser shows no steps, and a teenager gets the guidance for their age',
   await expect(phone.id('steps-card')).toContainText('—');
   await phone.id('steps-card').click();
   await expect(phone.text('activity:browser.message')).toBeVisible();
+  await expect(phone.id('active-minutes')).toContainText('٤٢٠');
   await expect(phone.id('movement-guidance')).toContainText('٦٠ دقيقة');
   await expect(phone.id('movement-guidance')).not.toContainText('١٥٠');
   await phone.look('steps-browser');
+
+  await phone.button('activity:guidance.changeGoal').click();
+  await expect(phone.field('setup:fields.stepGoal')).toBeFocused();
+  await expect(phone.field('setup:fields.stepGoal')).toBeInViewport();
 });

@@ -32,6 +32,7 @@ const diary = () => [
   mood({...on('02-06'), mood: 3}),
   mood({...on('02-09'), mood: 5}),
   workout('02-08', 480),
+  change('weighIn', {...on('02-09'), weightKg: 80}),
 ];
 const totals = {
   '2027-01-14': 8500,
@@ -67,7 +68,6 @@ for (const {os, locale} of DEVICES) {
             ).toContainText(
               typeof part === 'number' ? phone.formats.number(part) : part,
             );
-        await phone.id(card).evaluate(element => element.scrollIntoView());
         await phone.look(card);
       }
 
@@ -83,6 +83,9 @@ for (const {os, locale} of DEVICES) {
         mood: [t('moods.4')],
         activeMinutes: [t('reports:counts.minutes', {count: 8})],
       });
+      await expect(phone.id('weight-change')).toContainText(
+        phone.formats.number(80),
+      );
       // Water is on the week's first two days, so its bars are where reading starts.
       const waterBars = await phone
         .id('report-water')
@@ -101,6 +104,9 @@ for (const {os, locale} of DEVICES) {
         activeMinutes: [t('reports:counts.workouts', {count: 3}), 22, days(2)],
       });
 
+      await expect(phone.id('weight-change')).toBeVisible();
+
+      await phone.button('earlierMonth').hover();
       const arrow = await phone.button('earlierMonth').boundingBox();
       await phone.button('earlierMonth').click();
       await expect(phone.text('reports:month.empty')).toBeVisible();

@@ -87,7 +87,7 @@ test('routine: an Arabic-speaking beginner over four weeks, with five days away'
     await phone.id('meal-by-hand').click();
     await phone.field('meals:form.name').fill('فول');
     await phone.field('meals:fields.kcal').fill('٣٠٠');
-    await phone.button('meals:form.save').click();
+    await phone.id('save-meal').click();
     await expectFinished('firstMeal');
     await expect(phone.id('finished-step')).toContainText(
       t('routine:guidance.noMore'),

@@ -1,8 +1,11 @@
 import {
   addDays,
   IDEAS,
+  isIdeaKind,
+  mayOfferLess,
   stepOfWeek,
   type IdeaHistory,
+  type IdeaOffer,
   type PastWeek,
   type WeekIdea,
 } from '@wellness/core';
@@ -11,14 +14,21 @@ import {useTranslation} from 'react-i18next';
 import {createIdeaWords, IDEA_NAMESPACES} from '#/i18n/ideaWords';
 import {save, useRecords} from './diary';
 import {useFormats} from './language';
-import {saveProfile, useProfile} from './profile';
+import {saveProfile, useProfile, useProfileVersions} from './profile';
 import {answerTo, bringBack, putOff} from './routine';
 import {useToday} from './today';
 
 export function useIdeaHistory(): IdeaHistory {
   const offers = useRecords('idea');
   const dismissals = useRecords('dismissal');
-  return useMemo(() => ({offers, dismissals}), [offers, dismissals]);
+  const profiles = useProfileVersions();
+  const today = useToday();
+  return useMemo(() => {
+    // Even an accepted idea of less food is dropped once it no longer suits the person.
+    const suits = ({id}: IdeaOffer) =>
+      !isIdeaKind(id) || !IDEAS[id].eatsLess || mayOfferLess(profiles, today);
+    return {offers: offers.filter(suits), dismissals};
+  }, [offers, dismissals, profiles, today]);
 }
 
 /** The idea accepted at the look back on `pastWeek`. */

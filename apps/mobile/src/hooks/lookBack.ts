@@ -20,6 +20,7 @@ import {
 import {useWasFasted} from './fasting';
 import {useProfileVersions} from './profile';
 import {useToday} from './today';
+import {useMayOfferLess} from './weight';
 import {useWorkoutCatalogue} from './workouts';
 
 /** The day from which the person's weeks run. */
@@ -44,12 +45,12 @@ export function useEvidence({to}: PastWeek): Evidence | null {
   const today = useToday();
   const profiles = useProfileVersions();
   const wasFasted = useWasFasted();
-  const mayEatLess = false;
+  const mayEatLess = useMayOfferLess(today);
   const foods = useCatalogue();
   const workouts = useWorkoutCatalogue().data?.workouts;
   return useMemo(
     () =>
-      month && profiles.length > 0
+      month && mayEatLess !== null && profiles.length > 0
         ? gatherEvidence(month, {
             today,
             profiles,

@@ -16,7 +16,10 @@ const {CARDS} = process.env;
 function wordsIn(locale) {
   const digits = locale === 'ar' ? 'arabic' : 'latin';
   const t = createTranslator(locale, () => digits).getFixedT(locale, 'ideas');
-  return createIdeaWords(t as any, createFormats(locale, digits));
+  return createIdeaWords(
+    t as any,
+    createFormats(locale, digits, {region: 'EG', has24Hours: false}),
+  );
 }
 
 const lives: Record<string, ReturnType<typeof liveSixteenWeeks>> = {};

@@ -4,6 +4,7 @@ import {
   emptyDayLog,
   gatherEvidence,
   ideaOfWeek,
+  mayOfferLess,
   outcomeOf,
   weekChanges,
   weekdayOf,
@@ -98,7 +99,7 @@ export function liveSixteenWeeks(who: string, seed: number, locale = 'en') {
       today,
       profiles: [...profiles],
       wasFasted,
-      mayEatLess: person.mayEatLess,
+      mayEatLess: mayOfferLess(profiles, today),
       foods: FOODS,
       workouts: WORKOUTS,
     });

@@ -3,7 +3,7 @@ import {activeMinutes, waterMl, type DayLog} from '../diary';
 import {totalNutrients} from '../foods';
 import {sum} from '../numbers';
 import type {Profile} from '../records';
-import {dailyCalorieTarget, macroTarget, profileOn} from '../target';
+import {macroTargetsOn, profileOn, targetOn} from '../target';
 import {dailyAverage, type DailyAverage} from './average';
 
 /** Each is null when the day has no entry, which is not the same as zero. */
@@ -23,9 +23,8 @@ export const MEASURES = Object.keys(DAILY_VALUES) as Measure[];
 const DAILY_GOALS: Partial<
   Record<Measure, (profile: Profile, day: Day) => number>
 > = {
-  calories: dailyCalorieTarget,
-  protein: (profile, day) =>
-    macroTarget('proteinG', dailyCalorieTarget(profile, day)),
+  calories: targetOn,
+  protein: (profile, day) => macroTargetsOn(profile, day).proteinG,
   water: profile => profile.waterGoalMl,
   steps: profile => profile.stepGoal,
 };

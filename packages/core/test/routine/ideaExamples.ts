@@ -25,6 +25,8 @@ const did = (workoutId: string) => ({
 });
 const about = (value: number) => expect.closeTo(value, 0);
 const FASTING = {wasFasted: () => true};
+const SPOON_KCAL =
+  serving('tea-with-sugar', 2).kcal - serving('tea-with-sugar', 1).kcal;
 const THURSDAY = 4;
 const plainDay = () =>
   ate({lunch: 'beef-steak white-rice', dinner: 'omelette'});
@@ -38,7 +40,6 @@ const example = (diary, figures: object, keptBy: object, facts?: object) => ({
 
 /** For each idea: a day's entries by how many days ago it was, the figures they give, and a day that keeps it. */
 export const EXAMPLES = {
-  // A teaspoon of sugar is 4 g at 387 kcal per 100 g, 19 times in 7 days.
   sweetDrink: example(
     (day, date) =>
       ate(
@@ -48,7 +49,7 @@ export const EXAMPLES = {
         },
         date,
       ),
-    {times: 19, spoons: 2, kcal: about((19 * 15.5) / 7)},
+    {times: 19, spoons: 2, kcal: about((19 * SPOON_KCAL) / 7)},
     ate({snack: 'tea-with-sugar:1'}),
   ),
   softDrink: example(

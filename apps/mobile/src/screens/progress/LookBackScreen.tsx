@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {Card, EmptyState, Loading, Screen} from '#/components';
 import {useEvidence, usePastWeek} from '#/hooks/lookBack';
 import {markTakenUp} from '#/hooks/routine';
+import {WeightCard} from '#/screens/target/WeightCard';
 import {DateRange} from './components/DateRange';
 import {IdeaCard} from './components/IdeaCard';
 import {WhatChanged} from './components/WhatChanged';
@@ -18,6 +19,7 @@ function LookBack({week}: {week: PastWeek}) {
     <Screen
       title={t(week.number === 1 ? 'lookBack.first' : 'lookBack.title')}
       headerEnd={<DateRange from={week.from} to={week.to} />}>
+      <WeightCard onlyWithTrend />
       {evidence ? (
         <>
           <WhatChanged week={week} evidence={evidence} />

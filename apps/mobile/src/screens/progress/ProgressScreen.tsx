@@ -7,6 +7,7 @@ import {usePastWeek} from '#/hooks/lookBack';
 import {useStage} from '#/hooks/routine';
 import {refreshSteps} from '#/hooks/steps';
 import {syncNow} from '#/hooks/sync';
+import {WeightCard} from '#/screens/target/WeightCard';
 import {Doors} from './components/Doors';
 import {StageCard} from './components/StageCard';
 import {WeekInBrief} from './components/WeekInBrief';
@@ -34,6 +35,7 @@ function Progress() {
   return (
     <Screen onRefresh={() => Promise.all([syncNow(), refreshSteps()])}>
       <TabTitle>{t('tabs.Progress')}</TabTitle>
+      <WeightCard />
       <WeekInBrief />
       <LookBackRow />
       <Doors />

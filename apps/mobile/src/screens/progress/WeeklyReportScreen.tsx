@@ -1,8 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {Screen, Text} from '#/components';
+import {Card, Screen, Text} from '#/components';
 import {weekEndingOn} from '#/hooks/reports';
 import {useToday} from '#/hooks/today';
 import {ActiveWeekCard} from '#/screens/activity/ActiveWeekCard';
+import {WeightChange} from '#/screens/target/WeightChange';
 import {DateRange} from './components/DateRange';
 import {RangeReport} from './components/RangeReport';
 
@@ -13,6 +14,12 @@ export function WeeklyReportScreen() {
     <Screen
       title={t('week.title')}
       headerEnd={<DateRange from={from} to={to} />}>
+      <Card>
+        <WeightChange from={from} to={to} />
+        <Text variant="label" tone="quiet">
+          {t('about')}
+        </Text>
+      </Card>
       <RangeReport
         testID="weekly-report"
         from={from}
@@ -20,9 +27,6 @@ export function WeeklyReportScreen() {
         emptyTitle={t('week.empty')}
       />
       <ActiveWeekCard day={to} />
-      <Text variant="caption" tone="quiet" center className="px-4">
-        {t('about')}
-      </Text>
     </Screen>
   );
 }

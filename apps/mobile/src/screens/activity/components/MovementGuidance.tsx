@@ -28,7 +28,7 @@ export function MovementGuidance({today}: {today: Day}) {
       <Button
         variant="soft"
         label={t('guidance.changeGoal')}
-        onPress={() => navigation.navigate('EditProfile')}
+        onPress={() => navigation.navigate('EditProfile', {field: 'stepGoal'})}
       />
     </Card>
   );
