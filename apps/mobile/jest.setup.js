@@ -20,6 +20,12 @@ jest.mock('@react-native-clipboard/clipboard', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('@mhpdev/react-native-speech', () =>
+  require('@mhpdev/react-native-speech/jest'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
 jest.mock('react-native-localize', () =>
   require('react-native-localize/mock/jest'),
 );

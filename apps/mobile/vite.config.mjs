@@ -2,6 +2,8 @@ import path from 'node:path';
 import babel from '@babel/core';
 import tailwindcss from 'tailwindcss';
 import {defineConfig} from 'vite';
+import {VitePWA} from 'vite-plugin-pwa';
+import palettes from './src/themes/palettes.json' with {type: 'json'};
 
 const here = import.meta.dirname;
 const extensions = [
@@ -42,9 +44,38 @@ const worklets = {
   },
 };
 
+// Only the built files are cached: never a photo or a reply of the API.
+const installable = VitePWA({
+  injectRegister: false,
+  workbox: {
+    globPatterns: ['**/*.{html,js,css,json,ttf}'],
+    maximumFileSizeToCacheInBytes: 8_000_000,
+    navigateFallbackAllowlist: [/^\/($|\?|app(\/|$))/],
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+  },
+  manifest: {
+    name: 'Rifq · رِفق',
+    short_name: 'Rifq رِفق',
+    description: 'A calm tracker for meals, water, steps, mood and workouts',
+    theme_color: palettes.light.colors.page,
+    background_color: palettes.light.colors.page,
+    icons: [
+      {src: 'icon.png', sizes: '192x192', type: 'image/png'},
+      {src: 'icon-large.png', sizes: '512x512', type: 'image/png'},
+      {
+        src: 'icon-maskable.png',
+        sizes: '512x512',
+        type: 'image/png',
+        purpose: 'maskable',
+      },
+    ],
+  },
+});
+
 export default defineConfig({
   root: path.join(here, 'web'),
-  plugins: [worklets],
+  plugins: [worklets, installable],
   define: {
     __DEV__: 'false',
     global: 'globalThis',

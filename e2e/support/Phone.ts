@@ -105,6 +105,9 @@ export class Phone {
 
   /** Fails on a serious accessibility fault. With SHOTS set to a folder, it also saves a picture. */
   async look(name: string) {
+    await this.page.evaluate(
+      'document.getAnimations().forEach(one => one.effect.getTiming().iterations > 1 || one.finish())',
+    );
     if (process.env.SHOTS) {
       await this.page.waitForTimeout(300);
       await this.page.screenshot({

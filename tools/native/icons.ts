@@ -18,8 +18,8 @@ const androidLaunch = {size: 288, span: GRID};
 const iosLaunch = {size: 192, span: 72};
 
 // The App Store refuses an icon with an alpha channel.
-const opaqueIcon = (size: number) =>
-  sharp(Buffer.from(toSvg([tint, ...light], {size, span: 74})))
+const opaqueIcon = (size: number, span = 74) =>
+  sharp(Buffer.from(toSvg([tint, ...light], {size, span})))
     .removeAlpha()
     .png({compressionLevel: 9})
     .toBuffer();
@@ -43,6 +43,8 @@ const pictures = {
   [`${assets}/LaunchMark.imageset/dark.svg`]: toSvg(dark, iosLaunch),
   [`${assets}/AppIcon.appiconset/icon.png`]: await opaqueIcon(1024),
   'web/public/icon.png': await opaqueIcon(192),
+  'web/public/icon-large.png': await opaqueIcon(512),
+  'web/public/icon-maskable.png': await opaqueIcon(512, 90),
 };
 
 for (const [name, picture] of Object.entries(pictures)) {

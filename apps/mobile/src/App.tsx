@@ -10,6 +10,7 @@ import {Provider} from 'react-redux';
 import {persistOptions, queryClient} from '#/api/queryCache';
 import {EmptyState, Surface, Toasts} from '#/components';
 import {CrashBoundary} from '#/components/CrashBoundary';
+import {KeyboardProvider} from '#/components/keyboard';
 import {Navigator} from '#/navigation/Navigator';
 import {startUp} from '#/session/startUp';
 import {store} from '#/state/store';
@@ -54,16 +55,18 @@ export function App() {
         }
       />
       <SafeAreaProvider>
-        <Provider store={store}>
-          <PersistQueryClientProvider
-            client={queryClient}
-            persistOptions={persistOptions}>
-            <Surface className="flex-1 justify-center bg-page">
-              <AfterStartUp />
-              <Toasts />
-            </Surface>
-          </PersistQueryClientProvider>
-        </Provider>
+        <KeyboardProvider>
+          <Provider store={store}>
+            <PersistQueryClientProvider
+              client={queryClient}
+              persistOptions={persistOptions}>
+              <Surface className="flex-1 justify-center bg-page">
+                <AfterStartUp />
+                <Toasts />
+              </Surface>
+            </PersistQueryClientProvider>
+          </Provider>
+        </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -2,12 +2,15 @@ import './noEval';
 import {createRoot} from 'react-dom/client';
 import {App} from '../src/App';
 import {i18n} from '../src/i18n';
+import {keepOfflineCopy, switchToNewRelease} from './offlineCopy';
 import {OtherTabNotice} from './OtherTabNotice';
 
 i18n.on(
   'languageChanged',
   language => (document.documentElement.lang = language),
 );
+
+const AFTER_START_UP_MS = 500;
 
 const root = createRoot(document.getElementById('root')!);
 
@@ -20,5 +23,8 @@ if (pausedIn) {
   const tabs = new BroadcastChannel('rifq');
   tabs.postMessage('opened');
   tabs.onmessage = () => location.replace(`/?paused=${i18n.language}`);
-  root.render(<App />);
+  if (!(await switchToNewRelease())) {
+    root.render(<App />);
+    setTimeout(() => void keepOfflineCopy(), AFTER_START_UP_MS);
+  }
 }

@@ -44,3 +44,9 @@ body {
   display: flex !important;
   content-visibility: hidden;
 }
+
+@media (prefers-reduced-motion: no-preference) {
+  circle[stroke-dashoffset] {
+    transition: stroke-dashoffset 200ms ease-out;
+  }
+}

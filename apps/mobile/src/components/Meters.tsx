@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
 import type {Tone} from '#/themes';
+import {Arc} from './Arc';
 import {MIRRORED} from './Icon';
 import {useLook} from './Surface';
 
@@ -74,15 +75,14 @@ export function Ring({
         style={direction === 'rtl' ? MIRRORED : undefined}>
         <Svg width={side} height={side}>
           <Circle {...circle} stroke={colors.tint} />
-          {share > 0 && (
-            <Circle
-              {...circle}
-              stroke={colors[tone]}
-              strokeLinecap="round"
-              strokeDasharray={[length * clamp(share), length]}
-              transform={`rotate(-90 ${middle} ${middle})`}
-            />
-          )}
+          <Arc
+            {...circle}
+            stroke={share > 0 ? colors[tone] : 'none'}
+            strokeLinecap="round"
+            strokeDasharray={[length, length]}
+            strokeDashoffset={length * (1 - clamp(share))}
+            transform={`rotate(-90 ${middle} ${middle})`}
+          />
         </Svg>
       </View>
       {children}

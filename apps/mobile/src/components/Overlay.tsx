@@ -1,15 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  View,
-} from 'react-native';
+import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import Animated from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button, IconButton, type Action} from './Button';
+import {KeyboardAvoidingView} from './keyboard';
+import {useEntrances} from './motion';
 import {Surface} from './Surface';
 import {Heading, Text} from './Text';
 import {unlessEcho} from './Touchable';
@@ -24,6 +21,8 @@ interface Props {
   children?: ReactNode;
 }
 
+const PANEL = {zIndex: 1, width: '100%', maxWidth: 480, flexShrink: 1} as const;
+
 function Overlay({
   open,
   title,
@@ -33,6 +32,7 @@ function Overlay({
   children,
 }: Props & {atBottom?: boolean}) {
   const insets = useSafeAreaInsets();
+  const entrances = useEntrances();
   return (
     <Modal
       visible={open}
@@ -45,29 +45,34 @@ function Overlay({
       <Surface className="flex-1">
         <KeyboardAvoidingView behavior="padding" style={{flex: 1}}>
           <View
-            className={`flex-1 items-center bg-scrim ${atBottom ? 'justify-end' : 'justify-center px-3'}`}
+            className={`flex-1 items-center ${atBottom ? 'justify-end' : 'justify-center px-3'}`}
             style={{
               paddingTop: insets.top + 16,
               paddingBottom: atBottom ? 0 : insets.bottom + 16,
             }}>
-            <View
-              className={`z-10 w-full max-w-[480px] shrink overflow-hidden bg-card ${atBottom ? 'rounded-t-dialog' : 'rounded-dialog'}`}>
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={{
-                  gap: 12,
-                  padding: 20,
-                  paddingBottom: 20 + (atBottom ? insets.bottom : 0),
-                }}>
-                {children}
-              </ScrollView>
-            </View>
-            <Pressable
-              accessible={false}
-              tabIndex={-1}
-              onPress={unlessEcho(onClose)}
-              className="absolute inset-0"
-            />
+            <Animated.View
+              style={[PANEL, entrances?.[atBottom ? 'slide' : 'fade']]}>
+              <View
+                className={`shrink overflow-hidden bg-card ${atBottom ? 'rounded-t-dialog' : 'rounded-dialog'}`}>
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerStyle={{
+                    gap: 12,
+                    padding: 20,
+                    paddingBottom: 20 + (atBottom ? insets.bottom : 0),
+                  }}>
+                  {children}
+                </ScrollView>
+              </View>
+            </Animated.View>
+            <Animated.View style={[StyleSheet.absoluteFill, entrances?.fade]}>
+              <Pressable
+                accessible={false}
+                tabIndex={-1}
+                onPress={unlessEcho(onClose)}
+                className="flex-1 bg-scrim"
+              />
+            </Animated.View>
           </View>
         </KeyboardAvoidingView>
       </Surface>

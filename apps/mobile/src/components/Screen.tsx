@@ -3,15 +3,11 @@ import {useNavigation} from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import {useContext, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  RefreshControl,
-  ScrollView,
-  View,
-} from 'react-native';
+import {RefreshControl, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Backdrop} from './Backdrop';
 import {IconButton} from './Button';
+import {KeyboardAvoidingView} from './keyboard';
 import {MistakesContext, useScrollToMistake} from './mistakes';
 import {useLook} from './Surface';
 import {Heading} from './Text';

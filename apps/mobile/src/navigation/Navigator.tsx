@@ -3,6 +3,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo, type ComponentType} from 'react';
 import {useLook} from '#/components';
 import {useEntryStage} from '#/hooks/account';
+import {addressesOf} from './addresses';
 import {ROUTES} from './routes';
 
 const Stack = createNativeStackNavigator();
@@ -17,9 +18,14 @@ export function Navigator() {
     }),
     [colors],
   );
+  const addresses = useMemo(
+    () => addressesOf(Object.keys(ROUTES[stage])),
+    [stage],
+  );
   return (
     <NavigationContainer
       key={stage}
+      linking={addresses}
       theme={theme}
       direction={direction}
       documentTitle={{enabled: false}}>

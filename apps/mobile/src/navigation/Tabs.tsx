@@ -10,10 +10,13 @@ import {TodayScreen} from '#/screens/today/TodayScreen';
 import {WorkoutsScreen} from '#/screens/workouts/WorkoutsScreen';
 import {PillBar} from './PillBar';
 
-export type TabRoutes = Record<
-  'Today' | 'Workouts' | 'Progress' | 'Profile',
-  undefined
->;
+export const TABS = {
+  Today: TodayScreen,
+  Workouts: WorkoutsScreen,
+  Progress: ProgressScreen,
+  Profile: ProfileScreen,
+};
+export type TabRoutes = Record<keyof typeof TABS, undefined>;
 export type TabParams = NavigatorScreenParams<TabRoutes> | undefined;
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -33,10 +36,13 @@ export function Tabs() {
       <Tab.Navigator
         screenOptions={{headerShown: false, freezeOnBlur: true}}
         tabBar={props => <PillBar {...props} />}>
-        <Tab.Screen name="Today" component={TodayScreen} />
-        <Tab.Screen name="Workouts" component={WorkoutsScreen} />
-        <Tab.Screen name="Progress" component={ProgressScreen} />
-        <Tab.Screen name="Profile" component={ProfileScreen} />
+        {Object.entries(TABS).map(([name, screen]) => (
+          <Tab.Screen
+            key={name}
+            name={name as keyof TabRoutes}
+            component={screen}
+          />
+        ))}
       </Tab.Navigator>
       <Upkeep />
     </>

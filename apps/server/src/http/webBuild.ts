@@ -10,5 +10,8 @@ export function webBuild(folder: string): Router {
         express.static(join(folder, 'assets'), {immutable: true, maxAge: '1y'}),
       )
       .use(express.static(folder))
+      .get('/app{/*screen}', (_request, response) =>
+        response.sendFile('index.html', {root: folder}),
+      )
   );
 }

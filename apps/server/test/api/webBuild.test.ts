@@ -27,6 +27,13 @@ test('the page runs its own scripts alone, and works over plain HTTP', async () 
   expect(headers.get('cache-control')).toContain('max-age=0');
 });
 
+test.each(['/app', '/app/', '/app/meals?day=2027-02-10'])(
+  '%s is the app',
+  async path => {
+    expect(String((await server.call('GET', path)).body)).toContain('Rifq');
+  },
+);
+
 test('assets are compressed and cached', async () => {
   const {headers} = await server.call('GET', '/assets/app-1a2b.js');
   expect(headers.get('content-encoding')).toMatch(/gzip|br/);
