@@ -6,15 +6,17 @@ interface ChipProps extends TouchableProps {
   label: string;
   /** Leave it out for a chip that acts instead of choosing. */
   selected?: boolean;
+  /** It stands on the backdrop, where a tint would vanish. */
+  onPage?: boolean;
 }
 
-export function Chip({label, selected, className = '', ...rest}: ChipProps) {
+export function Chip({label, selected, onPage, className = '', ...rest}: ChipProps) {
   return (
     <Touchable
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
       {...rest}
-      className={`min-w-11 max-w-full justify-center rounded-control px-2.5 py-1.5 ${selected ? 'bg-clay' : 'bg-tint'} ${className}`}>
+      className={`min-w-11 max-w-full justify-center rounded-control px-2.5 py-1.5 ${selected ? 'bg-clay' : onPage ? 'bg-card' : 'bg-tint'} ${className}`}>
       <Text variant="label" tone={selected ? 'card' : 'ink'} center>
         {label}
       </Text>
@@ -36,7 +38,8 @@ export function Chips<Value extends string | number>({
   options,
   value,
   onChange,
-}: ChoiceProps<Value>) {
+  onPage,
+}: ChoiceProps<Value> & Pick<ChipProps, 'onPage'>) {
   return (
     <View
       role="radiogroup"
@@ -46,6 +49,7 @@ export function Chips<Value extends string | number>({
         <Chip
           key={option.value}
           role="radio"
+          onPage={onPage}
           label={option.label}
           selected={option.value === value}
           onPress={() => onChange(option.value)}

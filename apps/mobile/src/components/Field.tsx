@@ -21,7 +21,7 @@ interface Props extends Omit<TextInputProps, 'style'> {
 }
 
 export function ErrorText({children}: {children?: string | null}) {
-  const mark = useMistakeMark();
+  const mark = useMistakeMark(Boolean(children));
   useAnnouncement(children);
   return children ? (
     <Text ref={mark} role="alert" variant="label" tone="danger">

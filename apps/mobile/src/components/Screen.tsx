@@ -81,7 +81,7 @@ export function Screen({
         behavior="padding"
         style={{flex: 1, paddingTop: insets.top}}>
         {header.title !== undefined && <Header {...header} />}
-        {pinned ? <View className="px-3 pt-2.5">{pinned}</View> : null}
+        {pinned ? <View className="px-3 pb-1 pt-2.5">{pinned}</View> : null}
         <ScrollView
           {...scrollRefs}
           tabIndex={0}

@@ -1,4 +1,4 @@
-import {createContext, useContext, useEffect, useRef, useState} from 'react';
+import {createContext, useContext, useEffect, useLayoutEffect, useRef, useState} from 'react';
 import type {ScrollView, Text, View} from 'react-native';
 
 // Room for the field and its label above the message.
@@ -7,12 +7,16 @@ const ABOVE_MESSAGE = 120;
 /** The error messages that a screen now shows. */
 export const MistakesContext = createContext<Set<Text> | null>(null);
 
-export function useMistakeMark() {
+export function useMistakeMark(shown: boolean) {
   const mistakes = useContext(MistakesContext);
-  return (message: Text) => {
+  const mark = useRef<Text>(null);
+  useLayoutEffect(() => {
+    const message = mark.current;
+    if (!message) return;
     mistakes?.add(message);
     return () => void mistakes?.delete(message);
-  };
+  }, [mistakes, shown]);
+  return mark;
 }
 
 const topOf = (message: Text, content: View) =>

@@ -16,7 +16,7 @@ const pathsOf = (names: string[]): PathConfigMap<ParamListBase> =>
         ? {screens: pathsOf(Object.keys(TABS))}
         : `app/${name.replace(/\B[A-Z]/g, '-$&').toLowerCase()}`,
     ]),
-  );
+  ) as PathConfigMap<ParamListBase>;
 
 function hasImpossibleDay(path: string): boolean {
   const day = new URL(path, location.origin).searchParams.get('day');
