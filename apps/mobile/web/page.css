@@ -40,7 +40,7 @@ body {
 }
 
 /* A covered screen keeps its layout, so going back to it is quick. */
-[style*='display: none']:has(.screen) {
+[aria-hidden='true'][style*='display: none'] {
   display: flex !important;
   content-visibility: hidden;
 }

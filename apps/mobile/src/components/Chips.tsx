@@ -10,7 +10,13 @@ interface ChipProps extends TouchableProps {
   onPage?: boolean;
 }
 
-export function Chip({label, selected, onPage, className = '', ...rest}: ChipProps) {
+export function Chip({
+  label,
+  selected,
+  onPage,
+  className = '',
+  ...rest
+}: ChipProps) {
   return (
     <Touchable
       role={selected === undefined ? 'button' : 'checkbox'}

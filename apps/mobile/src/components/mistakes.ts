@@ -1,4 +1,11 @@
-import {createContext, useContext, useEffect, useLayoutEffect, useRef, useState} from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import type {ScrollView, Text, View} from 'react-native';
 
 // Room for the field and its label above the message.

@@ -221,6 +221,20 @@ test('a weight from the first release can be corrected, deleted and set again, a
   }
 });
 
+test('when the first weigh-in is deleted, its days take the next weight', async () => {
+  const {a, b} = await phonesWith(
+    profile({weightKg: 179}),
+    weighIn('2027-01-01', 179),
+    weighIn('2027-02-08', 79),
+  );
+  await a.save({...weighIn('2027-01-01', 179), deleted: true});
+  await syncAll(a, b);
+  expect(await profileAt(b, '2027-01-02')).toMatchObject({
+    weightKg: 79,
+    weighed: false,
+  });
+});
+
 test('a field from a later release survives edits by this one and the first', async () => {
   const {a, old, email} = await phonesWith();
   const lunch = meal({

@@ -31,6 +31,15 @@ function weighInBy(version: Version, own: Change | undefined) {
   });
 }
 
+function earliestWeight(weighIns: Map<Day, Change>): number | undefined {
+  for (const day of [...weighIns.keys()].sort()) {
+    const change = weighIns.get(day)!;
+    if (change.kind === 'weighIn' && !change.deleted)
+      return change.record.weightKg;
+  }
+  return undefined;
+}
+
 function carriedInto(
   version: Version,
   before: {stored: Profile; aligned: Profile} | undefined,
@@ -107,7 +116,15 @@ export function alignProfiles(
       stamps: {[REST]: NEVER},
     };
     const weighIn = weighInBy(version, own);
-    const aligned = carriedInto(version, before, weighIn);
+    // With the very first weigh-in deleted, the earliest that remains stands in for it.
+    const standIn = !before && weighIn?.deleted && earliestWeight(weighIns);
+    const aligned = carriedInto(
+      standIn
+        ? {...version, record: {...version.record, weightKg: standIn}}
+        : version,
+      before,
+      weighIn,
+    );
     if (!isSame(weighIn, own)) rewritten.push(weighIn!);
     if (!isSame(aligned, stored)) rewritten.push(aligned);
     before = {stored: version.record, aligned: aligned.record};

@@ -13,6 +13,7 @@ import {
 import {useDayLogs} from '#/hooks/diary';
 import {useFormats} from '#/hooks/language';
 import {useToday} from '#/hooks/today';
+import {useVisitedDay} from '#/hooks/visit';
 import type {ScreenProps} from '#/navigation/routes';
 import {ClearMood} from './components/ClearMood';
 import {MoodPicker} from './components/MoodPicker';
@@ -87,7 +88,7 @@ export function MoodScreen({route}: ScreenProps<{day?: Day} | undefined>) {
   const {t} = useTranslation('mood');
   const formats = useFormats();
   const today = useToday();
-  const day = route.params?.day ?? today;
+  const [day] = useVisitedDay(route.params?.day);
   const logs = useDayLogs(addDays(day, 1 - STRIP_DAYS), day);
   const title = t(day === today ? 'strip' : 'stripUntil', {
     days: STRIP_DAYS,

@@ -6,6 +6,7 @@ import {useToday} from '#/hooks/today';
 import {StepsCard} from '#/screens/activity/StepsCard';
 import {GuidanceCard} from '#/screens/routine/GuidanceCard';
 import {StreakCard} from '#/screens/routine/StreakCard';
+import {CareNote} from '#/screens/target/CareNote';
 import {WorkoutOfferCard} from '#/screens/workouts/WorkoutOfferCard';
 import {CalorieCard} from '#/screens/meals/CalorieCard';
 import {DayHeader} from './components/DayHeader';
@@ -16,16 +17,17 @@ import {useOpenedDay} from './useOpenedDay';
 
 export function TodayScreen() {
   const today = useToday();
-  const [day, openDay] = useOpenedDay(today);
+  const [day, openDay] = useOpenedDay();
   const isToday = day === today;
   return (
     <Screen onRefresh={() => Promise.all([syncNow(), refreshSteps()])}>
       <DayHeader day={day} today={today} onOpen={openDay} />
       <RefusalNotes />
       {isToday && <GuidanceCard />}
+      {isToday && <CareNote />}
       <CalorieCard day={day} />
       <View className="flex-row flex-wrap gap-2.5">
-        <WaterCard day={day} isToday={isToday} />
+        <WaterCard day={day} />
         <StepsCard day={day} />
       </View>
       <MoodCard day={day} isToday={isToday} />

@@ -1,27 +1,16 @@
 import type {BottomTabNavigationProp} from '@react-navigation/bottom-tabs';
 import {useNavigation} from '@react-navigation/native';
-import type {Day} from '@wellness/core';
-import {useEffect, useState} from 'react';
-import {useClock} from '#/hooks/today';
+import {useEffect} from 'react';
+import {useVisitedDay} from '#/hooks/visit';
 import type {TabRoutes} from '#/navigation/Tabs';
 
-const LONGEST_VISIT_MS = 60 * 60_000;
-
-/** A past day is let go after an hour, at midnight or by the Today tab, so that no entry lands on it by surprise. */
-export function useOpenedDay(today: Day) {
-  const [opened, setOpened] = useState<{day: Day; on: Day; at: number}>();
+/** The Today tab always leads back to today. */
+export function useOpenedDay() {
+  const [day, open] = useVisitedDay();
   const navigation = useNavigation<BottomTabNavigationProp<TabRoutes>>();
   useEffect(
-    () => navigation.addListener('tabPress', () => setOpened(undefined)),
-    [navigation],
+    () => navigation.addListener('tabPress', () => open()),
+    [navigation, open],
   );
-  const day = useClock(now =>
-    opened?.on === today && +now - opened.at < LONGEST_VISIT_MS
-      ? opened.day
-      : today,
-  );
-  return [
-    day,
-    (day: Day) => setOpened({day, on: today, at: Date.now()}),
-  ] as const;
+  return [day, open] as const;
 }

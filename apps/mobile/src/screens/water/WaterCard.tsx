@@ -4,9 +4,10 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 import {IconButton, MetricCard} from '#/components';
+import {dayParams} from '#/hooks/visit';
 import {useWater} from '#/hooks/water';
 
-export function WaterCard({day, isToday}: {day: Day; isToday: boolean}) {
+export function WaterCard({day}: {day: Day}) {
   const {t} = useTranslation('water');
   const navigation = useNavigation();
   const {entries, totalMl, goalMl, leftMl, addCup} = useWater(day);
@@ -26,7 +27,7 @@ export function WaterCard({day, isToday}: {day: Day; isToday: boolean}) {
             })
       }
       share={totalMl / goalMl}
-      onPress={() => navigation.navigate('Water', isToday ? undefined : {day})}
+      onPress={() => navigation.navigate('Water', dayParams(day))}
       button={
         <IconButton
           testID="add-cup"

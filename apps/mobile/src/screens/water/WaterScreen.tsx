@@ -18,15 +18,14 @@ import {
 } from '#/components';
 import {useFormats} from '#/hooks/language';
 import {syncNow} from '#/hooks/sync';
-import {useToday} from '#/hooks/today';
+import {useVisitedDay} from '#/hooks/visit';
 import {removeWater, useWater} from '#/hooks/water';
 import type {ScreenProps} from '#/navigation/routes';
 
 export function WaterScreen({route}: ScreenProps<{day?: Day} | undefined>) {
   const {t} = useTranslation(['water', 'common']);
   const formats = useFormats();
-  const today = useToday();
-  const day = route.params?.day ?? today;
+  const [day] = useVisitedDay(route.params?.day);
   const {entries, totalMl, goalMl, leftMl, cupMl, addCup} = useWater(day);
   const newestFirst = [...entries].reverse();
   const [last] = newestFirst;
