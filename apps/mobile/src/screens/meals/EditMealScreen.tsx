@@ -4,14 +4,15 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, EmptyState, Loading, Screen} from '#/components';
 import {useLogged, useMonthsRead} from '#/hooks/diary';
+import {currentDay} from '#/hooks/today';
 import type {ScreenProps} from '#/navigation/routes';
 import {MealForm} from './components/form/MealForm';
 
 /** Edits one food by its `mealId`, or every food of a `plateId`. */
 export function EditMealScreen({
   route,
-}: ScreenProps<{day: Day; mealId?: string; plateId?: string}>) {
-  const {day, mealId, plateId} = route.params;
+}: ScreenProps<{day?: Day; mealId?: string; plateId?: string}>) {
+  const {day = currentDay(), mealId, plateId} = route.params;
   const {t} = useTranslation('meals');
   const read = useMonthsRead([monthOf(day)]);
   const stored = useLogged(day, 'meals').filter(meal =>
@@ -24,7 +25,7 @@ export function EditMealScreen({
   return opened.length > 0 ? (
     <MealForm
       title={t('form.edit')}
-      day={day}
+      day={opened[0]!.date}
       opened={opened}
       start={() => ({spots: opened.map(savedSpot)})}
     />

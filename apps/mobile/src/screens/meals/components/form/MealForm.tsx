@@ -100,8 +100,7 @@ export function MealForm({title, day, start, analysed, opened = []}: Props) {
       {complete && <FavouriteButton servings={servings} />}
     </View>
   );
-  // Large text needs the room that these would take from the form.
-  const mealTypes = <MealTypeChips slot={slot} />;
+  // Large text needs the room that the meal types would take from the form.
   const typesInFooter = textScale <= 1.15;
   return (
     <Screen
@@ -110,7 +109,7 @@ export function MealForm({title, day, start, analysed, opened = []}: Props) {
       failedSaves={refusals}
       footer={
         <>
-          {typesInFooter && mealTypes}
+          {typesInFooter && <MealTypeChips slot={slot} onPage />}
           <SaveButton
             kcal={complete ? kcal : undefined}
             onSave={save}
@@ -143,7 +142,11 @@ export function MealForm({title, day, start, analysed, opened = []}: Props) {
         </FoodCards>
       )}
       {!hasRows && <Card className="py-1">{lastLine}</Card>}
-      {!typesInFooter && <Card>{mealTypes}</Card>}
+      {!typesInFooter && (
+        <Card>
+          <MealTypeChips slot={slot} />
+        </Card>
+      )}
     </Screen>
   );
 }

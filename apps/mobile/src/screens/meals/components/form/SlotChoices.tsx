@@ -42,13 +42,20 @@ export function DayButton({slot: {day, today, setDay}}: {slot: MealSlot}) {
   );
 }
 
-export function MealTypeChips({slot}: {slot: MealSlot}) {
+export function MealTypeChips({
+  slot,
+  onPage,
+}: {
+  slot: MealSlot;
+  onPage?: boolean;
+}) {
   const {t} = useTranslation('meals');
   const labelOf = useMealTypeLabel(slot.day);
   return (
     <Chips
       label={t('form.mealType')}
       options={MEAL_TYPES.map(value => ({value, label: labelOf(value)}))}
+      onPage={onPage}
       value={slot.mealType}
       onChange={slot.setMealType}
     />
