@@ -1,16 +1,18 @@
 import {AlarmType, EventType, RepeatFrequency} from '@notifee/react-native';
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {DeviceEventEmitter, Linking, NativeModules} from 'react-native';
+import {save} from '../src/hooks/diary';
 import {chooseLocale} from '../src/hooks/language';
 import {cancelAllReminders} from '../src/lib/reminders';
 import {openApp, press, returnToApp, settle, TODAY} from './support/app';
 import {device} from './support/device';
 
 const {notifications} = device;
-const WATER = {
+const reminder = (category, ...times) => ({
   kind: 'reminder',
-  record: {category: 'water', enabled: true, times: ['10:00']},
-};
+  record: {category, enabled: true, times},
+});
+const WATER = reminder('water', '10:00');
 
 beforeEach(() => chooseLocale('en'));
 
@@ -57,6 +59,33 @@ test('reminders are set at launch, on return and in a new language', async () =>
   await press('Profile');
   await press('العربية');
   expect(title()).toBe('ما رأيك بكوب ماء؟');
+});
+
+test('a return leaves unchanged reminders alone, so a late one still rings today', async () => {
+  await openApp(reminder('water', '13:30', '16:00'));
+  const before = {...notifications.pending};
+  jest.setSystemTime(new Date(`${TODAY}T13:40`));
+  await returnToApp();
+  for (const id of ['water/13:30', 'water/16:00'])
+    expect(notifications.pending[id]).toBe(before[id]);
+});
+
+test('reminders set by an earlier launch are set again, unless they may be late', async () => {
+  await openApp(reminder('water', '12:45', '17:45'));
+  const [{notification}] = Object.values(notifications.pending);
+  await cancelAllReminders();
+  const earlier = id => ({
+    notification: {...notification, id},
+    trigger: 'earlier',
+  });
+  notifications.pending = {
+    'water/12:50': earlier('water/12:50'),
+    'water/17:50': earlier('water/17:50'),
+  };
+  await act(() => save(reminder('water', '12:50', '17:50')));
+  await settle();
+  expect(notifications.pending['water/12:50'].trigger).toBe('earlier');
+  expect(notifications.pending['water/17:50'].trigger).not.toBe('earlier');
 });
 
 test('a tap that comes before the app is ready still opens its screen', async () => {

@@ -11,6 +11,7 @@ export function fakeNotifications() {
     /** The notification whose tap started the app. */
     launchedBy: null,
     settingsOpened: 0,
+    batteryLimited: false,
     /** While set, scheduling waits for it. */
     slowness: null as Promise<void> | null,
   };
@@ -38,13 +39,15 @@ export function fakeNotifications() {
       await state.slowness;
       state.pending[notification.id] = {notification, trigger};
     },
-    getTriggerNotificationIds: async () => Object.keys(state.pending),
+    getTriggerNotifications: async () => Object.values(state.pending),
     cancelAllNotifications: cancel,
     cancelAllNotificationsWithIds: cancel,
     cancelTriggerNotificationsWithIds: cancel,
     getInitialNotification: async () =>
       state.launchedBy && {notification: state.launchedBy},
     openNotificationSettings: async () => void state.settingsOpened++,
+    isBatteryOptimizationEnabled: async () => state.batteryLimited,
+    openBatteryOptimizationSettings: async () => void state.settingsOpened++,
   };
 
   return {state, modules: {NotifeeApiModule}};

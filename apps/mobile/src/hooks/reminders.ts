@@ -5,6 +5,7 @@ import {
   reminderChoice,
   type ReminderCategory,
   type ReminderChoice,
+  type ReminderTopic,
 } from '@wellness/core';
 import {useEffect, useMemo} from 'react';
 import {queryClient} from '#/api/queryCache';
@@ -14,6 +15,7 @@ import {
   allowReminders,
   askToRemindOnce,
   onReminderTap,
+  openBatterySettings,
   reminderPermission,
   scheduleReminders,
 } from '#/lib/reminders';
@@ -22,8 +24,9 @@ import {store} from '#/state/store';
 import palettes from '#/themes/palettes.json';
 import {useOnline} from './connection';
 import {save, useRecords} from './diary';
+import {useFasts} from './fasting';
 import {useLocale} from './language';
-import {currentDay} from './today';
+import {useToday} from './today';
 
 export {CAN_REMIND} from '#/lib/reminders';
 
@@ -39,17 +42,19 @@ export function useReminder(category: ReminderCategory) {
 }
 
 export function useReminderRoutine() {
-  const fasting = useRecords('fasting');
-  const workoutWeekdays = useRecords('workoutWeek')[0]?.weekdays ?? null;
+  const fasts = useFasts();
+  const weekdays = useRecords('workoutWeek')[0]?.weekdays;
   return useMemo(
-    () => ({fasting, workoutWeekdays}),
-    [fasting, workoutWeekdays],
+    () => ({fasts, workoutWeekdays: weekdays ?? []}),
+    [fasts, weekdays],
   );
 }
 
 /** The system asks when the first reminder is switched on, or arrives from another phone. */
 export function useReminderPermission() {
-  const wanted = useRecords('reminder').some(({enabled}) => enabled);
+  const {suhoorReminder} = useFasts().times;
+  const wanted =
+    useRecords('reminder').some(({enabled}) => enabled) || suhoorReminder;
   const {data, dataUpdatedAt} = useQuery({
     queryKey: PERMISSION_KEY,
     queryFn: () => askToRemindOnce().then(reminderPermission),
@@ -60,22 +65,27 @@ export function useReminderPermission() {
   return {wanted, permission: data, checkedAt: dataUpdatedAt};
 }
 
-export function openReminderSettings(category?: ReminderCategory) {
-  return allowReminders(category).then(
+export function openReminderSettings(topic?: ReminderTopic) {
+  return allowReminders(topic).then(
     () => queryClient.refetchQueries({queryKey: PERMISSION_KEY}),
     reportFailure,
   );
 }
 
+export const liftBatteryLimit = () =>
+  openBatterySettings().catch(reportFailure);
+
 function useScheduling() {
   const settings = useRecords('reminder');
   const routine = useReminderRoutine();
   const locale = useLocale();
+  const today = useToday();
   const online = useOnline();
   const {wanted, permission, checkedAt} = useReminderPermission();
   const ringing = wanted && permission?.allowed;
 
-  // Permission is checked at each return to the app, and scheduling then mends a change of clock or zone.
+  // Permission is checked at each return to the app, and scheduling then tops up the single
+  // reminders and mends a change of clock or zone.
   useEffect(() => {
     if (ringing === undefined) return;
     scheduleReminders(
@@ -88,7 +98,7 @@ function useScheduling() {
         words: (category, part) => i18n.t(`reminders:${category}.${part}`),
       },
     ).catch(reportFailure);
-  }, [settings, routine, locale, ringing, checkedAt]);
+  }, [settings, routine, locale, today, ringing, checkedAt]);
 
   useEffect(() => {
     // Reminders do not depend on it, and the next launch tries again.
@@ -101,13 +111,15 @@ function useOpeningOnTap() {
   useEffect(() => {
     const openTab = (screen: 'Today' | 'Workouts') =>
       navigation.navigate('Tabs', {screen}, {pop: true});
+    const openMeals = () => navigation.navigate('Meals');
     const open = {
       water: () => navigation.navigate('Water', {}),
-      meals: () => navigation.navigate('Meals', {day: currentDay()}),
+      meals: openMeals,
+      suhoor: openMeals,
       workouts: () => openTab('Workouts'),
       summary: () => openTab('Today'),
     };
-    return onReminderTap(category => open[category]());
+    return onReminderTap(topic => open[topic]());
   }, [navigation]);
 }
 

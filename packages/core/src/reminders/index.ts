@@ -1,2 +1,3 @@
+export * from './aroundFasts';
 export * from './plan';
 export * from './settings';

@@ -1,9 +1,14 @@
 import {clockTime} from '../days';
 import {
   MAX_REMINDER_TIMES,
+  REMINDER_CATEGORIES,
   type ReminderCategory,
   type ReminderSetting,
 } from '../records';
+
+/** What a reminder can be about. Suhoor's has no times of its own. */
+export const REMINDER_TOPICS = [...REMINDER_CATEGORIES, 'suhoor'] as const;
+export type ReminderTopic = (typeof REMINDER_TOPICS)[number];
 
 export type ReminderChoice = Pick<
   ReminderSetting,
@@ -25,6 +30,10 @@ export function mostReminderTimes(category: ReminderCategory): number {
   return category === 'workouts' ? MOST_WORKOUT_TIMES : MAX_REMINDER_TIMES;
 }
 
+/** In order, and each once. */
+export const tidyTimes = (times: readonly string[]) =>
+  [...new Set(times)].sort();
+
 /** A category is off, with its usual times, until the user changes it. */
 export function reminderChoice(
   settings: readonly ReminderChoice[],
@@ -34,7 +43,7 @@ export function reminderChoice(
   return {
     category,
     enabled: stored?.enabled ?? false,
-    times: (stored?.times ?? USUAL_TIMES[category]).slice(
+    times: tidyTimes(stored?.times ?? USUAL_TIMES[category]).slice(
       0,
       mostReminderTimes(category),
     ),

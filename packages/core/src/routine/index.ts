@@ -3,7 +3,6 @@ export * from './fasting';
 export * from './guidance';
 export * from './ideas';
 export * from './lookBack';
-export * from './reminderFit';
 export {ENTERED_HABITS, hasTried} from './runs';
 export type {GuidanceFacts, SmallStep} from './smallSteps';
 export * from './stages';

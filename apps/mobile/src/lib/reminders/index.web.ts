@@ -8,14 +8,17 @@ export const {
   reminderPermission,
   askToRemindOnce,
   allowReminders,
+  openBatterySettings,
   scheduleReminders,
   cancelAllReminders,
   onReminderTap,
 }: typeof Native = {
   CAN_REMIND: false,
-  reminderPermission: () => Promise.resolve({allowed: false, muted: []}),
+  reminderPermission: () =>
+    Promise.resolve({allowed: false, muted: [], batteryLimited: false}),
   askToRemindOnce: nothing,
   allowReminders: nothing,
+  openBatterySettings: nothing,
   scheduleReminders: nothing,
   cancelAllReminders: nothing,
   onReminderTap: () => () => {},

@@ -4,46 +4,57 @@ import notifee, {
   TriggerType,
 } from '@notifee/react-native';
 import {
-  REMINDER_CATEGORIES,
+  REMINDER_TOPICS,
   type PlannedReminder,
-  type ReminderCategory,
+  type ReminderTopic,
 } from '@wellness/core';
 import {createTurns} from '../turns';
 
 // In turns, so that a cancellation always comes after the scheduling begun before it.
 const inTurn = createTurns();
 
+// A forced stop clears Android's alarms but not Notifee's list, so each launch sets them again.
+const setSinceLaunch = new Set<string>();
+
+const FREQUENCIES = {
+  daily: RepeatFrequency.DAILY,
+  weekly: RepeatFrequency.WEEKLY,
+  never: RepeatFrequency.NONE,
+};
+
 interface Presentation {
   color: string;
-  words: (
-    category: ReminderCategory,
-    part: 'name' | 'title' | 'body',
-  ) => string;
+  words: (topic: ReminderTopic, part: 'name' | 'title' | 'body') => string;
 }
 
-function schedule(
-  {id, category, firstAt, repeats}: PlannedReminder,
-  {color, words}: Presentation,
-) {
+/** All that can change under one id: the words, and the zone that its time is read in. */
+const versionOf = ({topic, firstAt}: PlannedReminder, {words}: Presentation) =>
+  [
+    firstAt.getTimezoneOffset(),
+    words(topic, 'title'),
+    words(topic, 'body'),
+  ].join('/');
+
+function schedule(reminder: PlannedReminder, presentation: Presentation) {
+  const {id, topic, firstAt, repeats} = reminder;
   return notifee.createTriggerNotification(
     {
       id,
-      title: words(category, 'title'),
-      body: words(category, 'body'),
-      data: {category},
+      title: presentation.words(topic, 'title'),
+      body: presentation.words(topic, 'body'),
+      data: {category: topic, version: versionOf(reminder, presentation)},
       android: {
-        channelId: category,
+        channelId: topic,
         smallIcon: 'ic_notification',
-        color,
+        color: presentation.color,
         pressAction: {id: 'default'},
       },
-      ios: {sound: 'default', threadId: category},
+      ios: {sound: 'default', threadId: topic},
     },
     {
       type: TriggerType.TIMESTAMP,
       timestamp: firstAt.getTime(),
-      repeatFrequency:
-        repeats === 'daily' ? RepeatFrequency.DAILY : RepeatFrequency.WEEKLY,
+      repeatFrequency: FREQUENCIES[repeats],
       // An inexact alarm needs no special permission, and may come a little late.
       alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
     },
@@ -57,19 +68,37 @@ export function scheduleReminders(
 ): Promise<void> {
   return inTurn(async () => {
     await notifee.createChannels(
-      REMINDER_CATEGORIES.map(id => ({
+      REMINDER_TOPICS.map(id => ({
         id,
         name: presentation.words(id, 'name'),
         sound: 'default',
       })),
     );
-    const pending = await notifee.getTriggerNotificationIds();
+    const pending = new Map(
+      (await notifee.getTriggerNotifications()).map(({notification}) => [
+        notification.id!,
+        notification.data?.version,
+      ]),
+    );
     const plan = drawUpPlan();
     await notifee.cancelTriggerNotifications(
-      pending.filter(id => !plan.some(reminder => reminder.id === id)),
+      [...pending.keys()].filter(
+        id => !plan.some(reminder => reminder.id === id),
+      ),
     );
+
+    // Setting one again would replace an alarm that is late with tomorrow's.
+    function needsSetting(reminder: PlannedReminder) {
+      const {id, due, repeats} = reminder;
+      if (due && repeats === 'never') return false;
+      if (pending.get(id) !== versionOf(reminder, presentation)) return true;
+      return !due && !setSinceLaunch.has(id);
+    }
     // One at a time, so that none is still under way when a failure ends the turn.
-    for (const reminder of plan) await schedule(reminder, presentation);
+    for (const reminder of plan.filter(needsSetting)) {
+      await schedule(reminder, presentation);
+      setSinceLaunch.add(reminder.id);
+    }
   });
 }
 

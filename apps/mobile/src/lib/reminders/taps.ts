@@ -3,26 +3,24 @@ import notifee, {
   type Event,
   type Notification,
 } from '@notifee/react-native';
-import {REMINDER_CATEGORIES, type ReminderCategory} from '@wellness/core';
+import {REMINDER_TOPICS, type ReminderTopic} from '@wellness/core';
 import {Platform} from 'react-native';
 
-type Listener = (category: ReminderCategory) => void;
+type Listener = (topic: ReminderTopic) => void;
 
 let listener: Listener | undefined;
 /** A tap that came before the screens were ready. */
-let waiting: ReminderCategory | undefined;
+let waiting: ReminderTopic | undefined;
 // iOS reports the tap that starts the app like any other. Android must be asked, and never forgets it.
 let mustAskAboutLaunch = Platform.OS === 'android';
 
-function deliver(category: ReminderCategory | undefined) {
-  waiting = listener ? undefined : category;
-  if (category) listener?.(category);
+function deliver(topic: ReminderTopic | undefined) {
+  waiting = listener ? undefined : topic;
+  if (topic) listener?.(topic);
 }
 
 function tapped({notification}: {notification?: Notification}) {
-  deliver(
-    REMINDER_CATEGORIES.find(name => name === notification?.data?.category),
-  );
+  deliver(REMINDER_TOPICS.find(name => name === notification?.data?.category));
 }
 
 function onEvent({type, detail}: Event) {

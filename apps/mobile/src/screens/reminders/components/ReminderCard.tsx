@@ -1,5 +1,9 @@
 import {
-  reminderFitsRoutine,
+  fastHoursIfFasted,
+  followsFasts,
+  localClockTime,
+  momentsOnFastDay,
+  tidyTimes,
   type ReminderCategory,
   type ReminderChoice,
 } from '@wellness/core';
@@ -27,20 +31,20 @@ const LOOKS = {
   summary: {icon: Sunset, tone: 'ochre'},
 } as const;
 
-/** Says when the routine keeps this reminder silent. */
-function useRoutineNote({category, times}: ReminderChoice) {
+/** Says how the routine changes this reminder. */
+function useRoutineNote(choice: ReminderChoice) {
   const {t} = useTranslation('reminders');
   const formats = useFormats();
-  const routine = useReminderRoutine();
+  const {fasts, workoutWeekdays} = useReminderRoutine();
   const today = useToday();
-  if (category === 'workouts')
-    return routine.workoutWeekdays?.length ? t('workoutDaysOnly') : undefined;
-  const silent = times.filter(
-    time => !reminderFitsRoutine(category, today, time, routine),
-  );
-  return silent.length > 0
-    ? t('quietWhileFasting', {times: formats.list(silent.map(formats.time))})
-    : undefined;
+  if (choice.category === 'workouts' && workoutWeekdays.length > 0)
+    return t('workoutDaysOnly');
+  const fast = followsFasts(choice.category) && fastHoursIfFasted(fasts, today);
+  if (!fast) return undefined;
+  const times = momentsOnFastDay(choice, today, fast).map(localClockTime);
+  return times.length > 0
+    ? t('whileFasting', {times: formats.list(times.map(formats.time))})
+    : t('quietWhileFasting');
 }
 
 interface Props {
@@ -80,7 +84,7 @@ export function ReminderCard({category, denied, muted}: Props) {
           <ReminderTimes
             category={category}
             times={choice.times}
-            onChange={times => change({times})}
+            onChange={times => change({times: tidyTimes(times)})}
           />
         </View>
       )}
