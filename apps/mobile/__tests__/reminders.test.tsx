@@ -57,7 +57,7 @@ test('reminders are set at launch, on return and in a new language', async () =>
   expect(title()).toBe('A cup of water?');
 
   await press('Profile');
-  await press('العربية');
+  await press(/العربية/);
   expect(title()).toBe('ما رأيك بكوب ماء؟');
 });
 
