@@ -129,6 +129,13 @@ function compile(platform: Platform): string {
   return megabytes(bytecode);
 }
 
+function start(platform: Platform): string {
+  const runner = join(appDir, 'test/native/startBundle.mjs');
+  return execFileSync(process.execPath, [runner, bundleOf(platform)], {
+    encoding: 'utf8',
+  }).trim();
+}
+
 function step(title: string, work: () => string): void {
   const start = performance.now();
   const outcome = work();
@@ -144,6 +151,7 @@ try {
     step(`${platform} codegen`, () => generateCode(platform));
     step(`${platform} bundle`, () => bundle(platform));
     step(`${platform} bytecode`, () => compile(platform));
+    step(`${platform} start`, () => start(platform));
   }
 } finally {
   rmSync(outDir, {recursive: true});
