@@ -99,9 +99,9 @@ for (const [locale, name] of [
       await expect(phone.id('guidance')).toHaveText(step + t('ideas:thisWeek'));
       await phone.look('week-step');
       await member.sync(
-        [1, 2, 4].map(day => tea(addDays(MONDAY, day), name, 1)),
+        [0, 1, 2].map(day => tea(addDays(MONDAY, day), name, 1)),
       );
-      await reopenAt(phone, addDays(MONDAY, 4));
+      await reopenAt(phone, addDays(MONDAY, 2));
       await expect(phone.id('guidance')).toHaveText(
         step + t('ideas:doneToday'),
       );

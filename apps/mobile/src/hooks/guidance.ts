@@ -1,10 +1,15 @@
-import {isStepDone, nextSuggestion, type GuidanceFacts} from '@wellness/core';
+import {
+  isStepDone,
+  lastWholeWeek,
+  nextSuggestion,
+  type GuidanceFacts,
+} from '@wellness/core';
 import {useCallback, useState} from 'react';
 import {useOnline} from './connection';
 import {useHabitCalendar, useRecords} from './diary';
-import {useFast} from './fasting';
+import {useFast, useFastSwitches} from './fasting';
 import {useWeekStep} from './ideas';
-import {usePastWeek} from './lookBack';
+import {useStartedOn} from './lookBack';
 import {useProfile} from './profile';
 import {CAN_REMIND} from './reminders';
 import {usePace, useWorkoutWeekdays} from './routine';
@@ -22,17 +27,21 @@ function useGuidanceFacts(): GuidanceFacts {
   const {pace, restartedOn} = usePace();
   const {next} = useProgramme();
   const reminding = useRecords('reminder').some(({enabled}) => enabled);
-  const pastWeek = usePastWeek();
+  const calendar = useHabitCalendar();
+  const startedOn = useStartedOn();
+  const pastWeek = lastWholeWeek(calendar, startedOn, today);
   return {
     today,
+    startedOn,
     pastWeek,
     weekStep: useWeekStep(pastWeek),
     pace,
     restartedOn,
     hour: useHour(),
-    calendar: useHabitCalendar(),
+    calendar,
     dismissals: useRecords('dismissal'),
     fast: useFast(today),
+    fastsRamadan: useFastSwitches().ramadan,
     stepGoal: useProfile(today).stepGoal,
     hasWorkoutDays: useWorkoutWeekdays().length > 0,
     canPlayWorkout: useOnline() && next !== undefined,

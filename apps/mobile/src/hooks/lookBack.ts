@@ -24,7 +24,7 @@ import {useMayOfferLess} from './weight';
 import {useWorkoutCatalogue} from './workouts';
 
 /** The day from which the person's weeks run. */
-function useStartedOn(): Day {
+export function useStartedOn(): Day {
   const noted = useRecords('pace')[0]?.startedOn;
   const calendar = useHabitCalendar();
   const today = useToday();

@@ -1,4 +1,5 @@
 import {addDays, daysBetween, type Day} from '../days';
+import {suitsFast} from './ideas';
 import {DAYS_WORTH_A_LOOK_BACK} from './lookBack';
 import {isRamadanNear} from './ramadan';
 import {daysInRuns, ENTERED_HABITS, runsOf} from './runs';
@@ -78,11 +79,11 @@ function welcome(lastEntry: Day, facts: GuidanceFacts) {
 }
 
 function invitation(practiceDay: number, facts: GuidanceFacts) {
-  const {today, pastWeek: week, pace, fast, restartedOn} = facts;
+  const {today, pastWeek: week, pace, fastsRamadan, restartedOn} = facts;
   const daysSettled = practiceDay - DAYS_TO_ROUTINE;
   const isDue = {
     ramadan:
-      !fast &&
+      !fastsRamadan &&
       isRamadanNear(today) &&
       !answeredAfter(addDays(today, -WEEK_DAYS), 'ramadan', facts),
     settled:
@@ -142,7 +143,7 @@ function smallStep(practiceDay: number, facts: GuidanceFacts) {
 export function nextSuggestion(
   facts: GuidanceFacts,
 ): Suggestion | 'weekStep' | undefined {
-  const {today, calendar, dismissals} = facts;
+  const {today, startedOn, calendar, dismissals, weekStep, fast} = facts;
   const saidNotNowToday = dismissals.some(
     ({id, date, times}) =>
       date === today && times > 0 && (isSmallStep(id) || isInvitation(id)),
@@ -152,12 +153,18 @@ export function nextSuggestion(
   const entered = runsOf(calendar, ENTERED_HABITS, today);
   const earlier = entered.findLast(({from}) => from < 0);
   // The day of a return asks for one easy step and nothing more.
-  if (earlier && earlier.to < -DAYS_AWAY)
+  if (
+    earlier &&
+    earlier.to < -DAYS_AWAY &&
+    addDays(today, earlier.to) >= startedOn
+  )
     return welcome(addDays(today, earlier.to), facts);
 
   const practiceDay = daysPractised(entered, facts, today, -1) + 1;
   return (
     invitation(practiceDay, facts) ??
-    (facts.weekStep ? 'weekStep' : smallStep(practiceDay, facts))
+    (weekStep && suitsFast(weekStep.kind, Boolean(fast))
+      ? 'weekStep'
+      : smallStep(practiceDay, facts))
   );
 }

@@ -12,11 +12,13 @@ export interface GuidanceFacts extends PaceChoice {
   hour: number;
   calendar: HabitCalendar;
   dismissals: readonly Dismissal[];
+  startedOn: Day;
   pastWeek: PastWeek | null;
   /** The idea that was accepted for this week. */
   weekStep: Idea | undefined;
   /** Today's fast, if there is one. */
   fast: FastSetting | undefined;
+  fastsRamadan: boolean;
   stepGoal: number;
   hasWorkoutDays: boolean;
   canPlayWorkout: boolean;

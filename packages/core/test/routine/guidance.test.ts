@@ -8,10 +8,14 @@ import {
 } from '../../src';
 import {ago, answer, anyHabits, calendarOf, fast, span, TODAY} from './diaries';
 
-function diaryOf(habits, {today = TODAY}: any) {
+function diaryOf(habits, {today = TODAY, startedOn: joinedOn}: any) {
   const calendar = calendarOf(habits);
-  const startedOn = firstDayOfDiary(calendar, undefined, today);
-  return {calendar, pastWeek: lastWholeWeek(calendar, startedOn, today)};
+  const startedOn = firstDayOfDiary(calendar, joinedOn, today);
+  return {
+    calendar,
+    startedOn,
+    pastWeek: lastWholeWeek(calendar, startedOn, today),
+  };
 }
 
 const factsOf = (habits, others: object = {}): any => ({
@@ -87,13 +91,13 @@ test.each([
   [
     'an accepted idea takes the place of the daily step',
     all(span(11, 1)),
-    {weekStep: {}},
+    {weekStep: {kind: 'morningCup'}},
     'weekStep',
   ],
   [
     'a return is welcomed before the week’s idea',
     all(span(12, 4)),
-    {weekStep: {}},
+    {weekStep: {kind: 'morningCup'}},
     'welcomeCup',
   ],
   [
@@ -101,6 +105,18 @@ test.each([
     {...basics([1]), exercise: [1]},
     {},
     'firstWorkout',
+  ],
+  [
+    'a morning cup is not the step on a fasting day',
+    basics(span(40, 1)),
+    {weekStep: {kind: 'morningCup'}, fast: fast(0)},
+    undefined,
+  ],
+  [
+    'a meal added to the week before joining is no return',
+    {meals: [6]},
+    {startedOn: TODAY},
+    'firstCup',
   ],
   ['two days away', all(span(6, 3)), SET_UP, 'dailyCup'],
   ['three days away', all(span(7, 4)), {}, 'welcomeCup'],

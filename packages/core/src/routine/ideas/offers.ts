@@ -71,15 +71,19 @@ function offeredFor(week: Day, history: IdeaHistory): WeekIdea[] {
 export const stepOfWeek = (week: Day, history: IdeaHistory) =>
   offeredFor(week, history).find(({answer}) => answer === 'accepted');
 
+export function suitsFast(kind: IdeaKind, fasting: boolean): boolean {
+  const {whenFasting} = IDEAS[kind];
+  return fasting ? whenFasting !== undefined : whenFasting !== 'only';
+}
+
 function suits(kind: IdeaKind, evidence: Evidence): boolean {
-  const {eatsLess, whenFasting} = IDEAS[kind];
   const {ahead, week, wasFasted, mayEatLess} = evidence;
   const mostlyFasted = (days: readonly Day[]) =>
     days.filter(wasFasted).length > days.length / 2;
-  if (mostlyFasted(ahead) ? !whenFasting : whenFasting === 'only') return false;
+  if (!suitsFast(kind, mostlyFasted(ahead))) return false;
   // Nor is less food offered after a week of fasting, of low mood or of eating too little.
   return (
-    !eatsLess ||
+    !IDEAS[kind].eatsLess ||
     (mayEatLess &&
       !mostlyFasted(week.map(({day}) => day)) &&
       !IDEAS.gentleWeek.find(evidence) &&

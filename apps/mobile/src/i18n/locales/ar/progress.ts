@@ -67,6 +67,7 @@ export const progress = {
     title: 'أسبوعك',
     first: 'أسبوعك الأول',
     changed: 'ما الذي تغيّر',
+    against: 'مقارنةً بأسابيعك الأخيرة',
     wentWellTitle: 'أبرز ما تحقّق',
     newWeekTitle: 'بداية جديدة',
     figures: {

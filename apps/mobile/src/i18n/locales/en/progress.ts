@@ -56,6 +56,7 @@ export const progress = {
     title: 'Your week',
     first: 'Your first week',
     changed: 'What changed',
+    against: 'against your recent weeks',
     wentWellTitle: 'What went well',
     newWeekTitle: 'A fresh start',
     figures: {

@@ -14,7 +14,7 @@ export const routine = {
       detail: 'Straight to quick logging, with a look back each week.',
     },
     bringBack: 'Bring back suggestions I put off',
-    broughtBack: 'They can appear on Today again.',
+    broughtBack: 'They can appear again, on Today and in your look back.',
   },
   guidance: {
     next: 'Next step',
@@ -116,7 +116,7 @@ export const routine = {
     ramadan: {
       title: 'Fasting this Ramadan?',
       reason: 'Rifq can follow your fast, from suhoor to iftar.',
-      action: 'Set it up',
+      action: 'Yes, set it up',
     },
   },
 };

@@ -11,7 +11,7 @@ import {
 } from '@wellness/core';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card, Icon, Text} from '#/components';
+import {Card, Heading, Icon, Text} from '#/components';
 import {useIdeaHistory, useIdeaWords} from '#/hooks/ideas';
 import {useFormats} from '#/hooks/language';
 import {AREA_MARKS} from '#/screens/routine/habitMarks';
@@ -80,9 +80,17 @@ export function WhatChanged({week: {steadiest}, evidence}: Props) {
       : t('lookBack.onDays', {count});
   const unchangedTitle = steadiest ? 'wentWellTitle' : 'newWeekTitle';
   return (
-    <Card
-      testID="look-back"
-      title={t(`lookBack.${changed ? 'changed' : unchangedTitle}`)}>
+    <Card testID="look-back">
+      <View className="flex-row flex-wrap items-baseline gap-x-2">
+        <Heading className="grow">
+          {t(`lookBack.${changed ? 'changed' : unchangedTitle}`)}
+        </Heading>
+        {changed && (
+          <Text variant="caption" tone="quiet">
+            {t('lookBack.against')}
+          </Text>
+        )}
+      </View>
       {!changed && (
         <Text variant="label" tone="quiet">
           {steadiest

@@ -7,6 +7,7 @@ import {
   type Suggestion,
 } from '@wellness/core';
 import {useTranslation} from 'react-i18next';
+import {switchFast} from '#/hooks/fasting';
 import {saveProfile} from '#/hooks/profile';
 import {markTakenUp, putOff} from '#/hooks/routine';
 import {useStreaks} from '#/hooks/streaks';
@@ -47,7 +48,10 @@ function useActions(
     workoutDays: () => open('workoutDays'),
     lookBack: () => navigation.navigate('LookBack'),
     settled: () => navigation.navigate('Achievements'),
-    ramadan: () => navigation.navigate('Fasting'),
+    ramadan: () => {
+      void switchFast('ramadan', true);
+      navigation.navigate('Fasting');
+    },
   };
 }
 
