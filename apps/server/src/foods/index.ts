@@ -34,11 +34,17 @@ export function foodRoutes(options: FoodOptions): Router {
         `The limit for a query is ${LIMITS.queryLength} characters.`,
       );
     }
-    const {foods, plate, unknown} = catalogue
-      .finder({locale, region})
-      .search(query);
+    const finder = catalogue.finder({locale, region});
+    const {foods, plate, unknown} = finder.search(query);
+    // USDA wants every word in one food's name, so a meal would spend a look-up on nothing.
+    const isMeal = plate.filter(food => food.stated).length > 1;
     const english =
-      searchUsda && usdaQuery(query, foods[0] && catalogue.entry(foods[0].id));
+      searchUsda &&
+      !isMeal &&
+      usdaQuery(
+        finder.wordsOf(query).join(' '),
+        foods[0] && catalogue.entry(foods[0].id),
+      );
     const usda = english
       ? await searchUsda(english, () => options.mayAskUsda(request))
       : [];

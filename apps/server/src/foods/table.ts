@@ -1,6 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {parse} from 'csv-parse/sync';
 import {z} from 'zod';
+import {split} from './cells';
 
 export interface Located {
   /** File and line, for error messages. */
@@ -21,8 +22,30 @@ function readText(path: string): string {
   );
 }
 
-function readLines(path: string): (Located & {cells: string[]})[] {
-  const text = readText(path);
+/** Blanks a title or Excel's "sep=" line above the header, so that later lines keep their numbers. */
+function withoutTitle(text: string, fields: string[]): string {
+  const lines = text.split(/\r\n|\n|\r/);
+  const cellsOf = (line: string) =>
+    split(line.toLowerCase().replaceAll('"', '').replace(/[;\t]/g, ','), ',');
+  const header = lines.findIndex(
+    line =>
+      cellsOf(line).filter(cell => fields.includes(cell)).length >=
+      Math.min(2, fields.length),
+  );
+  // A row that sorting has moved above the header is no title, and must not be lost.
+  const isTitle = (line: string) =>
+    line.startsWith('sep=') ||
+    cellsOf(line).length < Math.min(3, fields.length);
+  return header > 0 && lines.slice(0, header).every(isTitle)
+    ? lines.fill('', 0, header).join('\n')
+    : text;
+}
+
+function readLines(
+  path: string,
+  fields: string[],
+): (Located & {cells: string[]})[] {
+  const text = withoutTitle(readText(path), fields);
   const lines: (Located & {cells: string[]})[] = [];
   try {
     parse(text, {
@@ -51,7 +74,10 @@ export function readTable<Shape extends z.ZodRawShape>(
   path: string,
   schema: z.ZodObject<Shape>,
 ): (z.output<typeof schema> & Located)[] {
-  const [header = {cells: [], where: path}, ...lines] = readLines(path);
+  const [header = {cells: [], where: path}, ...lines] = readLines(
+    path,
+    Object.keys(schema.shape),
+  );
   const columns = header.cells.map(cell => cell.toLowerCase());
   const unclear = Object.entries(schema.shape).flatMap(([field, cell]) => {
     const count = columns.filter(column => column === field).length;

@@ -1,5 +1,7 @@
+import {readFileSync} from 'node:fs';
 import {nutrientsFor} from '@wellness/core';
 import {expect, test} from 'vitest';
+import {packedFiles} from '../../../../tools/foods/pack';
 import {loadFoodCatalogue, presentFood} from '../../src/foods/catalogue';
 
 const foods = loadFoodCatalogue();
@@ -41,4 +43,11 @@ test('presents a food and its portions in one language', () => {
     portions: [{unit: 'slice', name: 'شريحة', grams: 28}],
   });
   expect(presentFood(toast, 'en').portions[0].name).toBe('slice');
+});
+
+test("the app's copy is as `npm run foods:check` would write it", () => {
+  const stale = packedFiles().filter(
+    ({path, text}) => readFileSync(path, 'utf8').replaceAll('\r', '') !== text,
+  );
+  expect(stale.map(file => file.path)).toEqual([]);
 });

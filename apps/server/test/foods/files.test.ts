@@ -66,6 +66,11 @@ test.each([
   [pilaf('1', 'mug 200'), '"mug" is not in units.csv'],
   [pilaf('1', 'cup lots'), 'portions: "lots" is not a number'],
   [pilaf('1', '"cup 1,200"'), 'portions: "1,200" is not a number'],
+  [
+    pilaf('1', 'cup 1.200'),
+    'portions: "1.200" is ambiguous; write 1.2 or 1200',
+  ],
+  [pilaf('rice 100 = 1.200'), 'source: "1.200" is ambiguous'],
   [pilaf('1', ''), 'portions: give at least one'],
   ['oil,Oil,زيت,,,2,cup 218,', '"oil" is already in'],
   ['ghee,Ghee,???,,,2,cup 205,', 'arabic: needs a name in Arabic letters'],
@@ -81,6 +86,26 @@ test.each([';', '\t'])('reads %j as a separator, with decimal commas', mark => {
     .replaceAll('"', '')
     .replace('2.5', '2,5');
   expect(read(saved)).toEqual(read(STAPLES + row));
+});
+
+test.each(['sep=,\n', 'Our dishes\n\n', 'Our dishes; revised,,,,,,,\r\n'])(
+  'skips %j above the header, and still counts its lines',
+  title => {
+    expect(read(title + STAPLES)).toEqual(read(STAPLES));
+    expect(() => read(title + STAPLES + pilaf('3'))).toThrow(
+      `line ${3 + title.split('\n').length}:`,
+    );
+  },
+);
+
+test('a food above the header is refused, and not taken for a title', () => {
+  expect(() => read(pilaf('1') + STAPLES)).toThrow(
+    'line 1: the first row must name',
+  );
+});
+
+test.each(['1.0', '١', '"1,0"'])('reads %s as an fdcId', id => {
+  expect(read(STAPLES + pilaf(id))[2].fdcId).toBe(1);
 });
 
 test('reads Arabic digits in a weight', () => {

@@ -70,6 +70,18 @@ test('each tuning query has a right food in the first three', () => {
   expect(results.filter(result => result.rank === 0)).toEqual([]);
 });
 
+test.each([
+  ['typed-meals', 0],
+  ['diary-names', 3],
+  ['everyday', 1],
+])('the %s tuning lines keep their score', (set, misses) => {
+  const results = scoreSearch(
+    packagePath(`tools/foods/queries/${set}-tuning.tsv`),
+  );
+  expect(results.length).toBeGreaterThanOrEqual(100);
+  expect(results.filter(result => result.rank !== 1).slice(misses)).toEqual([]);
+});
+
 test('vowel marks, tatweel and casual spelling change no result', () => {
   const mark = fc.constantFrom('\u064e', '\u0650', '\u0651', '\u0640');
   fc.assert(

@@ -39,10 +39,10 @@ function partsOf(text: string, pieces: Piece[]): string[][] {
     : [plainWords(text)];
 }
 
-const namesOf = ({nameEn, nameAr, aliases, brand}: CatalogueFood) =>
+const namesOf = ({nameEn, nameAr, brand}: CatalogueFood) =>
   brand
     ? [`${brand.nameEn} ${nameEn}`, `${nameAr} ${brand.nameAr}`]
-    : [nameEn, nameAr, ...aliases];
+    : [nameEn, nameAr];
 
 const distinct = <Each extends {id: string}>(foods: Each[]) =>
   foods.filter(({id}, at) => foods.findIndex(food => food.id === id) === at);
@@ -71,6 +71,7 @@ export class FoodFinder {
         return {
           food,
           isOwn: !entry,
+          aliases: entry?.aliases ?? [],
           names: entry ? namesOf(entry) : [food.name],
         };
       }),
@@ -82,6 +83,14 @@ export class FoodFinder {
       this.speaker,
       new Set(eaten.map(food => food.id)),
     );
+  }
+
+  /** The plain words of a text, less its amounts. */
+  wordsOf(text: string): string[] {
+    return partsOf(
+      text,
+      readPieces(text, this.catalogue.lexicon, this.pantry),
+    ).flat();
   }
 
   search(typed: string): FoodMatches {

@@ -32,6 +32,7 @@ export const WORD_ROLES = [
   'description',
   'link',
   'category',
+  'kind',
   'flavour',
   'flavoured',
   'restricted',

@@ -54,7 +54,8 @@ function enriched(
 ): {per100g: Nutrients; growth: number; shares: {id: string; share: number}[]} {
   const {id, per100g, recipe, group} = food;
   if (ENRICHERS[id]) return {per100g, growth: times, shares: [{id, share: 1}]};
-  if (!recipe || !COOKED_AT_HOME.includes(group))
+  const isPackaged = group === 'sweet' && !food.region;
+  if (!recipe || isPackaged || !COOKED_AT_HOME.includes(group))
     return {per100g, growth: 1, shares: []};
   const parts = recipe.parts.map(part => {
     const made = enriched(byId(part.id), times, byId);

@@ -28,7 +28,7 @@ const DENSITY: Partial<Record<FoodGroup, number>> = {
   fish: 0.6,
   legume: 0.7,
   nut: 0.58,
-  dish: 0.85,
+  dish: 0.9,
   salad: 0.5,
   sweet: 0.75,
   snack: 0.15,
@@ -37,7 +37,7 @@ const DENSITY: Partial<Record<FoodGroup, number>> = {
 const HEAPED: Partial<Record<FoodGroup, number>> = {
   grain: 1.4,
   legume: 1.4,
-  dish: 1.55,
+  dish: 1.35,
   salad: 2,
 };
 

@@ -44,7 +44,7 @@ export function createUsdaSearch({fdcApiKey, fdcUrl, log}: UsdaOptions) {
 
   async function ask(query: string, dataType: string, signal: AbortSignal) {
     const url = new URL('/fdc/v1/foods/search', fdcUrl ?? USDA_ORIGIN);
-    url.search = `query=${encodeURIComponent(query)}&dataType=${dataType}&pageSize=${PAGE_SIZE}`;
+    url.search = `query=${encodeURIComponent(query)}&dataType=${dataType}&pageSize=${PAGE_SIZE}&requireAllWords=true`;
     // A redirect would carry the key to another host.
     const response = await fetch(url, {headers, signal, redirect: 'error'});
     if (response.ok) return readUsdaAnswer(await response.json());

@@ -73,7 +73,7 @@ export class FoodIndex {
   /** The nearest foods, even if none has every word. */
   search(parts: string[][], limit: number): Scored[] {
     const words = parts.flat();
-    const query = this.match(readQuery(parts, this.vocabulary, this.lists));
+    const query = this.match(readQuery(parts, this));
     const fits = this.fits(query, words);
     if (this.names.spelt(words).length === 0) {
       this.raiseNearNames(fits, words);

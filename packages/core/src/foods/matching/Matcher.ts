@@ -120,10 +120,12 @@ export class Matcher {
       .sort((a, b) => b.fit - a.fit);
   }
 
+  /** What follows "and" or "with" is another food, and no flavour. */
   private withoutFlavours(words: string[]): string[] {
-    return words.filter(
-      word => !this.index.lists.flavours.has(stem(withoutArticle(word))),
-    );
+    const {flavours, links} = this.index.lists;
+    return words.some(word => links.has(word))
+      ? words
+      : words.filter(word => !flavours.has(stem(withoutArticle(word))));
   }
 
   /** Strawberry cheesecake is a cheesecake, with no strawberries beside it. */

@@ -24,7 +24,10 @@ const GROUP_WORDS: Partial<Record<FoodGroup, string[]>> = {
   sweet: ['dessert', 'حلويات', 'حلي'],
 };
 
-export const groupWords = ({group}: CatalogueFood) => GROUP_WORDS[group] ?? [];
+export const groupWords = ({group, portions}: CatalogueFood) =>
+  portions[0]!.unit === 'sandwich'
+    ? ['sandwich', 'شطيره']
+    : (GROUP_WORDS[group] ?? []);
 
 export interface Name {
   food: number;

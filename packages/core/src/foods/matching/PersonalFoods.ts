@@ -12,6 +12,7 @@ const SHORTEST_MISSPELT = 5;
 export interface PersonalFood {
   food: Food;
   names: string[];
+  aliases: string[];
   /** False for a food of the catalogue that was eaten lately. */
   isOwn: boolean;
 }
@@ -20,6 +21,7 @@ interface Name extends PersonalFood {
   key: string;
   terms: Term[];
   place: number;
+  isAlias: boolean;
 }
 
 /** One person's own and recent foods, which are too few and change too often for the catalogue's index. */
@@ -33,14 +35,25 @@ export class PersonalFoods {
     foods: PersonalFood[],
     private readonly index: FoodIndex,
   ) {
+    // "Family" says nothing in the catalogue, but it does in "Family pie".
+    const {fillers, descriptions} = index.lists;
+    const ownLists = {
+      ...index.lists,
+      fillers: new Set<string>(),
+      descriptions: new Set([...fillers, ...descriptions]),
+    };
     const names = foods.flatMap((each, place) =>
-      each.names.map(name => {
+      [...each.names, ...each.aliases].map((name, at) => {
         const key = nameKey(name);
         return {
           ...each,
           key,
           place,
-          terms: weighTerms(key.split(' '), index.lists),
+          isAlias: at >= each.names.length,
+          terms: weighTerms(
+            key.split(' '),
+            each.isOwn ? ownLists : index.lists,
+          ),
         };
       }),
     );
@@ -67,7 +80,8 @@ export class PersonalFoods {
       // Milk is not a way to ask for last week's tea with milk.
       .filter(
         ({name, matched}) =>
-          name.isOwn || matched.some(term => term.weight >= 1),
+          name.isOwn ||
+          matched.some(({weight}) => (name.isAlias ? weight > 1 : weight >= 1)),
       );
     const whole = this.spelt(nameKey(text).split(' '));
     return [

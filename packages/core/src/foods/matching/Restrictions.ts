@@ -1,20 +1,20 @@
 import type {CatalogueFood} from '../catalogueData';
 import type {Names} from './Names';
-import {stem, withoutArticle} from './spelling';
+import {withoutArticle} from './spelling';
 
-const bare = (word: string) => stem(withoutArticle(word));
+const bare = (word: string) => withoutArticle(word).replace(/s$/, '');
 
 /** Pork and alcohol, which appear only when they are asked for by name. */
 export class Restrictions {
   private readonly foods = new Set<number>();
-  private readonly stems: Set<string>;
+  private readonly words: Set<string>;
 
   constructor(
     foods: CatalogueFood[],
     private readonly names: Names,
     words: Set<string>,
   ) {
-    this.stems = new Set([...words].map(stem));
+    this.words = new Set([...words].map(bare));
     // Both names must say so: beef bacon and root beer are neither.
     const named = new Set(
       [...words]
@@ -34,7 +34,7 @@ export class Restrictions {
 
   /** "Bacon" asks for bacon, unless the best match shows that it was beef bacon. */
   allowed(ranked: number[], words: string[]): number[] {
-    const said = words.map(bare).filter(word => this.stems.has(word));
+    const said = words.map(bare).filter(word => this.words.has(word));
     const isNamed = (food: number) =>
       this.names.ofFood[food]!.some(name =>
         name.words.some(word => said.includes(bare(word))),
@@ -54,6 +54,6 @@ export class Restrictions {
   }
 
   private areIn(words: string[]): boolean {
-    return words.some(word => this.stems.has(bare(word)));
+    return words.some(word => this.words.has(bare(word)));
   }
 }

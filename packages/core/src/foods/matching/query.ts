@@ -1,5 +1,7 @@
+import {isArabic} from '../names';
+import type {Names} from './Names';
 import {mendSpaces} from './spaces';
-import {withoutArticle} from './spelling';
+import {stem, withoutArticle} from './spelling';
 import {namesAFood, weighTerms, type Term, type WordLists} from './terms';
 import type {Readings, Vocabulary} from './vocabulary';
 
@@ -13,13 +15,33 @@ const PART_WORTH = {maker: 0.35, main: 1, detail: 0.5};
 /** Beside a word that we know, a strange one is more often a brand than a bad typo. */
 const LEAST_BESIDE_KNOWN = 0.7;
 
+const KIND_WEIGHT = 1.7;
+const BESIDE_KIND_WEIGHT = 0.8;
+
 const surest = (readings: Readings) => Math.max(0, ...readings.values());
+
+/** A carrot soup that we lack is nearer to any soup than to a carrot. */
+function stressKind(terms: Term[], {kinds}: WordLists): Term[] {
+  const named = terms.filter(
+    ({word, weight}) => weight >= 1 && kinds.has(stem(word)),
+  );
+  const kind = named.find(({word}) => isArabic(word)) ?? named.at(-1);
+  if (!kind) return terms;
+  return terms.map(term => ({
+    ...term,
+    weight:
+      term === kind ? KIND_WEIGHT : Math.min(term.weight, BESIDE_KIND_WEIGHT),
+  }));
+}
 
 /** The terms of a search, from its comma-separated parts. */
 export function readQuery(
   typedParts: string[][],
-  vocabulary: Vocabulary,
-  lists: WordLists,
+  {
+    vocabulary,
+    names,
+    lists,
+  }: {vocabulary: Vocabulary; names: Names; lists: WordLists},
 ): ReadTerm[] {
   let room = MOST_WORDS;
   const parts = typedParts.map(words => {
@@ -37,12 +59,15 @@ export function readQuery(
   const [first = -1, second] = parts.flatMap((words, at) =>
     naming(words).some(knows) ? at : [],
   );
+  const opening = naming(typedParts[0] ?? []);
+  const hasKind = (words: string[] = []) =>
+    naming(words).some(word => lists.kinds.has(stem(word)));
+  const isStrange =
+    opening.some(word => !knows(word) && !names.has([word])) &&
+    (!hasKind(opening) || hasKind(parts[second ?? -1]));
   const opensWithMaker =
     first === 0 &&
-    naming(parts[0]!).some(
-      (word, _, all) =>
-        !knows(word) || (all.length === 1 && lists.categories.has(word)),
-    );
+    (isStrange || opening.every(word => lists.categories.has(word)));
   const main = opensWithMaker ? (second ?? first) : first;
   const isReadable = (word: string) =>
     main < 0 ||
@@ -59,7 +84,7 @@ export function readQuery(
     const readable = words.filter(word =>
       (at < main ? knows : isReadable)(withoutArticle(word)),
     );
-    for (const term of weighTerms(readable, lists)) {
+    for (const term of stressKind(weighTerms(readable, lists), lists)) {
       const weight = worth * term.weight;
       const isFiller = main >= 0 && lists.fillers.has(term.word);
       if (!isFiller && weight > (terms.get(term.word)?.weight ?? 0)) {

@@ -25,6 +25,9 @@ export function readWordLists(rows: CatalogueData['words']) {
     descriptions: new Set(listed('description').flat()),
     links: new Set(listed('link').flat()),
     categories: new Set(listed('category').flat()),
+    kinds: new Set(
+      [...listed('kind'), ...listed('flavoured')].flat().map(stem),
+    ),
     flavours: new Set(listed('flavour').flat().map(stem)),
     flavoured: new Set(listed('flavoured').flat().map(stem)),
     restricted: new Set(listed('restricted').flat()),

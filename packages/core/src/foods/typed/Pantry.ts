@@ -5,6 +5,7 @@ import type {PersonalFoods} from '../matching/PersonalFoods';
 import type {Speaker} from '../matching/regionalWords';
 import {withoutArticle} from '../matching/spelling';
 import {namesAFood} from '../matching/terms';
+import {SLICES, SUGAR, WITHOUT} from './grammar';
 
 const NEAR_TIE = 0.985;
 const PART_OF_OWN_NAME = 0.7;
@@ -46,6 +47,9 @@ export class Pantry {
     const tied = found.filter(({fit}) => fit >= found[0]!.fit * NEAR_TIE);
     return (
       tied.find(({food}) => hasUnit(food, unit)) ??
+      (unit === 'slice' && tied[0] && this.isWholeName([SLICES, ...words])
+        ? this.identify([SLICES, ...words])
+        : undefined) ??
       tied.find(({food}) => this.recentIds.has(food.id)) ??
       tied[0]
     );
@@ -107,7 +111,23 @@ export class Pantry {
   private find(words: string[]): Named[] {
     const own = this.personal.identify(words);
     if (own?.isWhole) return [{food: own.food, fit: 1, name: words}];
-    const ours = this.matcher.identify(words, this.speaker);
+    // Green tea without sugar is green tea, though "Tea without sugar" has more of its words.
+    const kept = words.slice(
+      0,
+      Math.max(
+        0,
+        words.findIndex(word => WITHOUT.includes(word)),
+      ),
+    );
+    const isNamedAlready =
+      kept.length > 1 &&
+      this.isWholeName(kept) &&
+      !this.isWholeName(words) &&
+      SUGAR.includes(words.at(-1)!);
+    const ours = this.matcher.identify(
+      isNamedAlready ? kept : words,
+      this.speaker,
+    );
     return own && ours.length === 0
       ? [{food: own.food, fit: PART_OF_OWN_NAME}]
       : ours;

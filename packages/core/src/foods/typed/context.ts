@@ -4,12 +4,24 @@ import type {FoodCatalogue} from '../FoodCatalogue';
 import {TEASPOON_GRAMS} from '../homeCooking';
 import {withoutArticle} from '../matching/spelling';
 import {isArabic, plainWords} from '../names';
-import {EGG, POTATO, SANDWICH, SUGAR, UNSWEETENED, WITHOUT} from './grammar';
+import {
+  EGG,
+  POTATO,
+  SANDWICH,
+  SUGAR,
+  UNSWEETENED,
+  WHOLE,
+  WITHOUT,
+} from './grammar';
 import type {Item} from './items';
 import {hasUnit, inCatalogue, type Pantry} from './Pantry';
 import {weigh} from './weigh';
 
 const SPLASH_OF_MILK = {count: 3, unit: 'tbsp'};
+const WITH_FRIES =
+  /burger|big-mac|whopper|sandwich|wrap|pizza|fried-chicken|breaded|nuggets|strips/;
+const WITH_CHIPS =
+  /burger|steak$|chicken$|fish$|cod|egg$|sausage$|nuggets|kebab/;
 
 const says = ({words}: Item, listed: string[]) =>
   words.some(word => listed.includes(withoutArticle(word)));
@@ -55,6 +67,8 @@ export class Context {
       words.includes(`${plainWords(entry.nameAr)[0]}ه`) &&
       hasUnit(entry, 'one', 'egg');
     if (isOne) item.quantity ??= {count: 1};
+    if (says(item, WHOLE) && hasUnit(entry, 'half-chicken', 'large'))
+      item.quantity = {count: 1, unit: 'one', ...item.quantity};
     // "An omelette" is not an omelette of one egg.
     if (
       isBareCount(item) &&
@@ -64,15 +78,18 @@ export class Context {
     ) {
       item.quantity = {...item.quantity, unit: 'serving'};
     }
+    const usual =
+      entry.group === 'drink'
+        ? this.catalogue.variation(entry)?.usual
+        : undefined;
+    const namesSugar = words.some(word =>
+      SUGAR.includes(withoutArticle(word).replace(/^ب/, '')),
+    );
     const refusesSugar =
       says(item, UNSWEETENED) ||
       (says(item, WITHOUT) && SUGAR.includes(words.at(-1)!));
-    if (
-      refusesSugar &&
-      entry.group === 'drink' &&
-      this.catalogue.variation(entry)?.usual
-    )
-      item.spoons = 0;
+    if (refusesSugar && usual !== undefined) item.spoons = 0;
+    else if (namesSugar && usual) item.spoons = 'usual';
   }
 
   /** A sandwich that the catalogue lacks is its bread and its filling. */
@@ -98,19 +115,19 @@ export class Context {
     item.quantity = {count: isArabic(word) ? count : 2 * count};
   }
 
-  /** Beside a burger, بطاطس is fries. */
+  /** Beside a burger, بطاطس is fries. So are chips beside a steak, though not beside a sandwich. */
   private fryPotatoes(item: Item, items: Item[]) {
     const words = item.words.filter(word => !this.pantry.isChatter(word));
-    if (words.length !== 1 || !says(item, POTATO) || !inCatalogue(item.food))
-      return;
     if (
-      items.some(
-        ({food}) =>
-          food &&
-          (hasUnit(food, 'sandwich') ||
-            /fried-chicken|nuggets|strips|pizza|breaded/.test(food.id)),
-      )
-    ) {
+      words.length !== 1 ||
+      !inCatalogue(item.food) ||
+      ['bag', 'pack', 'one'].includes(item.quantity?.unit ?? '')
+    )
+      return;
+    const mains = says(item, POTATO)
+      ? WITH_FRIES
+      : says(item, ['chips']) && WITH_CHIPS;
+    if (mains && items.some(({food}) => food && mains.test(food.id))) {
       item.food = this.catalogue.entry('french-fries') ?? item.food;
     }
   }

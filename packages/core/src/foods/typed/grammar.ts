@@ -105,6 +105,8 @@ export const SUGAR = ['sugar', 'sugars', 'سكر'];
 export const UNSWEETENED = ['unsweetened', 'ساده'];
 export const EGG = ['egg', 'eggs', 'بيض', 'بيضه', 'بيضات'];
 export const POTATO = ['بطاطس', 'بطاطا', 'بطاط'];
+export const SLICES = 'شرايح';
+export const WHOLE = ['whole', 'كامله'];
 export const SANDWICH = ['sandwich', 'شطيره'];
 /** What is served beside a dish, and is never in it. */
 export const SIDES = [

@@ -9,7 +9,7 @@ export interface Item extends Omit<Phrase, 'kind'> {
   /** What stands between it and the item before. */
   joint?: Joint;
   /** Teaspoons of sugar in each cup, where the text says. */
-  spoons?: number;
+  spoons?: number | 'usual';
 }
 
 interface Clause {
@@ -51,6 +51,7 @@ function merge(
   if (second.exact?.scale === 'kcal') return first;
   if (second.exact)
     return first.exact && first.exact.scale !== 'kcal' ? undefined : second;
+  if (first.unit === 'serving' && first.count === 1) return second;
   const isBareUnit = second.unit && (second.count ?? 1) === 1;
   if (first.exact) return isBareUnit ? first : undefined;
   if (isBareUnit && !first.unit) return {...second, count: first.count};

@@ -1,6 +1,6 @@
 import {measuresOf} from '../amount';
 import {SIDES, WITHOUT} from './grammar';
-import {inCatalogue, type Named, type Pantry} from './Pantry';
+import {hasUnit, inCatalogue, type Named, type Pantry} from './Pantry';
 import type {JointPiece, Piece, QuantityPiece, WordPiece} from './pieces';
 import type {Quantity} from './quantities';
 import type {Span} from './tokens';
@@ -24,6 +24,7 @@ const COST = {
   strangeWord: 2.6,
   chatter: 0.01,
 };
+const SPOONS = ['spoon', 'tbsp', 'tsp'];
 const COUNTED_SINGLY = ['one', 'medium', 'egg'];
 
 const wordsOf = (run: Run) => run.map(piece => piece.word);
@@ -71,8 +72,14 @@ class RunReader {
       ) {
         const named = this.identify(from, to);
         if (!named) continue;
-        const cost =
-          COST.food + opening + COST.misfit * Math.max(0, 0.98 - named.fit);
+        // An own food may be called "my breakfast", which would otherwise pass for chatter.
+        const isOwnName =
+          !inCatalogue(named.food) &&
+          named.fit === 1 &&
+          (to - from > 1 || this.run.length === 1);
+        const cost = isOwnName
+          ? 0
+          : COST.food + opening + COST.misfit * Math.max(0, 0.98 - named.fit);
         offer(from, to, cost, [
           ...(joint ? [joint] : []),
           {...this.phrase(from, to), food: named.food},
@@ -150,13 +157,35 @@ class RunReader {
     if (joint.word.startsWith('مع'))
       return entry.group === 'drink' || entry.group === 'grain';
     if (joint.word === 'with' && SIDES.includes(next.word)) return false;
-    return [name.join(' '), entry.nameEn, entry.nameAr].some(saysWith);
+    // Salad with vinaigrette is more than a salad dressing.
+    if (
+      joint.word !== 'ب' &&
+      name[0] !== run[0]!.word &&
+      this.pantry.identify(wordsOf(run.slice(run.indexOf(next))))?.food === food
+    )
+      return false;
+    // Arabic's ب always means "in the dish", and so does "with" after the dish's own noun.
+    const opensWithItsNoun =
+      ['dish', 'soup', 'salad'].includes(entry.group) &&
+      run[0]!.word === name.at(-1);
+    return (
+      joint.word === 'ب' ||
+      opensWithItsNoun ||
+      [name.join(' '), entry.nameEn, entry.nameAr].some(saysWith)
+    );
   }
 
-  /** "3 dates with milk" counts dates, not glasses of the drink of that name. */
+  /** "3 dates with milk" counts the dates, and "50 g oats with milk" weighs the oats. */
   private countsOnly(head: string[], dish: Named): boolean {
-    if (!this.amount?.count || (this.amount.unit ?? 'one') !== 'one')
-      return false;
+    const {count, unit = 'one', exact} = this.amount ?? {};
+    if (exact || SPOONS.includes(unit)) {
+      const {group, per100g} =
+        inCatalogue(this.pantry.identify(head)?.food) ?? {};
+      return group === 'grain'
+        ? per100g!.kcal > 3 * dish.food.per100g.kcal
+        : group === 'condiment' && hasUnit(dish.food, 'sandwich', 'slice');
+    }
+    if (!count || unit !== 'one') return false;
     const isCounted = (named?: Named) =>
       named &&
       measuresOf(named.food).some(({unit}) => COUNTED_SINGLY.includes(unit));

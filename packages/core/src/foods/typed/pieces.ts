@@ -1,4 +1,4 @@
-import {WITHOUT, type Joint} from './grammar';
+import {SUGAR, WITHOUT, type Joint} from './grammar';
 import {countedForms, type Lexicon} from './Lexicon';
 import {hasUnit, type Pantry} from './Pantry';
 import {separateParticles} from './particles';
@@ -8,8 +8,6 @@ import {readTokens, STOP, type Span, type Token} from './tokens';
 export interface WordPiece extends Span {
   kind: 'word';
   word: string;
-  /** It was not typed: "رغيف" alone is a loaf of bread. */
-  implied?: boolean;
 }
 
 export interface JointPiece extends Span {
@@ -54,20 +52,18 @@ class PieceReader {
       value !== undefined ||
       this.lexicon.numbers.has(word) ||
       this.lexicon.measure(word) !== undefined;
-    const shortest = ahead.findIndex(looksCounted) + 1;
-    for (
-      let length = ahead.length;
-      shortest > 0 && length >= Math.max(shortest, 2);
-      length--
-    ) {
+    for (let length = ahead.length; length >= 2; length--) {
       const name = ahead.slice(0, length);
       const words = name.map(token => token.word);
       // "2 milk" is not "2% milk".
-      const opensWithCount = length === 2 && name[0]!.value !== undefined;
+      const opensWithCount =
+        /^an?$/.test(words[0]!) ||
+        (length === 2 && name[0]!.value !== undefined);
       if (
-        opensWithCount
-          ? this.pantry.isProperName(words)
-          : !/^an?$/.test(words[0]!) && this.pantry.isWholeName(words)
+        this.pantry.isProperName(words) ||
+        (!opensWithCount &&
+          this.pantry.isWholeName(words) &&
+          name.some(looksCounted))
       ) {
         this.pieces.push(
           ...name.map(token => ({...token, kind: 'word' as const})),
@@ -98,6 +94,21 @@ class PieceReader {
           .map(token => token.word),
       );
     this.at = reader.at - (lendsUnit ? 1 : 0);
+    if (
+      SUGAR.includes(before.at(-1) ?? '') &&
+      quantity.unit === 'spoon' &&
+      this.wordsFrom(this.at).length === 0
+    ) {
+      // The spoons of "شاي سكر معلقتين" measure the sugar alone.
+      this.pieces.splice(-1, 0, {
+        ...span,
+        kind: 'quantity',
+        quantity,
+        leads: true,
+      });
+      return true;
+    }
+    // رغيف alone is a loaf of bread.
     const isBread =
       quantity.unit === 'loaf' &&
       ![before, this.wordsFrom(this.at).slice(0, 1)].some(words =>
@@ -109,8 +120,7 @@ class PieceReader {
       quantity: lendsUnit ? {count: quantity.count} : quantity,
       leads: isBread,
     });
-    if (isBread)
-      this.pieces.push({...span, kind: 'word', word: 'خبز', implied: true});
+    if (isBread) this.pieces.push({...span, kind: 'word', word: 'خبز'});
     return true;
   }
 

@@ -37,7 +37,7 @@ function serve(
     grams: roundTo(amount.count * unitGrams, 1),
     amount,
     typed,
-    stated: quantity !== undefined || spoons !== undefined,
+    stated: quantity !== undefined,
   };
   if (!measuresOf(served).some(({unit}) => unit === amount.unit)) {
     served.portions = [
@@ -50,9 +50,10 @@ function serve(
       food,
       quantity?.exact ? served.grams : unitGrams,
     )!;
-    served.cooking = spoons;
-    served.name = nameWhenCooked(served.name, spoons, variation);
-    served.per100g = variation.per100g(spoons);
+    served.cooking = spoons === 'usual' ? variation.usual : spoons;
+    served.stated ||= served.cooking !== variation.usual;
+    served.name = nameWhenCooked(served.name, served.cooking, variation);
+    served.per100g = variation.per100g(served.cooking);
   }
   return fitsInAMeal(served) ? served : undefined;
 }

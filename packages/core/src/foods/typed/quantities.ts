@@ -76,6 +76,8 @@ export class QuantityReader {
 
   private valueAt(ahead: number): number | undefined {
     const [word, next] = [this.word(ahead), this.word(ahead + 1)];
+    if (word === 'a' && ['bit', 'little', 'lot'].includes(next))
+      return undefined;
     const measure = this.lexicon.measure(next);
     const beforePlural = measure
       ? 'unit' in measure && measure.isPlural
@@ -100,6 +102,7 @@ export class QuantityReader {
     let total = this.valueAt(0);
     if (total === undefined) return undefined;
     for (this.at++; ;) {
+      if (DOZEN.includes(this.word(1))) this.skip(...ARTICLES);
       const afterAnd = AND.includes(this.word());
       const ahead = afterAnd ? (ARTICLES.includes(this.word(1)) ? 2 : 1) : 0;
       const next = ARTICLES.includes(this.word(ahead))
@@ -191,8 +194,12 @@ export class QuantityReader {
   /** The end of "كوب ونص" or "كيلو إلا ربع", but not the start of "ونص رغيف". */
   private oddFraction(): number {
     const sign = AND.includes(this.word()) ? 1 : this.word() === 'الا' ? -1 : 0;
-    const ahead = ARTICLES.includes(this.word(1)) ? 2 : 1;
-    const fraction = this.valueAt(ahead) ?? 1;
+    const ahead =
+      ARTICLES.includes(this.word(1)) || /^(ارباع|quarters)$/.test(this.word(2))
+        ? 2
+        : 1;
+    const fraction =
+      (this.valueAt(ahead) ?? 1) * (ahead === 2 ? (this.valueAt(1) ?? NaN) : 1);
     const next = this.word(ahead + 1);
     if (
       !sign ||

@@ -19,8 +19,11 @@ export const STOP = ',';
 const DIGIT = '[0-9٠-٩۰-۹０-９]';
 const UNSEEN = '\\u061c\\u200b-\\u200f\\u202a-\\u202e\\u2066-\\u2069\\ufeff';
 const LIST_NUMBER = `^ *${DIGIT}{1,2}[.)-] `;
-const NUMBER = `(?:${DIGIT}+|(?<![^\\s(+])[.٫]${DIGIT}+)(?:[.,٫٬،/⁄:]${DIGIT}+)*(?: ?[%٪])?|[¼½¾⅓⅔⅛]`;
-const MARK = '\\bw/o?(?![a-z])|[,،;؛+\\n.!?؟/|•&×*]';
+const NUMBER = `(?:${DIGIT}+|(?<![^\\s(+])[.٫]${DIGIT}+)(?:[.,٫٬،/⁄:–-]${DIGIT}+)*(?: ?[%٪])?|[¼½¾⅓⅔⅛]`;
+const MARK =
+  '\\bw/o?(?![a-z])|(?<!\\b(?:[dm]r|oz|fl|lbs?|tb?sp))\\.|[,،;؛+\\n!?؟/|•&×*]';
+const EMOJI =
+  '[\\u2615\\u{1f32d}-\\u{1f37f}\\u{1f950}-\\u{1f96f}\\u{1f9c0}-\\u{1f9cb}\\u{1fad0}-\\u{1fadf}]';
 const SIGNS: Record<string, string> = {
   '&': 'and',
   '×': 'x',
@@ -31,7 +34,7 @@ const SIGNS: Record<string, string> = {
 // A digit between Latin letters is a letter of chat Arabic, as in "ta3meya".
 const WORD = /\p{L}(?:[\p{L}\p{M}'’‘`]|(?<=[a-wyz])[235-9](?=[a-z]))*/u;
 const TOKEN = new RegExp(
-  `(${LIST_NUMBER})|(${NUMBER})|(${MARK})|${WORD.source}(?:[${UNSEEN}]+${WORD.source})*`,
+  `(${LIST_NUMBER})|(${NUMBER})|(${MARK})|(${EMOJI})|${WORD.source}(?:[${UNSEEN}]+${WORD.source})*`,
   'gimu',
 );
 
@@ -48,10 +51,11 @@ function readDigits(typed: string): Omit<Token, keyof Span> {
 
 export function readTokens(text: string): Token[] {
   return [...text.matchAll(TOKEN)].flatMap((match): Token[] => {
-    const [typed, listNumber, digits, mark] = match;
+    const [typed, listNumber, digits, mark, emoji] = match;
     const span = {start: match.index, end: match.index + typed.length};
     if (listNumber ?? mark)
       return [{...span, word: SIGNS[typed.toLowerCase()] ?? STOP}];
+    if (emoji) return [{...span, word: emoji}];
     return digits
       ? [{...span, ...readDigits(digits)}]
       : plainWords(typed).map(word => ({

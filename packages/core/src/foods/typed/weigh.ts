@@ -3,7 +3,7 @@ import {measuresOf, usualAmount, type Amount} from '../amount';
 import type {FoodGroup, UnitWeight} from '../catalogueData';
 import {gramsInVolume, volumeOf, type Measurable} from '../household';
 import type {Nutrients} from '../nutrients';
-import {GRAMS} from '../units';
+import {GRAMS, unitOf} from '../units';
 import type {Scale} from './grammar';
 import type {Quantity} from './quantities';
 
@@ -64,6 +64,8 @@ const PLATE_GRAMS: Partial<Record<FoodGroup, number>> = {
 };
 /** Nobody fills a plate with dry oats or cheese. */
 const MOST_KCAL_BY_THE_PLATE = 250;
+/** "Rice 200" leaves the grams unsaid. */
+const LEAST_BARE_GRAMS = 30;
 const HANDFUL_ML = {dense: 50, light: 110};
 
 function exactly(food: Weighable, scale: Scale, value: number): Weighing {
@@ -126,7 +128,8 @@ function unitsMeant(food: Weighable, {count, unit, size}: Quantity): string[] {
   if (unit)
     return [...(unit === 'one' ? sized : []), unit, ...(MEANT_BY[unit] ?? [])];
   if (count === undefined) return size === 'small' ? ['small', 'side'] : sized;
-  if (count < 1) return [...sized, ...(usual === 'chicken' ? [usual] : WHOLES)];
+  if (count < 1)
+    return [...sized, ...(food.group === 'meat' ? ['chicken'] : []), ...WHOLES];
   const isCountable = [...WHOLES, ...PIECES, 'pack'].includes(usual);
   return [...sized, ...(isCountable ? [usual] : []), ...WHOLES, ...PIECES];
 }
@@ -136,7 +139,13 @@ export function weigh(food: Weighable, quantity: Quantity = {}): Weighing {
   const {count, unit, size, exact} = quantity;
   if (exact && (exact.scale !== 'kcal' || food.per100g.kcal > 5))
     return exactly(food, exact.scale, exact.value);
+  const same = unit && unit !== 'spoon' && unitOf(unit).sameAs;
+  if (same)
+    return weigh(food, {unit: same.unit, count: same.count * (count ?? 1)});
   const measures = measuresOf(food);
+  const isWeighed = !unit && !measures.some(own => WHOLES.includes(own.unit));
+  if (isWeighed && count && count >= LEAST_BARE_GRAMS)
+    return exactly(food, 'grams', count);
   // "Cucumber slices" says how it was cut, and not how many.
   const wanted = unit && count === undefined ? [] : unitsMeant(food, quantity);
   const [
