@@ -11,8 +11,8 @@ import {MealForm} from './components/form/MealForm';
 /** Edits one food by its `mealId`, or every food of a `plateId`. */
 export function EditMealScreen({
   route,
-}: ScreenProps<{day?: Day; mealId?: string; plateId?: string}>) {
-  const {day = currentDay(), mealId, plateId} = route.params;
+}: ScreenProps<{day?: Day; mealId?: string; plateId?: string} | undefined>) {
+  const {day = currentDay(), mealId, plateId} = route.params ?? {};
   const {t} = useTranslation('meals');
   const read = useMonthsRead([monthOf(day)]);
   const stored = useLogged(day, 'meals').filter(meal =>
@@ -26,6 +26,7 @@ export function EditMealScreen({
     <MealForm
       title={t('form.edit')}
       day={opened[0]!.date}
+      mealType={opened[0]!.mealType}
       opened={opened}
       start={() => ({spots: opened.map(savedSpot)})}
     />

@@ -8,11 +8,21 @@ import {handedOver} from './handOver';
 
 export function NewMealScreen({
   route,
-}: ScreenProps<{day?: Day; draftId?: string}>) {
-  const {day, draftId} = route.params;
+}: ScreenProps<{day?: Day; draftId?: string} | undefined>) {
+  const {day, draftId} = route.params ?? {};
   const [start] = useState(() => handedOver(draftId));
   const {t} = useTranslation('meals');
-  return (
+  const {unsaved} = start;
+  return unsaved ? (
+    <MealForm
+      unsaved
+      title={t('form.check')}
+      day={unsaved.day}
+      mealType={unsaved.mealType}
+      opened={unsaved.opened}
+      start={() => unsaved}
+    />
+  ) : (
     <MealForm
       title={t(start.foods ? 'form.check' : 'form.manual')}
       day={day}

@@ -10,8 +10,11 @@ import {LabelStep} from './components/photo/LabelStep';
 import {NoEstimateStep} from './components/photo/NoEstimateStep';
 
 /** Camera, analysis and form are steps of one screen, so that the photo never enters navigation state. */
-export function PhotoMealScreen({route, navigation}: ScreenProps<{day?: Day}>) {
-  const {day} = route.params;
+export function PhotoMealScreen({
+  route,
+  navigation,
+}: ScreenProps<{day?: Day} | undefined>) {
+  const {day} = route.params ?? {};
   const {t} = useTranslation('meals');
   const {analysis, analyse, discard} = usePhotoAnalysis();
   // Read while the camera is open, so that they are there when the answer comes.
@@ -31,6 +34,7 @@ export function PhotoMealScreen({route, navigation}: ScreenProps<{day?: Day}>) {
   if (reply) {
     return (
       <MealForm
+        unsaved
         title={t('form.check')}
         day={day}
         analysed={{photo, estimate: reply}}

@@ -1,8 +1,10 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
-import {useEffect, useRef, useState} from 'react';
+import {useLayoutEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, LeaveGuard} from '#/components';
+import {savePlate} from '#/hooks/meals';
 import type {Routes} from '#/navigation/routes';
+import {handOver, type FinishedForm} from '../../handOver';
 
 const MEAL_FLOW: string[] = [
   'PhotoMeal',
@@ -12,34 +14,38 @@ const MEAL_FLOW: string[] = [
 ] satisfies (keyof Routes)[];
 
 interface Props {
-  /** Resolves to whether the meal was stored. If not, the form stays as it is. */
-  onSave: () => Promise<boolean>;
+  /** Null while the form has a mistake. */
+  finish: () => FinishedForm | null;
+  onRefused: () => void;
   unsaved: boolean;
   /** Named on the button, once the meal is complete. */
   kcal?: number;
 }
 
-/** Saves once, then returns to where the meal was begun. Its state is its own, so the form does not render again. */
-export function SaveButton({onSave, unsaved, kcal}: Props) {
+/** Returns at once to where the meal was begun. If the phone then cannot store it, the form comes back as it was. */
+export function SaveButton({finish, onRefused, unsaved, kcal}: Props) {
   const {t} = useTranslation('meals');
   const navigation = useNavigation();
   const taken = useRef(false);
-  const [saved, setSaved] = useState(false);
+  const [leaving, setLeaving] = useState(false);
 
-  useEffect(() => {
-    if (!saved) return;
+  useLayoutEffect(() => {
+    if (!leaving) return;
     navigation.dispatch(({routes}) =>
       StackActions.pop(
-        routes.filter(({name}) => MEAL_FLOW.includes(name)).length,
+        routes.length - routes.findIndex(({name}) => MEAL_FLOW.includes(name)),
       ),
     );
-  }, [saved, navigation]);
+  }, [leaving, navigation]);
 
   async function saveOnce() {
     if (taken.current) return;
+    const form = finish();
+    if (!form) return onRefused();
     taken.current = true;
-    taken.current = await onSave();
-    setSaved(taken.current);
+    setLeaving(true);
+    if (!(await savePlate(form)))
+      navigation.navigate('NewMeal', {draftId: handOver({unsaved: form})});
   }
 
   return (
@@ -49,7 +55,7 @@ export function SaveButton({onSave, unsaved, kcal}: Props) {
         label={kcal === undefined ? t('form.save') : t('form.saveKcal', {kcal})}
         onPress={saveOnce}
       />
-      <LeaveGuard unsaved={unsaved && !saved} />
+      <LeaveGuard unsaved={unsaved && !leaving} />
     </>
   );
 }

@@ -106,6 +106,7 @@ export function usePlate(start: PlateStart) {
 
   return {
     habits,
+    spots,
     /** The removed foods too. */
     rows,
     entries,

@@ -5,6 +5,7 @@ import {
   labelItem,
   MEAL_RANGES,
   NUTRIENTS,
+  spotFor,
   type Day,
   type TypedAmount,
 } from '@wellness/core';
@@ -19,7 +20,6 @@ import {
   Text,
   useRuleMessage,
 } from '#/components';
-import {savePlate} from '#/hooks/meals';
 import type {MealPhoto} from '#/lib/photo/contract';
 import {AmountControl} from '../form/AmountControl';
 import {LabelFields} from '../form/LabelFields';
@@ -49,11 +49,13 @@ export function LabelStep({photo, day, onRetake}: Props) {
   const serving = checkLabel(typed).label && checked.serving;
   const nameError = useRuleMessage(insist ? checked.problems.name : undefined);
 
-  async function save() {
-    if (serving) return savePlate({...slot, foods: [{serving}], opened: []});
-    setRefusals(refusals + 1);
-    return false;
-  }
+  const finish = () =>
+    serving && {
+      ...slot,
+      foods: [{serving}],
+      opened: [],
+      spots: [spotFor(item)],
+    };
 
   return (
     <Screen
@@ -64,7 +66,8 @@ export function LabelStep({photo, day, onRetake}: Props) {
       footer={
         <SaveButton
           kcal={serving?.kcal}
-          onSave={save}
+          finish={finish}
+          onRefused={() => setRefusals(refusals + 1)}
           unsaved={typed !== EMPTY_LABEL || name !== ''}
         />
       }>
