@@ -44,6 +44,41 @@ for (const locale of LOCALES) {
     await isWiped(phone);
   });
 
+  test(`a lost phone is signed out from the list and wipes itself, and so do all others (${locale})`, async ({
+    newMember,
+    phoneOf,
+    server,
+  }) => {
+    const member = await newMember([meal()]);
+    const lost = await phoneOf(member, {
+      locale,
+      context: {userAgent: 'Mozilla/5.0 (iPhone) Version/19.0 Safari/605.1'},
+    });
+    const phone = await phoneOf(member, {locale});
+    await server.signIn(member.user.email);
+    await phone.openTab('Profile');
+    await phone.row('profile:phones.title').click();
+    await expect(phone.id('other-phone')).toHaveCount(3);
+    await phone.look('phones');
+
+    await phone.id('other-phone').filter({hasText: 'Safari · iPhone'}).click();
+    await expect(phone.text('profile:phones.one.message')).toBeVisible();
+    await phone.look('phones-end');
+    await confirm(phone, 'profile:signOut.action').click();
+    await expect(phone.id('other-phone')).toHaveCount(2);
+    await lost.resume();
+    await isWiped(lost);
+    await expect(lost.text('signIn:ended.session_ended')).toBeVisible();
+    await lost.look('welcome-ended');
+
+    await phone.button('profile:phones.all.action').click();
+    await confirm(phone, 'profile:signOut.action').click();
+    await expect(phone.text('profile:phones.none')).toBeVisible();
+    expect(outcome(await member.call('GET', '/account'))).toBe(
+      '401 session_ended',
+    );
+  });
+
   test(`deleting the account needs a connection, and wipes the other phone too (${locale})`, async ({
     newMember,
     phoneOf,
@@ -119,7 +154,9 @@ for (const [who, cups] of [
     await phone.resumeAt('2027-02-10T18:00:00+02:00');
     await phone.setOffline(false);
 
-    await expect(phone.field('signIn:email')).toBeVisible();
+    await expect(phone.field('signIn:email')).toHaveValue(member.user.email);
+    await expect(phone.text('signIn:ended.unsent', {count: 5})).toBeVisible();
+    await phone.look('welcome-expired');
     const deletes = who.includes('deleted');
     if (deletes) await member.call('DELETE', '/account');
     const next = cups
@@ -149,28 +186,40 @@ test('a write that the phone cannot store is shown and taken back', async ({
   await expect(phone.id('water-card')).toContainText('0 cups');
 });
 
-test('the export holds everything, the latest tap included', async ({
+test('the export holds everything, the latest tap included, even while sync is down', async ({
   newMember,
   phoneOf,
 }) => {
   const member = await newMember([meal({name: '<b>"كشري"</b>'})]);
   const phone = await phoneOf(member);
-  await phone.id('add-cup').click();
-  await phone.openTab('Profile');
-  const downloading = phone.page.waitForEvent('download');
-  await phone.row('profile:export').click();
-  const download = await downloading;
-  expect(download.suggestedFilename()).toBe('rifq-2027-02-10.json');
-  expect(
-    JSON.parse(await readFile(await download.path(), 'utf8')),
-  ).toMatchObject({
+  async function addCupAndExport() {
+    await phone.openTab('Today');
+    await phone.id('add-cup').click();
+    await phone.openTab('Profile');
+    const downloading = phone.page.waitForEvent('download');
+    await phone.row('profile:export').click();
+    const download = await downloading;
+    expect(download.suggestedFilename()).toBe('rifq-2027-02-10.json');
+    return JSON.parse(await readFile(await download.path(), 'utf8'));
+  }
+
+  expect(await addCupAndExport()).toMatchObject({
     user: {email: member.user.email},
     records: {
       meal: [{name: '<b>"كشري"</b>'}],
       water: [{ml: 250}],
       profile: [{heightCm: 180}],
     },
+    unsent: [],
   });
+
+  await phone.page.route('**/sync', route => route.fulfill({status: 503}));
+  expect(await addCupAndExport()).toMatchObject({
+    records: {water: [{ml: 250}]},
+    unsent: [{kind: 'water', record: {ml: 250}}],
+  });
+  await expect(phone.text('profile:exportUnsent')).toBeVisible();
+  await phone.look('export-unsent');
 });
 
 test('a second tab takes over, so that two never write one store', async ({

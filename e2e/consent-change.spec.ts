@@ -8,7 +8,7 @@ import {expect} from './support/test';
 
 const RECIPIENT = 'The clinic’s own vision server.';
 
-test('when the operator changes who receives photos, none reaches them until the user agrees again', async ({
+test('when the operator changes who receives photos, none leaves until the user agrees again, even with the clock set back', async ({
   runServer,
   phoneOf,
 }) => {
@@ -36,6 +36,11 @@ test('when the operator changes who receives photos, none reaches them until the
     },
     WITHOUT_MODEL,
   );
+  await phone.page.clock.setSystemTime(new Date('2027-02-09T12:00:00Z'));
+  let uploads = 0;
+  phone.page.on('request', request => {
+    if (request.url().includes('/meals/analyze')) uploads++;
+  });
   await pickFromGallery(phone);
   await expect(
     phone.text('meals:failures.consent_required.title'),
@@ -44,7 +49,7 @@ test('when the operator changes who receives photos, none reaches them until the
   await expect(phone.text('privacy:ask.whyAgain')).toBeVisible();
   await expect(phone.page.getByText(RECIPIENT)).toBeVisible();
   await phone.look('consent-again');
-  expect(received).toBe(0);
+  expect(uploads).toBe(0);
 
   await phone.button('privacy:ask.agree').click();
   await expect.poll(() => received).toBe(1);

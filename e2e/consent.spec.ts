@@ -1,3 +1,4 @@
+import type {Request, Route} from '@playwright/test';
 import {LOCALES} from '@wellness/core';
 import {
   beginMeal,
@@ -10,6 +11,9 @@ import {
 } from './support/meals';
 import type {Phone} from './support/Phone';
 import {expect} from './support/test';
+
+const isRevocation = (request: Request) =>
+  request.method() === 'PATCH' && request.postDataJSON().aiConsent === false;
 
 async function openPrivacy(phone: Phone) {
   await phone.openTab('Profile');
@@ -118,17 +122,13 @@ test('a revocation elsewhere aborts the upload in flight', async ({
   await expect(phone.button('meals:ways.retry')).toBeHidden();
 });
 
-test('a revocation that arrives while the camera is open stops the upload from starting', async ({
+test('a revocation elsewhere, which this phone has not heard of, lets no image leave', async ({
   newDiner,
 }) => {
   const {phone, member} = await newDiner();
   const uploads = await standInAnalyser(phone, estimateOf('en'));
   await beginMeal(phone, 'photo');
   await member.call('PATCH', '/account', {aiConsent: false});
-  await phone.resume();
-  await expect
-    .poll(async () => (await phone.stored()).ui)
-    .toContain('"aiConsent":false');
 
   await pickFromGallery(phone);
   await expect(
@@ -136,6 +136,71 @@ test('a revocation that arrives while the camera is open stops the upload from s
   ).toBeVisible();
   expect(uploads).toEqual([]);
 });
+
+test('Privacy shows a revocation made elsewhere as soon as it opens', async ({
+  newDiner,
+}) => {
+  const {phone, member} = await newDiner();
+  await phone.synced();
+  await member.call('PATCH', '/account', {aiConsent: false});
+  await openPrivacy(phone);
+  await expect(phone.text('privacy:standing.off')).toBeVisible();
+});
+
+for (const [last, standing] of [
+  ['the grant', 'on'],
+  ['the revocation', 'off'],
+]) {
+  test(`of an offline revocation and a grant elsewhere, ${last} came later and stands`, async ({
+    newDiner,
+  }) => {
+    const {phone, member} = await newDiner();
+    await openPrivacy(phone);
+    await phone.setOffline(true);
+    await member.call('PATCH', '/account', {aiConsent: false});
+    if (standing === 'off') await member.consent();
+    await phone.button('privacy:standing.revoke').click();
+    if (standing === 'on') {
+      // Decisions closer than a request's journey are in doubt, which means off.
+      await phone.page.waitForTimeout(2000);
+      await member.consent();
+    }
+
+    const told = phone.page.waitForResponse(response =>
+      isRevocation(response.request()),
+    );
+    await phone.setOffline(false);
+    expect((await (await told).json()).aiConsent).toBe(standing === 'on');
+    await expect(phone.text(`privacy:standing.${standing}`)).toBeVisible();
+  });
+}
+
+for (const fate of ['slow', 'lost, and arrives last']) {
+  test(`“Not now” stands after an “I agree” that is ${fate}`, async ({
+    newDiner,
+  }) => {
+    const {phone, member} = await newDiner({consent: false});
+    await beginMeal(phone, 'photo');
+    const held = new Promise<Route>(hold =>
+      phone.page.route('**/account', hold, {times: 1}),
+    );
+    await phone.button('privacy:ask.agree').click();
+    const grant = await held;
+    const takenBack = phone.page.waitForResponse(response =>
+      isRevocation(response.request()),
+    );
+    await phone.button('notNow').click();
+
+    await (fate === 'slow' ? grant.continue() : grant.abort());
+    await takenBack;
+    await member.call('PATCH', '/account', grant.request().postDataJSON());
+    expect((await member.call('GET', '/account')).body.aiConsent).toBe(false);
+    await phone.id('meal-by-photo').click();
+    await expect(
+      phone.role('dialog', 'privacy:ask.title.unasked'),
+    ).toBeVisible();
+  });
+}
 
 test('agreeing to a disclosure that has just been replaced shows the new one and asks again', async ({
   newMember,

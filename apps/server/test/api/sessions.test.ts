@@ -1,5 +1,6 @@
 import {expect, test} from 'vitest';
 import {newEmail, outcome} from '../client';
+import {water} from '../samples';
 import {serverForFile} from './servers';
 
 const server = serverForFile();
@@ -18,6 +19,7 @@ async function phonesOfOneUser(count) {
 
 async function expectEveryRoute(phone, answer) {
   for (const [method, path, body] of [
+    ['POST', '/sync', {changes: [water()]}],
     ['POST', '/meals/analyze', Buffer.from('photo')],
     ['GET', '/foods/search?query=rice&locale=en'],
     ['GET', '/account'],

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import MoonStar from 'lucide-react-native/icons/moon-star';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -22,6 +23,7 @@ import {
 import {chooseDigits, useDigits, useLocale} from '#/hooks/language';
 import {useProfile} from '#/hooks/profile';
 import {useToday} from '#/hooks/today';
+import {useBodyWords} from '#/hooks/weight';
 import {AccountRows} from './components/AccountRows';
 
 const DIGIT_SETS = [
@@ -30,9 +32,10 @@ const DIGIT_SETS = [
 ] as const;
 
 export function ProfileScreen() {
-  const {t} = useTranslation(['profile', 'target', 'common']);
+  const {t} = useTranslation(['profile', 'target', 'foods', 'common']);
   const navigation = useNavigation();
   const profile = useProfile(useToday());
+  const words = useBodyWords();
   const locale = useLocale();
   const digits = useDigits();
   return (
@@ -52,9 +55,7 @@ export function ProfileScreen() {
           icon={Weight}
           label={t('target:weight.title')}
           onPress={() => navigation.navigate('Weight')}>
-          <Text tone="quiet">
-            {t('common:units.kg', {value: profile.weightKg})}
-          </Text>
+          <Text tone="quiet">{words.weight(profile.weightKg)}</Text>
         </Row>
         <Row
           icon={Pencil}
@@ -84,6 +85,11 @@ export function ProfileScreen() {
           icon={Sprout}
           label={t('routine')}
           onPress={() => navigation.navigate('Routine')}
+        />
+        <Row
+          icon={CookingPot}
+          label={t('foods:own.title')}
+          onPress={() => navigation.navigate('MyFoods')}
         />
         <Row
           icon={Bell}

@@ -22,7 +22,6 @@ export const profile = {
     since: 'تسجيل الدخول: {{date}}',
     lastUsed: 'آخر استخدام: {{date}}، نحو {{time}}',
     unread: 'تعذّر جلب قائمة هواتفك.',
-    confirm: 'خروج ومحو',
     one: {
       title: 'تسجيل خروج {{name}}؟',
       message:

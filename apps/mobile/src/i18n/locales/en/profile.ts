@@ -22,7 +22,6 @@ export const profile = {
     since: 'Signed in {{date}}',
     lastUsed: 'Last used {{date}}, about {{time}}',
     unread: 'We could not load your phones.',
-    confirm: 'Sign out and erase',
     one: {
       title: 'Sign out {{name}}?',
       message:

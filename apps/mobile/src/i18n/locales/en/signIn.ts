@@ -18,9 +18,9 @@ export const signIn = {
     expired:
       'Your sign-in has ended. Your diary is still on this phone: sign in with the same e-mail to carry on.',
     unsent_one:
-      '{{count}} change is waiting to sync, and another e-mail would erase it.',
+      '{{count}} change is waiting to sync, and another address would erase it.',
     unsent_other:
-      '{{count}} changes are waiting to sync, and another e-mail would erase them.',
+      '{{count}} changes are waiting to sync, and another address would erase them.',
     session_ended:
       'This phone was signed out from another one, and its copy of the diary was erased. Sign in to bring back what had synced.',
     account_deleted:

@@ -4,7 +4,15 @@ import ShieldOff from 'lucide-react-native/icons/shield-off';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, Card, Heading, Icon, Notice, Text} from '#/components';
+import {
+  Button,
+  Card,
+  Heading,
+  Icon,
+  Notice,
+  Text,
+  useAnnouncement,
+} from '#/components';
 import {useOnline} from '#/hooks/connection';
 import {
   refreshAccount,
@@ -27,6 +35,8 @@ export function ConsentStanding() {
   const syncFailing = useSyncFailing();
   const [asking, setAsking] = useState(false);
   const granted = consent === 'granted';
+  const standing = t(granted ? 'standing.on' : 'standing.off');
+  useAnnouncement(standing, {changesOnly: true});
   useEffect(() => void refreshAccount(), [asking]);
   return (
     <Card main testID="consent-standing">
@@ -39,7 +49,7 @@ export function ConsentStanding() {
           />
         </View>
         <View className="flex-1">
-          <Heading>{t(granted ? 'standing.on' : 'standing.off')}</Heading>
+          <Heading>{standing}</Heading>
           <Text variant="label" tone="quiet">
             {t(`standing.${consent}`, {
               date: decidedAt

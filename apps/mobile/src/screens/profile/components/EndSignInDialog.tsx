@@ -25,7 +25,7 @@ export function EndSignInDialog({ending, onClose}: Props) {
       message={t(`${words}.message`)}
       onClose={onClose}
       confirm={{
-        label: t('phones.confirm'),
+        label: t('signOut.action'),
         destructive: true,
         busy: end.busy,
         onPress: end.run,
