@@ -35,7 +35,7 @@ body {
 }
 
 /* The navigator leaves other tabs underneath, where they would be laid out and take the keyboard's focus. */
-[aria-hidden='true'] .screen {
+[aria-hidden='true']:not([style*='display: none']) .screen {
   content-visibility: hidden;
 }
 
@@ -43,6 +43,12 @@ body {
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
   content-visibility: hidden;
+}
+
+/* It is shown at once when a form is saved, while the form is stored and taken apart. */
+[aria-hidden='true'][style*='display: none'][inert] {
+  z-index: 1;
+  content-visibility: visible;
 }
 
 @media (prefers-reduced-motion: no-preference) {

@@ -71,7 +71,7 @@ export function Screen({
     setRefreshing(true);
     void onRefresh?.().finally(() => setRefreshing(false));
   };
-  const {mistakes, scrollRefs} = useScrollToMistake(failedSaves);
+  const {mistakes, scroller} = useScrollToMistake(failedSaves);
   const bottomSpace = insets.bottom + (isTab ? TAB_BAR_SPACE : 16);
 
   return (
@@ -83,7 +83,7 @@ export function Screen({
         {header.title !== undefined && <Header {...header} />}
         {pinned ? <View className="px-3 pb-1 pt-2.5">{pinned}</View> : null}
         <ScrollView
-          {...scrollRefs}
+          ref={scroller}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{

@@ -38,18 +38,16 @@ const topOf = (message: Text, content: View) =>
 /** Scrolls to the first mistake each time `failedSaves` rises. */
 export function useScrollToMistake(failedSaves = 0) {
   const [mistakes] = useState(() => new Set<Text>());
-  const ref = useRef<ScrollView>(null);
-  const innerViewRef = useRef<View>(null!);
+  const scroller = useRef<ScrollView & {getInnerViewRef(): View}>(null);
   useEffect(() => {
     if (failedSaves === 0 || mistakes.size === 0) return;
-    void Promise.all(
-      [...mistakes].map(one => topOf(one, innerViewRef.current)),
-    ).then(tops =>
-      ref.current?.scrollTo({
+    const content = scroller.current!.getInnerViewRef();
+    void Promise.all([...mistakes].map(one => topOf(one, content))).then(tops =>
+      scroller.current?.scrollTo({
         y: Math.max(0, Math.min(...tops) - ABOVE_MESSAGE),
         animated: false,
       }),
     );
   }, [failedSaves, mistakes]);
-  return {mistakes, scrollRefs: {ref, innerViewRef}};
+  return {mistakes, scroller};
 }

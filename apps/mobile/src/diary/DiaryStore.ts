@@ -86,6 +86,8 @@ export class DiaryStore {
       const after = withPages({...before, head: edit.head}, edit.changedPages);
       const head = reindexed(after, Object.keys(edit.changedPages));
       this.show({...after, head});
+      // Lets the tap be drawn before its month is written out.
+      await new Promise(resolve => setTimeout(resolve, 0));
       const values = {[HEAD_KEY]: JSON.stringify(head)};
       for (const [name, page] of Object.entries(edit.changedPages)) {
         values[storageKey(name)] = JSON.stringify(page);
