@@ -123,3 +123,40 @@ for (const [answer, target] of [
     });
   });
 }
+
+test('an American phone asks for feet and pounds', async ({newPhone}) => {
+  const phone = await newPhone({context: {locale: 'en-US'}});
+  await phone.signIn(newEmail());
+  await acceptDisclaimer(phone);
+  await answerSetup(phone, {
+    async answerBody() {
+      await phone.field('setup:fields.heightFt').fill('5');
+      await phone.field('setup:fields.heightIn').fill('10');
+      await phone.field('setup:fields.weightLb').fill('185');
+      await phone.look('setup-pounds');
+      await phone.button('continue').click();
+    },
+  });
+  await expect(phone.id('target')).toHaveText('2,798');
+});
+
+test('feet and pounds typed into metric fields are understood', async ({newPhone}) => {
+  const phone = await newPhone();
+  await phone.signIn(newEmail());
+  await acceptDisclaimer(phone);
+  await answerSetup(phone, {
+    goal: 'lose',
+    gentle: true,
+    async answerBody() {
+      await phone.field('setup:fields.heightCm').fill("5'10");
+      await phone.field('setup:fields.weightKg').fill('185');
+      await phone.button('continue').click();
+      await phone.look('setup-doubt');
+      await phone.button('target:doubt.meant', {weight: '185 lb'}).click();
+    },
+  });
+  await expect(phone.id('target')).toHaveText('2,548');
+  await phone.field('setup:fields.stepGoal').fill('80');
+  await phone.button('setup:start').click();
+  await expect(phone.page.getByRole('alert')).toBeInViewport();
+});

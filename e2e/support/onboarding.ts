@@ -15,7 +15,9 @@ export async function answerSetup(
     weightKg = 80,
     activity = 'moderate',
     goal = 'maintain',
+    gentle = false,
     careAnswer = '',
+    answerBody = undefined as (() => Promise<void>) | undefined,
     looking = false,
   } = {},
 ) {
@@ -31,9 +33,12 @@ export async function answerSetup(
   await type('birth.month', 6);
   await type('birth.year', birthYear);
   await finish('about');
+  if (answerBody) await answerBody();
+  else {
   await type('fields.heightCm', heightCm);
   await type('fields.weightKg', weightKg);
   await finish('body');
+  }
   await phone.row(`setup:activity.${activity}.name`, 'radio').click();
   await finish('activity');
   await phone.row(`setup:goal.${goal}.name`, 'radio').click();
@@ -41,5 +46,6 @@ export async function answerSetup(
     await phone.look('setup-care');
     await phone.button(`setup:care.${careAnswer}`).click();
   }
+  if (gentle) await phone.row('target:pace.gentle', 'radio').click();
   await finish('goal');
 }

@@ -1,6 +1,6 @@
 import {
-  addDays,
-  calorieAverage,
+  DAILY_VALUES,
+  dailyAverage,
   roundTo,
   targetOn,
   weightStory,
@@ -11,27 +11,28 @@ import {useTranslation} from 'react-i18next';
 import {Button, Text} from '#/components';
 import {useDayLogs} from '#/hooks/diary';
 import {showToast} from '#/hooks/feedback';
-import {saveProfile, useProfile, useProfileVersions} from '#/hooks/profile';
+import {saveProfile, useProfile} from '#/hooks/profile';
 import {useToday} from '#/hooks/today';
 import {useBodyWords} from '#/hooks/weight';
 
 // With fewer of its days logged, a stretch's calories would mislead.
 const LEAST_LOGGED_SHARE = 0.7;
-// An own target or a cut was set for the goal that has now been reached.
+// An own target was set for the goal that has now been reached.
 const MAINTAINING = {goal: 'maintain', ownKcal: null} as const;
 
 function Movement({story}: {story: Extract<WeightStory, {since: string}>}) {
   const {t} = useTranslation('target');
   const words = useBodyWords();
-  const logs = useDayLogs(story.since, addDays(useToday(), -1)) ?? [];
-  const average = calorieAverage(logs, useProfileVersions());
+  const today = useToday();
+  const logs = useDayLogs(story.since, today) ?? [];
+  const average = dailyAverage(logs, DAILY_VALUES.calories, today);
   const what =
     story.kind === 'steady'
       ? t('story.steady', {count: story.weeks})
       : t(`story.${story.kind}`, {amount: words.weight(story.kgPerWeek)});
   const sentence =
     average && average.days >= LEAST_LOGGED_SHARE * logs.length
-      ? t('story.eating', {what, kcal: 10 * roundTo(average.eaten / 10)})
+      ? t('story.eating', {what, kcal: 10 * roundTo(average.value / 10)})
       : t('story.plain', {what});
   return (
     <Text testID="weight-story">
