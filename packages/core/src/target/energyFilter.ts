@@ -8,7 +8,10 @@ export interface FilterDay {
 }
 
 const FORMULA_SD_SHARE = 0.12;
-const USE_DRIFT_KCAL = 25;
+const USE_DRIFT_KCAL = 20;
+// A lighter body uses less, and over two weeks any body saves a part of what it goes without.
+const USE_PER_KG_KCAL = 22;
+const ADAPTATION = {share: 0.14, days: 14};
 const SCALE_SD_KG = 0.1;
 const WATER = {sdShare: 0.008, carriedOver: 0.5};
 // A new diet first moves water and glycogen, which cost little energy.
@@ -27,6 +30,7 @@ export function filterEnergyUse(
   let tissue = days.find(({weightKg}) => weightKg !== null)!.weightKg!;
   let use = formulaKcal;
   let water = 0;
+  let adapted = 0;
   const waterVariance = (WATER.sdShare * tissue) ** 2;
   let tt = UNKNOWN_TISSUE_SD_KG ** 2;
   let uu = (FORMULA_SD_SHARE * formulaKcal) ** 2;
@@ -50,7 +54,11 @@ export function filterEnergyUse(
 
   function live({kcal, kcalSd}: FilterDay, settling: boolean) {
     const kept = WATER.carriedOver;
-    tissue += (kcal - use) / KCAL_PER_KG;
+    const surplus = kcal - use;
+    const adapting = (ADAPTATION.share * surplus - adapted) / ADAPTATION.days;
+    tissue += surplus / KCAL_PER_KG;
+    adapted += adapting;
+    use += adapting + (USE_PER_KG_KCAL * surplus) / KCAL_PER_KG;
     water *= kept;
     tt +=
       (uu + kcalSd ** 2) / KCAL_PER_KG ** 2 -

@@ -32,7 +32,7 @@ const KCAL_SD = {whole: 300, guessed: 800};
 const SLIP_SHARE = 0.03;
 // Under this share of the formula, unlogged food is likelier than a slow metabolism.
 const LEAST_BELIEVABLE_SHARE = 0.75;
-const RANGE_SDS = 1.65;
+const RANGE_SDS = 1.5;
 
 export interface EnergyEvidence extends Record<
   keyof typeof ENERGY_NEEDS,
