@@ -103,7 +103,10 @@ test('a birthday updates the target', async ({newMember, phoneOf}) => {
   await showsTarget(phone, 2751);
 });
 
-test('a form left open on one phone keeps what another phone changed', async ({newMember, phoneOf}) => {
+test('a form left open on one phone keeps what another phone changed', async ({
+  newMember,
+  phoneOf,
+}) => {
   const member = await newMember();
   const [a, b] = [await phoneOf(member), await phoneOf(member)];
   for (const phone of [a, b]) {
@@ -129,15 +132,30 @@ test('a form left open on one phone keeps what another phone changed', async ({n
   await b.button('save').click();
 
   await expect
-    .poll(async () => (await recordsOf(member, 'profile')).find(({date}) => date === TODAY))
-    .toMatchObject({goal: 'lose', activity: 'light', waterGoalMl: 3000, cupMl: 330, weightKg: 79, stepGoal: 6000, calorieTarget: 1934});
+    .poll(async () =>
+      (await recordsOf(member, 'profile')).find(({date}) => date === TODAY),
+    )
+    .toMatchObject({
+      goal: 'lose',
+      activity: 'light',
+      waterGoalMl: 3000,
+      cupMl: 330,
+      weightKg: 79,
+      stepGoal: 6000,
+      calorieTarget: 1934,
+    });
   await a.resume();
   await a.openTab('Today');
   await showsTarget(a, 1934);
 });
 
-test('a goal chosen after a flight west holds on the day already weighed', async ({newMember, phoneOf}) => {
-  const phone = await phoneOf(await newMember(), {now: '2027-02-08T01:00:00+02:00'});
+test('a goal chosen after a flight west holds on the day already weighed', async ({
+  newMember,
+  phoneOf,
+}) => {
+  const phone = await phoneOf(await newMember(), {
+    now: '2027-02-08T01:00:00+02:00',
+  });
   await openFromProfile(phone, 'weight.title');
   await weighIn(phone, '79');
   await expect(phone.id('weigh-in')).toHaveCount(2);
@@ -152,7 +170,10 @@ test('a goal chosen after a flight west holds on the day already weighed', async
   await showsTarget(phone, 3044);
 });
 
-test('Edit profile scrolls to a mistake, and a change of units changes no figure', async ({newMember, phoneOf}) => {
+test('Edit profile scrolls to a mistake, and a change of units changes no figure', async ({
+  newMember,
+  phoneOf,
+}) => {
   const member = await newMember();
   const phone = await phoneOf(member);
   await openFromProfile(phone, 'edit.title');
@@ -168,5 +189,12 @@ test('Edit profile scrolls to a mistake, and a change of units changes no figure
   await phone.button('save').click();
   await expect(phone.row('target:weight.title')).toContainText('176.4 lb');
   await phone.synced();
-  expect((await recordsOf(member, 'profile')).find(({date}) => date === TODAY)).toMatchObject({heightCm: 180, weightKg: 80, weighed: false, weightUnit: 'lb'});
+  expect(
+    (await recordsOf(member, 'profile')).find(({date}) => date === TODAY),
+  ).toMatchObject({
+    heightCm: 180,
+    weightKg: 80,
+    weighed: false,
+    weightUnit: 'lb',
+  });
 });

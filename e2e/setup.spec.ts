@@ -140,7 +140,9 @@ test('an American phone asks for feet and pounds', async ({newPhone}) => {
   await expect(phone.id('target')).toHaveText('2,798');
 });
 
-test('feet and pounds typed into metric fields are understood', async ({newPhone}) => {
+test('feet and pounds typed into metric fields are understood', async ({
+  newPhone,
+}) => {
   const phone = await newPhone();
   await phone.signIn(newEmail());
   await acceptDisclaimer(phone);

@@ -2,42 +2,66 @@ import {addDays, LOCALES} from '@wellness/core';
 import type {Phone} from './support/Phone';
 import {change, meal, profile, TODAY} from './support/records';
 import {daysBefore, recordsOf} from './support/routine';
-import {openFromProfile, saveWeight, showsTarget, weighIn} from './support/target';
+import {
+  openFromProfile,
+  saveWeight,
+  showsTarget,
+  weighIn,
+} from './support/target';
 import {expect, test} from './support/test';
 
-const weight = (date: string, weightKg: number) => change('weighIn', {date, weightKg});
-const kg = (phone: Phone, value: number) => phone.t('target:amount.kg', {value});
+const weight = (date: string, weightKg: number) =>
+  change('weighIn', {date, weightKg});
+const kg = (phone: Phone, value: number) =>
+  phone.t('target:amount.kg', {value});
 const pickDay = (phone: Phone, day: string) =>
   phone.page.getByRole('radio', {name: phone.formats.day(day)}).click();
 const confirmWeight = (phone: Phone, value: number) =>
   phone.button('target:doubt.keep', {weight: kg(phone, value)}).click();
 
 for (const locale of LOCALES) {
-  test(`twelve weeks of diary bring a check-in, which leaves past days alone (${locale})`, async ({newMember, phoneOf}) => {
+  test(`twelve weeks of diary bring a check-in, which leaves past days alone (${locale})`, async ({
+    newMember,
+    phoneOf,
+  }) => {
     const days = daysBefore(TODAY, 84);
-    const weights = [84.6, 84.4, 83.6, 83.7, 83, 83.4, 82.9, 83.3, 82.9, 83.4, 83, 83.2];
+    const weights = [
+      84.6, 84.4, 83.6, 83.7, 83, 83.4, 82.9, 83.3, 82.9, 83.4, 83, 83.2,
+    ];
     const member = await newMember([
       profile({date: days[0], weightKg: 85.4, goal: 'lose', goalWeightKg: 80}),
-      ...weights.map((value, week) => weight(addDays(days[0]!, 7 * week + 6), value)),
+      ...weights.map((value, week) =>
+        weight(addDays(days[0]!, 7 * week + 6), value),
+      ),
       ...days.map((date, index) => meal({date, kcal: 2180 + 70 * (index % 5)})),
     ]);
     const before = await recordsOf(member, 'profile');
     const phone = await phoneOf(member, {locale});
     await showsTarget(phone, 2309);
     await phone.openTab('Progress');
-    await expect(phone.id('weight-story')).toContainText(phone.t('target:story.steady', {count: 8}));
-    await expect(phone.id('weight-story')).toContainText(phone.formats.number(2320));
+    await expect(phone.id('weight-story')).toContainText(
+      phone.t('target:story.steady', {count: 8}),
+    );
+    await expect(phone.id('weight-story')).toContainText(
+      phone.formats.number(2320),
+    );
     await phone.look('weight-card');
 
     await phone.id('check-in-offer').click();
-    await expect(phone.id('check-in-evidence')).toContainText(phone.formats.number(2809));
+    await expect(phone.id('check-in-evidence')).toContainText(
+      phone.formats.number(2809),
+    );
     await phone.look('check-in');
     await phone.id('accept-check-in').click();
     await expect(phone.id('check-in-offer')).toHaveCount(0);
 
     await openFromProfile(phone, 'title');
-    await expect(phone.id('target-line').last()).toHaveText(phone.formats.signed(-100));
-    await expect(phone.id('check-in')).toContainText(phone.formats.day('2027-02-24'));
+    await expect(phone.id('target-line').last()).toHaveText(
+      phone.formats.signed(-100),
+    );
+    await expect(phone.id('check-in')).toContainText(
+      phone.formats.day('2027-02-24'),
+    );
     await phone.look('target-checked-in');
     await phone.back();
     await phone.openTab('Today');
@@ -51,8 +75,14 @@ for (const locale of LOCALES) {
     expect(after.find(({date}) => date === TODAY).calorieTarget).toBe(2209);
   });
 
-  test(`a past weigh-in is added, corrected and deleted, and its days' targets follow (${locale})`, async ({newMember, phoneOf}) => {
-    const member = await newMember([weight('2027-01-20', 80), weight('2027-02-06', 179)]);
+  test(`a past weigh-in is added, corrected and deleted, and its days' targets follow (${locale})`, async ({
+    newMember,
+    phoneOf,
+  }) => {
+    const member = await newMember([
+      weight('2027-01-20', 80),
+      weight('2027-02-06', 179),
+    ]);
     const phone = await phoneOf(member, {locale});
     async function yesterdayHas(target: number) {
       await phone.back();
@@ -92,17 +122,29 @@ for (const locale of LOCALES) {
   });
 }
 
-test('a gentler pace, an own target and an own protein goal, each with a way back', async ({newMember, phoneOf}) => {
+test('a gentler pace, an own target and an own protein goal, each with a way back', async ({
+  newMember,
+  phoneOf,
+}) => {
   const phone = await phoneOf(
     await newMember([
-      profile({sex: 'female', birthDate: '1992-06-15', heightCm: 162, weightKg: 78, activity: 'sedentary', goal: 'lose'}),
+      profile({
+        sex: 'female',
+        birthDate: '1992-06-15',
+        heightCm: 162,
+        weightKg: 78,
+        activity: 'sedentary',
+        goal: 'lose',
+      }),
     ]),
   );
   await openFromProfile(phone, 'title');
   await expect(phone.id('target')).toHaveText('1,254');
   await phone.row('target:pace.gentle', 'radio').click();
   await expect(phone.id('target')).toHaveText('1,504');
-  await expect(phone.id('check-in')).toContainText('14 more days with all their meals');
+  await expect(phone.id('check-in')).toContainText(
+    '14 more days with all their meals',
+  );
 
   await phone.row('target:own.ownKcal.title').click();
   await phone.field('target:own.ownKcal.field').fill('1100');
@@ -132,8 +174,13 @@ test('a gentler pace, an own target and an own protein goal, each with a way bac
   await expect(phone.id('target-proteinG')).toContainText('75');
 });
 
-test('a mistyped weight saves nothing when either question is dismissed', async ({newMember, phoneOf}) => {
-  const phone = await phoneOf(await newMember([profile({weightKg: 85, goal: 'lose'})]));
+test('a mistyped weight saves nothing when either question is dismissed', async ({
+  newMember,
+  phoneOf,
+}) => {
+  const phone = await phoneOf(
+    await newMember([profile({weightKg: 85, goal: 'lose'})]),
+  );
   await phone.openTab('Progress');
   await expect(phone.id('weight-card')).toBeVisible();
   await expect(phone.id('weight-chart')).toHaveCount(0);
@@ -150,9 +197,18 @@ test('a mistyped weight saves nothing when either question is dismissed', async 
   await showsTarget(phone, 2337);
 });
 
-test('an advised minor is asked again on becoming underweight, and on turning 18', async ({newMember, phoneOf}) => {
+test('an advised minor is asked again on becoming underweight, and on turning 18', async ({
+  newMember,
+  phoneOf,
+}) => {
   const member = await newMember([
-    profile({birthDate: '2009-02-12', heightCm: 165, weightKg: 75, goal: 'lose', lossAdvisedFor: 'growing'}),
+    profile({
+      birthDate: '2009-02-12',
+      heightCm: 165,
+      weightKg: 75,
+      goal: 'lose',
+      lossAdvisedFor: 'growing',
+    }),
   ]);
   const phone = await phoneOf(member);
   await showsTarget(phone, 2137);
@@ -172,9 +228,16 @@ test('an advised minor is asked again on becoming underweight, and on turning 18
   await showsTarget(phone, 2087);
 });
 
-test('a goal weight must be healthy, and reaching it offers to maintain', async ({newMember, phoneOf}) => {
+test('a goal weight must be healthy, and reaching it offers to maintain', async ({
+  newMember,
+  phoneOf,
+}) => {
   const phone = await phoneOf(
-    await newMember([profile({goal: 'lose'}), weight('2027-01-15', 79.2), weight('2027-01-29', 78.5)]),
+    await newMember([
+      profile({goal: 'lose'}),
+      weight('2027-01-15', 79.2),
+      weight('2027-01-29', 78.5),
+    ]),
   );
   await phone.openTab('Progress');
   await phone.id('open-weight').click();

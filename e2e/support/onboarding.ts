@@ -35,9 +35,9 @@ export async function answerSetup(
   await finish('about');
   if (answerBody) await answerBody();
   else {
-  await type('fields.heightCm', heightCm);
-  await type('fields.weightKg', weightKg);
-  await finish('body');
+    await type('fields.heightCm', heightCm);
+    await type('fields.weightKg', weightKg);
+    await finish('body');
   }
   await phone.row(`setup:activity.${activity}.name`, 'radio').click();
   await finish('activity');

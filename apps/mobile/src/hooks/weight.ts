@@ -57,12 +57,12 @@ export function useVersionsForTrend(from: Day, to: Day) {
   return {ready: useMonthsRead(months), versions: useProfileVersions()};
 }
 
-/** False until the recent weigh-ins have been read. */
-export function useMayOfferLess(day: Day): boolean {
+/** Null until the recent weigh-ins have been read. */
+export function useMayOfferLess(day: Day): boolean | null {
   const from = addDays(day, -2 * TREND_REACH_DAYS);
   const {ready, versions} = useVersionsForTrend(from, day);
   return useMemo(
-    () => ready && mayOfferLess(versions, day),
+    () => (ready ? mayOfferLess(versions, day) : null),
     [ready, versions, day],
   );
 }

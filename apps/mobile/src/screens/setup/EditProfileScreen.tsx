@@ -9,6 +9,7 @@ import {useToday} from '#/hooks/today';
 import {useBodyUnits} from '#/hooks/weight';
 import type {ScreenProps} from '#/navigation/routes';
 import {TargetPreview} from '#/screens/target/TargetPreview';
+import {QuestionDialog} from '#/screens/target/Question';
 import {useCareQuestions} from '#/screens/target/useCareQuestions';
 import {AboutSection} from './components/AboutSection';
 import {ActivitySection} from './components/ActivitySection';
@@ -82,7 +83,7 @@ export function EditProfileScreen({
       <Text variant="label" tone="quiet" className="px-2">
         {t('edit.fromToday')}
       </Text>
-      {question}
+      <QuestionDialog question={question} />
       <LeaveGuard unsaved={isDirty && !saved} />
     </Screen>
   );

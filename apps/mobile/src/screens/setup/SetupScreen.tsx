@@ -12,6 +12,7 @@ import {useBodyUnits} from '#/hooks/weight';
 import {SignOutDialog} from '#/screens/profile/SignOutDialog';
 import {weightAsTyped} from '#/screens/target/BodyFields';
 import {TargetExplanation} from '#/screens/target/TargetExplanation';
+import {QuestionDialog} from '#/screens/target/Question';
 import {useCareQuestions} from '#/screens/target/useCareQuestions';
 import {AboutSection} from './components/AboutSection';
 import {ActivitySection} from './components/ActivitySection';
@@ -139,7 +140,7 @@ function SetupSteps({draft}: {draft: ReturnType<typeof useSetupDraft>}) {
           </TargetExplanation>
         )
       )}
-      {question}
+      <QuestionDialog question={question} />
       {leaving && <SignOutDialog onClose={() => setLeaving(false)} />}
     </Screen>
   );

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {Notice} from '#/components';
 import {saveProfile, useProfile} from '#/hooks/profile';
 import {useToday} from '#/hooks/today';
+import {QuestionDialog} from './Question';
 import {useCareQuestions} from './useCareQuestions';
 
 /** Asks again when care has come to hold with no form open: after a birthday, or a weigh-in on another phone. */
@@ -33,7 +34,7 @@ export function CareNote() {
         tone="olive"
         message={t(`careNote.${concern}`)}
         action={{label: t('careNote.review'), onPress: review}}>
-        {question}
+        <QuestionDialog question={question} />
       </Notice>
     )
   );

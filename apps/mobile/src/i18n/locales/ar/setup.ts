@@ -19,7 +19,7 @@ export const setup = {
       why: 'هذا يخفض سعراتك اليومية أو يرفعها قليلًا.',
     },
     habits: {
-      title: 'الماء والخطوات',
+      title: 'الماء والخطوات في اليوم',
       why: 'نقيس بهما تقدّم يومك، والقيم جاهزة كما هي.',
     },
   },
@@ -39,9 +39,9 @@ export const setup = {
     weightKg: 'الوزن (كغ)',
     weightLb: 'الوزن (رطل)',
     weightUnit: 'وحدة الوزن',
-    waterGoalMl: 'الماء في اليوم (مل)',
-    cupMl: 'حجم الكوب (مل)',
-    stepGoal: 'الخطوات في اليوم',
+    waterGoalMl: 'الماء (مل)',
+    cupMl: 'الكوب (مل)',
+    stepGoal: 'الخطوات',
   },
   stepGoals: {
     label: 'أهداف مقترحة للمشي',

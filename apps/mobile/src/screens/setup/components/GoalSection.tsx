@@ -3,6 +3,7 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Choices, Notice, Text} from '#/components';
 import {GoalPace} from '#/screens/target/GoalPace';
+import {QuestionDialog} from '#/screens/target/Question';
 import {useCareQuestions} from '#/screens/target/useCareQuestions';
 import {
   bodyFormSchema,
@@ -62,7 +63,7 @@ export function GoalSection({form, saved}: Props) {
       {typed.goal === 'lose' && typed.sex === 'female' && (
         <Notice message={t('care.pregnancy')} />
       )}
-      {question}
+      <QuestionDialog question={question} />
     </Section>
   );
 }

@@ -26,7 +26,7 @@ export function HabitsSection({
   const {field} = useController({control: form.control, name: 'stepGoal'});
   return (
     <Section name="habits">
-      <View className="flex-row flex-wrap gap-2.5">
+      <View className="flex-row flex-wrap gap-2">
         {(['waterGoalMl', 'cupMl', 'stepGoal'] as const).map(name => (
           <FormField
             key={name}
@@ -35,7 +35,7 @@ export function HabitsSection({
             label={t(`fields.${name}`)}
             range={PROFILE_RANGES[name]}
             autoFocus={name === opensOn}
-            className="shrink grow basis-words-128"
+            className="shrink grow basis-words-96"
           />
         ))}
       </View>

@@ -7,11 +7,12 @@ import {
   type ProfileChanges,
 } from '@wellness/core';
 import {useTranslation} from 'react-i18next';
-import {Button, ErrorText, Sheet, Text} from '#/components';
+import {Button, ErrorText, Text} from '#/components';
 import {saveProfile, useProfile} from '#/hooks/profile';
 import {useToday} from '#/hooks/today';
 import {useBodyUnits, useBodyWords} from '#/hooks/weight';
 import {WeightField} from '../BodyFields';
+import {FormSheet} from '../Question';
 import {useCareQuestions} from '../useCareQuestions';
 import {useTypedWeight} from './useTypedWeight';
 
@@ -44,7 +45,10 @@ export function GoalWeightSheet({onClose}: {onClose: () => void}) {
   }
 
   return (
-    <Sheet open title={t('goalWeight.title')} onClose={onClose}>
+    <FormSheet
+      question={question}
+      title={t('goalWeight.title')}
+      onClose={onClose}>
       <Text variant="label" tone="quiet">
         {t('goalWeight.about')}
       </Text>
@@ -65,7 +69,6 @@ export function GoalWeightSheet({onClose}: {onClose: () => void}) {
           onPress={() => saveAndClose({goalWeightKg: null})}
         />
       ) : null}
-      {question}
-    </Sheet>
+    </FormSheet>
   );
 }

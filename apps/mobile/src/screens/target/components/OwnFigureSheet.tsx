@@ -9,10 +9,11 @@ import {
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {Button, FormField, Sheet, Text} from '#/components';
+import {Button, FormField, Text} from '#/components';
 import {useFormats} from '#/hooks/language';
 import {saveProfile, useProfile} from '#/hooks/profile';
 import {useToday} from '#/hooks/today';
+import {FormSheet} from '../Question';
 import {useCareQuestions} from '../useCareQuestions';
 
 export type OwnFigure = 'ownKcal' | 'ownProteinG';
@@ -47,7 +48,10 @@ export function OwnFigureSheet({figure, onClose}: Props) {
   });
 
   return (
-    <Sheet open title={t(`own.${figure}.title`)} onClose={onClose}>
+    <FormSheet
+      question={question}
+      title={t(`own.${figure}.title`)}
+      onClose={onClose}>
       <Text variant="label" tone="quiet">
         {t(`own.${figure}.about`, {...range})}
       </Text>
@@ -60,7 +64,6 @@ export function OwnFigureSheet({figure, onClose}: Props) {
         onSubmitEditing={() => submit()}
       />
       <Button label={t('common:save')} onPress={submit} />
-      {question}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -7,7 +7,7 @@ import {
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Row, Sheet} from '#/components';
+import {Button, Row} from '#/components';
 import {CalendarSheet} from '#/components/CalendarSheet';
 import {removeWithUndo} from '#/hooks/diary';
 import {showToast} from '#/hooks/feedback';
@@ -16,6 +16,7 @@ import {saveWeighIn, useProfile} from '#/hooks/profile';
 import {useToday} from '#/hooks/today';
 import {useBodyUnits, useBodyWords, useVersionsForTrend} from '#/hooks/weight';
 import {WeightField} from '../BodyFields';
+import {FormSheet} from '../Question';
 import {useCareQuestions} from '../useCareQuestions';
 import {useTypedWeight} from './useTypedWeight';
 
@@ -80,8 +81,8 @@ export function WeighInSheet({saved, deletable, onClose}: Props) {
   }
 
   return (
-    <Sheet
-      open
+    <FormSheet
+      question={question}
       title={t(saved ? 'weight.correct' : 'weight.weighIn')}
       onClose={onClose}>
       <WeightField {...typed.field} onSubmitEditing={submit} />
@@ -114,7 +115,6 @@ export function WeighInSheet({saved, deletable, onClose}: Props) {
           onClose={() => setChoosingDay(false)}
         />
       )}
-      {question}
-    </Sheet>
+    </FormSheet>
   );
 }

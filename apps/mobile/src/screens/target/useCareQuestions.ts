@@ -8,58 +8,47 @@ import {
   type ProfileChanges,
   type WeighIn,
 } from '@wellness/core';
-import type {LucideIcon} from 'lucide-react-native';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Weight from 'lucide-react-native/icons/weight';
-import {useState, type ReactNode} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
-import {Button, Dialog, Icon, Text} from '#/components';
 import {useFormats} from '#/hooks/language';
 import {currentDay} from '#/hooks/today';
 import {useBodyWords} from '#/hooks/weight';
+import type {Question} from './Question';
 
-interface Question<Answer> {
-  icon: LucideIcon;
-  title: string;
-  message: string;
-  /** The safest comes first. */
-  answers: [label: string, answer: Answer | null][];
-}
+type Answers<Answer> = [label: string, answer: Answer | null][];
 
 /** What is asked before a save. Each resolves to null when it is dismissed, and then nothing is saved. */
 export function useCareQuestions() {
   const {t} = useTranslation(['target', 'setup']);
   const formats = useFormats();
   const words = useBodyWords();
-  const [question, setQuestion] = useState<ReactNode>(null);
+  const [question, setQuestion] = useState<Question | null>(null);
 
-  function ask<Answer>({icon, title, message, answers}: Question<Answer>) {
+  function ask<Answer>({
+    answers,
+    ...wording
+  }: Pick<Question, 'icon' | 'title' | 'message'> & {
+    answers: Answers<Answer>;
+  }) {
     Keyboard.dismiss();
     return new Promise<Answer | null>(resolve => {
       function close(answer: Answer | null) {
         resolve(answer);
         // A question that follows takes this dialog over: iOS cannot present one while another leaves.
-        setTimeout(() => setQuestion(now => (now === dialog ? null : now)));
+        setTimeout(() => setQuestion(now => (now === asked ? null : now)));
       }
-      const dialog = (
-        <Dialog
-          open
-          title={title}
-          emblem={<Icon of={icon} tone="olive" size={32} />}
-          onClose={() => close(null)}>
-          <Text tone="quiet">{message}</Text>
-          {answers.map(([label, answer], index) => (
-            <Button
-              key={label}
-              variant={index === 0 ? 'primary' : 'plain'}
-              label={label}
-              onPress={() => close(answer)}
-            />
-          ))}
-        </Dialog>
-      );
-      setQuestion(dialog);
+      const asked: Question = {
+        ...wording,
+        answers: answers.map(([label, answer]) => ({
+          label,
+          onPress: () => close(answer),
+        })),
+        dismiss: () => close(null),
+      };
+      setQuestion(asked);
     });
   }
 
@@ -74,7 +63,7 @@ export function useCareQuestions() {
     if (!doubt) return asTyped;
     const {nearest, meant} = doubt;
     const weight = words.weight(weightKg, weightUnit);
-    const answers: Question<typeof asTyped>['answers'] = [
+    const answers: Answers<typeof asTyped> = [
       [t('doubt.change'), null],
       [t('doubt.keep', {weight}), asTyped],
     ];
