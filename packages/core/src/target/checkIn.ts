@@ -7,6 +7,7 @@ import {PROFILE_RANGES, type Profile} from '../records/profile';
 import {formulaParts} from './calorieTarget';
 import {
   ENERGY_WINDOW_DAYS,
+  estimateEnergyUse,
   weighEvidence,
   type EnergyDay,
   type EnergyEvidence,
@@ -23,6 +24,8 @@ const CUT_NEEDS = {
   fullDays: 24,
   fullDayShare: 0.5,
   averageShare: 0.9,
+  formulaShare: 0.78,
+  believedDaysAgo: [14, 28],
 };
 // A long fast moves water, which takes weeks to come back.
 const LONG_FAST = {days: 7, settlesInDays: 21};
@@ -84,6 +87,16 @@ function isLoggedInFull(days: EnergyDay[], versions: readonly Profile[]) {
   );
 }
 
+/** Someone who logs half of twice the target has an estimate that only now and then creeps into belief. */
+function isWellBelieved(kcal: number, days: EnergyDay[], formulaKcal: number) {
+  return (
+    kcal >= CUT_NEEDS.formulaShare * formulaKcal &&
+    CUT_NEEDS.believedDaysAgo.every(ago =>
+      estimateEnergyUse({days: days.slice(0, -ago), formulaKcal}),
+    )
+  );
+}
+
 function verdictOn(
   {use}: EnergyEvidence,
   days: EnergyDay[],
@@ -96,7 +109,8 @@ function verdictOn(
 
   const {min, max} = PROFILE_RANGES.checkInKcal;
   const current = checkInKcalOn(profile, today);
-  const inUse = formulaParts(profile, today).maintenance + current;
+  const {maintenance} = formulaParts(profile, today);
+  const inUse = maintenance + current;
   /** Null where the floor would leave the target as it is. */
   function offer(kind: CheckInOffer['kind'], change: number) {
     const checkInKcal = Math.min(max, Math.max(min, current + change));
@@ -120,7 +134,10 @@ function verdictOn(
     if (raise) return raise;
   }
   const needsLess =
-    inUse > use.high && mayCut() && isLoggedInFull(days, versions);
+    inUse > use.high &&
+    mayCut() &&
+    isLoggedInFull(days, versions) &&
+    isWellBelieved(use.kcal, days, maintenance);
   return (needsLess && offer('cut', -STEP_KCAL)) || {kind: 'stays'};
 }
 

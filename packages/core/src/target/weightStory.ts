@@ -1,6 +1,7 @@
 import {addDays, daysBetween, type Day} from '../days';
 import type {Profile} from '../records/profile';
 import {profileOn} from './profileHistory';
+import {isSuddenJump} from './weightDoubt';
 import {
   isUnderweight,
   lossConcerns,
@@ -73,8 +74,18 @@ export function hasReachedGoal(
   return [trendKg, weightKg].every(kg => (goalKg - kg) * direction < 0.05);
 }
 
+function endsInAJump(points: readonly TrendPoint[]): boolean {
+  const [before, last] = [points.at(-2), points.at(-1)!];
+  return (
+    before !== undefined &&
+    [before.weightKg, before.trendKg].every(kg =>
+      isSuddenJump(kg, last.weightKg, daysBetween(before.date, last.date)),
+    )
+  );
+}
+
 export type WeightStory =
-  | {kind: 'early' | 'paused' | 'tooFast' | 'reached'}
+  | {kind: 'early' | 'paused' | 'jumped' | 'tooFast' | 'reached'}
   | {kind: 'down' | 'up'; since: Day; kgPerWeek: number}
   | {kind: 'steady'; since: Day; weeks: number; afterLoss: boolean};
 
@@ -86,6 +97,7 @@ export function weightStory(
 ): WeightStory {
   const last = points.at(-1)!;
   if (daysBetween(last.date, day) > RECENT_DAYS) return {kind: 'paused'};
+  if (endsInAJump(points)) return {kind: 'jumped'};
   if (fastLossDays(points) >= FAST_LOSS.days) return {kind: 'tooFast'};
   if (hasReachedGoal(facts, last, day)) return {kind: 'reached'};
   const change = recentChange(points, RECENT_DAYS);

@@ -135,7 +135,7 @@ describe('a check-in', () => {
     expect(checkIn({...losing, checkInKcal: -200}, {uses: 2150}).kind).toBe(
       'stays',
     );
-    expect(checkIn(woman, {uses: 1350})).toMatchObject({
+    expect(checkIn(woman, {uses: 1400})).toMatchObject({
       kind: 'cut',
       targetKcal: 1200,
     });
@@ -152,6 +152,7 @@ describe('a check-in', () => {
   test.each([
     ['under eight weeks of diary', {length: 55}],
     ['five recent days missing', {logs: (kcal, at) => (at > 78 ? null : kcal)}],
+    ['an estimate at the edge of belief', {eats: 2150, uses: 2090}],
     ['days under 90% of the target', {eats: 1950, uses: 2150}],
   ])('offers no cut with %s', (_, life) => {
     expect(checkIn(losing, {uses: 2300, ...life}).kind).toBe('stays');

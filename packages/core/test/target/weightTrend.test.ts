@@ -86,6 +86,7 @@ describe('what is said of it', () => {
 
   test.each([
     ['early', woman, [78, 76.5]],
+    ['jumped', woman, [78, 78, 178]],
     ['down', woman, steadily(78, -0.4, 6)],
     ['up', man, steadily(78, 0.3, 6)],
     ['down', woman, steadily(78, -1, 3)],

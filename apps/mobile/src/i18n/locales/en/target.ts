@@ -128,7 +128,10 @@ export const target = {
     afterLoss: '{{sentence}} That is common after a first loss.',
     early:
       'Weight moves a little from day to day. After two weeks the line says more.',
-    paused: 'This is where your line rests. It carries on whenever you like.',
+    jumped:
+      'Your last weigh-in is far from the one before. If it was a slip, you can correct it among your weigh-ins.',
+    paused:
+      'There is no recent weigh-in. The line carries on whenever you like.',
     tooFast:
       'Your weight has been falling quickly for several weeks. Eating a little more would be kinder to your body.',
     reached: 'You have reached your goal weight. Would you like to stay here?',
@@ -143,10 +146,10 @@ export const target = {
     restore:
       'Your diary no longer supports the lower target from an earlier check-in, so we suggest going back up.',
     accept: 'Use {{value}} kcal',
-    eaten: 'You logged, a day',
+    eaten: 'Logged each day',
     overWeeks_one: 'Over a week',
     overWeeks_other: 'Over {{count}} weeks',
-    weekly: 'Your weight, a week',
+    weekly: 'Weight each week',
     fromWeighIns_one: 'From one weigh-in',
     fromWeighIns_other: 'From {{count}} weigh-ins',
     used: 'So you use about',
