@@ -92,6 +92,29 @@ test('setup names each range beside its field, and survives the app closing', as
   await expect(phone.field('setup:fields.weightKg')).toHaveValue('93,5');
   await phone.back();
   await expect(phone.role('radio', 'setup:sex.female')).toBeChecked();
+
+  // The first release's draft had bare text for these, and a fifth step.
+  const {typed} = JSON.parse((await phone.stored())['draft/setup']!);
+  const {gentleGoal, adviceCoversLowWeight, ...known} = typed;
+  const early = {
+    ...known,
+    heightCm: '158',
+    weightKg: '48',
+    activity: 'sedentary',
+  };
+  await phone.page.evaluate(
+    draft =>
+      new Promise(resolve => {
+        indexedDB.open('rifq').onsuccess = ({target}: any) => {
+          const write = target.result.transaction('entries', 'readwrite');
+          write.objectStore('entries').put(draft, 'draft/setup');
+          write.oncomplete = () => resolve(null);
+        };
+      }),
+    JSON.stringify({stepIndex: 5, typed: early}),
+  );
+  await phone.page.reload();
+  await expect(phone.id('target')).toHaveText('1,490');
 });
 
 const girl = {

@@ -1,5 +1,7 @@
 import {
   changedFacts,
+  isAllowedAge,
+  PROFILE_RANGES,
   weighInOn,
   weightHistory,
   type WeighIn,
@@ -7,7 +9,7 @@ import {
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Row} from '#/components';
+import {Button, ErrorText, Row} from '#/components';
 import {CalendarSheet} from '#/components/CalendarSheet';
 import {removeWithUndo} from '#/hooks/diary';
 import {showToast} from '#/hooks/feedback';
@@ -43,10 +45,11 @@ export function WeighInSheet({saved, deletable, onClose}: Props) {
     other => other.date !== saved?.date,
   );
   const sameDay = others.find(other => other.date === date);
+  const isInAge = isAllowedAge(profile.birthDate, date);
 
   async function submit() {
     typed.markTried();
-    if (typed.kg === undefined) return;
+    if (typed.kg === undefined || !isInAge) return;
     const entered = {weightKg: typed.kg, weightUnit: typed.unit};
     const checked =
       typed.kg === saved?.weightKg
@@ -98,6 +101,11 @@ export function WeighInSheet({saved, deletable, onClose}: Props) {
         }
         onPress={() => setChoosingDay(true)}
       />
+      {!isInAge && (
+        <ErrorText>
+          {t('common:rules.age_out_of_range', PROFILE_RANGES.age)}
+        </ErrorText>
+      )}
       <Button label={t('common:save')} onPress={submit} />
       {saved && deletable && (
         <Button
