@@ -8,6 +8,7 @@ import {useMemo} from 'react';
 import {v4 as uuid} from 'uuid';
 import {i18n} from '#/i18n';
 import {showToast} from '#/lib/toast';
+import {useCatalogue} from './catalogue';
 import {removeWithUndo, save, useRecords} from './diary';
 
 export function useStars(): Starred[] {
@@ -39,7 +40,7 @@ const removeStars = (name: string, stars: readonly Starred[]) =>
 
 /** Whether a food or a plate is a favourite at this very portion. */
 export function useStar(name: string, servings: readonly Serving[]) {
-  const stars = starsOn(servings, useStars());
+  const stars = starsOn(servings, useStars(), useCatalogue());
   const starred = stars.length > 0;
   return {
     starred,

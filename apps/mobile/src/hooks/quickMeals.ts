@@ -21,12 +21,13 @@ import {useHour, useToday} from './today';
 export function useQuickMeals(day: Day) {
   const logs = useDayLogs(addDays(day, -USUAL_MEAL_DAYS), day);
   const stars = useStars();
+  const catalogue = useCatalogue();
   const mealType = useUsualMealType(day);
   const hourNow = useHour();
   const hour = day === useToday() ? hourNow : null;
   return useMemo(
-    () => logs && quickMeals(logs, stars, {day, mealType, hour}),
-    [logs, stars, day, mealType, hour],
+    () => logs && quickMeals(logs, stars, {day, mealType, hour}, catalogue),
+    [logs, stars, day, mealType, hour, catalogue],
   );
 }
 

@@ -74,8 +74,13 @@ export class MealSearch {
   find(text: string, chosen = new Map<string, string>()): MealMatches {
     const {foods, plate, unknown} = this.finder.search(text);
     const [only] = plate;
-    if (only && plate.length + unknown.length > 1)
-      return this.wholeMeal(plate, unknown, chosen);
+    if (only && plate.length + unknown.length > 1) {
+      // "Rice, white, cooked" has parts too, and is one food's name.
+      const mayBeOneName =
+        unknown.length > 0 || !plate.some(({id}) => id === foods[0]?.id);
+      const others = mayBeOneName ? foods.map(food => this.offer(food)) : [];
+      return {...this.wholeMeal(plate, unknown, chosen), others};
+    }
 
     const named = only && this.offerFor(only, only);
     const offers = foods.map(

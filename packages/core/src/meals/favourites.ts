@@ -1,3 +1,4 @@
+import type {FoodCatalogue} from '../foods';
 import type {Favourite, FavouritePlate, Serving} from '../records';
 import {identifyAmong, type Identify} from './identity';
 
@@ -17,18 +18,22 @@ const portionsKey = (servings: readonly Serving[], identify: Identify) =>
 export function starsOn(
   servings: readonly Serving[],
   stars: readonly Starred[],
+  catalogue?: FoodCatalogue,
 ): Starred[] {
   return stars.filter(star => {
     const starred = starredServings(star);
     if (!starred.some(({kcal}) => kcal === servings[0]?.kcal)) return false;
-    const identify = identifyAmong([...servings, ...starred]);
+    const identify = identifyAmong([...servings, ...starred], catalogue);
     return portionsKey(starred, identify) === portionsKey(servings, identify);
   });
 }
 
 /** The latest first, and each once: two phones may have starred the same thing. */
-export function distinctFavourites(stars: readonly Starred[]): Serving[][] {
-  const identify = identifyAmong(stars.flatMap(starredServings));
+export function distinctFavourites(
+  stars: readonly Starred[],
+  catalogue?: FoodCatalogue,
+): Serving[][] {
+  const identify = identifyAmong(stars.flatMap(starredServings), catalogue);
   const oldestFirst = [...stars]
     .sort((a, b) => Date.parse(a.updatedAt) - Date.parse(b.updatedAt))
     .map(starredServings);

@@ -1,5 +1,6 @@
 import {addDays, daysBetween, type Day} from '../days';
 import type {DayLog} from '../diary';
+import type {FoodCatalogue} from '../foods';
 import {sum} from '../numbers';
 import {MEAL_TYPES, type Meal, type MealType, type Serving} from '../records';
 import {hoursApart} from '../routine/fasting';
@@ -119,10 +120,11 @@ export function quickMeals(
   logs: readonly DayLog[],
   stars: readonly Starred[],
   occasion: Occasion,
+  catalogue?: FoodCatalogue,
 ): Record<'yesterday' | 'usual' | 'favourites', QuickMeal[]> {
   const meals = logs.flatMap(log => log.meals);
-  const favourites = distinctFavourites(stars);
-  const identify = identifyAmong([...meals, ...favourites.flat()]);
+  const favourites = distinctFavourites(stars, catalogue);
+  const identify = identifyAmong([...meals, ...favourites.flat()], catalogue);
   const history = historyByFood(meals, identify);
   const ranked = (foods: {eaten: Meal[]; saved?: Serving[]}[]) =>
     foods

@@ -15,6 +15,7 @@ export function FoodSearchScreen({
   return (
     <FoodFinder
       title={t('sheet.search')}
+      action={t('foods:typed.check')}
       headerEnd={
         <Touchable
           onPress={() => navigation.navigate('MyFoods')}

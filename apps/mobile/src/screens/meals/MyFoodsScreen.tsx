@@ -7,6 +7,7 @@ import {
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card, Screen, Text} from '#/components';
+import {useCatalogue} from '#/hooks/catalogue';
 import {useRecords} from '#/hooks/diary';
 import {useStars} from '#/hooks/favourites';
 import {useFormats, useLocale} from '#/hooks/language';
@@ -23,7 +24,7 @@ function Favourites() {
   const formats = useFormats();
   const portionOf = usePortionWords();
   const inLanguage = useInLanguage();
-  const favourites = distinctFavourites(useStars());
+  const favourites = distinctFavourites(useStars(), useCatalogue());
   return (
     <ListCard testID="favourites" title={t('quick.favourites')}>
       {favourites.length === 0 && (

@@ -1,8 +1,6 @@
 export const foods = {
   kcal: 'kcal',
   search: {
-    add: 'Add to the meal',
-    swap: 'What was it?',
     placeholder: 'In English or Arabic',
     tooLong: 'Search with at most {{length}} characters.',
     familiar: 'From my foods',
@@ -38,15 +36,16 @@ export const foods = {
     about:
       'Home dishes are here too, under the names you know them by. Figures come from USDA FoodData Central.',
     found: 'The meal',
-    check: 'Check the meal',
+    take: 'Add to the meal',
   },
   dish: {
     label: 'The dish',
     about: 'Pick a dish, then change its ingredients to match your kitchen.',
     found: 'The dish',
-    check: 'Start from this',
+    take: 'Start from this',
   },
   typed: {
+    check: 'Check the meal',
     unknown: 'Not understood. Reword it, or fix it next.',
     swaps: 'Swap for one of my foods',
   },
@@ -94,7 +93,7 @@ export const foods = {
     about:
       'Rice, pasta and lentils are listed both cooked and uncooked. Pick the one that you measured.',
     found: 'Ingredients',
-    check: 'Add to the recipe',
+    take: 'Add to the recipe',
     add: 'Add ingredients',
     startFrom: 'Start from one of our dishes',
     noneOfOurs:

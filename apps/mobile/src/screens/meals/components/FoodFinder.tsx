@@ -1,10 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {
-  LIMITS,
-  type FoodOffer,
-  type Meal,
-  type MealMatches,
-} from '@wellness/core';
+import {LIMITS, type FoodOffer, type Meal} from '@wellness/core';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -34,17 +29,17 @@ interface Props {
   title: string;
   initialText?: string;
   purpose?: Purpose;
+  /** Names the button that takes a typed meal. */
+  action?: string;
   headerEnd?: ReactNode;
   /** Manual gives only a name: the words that were searched for. */
   onPick: (start: FormStart) => void;
 }
 
-const isSeveral = ({plate, unknown}: MealMatches) =>
-  plate.length + unknown.length > 1;
-
 export function FoodFinder({
   initialText = '',
   purpose = 'meal',
+  action,
   onPick,
   ...header
 }: Props) {
@@ -68,13 +63,25 @@ export function FoodFinder({
     else onPick({foods: [picked]});
   }
 
-  function checkMeal() {
+  function takePlate() {
     if (!found?.plate.length) return;
     const foods = found.plate.map(({picked}) => picked);
     onPick({foods, unknown: found.unknown});
   }
 
-  const name = found && isSeveral(found) ? (found.unknown[0] ?? '') : words;
+  const hasPlate = found !== undefined && found.plate.length > 0;
+  const isPlainlyAMeal =
+    hasPlate && found.plate.length > 1 && found.others.length === 0;
+  const name = isPlainlyAMeal ? '' : words;
+  const manual = forMeal && (
+    <Button
+      variant="soft"
+      icon={PencilLine}
+      label={t('meals:ways.manual')}
+      onPress={() => onPick({name: words})}
+      className="border border-clay"
+    />
+  );
   const newFood = forMeal ? (
     <NewFoodRow name={name} />
   ) : (
@@ -89,15 +96,14 @@ export function FoodFinder({
     <Screen
       {...header}
       footer={
-        forMeal &&
-        !found?.plate.length && (
+        hasPlate ? (
           <Button
-            variant="soft"
-            icon={PencilLine}
-            label={t('meals:ways.manual')}
-            onPress={() => onPick({name})}
-            className="border border-clay"
+            testID="check-meal"
+            label={action ?? t(`${purpose}.take`)}
+            onPress={takePlate}
           />
+        ) : (
+          manual
         )
       }>
       <Card>
@@ -110,7 +116,7 @@ export function FoodFinder({
           placeholder={t('search.placeholder')}
           value={typed}
           onChangeText={setTyped}
-          onSubmitEditing={checkMeal}
+          onSubmitEditing={takePlate}
           error={
             tooLong ? t('search.tooLong', {length: LIMITS.queryLength}) : null
           }
@@ -127,11 +133,12 @@ export function FoodFinder({
           newFood={newFood}
         />
       )}
-      {found && found.plate.length > 0 && (
-        <TypedMealCard meal={found} purpose={purpose} onCheck={checkMeal} />
+      {hasPlate && (
+        <TypedMealCard meal={found} purpose={purpose} onCheck={takePlate} />
       )}
       {found && <SearchResults found={found} onPick={pick} newFood={newFood} />}
-      {online && search && found && !isSeveral(found) && (
+      {hasPlate && !isPlainlyAMeal && manual}
+      {online && search && found && !isPlainlyAMeal && (
         <LiveResults search={search} words={words} onPick={pick} />
       )}
     </Screen>

@@ -31,18 +31,13 @@ export function FoodLine({
           </Text>
         )}
       </View>
-      <Text>{formats.number(kcal)}</Text>
+      <Text aria-label={rest.onPress && t('units.kcal', {value: kcal})}>
+        {formats.number(kcal)}
+      </Text>
     </>
   );
   return rest.onPress ? (
-    <Touchable
-      aria-label={formats.list([
-        name,
-        ...details,
-        t('units.kcal', {value: kcal}),
-      ])}
-      {...rest}
-      className={line}>
+    <Touchable {...rest} className={line}>
       {content}
     </Touchable>
   ) : (

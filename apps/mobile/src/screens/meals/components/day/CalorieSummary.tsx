@@ -1,6 +1,6 @@
 import {
   MACROS,
-  macroTarget,
+  macroTargetsOn,
   roundTo,
   totalNutrients,
   type Day,
@@ -17,7 +17,9 @@ export function CalorieSummary({day}: {day: Day}) {
   const {t} = useTranslation(['mealList', 'common']);
   const formats = useFormats();
   const eaten = totalNutrients(useLogged(day, 'meals'));
-  const target = useProfile(day).calorieTarget;
+  const profile = useProfile(day);
+  const target = profile.calorieTarget;
+  const macroTargets = macroTargetsOn(profile, day);
   const left = target - eaten.kcal;
   return (
     <View className="flex-row flex-wrap items-center justify-center gap-4">
@@ -37,12 +39,12 @@ export function CalorieSummary({day}: {day: Day}) {
               <Text variant="caption" tone="quiet">
                 {t('calories.gramsOf', {
                   eaten: roundTo(eaten[macro]),
-                  target: macroTarget(macro, target),
+                  target: macroTargets[macro],
                 })}
               </Text>
             </View>
             <Bar
-              share={eaten[macro] / macroTarget(macro, target)}
+              share={eaten[macro] / macroTargets[macro]}
               tone={MACRO_TONES[macro]}
             />
           </View>

@@ -1,17 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import {totalNutrients, type Meal} from '@wellness/core';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Icon, IconButton, SwipeToDelete, Text, Touchable} from '#/components';
+import {IconButton, SwipeToDelete, Text, Touchable} from '#/components';
 import {useFormats} from '#/hooks/language';
 import {removePlate} from '#/hooks/meals';
 import {FavouriteButton} from '../../FavouriteButton';
 import {usePortionWords} from '../../usePortionWords';
 import {FoodLine} from '../FoodLine';
+import {RowDetails} from '../RowDetails';
 import {PlateSheet} from './PlateSheet';
 
 /** One food opens its form. Several open to a row each. */
@@ -48,19 +47,15 @@ export function PlateRow({plate}: {plate: Meal[]}) {
             <Text weight="medium" numberOfLines={plateId ? 2 : undefined}>
               {name}
             </Text>
-            <View className="flex-row items-center gap-1">
-              <Text variant="label" tone="quiet" className="shrink">
-                {formats.list([
-                  ...(plateId
-                    ? [t('plate.foods', {count: plate.length})]
-                    : portionOf(first)),
-                  t('common:units.kcal', {value: totalNutrients(plate).kcal}),
-                ])}
-              </Text>
-              {plateId ? (
-                <Icon of={open ? ChevronUp : ChevronDown} size={18} />
-              ) : null}
-            </View>
+            <RowDetails
+              open={plateId ? open : undefined}
+              details={[
+                ...(plateId
+                  ? [t('plate.foods', {count: plate.length})]
+                  : portionOf(first)),
+                t('common:units.kcal', {value: totalNutrients(plate).kcal}),
+              ]}
+            />
           </Touchable>
           <FavouriteButton servings={plate} />
           <IconButton

@@ -10,10 +10,10 @@ import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ErrorText, IconButton, Text, Touchable} from '#/components';
-import {useFormats} from '#/hooks/language';
 import {AmountControl} from '../form/AmountControl';
 import {AmountSteps} from '../form/AmountSteps';
 import {useAmountWords} from '../form/useAmountWords';
+import {RowDetails} from '../RowDetails';
 
 interface RowProps {
   /** Save was refused, so what stands in its way is now pointed out. */
@@ -43,7 +43,6 @@ function RemoveButton({name, onPress}: {name: string; onPress: () => void}) {
 /** Has − and +, and opens to the ingredient's other units. */
 export function IngredientRow(props: Props) {
   const {t} = useTranslation();
-  const formats = useFormats();
   const words = useAmountWords();
   const {ingredient, insist, onChange} = props;
   const {food, amount} = ingredient;
@@ -57,13 +56,14 @@ export function IngredientRow(props: Props) {
           onPress={props.onToggle}
           className="shrink grow basis-words-128 py-2">
           <Text weight="medium">{food.name}</Text>
-          <Text variant="label" tone="quiet">
-            {formats.list([
+          <RowDetails
+            open={open}
+            details={[
               words.amount(amount),
               ...(amount.unit === GRAMS ? [] : [words.weight(grams)]),
               t('units.kcal', {value: nutrientsFor(food.per100g, grams).kcal}),
-            ])}
-          </Text>
+            ]}
+          />
         </Touchable>
         {open ? (
           <RemoveButton name={food.name} onPress={props.onRemove} />

@@ -1,4 +1,3 @@
-import {usePreventRemove} from '@react-navigation/native';
 import {
   checkRecipe,
   draftIngredient,
@@ -13,6 +12,7 @@ import {ErrorText} from '#/components';
 import {showToast} from '#/hooks/feedback';
 import type {FormStart} from '../../handOver';
 import {FoodFinder} from '../FoodFinder';
+import {InnerPage} from '../form/InnerPage';
 import {AddRow, ListCard} from '../ListCard';
 import {IngredientRow, UnknownIngredient} from './IngredientRow';
 import {OwnFoodForm} from './OwnFoodForm';
@@ -62,11 +62,14 @@ export function RecipeForm({start, ourRecipe, ...form}: Props) {
 
   if (finding) {
     return (
-      <IngredientFinder
-        {...finding}
-        onPick={found => take(finding, found)}
-        onBack={() => setFinding(undefined)}
-      />
+      <InnerPage onBack={() => setFinding(undefined)}>
+        <FoodFinder
+          purpose={finding.goal === 'add' ? 'recipe' : 'dish'}
+          title={t(`recipe.${finding.goal}`)}
+          initialText={finding.words}
+          onPick={found => take(finding, found)}
+        />
+      </InnerPage>
     );
   }
 
@@ -117,11 +120,19 @@ export function RecipeForm({start, ourRecipe, ...form}: Props) {
                 onRemove={() => setUnknown(without(words))}
               />
             ))}
-            <AddRow
-              testID="add-ingredient"
-              label={t('recipe.add')}
-              onPress={() => setFinding({goal: 'add'})}
-            />
+            <>
+              {' '}
+              <ErrorText>
+                {insist && !hasIngredients(draft)
+                  ? t('recipe.ingredientCount', {max: MOST_FOODS})
+                  : null}
+              </ErrorText>
+              <AddRow
+                testID="add-ingredient"
+                label={t('recipe.add')}
+                onPress={() => setFinding({goal: 'add'})}
+              />
+            </>
             {ingredients.length === 0 && (
               <AddRow
                 label={t('recipe.startFrom')}
@@ -129,11 +140,6 @@ export function RecipeForm({start, ourRecipe, ...form}: Props) {
               />
             )}
           </ListCard>
-          <ErrorText>
-            {insist && !hasIngredients(draft)
-              ? t('recipe.ingredientCount', {max: MOST_FOODS})
-              : null}
-          </ErrorText>
           <YieldCard
             draft={draft}
             problems={checked.problems}
@@ -143,24 +149,5 @@ export function RecipeForm({start, ourRecipe, ...form}: Props) {
         </>
       )}
     </OwnFoodForm>
-  );
-}
-
-/** Search in place of the form. Every kind of Back returns to the form. */
-function IngredientFinder({
-  goal,
-  words,
-  onPick,
-  onBack,
-}: Finding & {onPick: (found: FormStart) => void; onBack: () => void}) {
-  const {t} = useTranslation('foods');
-  usePreventRemove(true, onBack);
-  return (
-    <FoodFinder
-      purpose={goal === 'add' ? 'recipe' : 'dish'}
-      title={t(`recipe.${goal}`)}
-      initialText={words}
-      onPick={onPick}
-    />
   );
 }

@@ -70,7 +70,9 @@ export function RecipeSummary({
   const weight = words.weight(grams);
   const amount = words.amount({count: 1, unit});
   return (
-    <View testID="recipe-summary" className="px-2">
+    <View
+      testID="recipe-summary"
+      className="rounded-control bg-card px-4 py-1.5">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text weight="medium">
           {figures.servingGrams

@@ -2,7 +2,7 @@ import {totalNutrients, type MealMatches} from '@wellness/core';
 import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, Card, Heading, Icon, Text} from '#/components';
+import {Card, Heading, Icon, Text} from '#/components';
 import {OfferRow} from './OfferRow';
 import type {Purpose} from './purpose';
 
@@ -20,7 +20,11 @@ export function TypedMealCard({meal, purpose, onCheck}: Props) {
     <Card main testID="typed-meal">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Heading>{t(`${purpose}.found`)}</Heading>
-        <Text variant="heading" weight="semibold" tone="clay">
+        <Text
+          testID="typed-total"
+          variant="heading"
+          weight="semibold"
+          tone="clay">
           {t('common:units.kcal', {value: kcal})}
         </Text>
       </View>
@@ -47,11 +51,6 @@ export function TypedMealCard({meal, purpose, onCheck}: Props) {
           </View>
         ))}
       </View>
-      <Button
-        testID="check-meal"
-        label={t(`${purpose}.check`)}
-        onPress={onCheck}
-      />
     </Card>
   );
 }
