@@ -1,27 +1,16 @@
 import {
-  addDays,
   monthOf,
-  RECENT_MEAL_DAYS,
   type Day,
   type Draft,
   type Meal,
   type MealType,
   type QuickMeal,
 } from '@wellness/core';
-import {useMemo} from 'react';
 import {diary} from '#/diary';
 import {plateDrafts, type PlateEdit} from '#/diary/plates';
 import {i18n} from '#/i18n';
 import {showToast} from '#/lib/toast';
-import {removeWithUndo, save, useDayLogs} from './diary';
-import {useToday} from './today';
-
-/** The latest first. Empty until their months have been read. */
-export function useRecentMeals(): Meal[] {
-  const today = useToday();
-  const logs = useDayLogs(addDays(today, -RECENT_MEAL_DAYS), today);
-  return useMemo(() => logs?.flatMap(log => log.meals).reverse() ?? [], [logs]);
-}
+import {removeWithUndo, save} from './diary';
 
 const mealsOn = (day: Day) => diary.view.logs[monthOf(day)]?.[day]?.meals ?? [];
 

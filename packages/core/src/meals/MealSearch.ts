@@ -16,6 +16,7 @@ import {
 } from './familiarFoods';
 import {loggedServing} from './loggedFood';
 import {presetServing, type Picked, type PickedFood} from './picked';
+import {readsAsMeal} from './readsAsMeal';
 
 const OTHERS_FOR_A_PART = 2;
 
@@ -34,6 +35,8 @@ export interface MealMatches {
   /** Empty unless the text is more than one food's name. */
   plate: FoodOffer[];
   unknown: string[];
+  /** The plate is the likelier reading, and comes before the lists. */
+  isMeal: boolean;
   /** Own and recent foods. Beside a meal of several parts, those that could take a part's place. */
   familiar: FoodOffer[];
   others: FoodOffer[];
@@ -72,28 +75,26 @@ export class MealSearch {
 
   /** `chosen` has the id of a food for each part of the meal that the user has swapped. */
   find(text: string, chosen = new Map<string, string>()): MealMatches {
-    const {foods, plate, unknown} = this.finder.search(text);
-    const [only] = plate;
-    if (only && plate.length + unknown.length > 1) {
-      // "Rice, white, cooked" has parts too, and is one food's name.
-      const mayBeOneName =
-        unknown.length > 0 || !plate.some(({id}) => id === foods[0]?.id);
-      const others = mayBeOneName ? foods.map(food => this.offer(food)) : [];
-      return {...this.wholeMeal(plate, unknown, chosen), others};
+    const matches = this.finder.search(text);
+    const {foods, plate, unknown} = matches;
+    const counted = plate.find(({stated}) => stated);
+    if (plate.length === 0 || plate.length + unknown.length === 1) {
+      const only = counted && this.offerFor(counted, counted);
+      const rest = foods.filter(({id}) => id !== only?.food.id);
+      const meal = {plate: only ? [only] : [], unknown: [], isMeal: !!only};
+      return {...meal, ...this.listOf(rest, plate[0])};
     }
 
-    const named = only && this.offerFor(only, only);
-    const offers = foods.map(
-      food => (only && this.offerFor(only, food)) ?? this.offer(food),
-    );
-    const counted = named && only.stated ? [named] : [];
-    const rest = offers.filter(({food}) => food.id !== counted[0]?.food.id);
-    return {
-      plate: counted,
-      unknown: [],
-      familiar: rest.filter(offer => offer.familiar),
-      others: rest.filter(offer => !offer.familiar),
-    };
+    const meal = this.wholeMeal(plate, unknown, chosen);
+    if (!readsAsMeal(text, matches) || meal.plate.length === 0)
+      return {...meal, isMeal: false, ...this.listOf(foods, counted)};
+    // "Eggs and toast" and "Meatloaf, beef" are each also the name of one dish.
+    const inDoubt =
+      unknown.length > 0 ||
+      (!counted && text.includes(',')) ||
+      !plate.some(({id}) => id === foods[0]?.id);
+    const others = inDoubt ? foods.map(food => this.offer(food)) : [];
+    return {...meal, isMeal: true, others};
   }
 
   /** The server's foods that the phone does not have. */
@@ -103,12 +104,26 @@ export class MealSearch {
       .map(food => this.offer(food));
   }
 
+  private listOf(foods: readonly Food[], part: TypedFood | undefined) {
+    const offers = foods.map(
+      food => (part && this.offerFor(part, food)) ?? this.offer(food),
+    );
+    return {
+      familiar: offers.filter(offer => offer.familiar),
+      others: offers.filter(offer => !offer.familiar),
+    };
+  }
+
   private wholeMeal(
     parts: readonly TypedFood[],
     unknown: string[],
     chosen: ReadonlyMap<string, string>,
-  ): MealMatches {
-    const meal: MealMatches = {plate: [], unknown, familiar: [], others: []};
+  ) {
+    const meal = {
+      plate: [] as FoodOffer[],
+      unknown,
+      familiar: [] as FoodOffer[],
+    };
     for (const part of parts) {
       const rivals = this.familiarNamed(part.typed)
         .filter(({id}) => id !== part.id)

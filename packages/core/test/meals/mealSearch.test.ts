@@ -22,6 +22,19 @@ test('one name gives a list, and an amount or several foods give a plate', () =>
   ]);
 });
 
+test.each([
+  ['ful, bread, tea', true],
+  ['فول وعيش', true],
+  ['eggs and a wheelbarrow', true],
+  ['2 eggs toast tea', true],
+  ['Northfield, Cheddar Cheese', false],
+  ['Northfield cheddar cheese 40 g', false],
+])('whether "%s" leads with its plate: %s', (text, isMeal) => {
+  const found = searchOf().find(text);
+  expect(found.isMeal).toBe(isMeal);
+  expect(isMeal ? found.plate : found.others).not.toEqual([]);
+});
+
 test('a typed amount holds for the other foods in the list', () => {
   const {others} = searchOf().find('200 g rice');
   expect(others.length).toBeGreaterThan(3);
@@ -62,10 +75,15 @@ describe('a recent food', () => {
     expect(searchOf({meals: [eaten(EGG, 61)]}).latest(5)).toEqual([]);
   });
 
-  test('keeps its sugar', () => {
+  test('keeps its sugar, unless the words say otherwise', () => {
     const search = searchOf({meals: [eaten(TEA, 1, {cooking: 2})]});
     expect(search.latest(1)[0]!.serving).toMatchObject({cooking: 2});
     expect(search.latest(1)[0]!.serving.kcal).toBeGreaterThan(25);
+    const [, tea] = servings(search.find('toast and tea without sugar').plate);
+    expect(tea.kcal).toBeLessThan(5);
+    expect(
+      search.find('tea without sugar').familiar[0]!.serving.kcal,
+    ).toBeLessThan(5);
   });
 });
 

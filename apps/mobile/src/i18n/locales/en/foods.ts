@@ -45,6 +45,8 @@ export const foods = {
     take: 'Start from this',
   },
   typed: {
+    oneDish: 'Or one dish?',
+    several: 'Or several foods?',
     check: 'Check the meal',
     unknown: 'Not understood. Reword it, or fix it next.',
     swaps: 'Swap for one of my foods',

@@ -1,5 +1,9 @@
-import {useNavigation} from '@react-navigation/native';
-import {LIMITS, type FoodOffer, type Meal} from '@wellness/core';
+import {
+  LIMITS,
+  type FoodOffer,
+  type Meal,
+  type MealMatches,
+} from '@wellness/core';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -13,8 +17,7 @@ import {
 } from '#/components';
 import {useOnline} from '#/hooks/connection';
 import {useLoggedMeals, useMealSearch} from '#/hooks/foodSearch';
-import {handOver, type FormStart} from '../handOver';
-import {AddRow} from './ListCard';
+import type {FormStart} from '../handOver';
 import {NewFoodRow} from './own/NewFoodRow';
 import {LiveResults} from './search/LiveResults';
 import type {Purpose} from './search/purpose';
@@ -44,7 +47,6 @@ export function FoodFinder({
   ...header
 }: Props) {
   const {t} = useTranslation(['foods', 'meals']);
-  const navigation = useNavigation();
   const online = useOnline();
   const meals = useLoggedMeals();
   const forMeal = purpose === 'meal';
@@ -63,17 +65,26 @@ export function FoodFinder({
     else onPick({foods: [picked]});
   }
 
-  function takePlate() {
-    if (!found?.plate.length) return;
-    const foods = found.plate.map(({picked}) => picked);
-    onPick({foods, unknown: found.unknown});
+  function takePlate({plate, unknown}: MealMatches) {
+    onPick({foods: plate.map(({picked}) => picked), unknown});
   }
 
-  const hasPlate = found !== undefined && found.plate.length > 0;
-  const isPlainlyAMeal =
-    hasPlate && found.plate.length > 1 && found.others.length === 0;
-  const name = isPlainlyAMeal ? '' : words;
-  const manual = forMeal && (
+  const meal = found?.isMeal ? found : undefined;
+  const isOnlyAMeal = meal && meal.plate.length > 1 && meal.others.length === 0;
+  const plate = found && {
+    meal: found,
+    purpose,
+    onCheck: () => takePlate(found),
+  };
+  const takeButton = plate && (
+    <Button
+      testID="check-meal"
+      variant={meal ? 'primary' : 'soft'}
+      label={action ?? t(`${purpose}.take`)}
+      onPress={plate.onCheck}
+    />
+  );
+  const manualButton = forMeal && (
     <Button
       variant="soft"
       icon={PencilLine}
@@ -82,30 +93,11 @@ export function FoodFinder({
       className="border border-clay"
     />
   );
-  const newFood = forMeal ? (
-    <NewFoodRow name={name} />
-  ) : (
-    <AddRow
-      label={t('own.newLabel')}
-      onPress={() =>
-        navigation.navigate('OwnFood', {draftId: handOver({name})})
-      }
-    />
+  const newFood = (
+    <NewFoodRow name={isOnlyAMeal ? '' : words} labelOnly={!forMeal} />
   );
   return (
-    <Screen
-      {...header}
-      footer={
-        hasPlate ? (
-          <Button
-            testID="check-meal"
-            label={action ?? t(`${purpose}.take`)}
-            onPress={takePlate}
-          />
-        ) : (
-          manual
-        )
-      }>
+    <Screen {...header} footer={meal ? takeButton : manualButton}>
       <Card>
         <Field
           testID="food-search"
@@ -116,7 +108,7 @@ export function FoodFinder({
           placeholder={t('search.placeholder')}
           value={typed}
           onChangeText={setTyped}
-          onSubmitEditing={takePlate}
+          onSubmitEditing={() => meal && takePlate(meal)}
           error={
             tooLong ? t('search.tooLong', {length: LIMITS.queryLength}) : null
           }
@@ -133,12 +125,13 @@ export function FoodFinder({
           newFood={newFood}
         />
       )}
-      {hasPlate && (
-        <TypedMealCard meal={found} purpose={purpose} onCheck={takePlate} />
-      )}
+      {plate && meal && <TypedMealCard {...plate} />}
       {found && <SearchResults found={found} onPick={pick} newFood={newFood} />}
-      {hasPlate && !isPlainlyAMeal && manual}
-      {online && search && found && !isPlainlyAMeal && (
+      {plate && !meal && found.plate.length > 0 && (
+        <TypedMealCard {...plate}>{takeButton}</TypedMealCard>
+      )}
+      {meal && !isOnlyAMeal && manualButton}
+      {online && search && found && !isOnlyAMeal && (
         <LiveResults search={search} words={words} onPick={pick} />
       )}
     </Screen>

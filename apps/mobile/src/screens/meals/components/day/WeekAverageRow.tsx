@@ -1,8 +1,8 @@
-import {roundTo, weekEndingOn, type Day} from '@wellness/core';
+import {roundTo, type Day} from '@wellness/core';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import {useTranslation} from 'react-i18next';
 import {Row} from '#/components';
-import {useReport} from '#/hooks/reports';
+import {useReport, weekEndingOn} from '#/hooks/reports';
 
 export function WeekAverageRow({day}: {day: Day}) {
   const {t} = useTranslation('mealList');

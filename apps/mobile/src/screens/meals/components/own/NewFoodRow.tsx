@@ -32,7 +32,13 @@ export function NewFoodWays({onChoose}: {onChoose: (way: Way) => void}) {
 }
 
 /** Starts an own food or a recipe under `name`. */
-export function NewFoodRow({name}: {name: string}) {
+export function NewFoodRow({
+  name,
+  labelOnly,
+}: {
+  name: string;
+  labelOnly: boolean;
+}) {
   const {t} = useTranslation('foods');
   const navigation = useNavigation();
   const [open, setOpen] = useState(false);
@@ -40,6 +46,10 @@ export function NewFoodRow({name}: {name: string}) {
     setOpen(false);
     navigation.navigate(way, {draftId: handOver({name})});
   }
+  if (labelOnly)
+    return (
+      <AddRow label={t('own.newLabel')} onPress={() => begin('OwnFood')} />
+    );
   return (
     <>
       <AddRow label={t('own.new')} onPress={() => setOpen(true)} />

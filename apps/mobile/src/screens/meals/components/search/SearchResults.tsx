@@ -7,6 +7,7 @@ import {OfferList} from './OfferList';
 
 /** About a screenful, which keeps a keystroke quick. */
 const FIRST_ROWS = 8;
+const ROWS_BESIDE_PLATE = 4;
 
 interface Props {
   found: MealMatches;
@@ -17,7 +18,8 @@ interface Props {
 export function SearchResults({found, onPick, newFood}: Props) {
   const {t} = useTranslation('foods');
   const [shownWhole, setShownWhole] = useState<MealMatches>();
-  const rows = shownWhole === found ? Infinity : FIRST_ROWS;
+  const firstRows = found.plate.length > 0 ? ROWS_BESIDE_PLATE : FIRST_ROWS;
+  const rows = shownWhole === found ? Infinity : firstRows;
   // However many foods are familiar, the catalogue's best stay in view.
   const familiar = found.familiar.slice(
     0,
@@ -57,7 +59,11 @@ export function SearchResults({found, onPick, newFood}: Props) {
       </OfferList>
       <OfferList
         testID="catalogue-foods"
-        title={t('search.catalogue')}
+        title={t(
+          found.isMeal && found.plate.length > 1
+            ? 'typed.oneDish'
+            : 'search.catalogue',
+        )}
         offers={others}
         onPick={onPick}>
         {ending}

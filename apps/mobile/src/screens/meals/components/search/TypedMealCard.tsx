@@ -1,5 +1,6 @@
 import {totalNutrients, type MealMatches} from '@wellness/core';
 import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card, Heading, Icon, Text} from '#/components';
@@ -10,16 +11,19 @@ interface Props {
   meal: MealMatches;
   purpose: Purpose;
   onCheck: () => void;
+  children?: ReactNode;
 }
 
 /** What a typed line was understood to hold. */
-export function TypedMealCard({meal, purpose, onCheck}: Props) {
+export function TypedMealCard({meal, purpose, onCheck, children}: Props) {
   const {t} = useTranslation(['foods', 'common']);
   const {kcal} = totalNutrients(meal.plate.map(({serving}) => serving));
   return (
     <Card main testID="typed-meal">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Heading>{t(`${purpose}.found`)}</Heading>
+        <Heading>
+          {t(meal.isMeal ? `${purpose}.found` : 'typed.several')}
+        </Heading>
         <Text
           testID="typed-total"
           variant="heading"
@@ -33,7 +37,11 @@ export function TypedMealCard({meal, purpose, onCheck}: Props) {
           <OfferRow
             key={place}
             offer={offer}
-            onPress={meal.plate.length === 1 ? onCheck : undefined}
+            onPress={
+              meal.plate.length + meal.unknown.length === 1
+                ? onCheck
+                : undefined
+            }
           />
         ))}
         {meal.unknown.map((words, place) => (
@@ -51,6 +59,7 @@ export function TypedMealCard({meal, purpose, onCheck}: Props) {
           </View>
         ))}
       </View>
+      {children}
     </Card>
   );
 }
