@@ -14,6 +14,7 @@ import {variationOf} from './homeCooking';
 import {householdPortions} from './household';
 import {groupBy} from './matching/groupBy';
 import {Matcher} from './matching/Matcher';
+import {Memo} from './matching/Memo';
 import {cuisineOf} from './regions';
 import {Lexicon} from './typed/Lexicon';
 import {nameIn, unitOf} from './units';
@@ -21,6 +22,7 @@ import {nameIn, unitOf} from './units';
 export class FoodCatalogue {
   private readonly foods: Map<string, CatalogueFood>;
   private readonly units: Map<string, Unit>;
+  private readonly portions = new Memo<Portion[]>();
   private byMark?: Map<string, CatalogueFood[]>;
   private built?: Matcher;
   readonly lexicon: Lexicon;
@@ -79,8 +81,10 @@ export class FoodCatalogue {
       fdcId: food.fdcId,
       per100g: food.per100g,
       ...(food.brand && {approximates: nameIn(food.brand, locale)}),
-      portions: householdPortions(food).map(portion =>
-        this.namePortion(portion, locale),
+      portions: this.portions.get(`${locale} ${food.id}`, () =>
+        householdPortions(food).map(portion =>
+          this.namePortion(portion, locale),
+        ),
       ),
     };
   }

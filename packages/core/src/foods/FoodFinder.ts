@@ -44,8 +44,10 @@ const namesOf = ({nameEn, nameAr, brand}: CatalogueFood) =>
     ? [`${brand.nameEn} ${nameEn}`, `${nameAr} ${brand.nameAr}`]
     : [nameEn, nameAr];
 
-const distinct = <Each extends {id: string}>(foods: Each[]) =>
-  foods.filter(({id}, at) => foods.findIndex(food => food.id === id) === at);
+function distinct<Each extends {id: string}>(foods: Each[]): Each[] {
+  const seen = new Set<string>();
+  return foods.filter(({id}) => !seen.has(id) && seen.add(id));
+}
 
 /** Searches the catalogue and one person's foods together. */
 export class FoodFinder {

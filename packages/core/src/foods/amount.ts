@@ -3,11 +3,11 @@ import {numberWithin, roundTo} from '../numbers';
 import type {UnitWeight} from './catalogueData';
 import {GRAMS, unitOf} from './units';
 
-const COUNTS = {min: 0.001, max: 5000};
+export const AMOUNT_COUNTS = {min: 0.001, max: 5000};
 
 /** An amount as the user chose it: three of "egg", or 250 of "g". */
 export const amountSchema = z.object({
-  count: numberWithin(COUNTS),
+  count: numberWithin(AMOUNT_COUNTS),
   // Not a list of today's units: a meal may come from a phone with a newer catalogue.
   unit: z.string().min(1).max(60),
 });
@@ -53,5 +53,7 @@ export function stepAmount(amount: Amount, direction: 1 | -1): Amount {
   const nudged = amount.count + direction * 0.001;
   const step = stepAround(nudged, amount.unit);
   const count = (direction > 0 ? Math.ceil : Math.floor)(nudged / step) * step;
-  return count < COUNTS.min || count > COUNTS.max ? amount : {...amount, count};
+  return count < AMOUNT_COUNTS.min || count > AMOUNT_COUNTS.max
+    ? amount
+    : {...amount, count};
 }

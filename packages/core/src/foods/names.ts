@@ -19,9 +19,11 @@ const LETTER_VARIANTS = new RegExp(
   `[${Object.keys(SAME_LETTER).join('')}]`,
   'g',
 );
+const PLAIN_WORD = /^[a-zابت-غف-وي]+$/;
 
 /** Splits text into words without case, accents, vowel marks, hamza or tatweel. */
 export function plainWords(text: string): string[] {
+  if (PLAIN_WORD.test(text)) return [text];
   return (
     plainDigits(text)
       .normalize('NFKD')

@@ -1,6 +1,7 @@
 import type {Brand} from '../catalogueData';
 import {plainWords} from '../names';
 import type {FoodIndex} from './FoodIndex';
+import {groupBy} from './groupBy';
 import {Slips} from './Slips';
 import {pronounce} from './sound';
 import {withoutArticle} from './spelling';
@@ -17,6 +18,7 @@ export interface Mention {
 /** Finds the names of brands and chains among other words. */
 export class Brands {
   private readonly byName = new Map<string, Brand>();
+  private readonly byBeginning: Map<string, string[]>;
   private readonly slips = new Slips(() => this.byName.keys());
 
   constructor(
@@ -28,6 +30,9 @@ export class Brands {
         this.byName.set(plainWords(name).join(''), brand);
       }
     }
+    this.byBeginning = groupBy(this.byName.keys(), name => [
+      name.slice(0, SHORTEST.begun),
+    ]);
   }
 
   lists(word: string): boolean {
@@ -80,12 +85,14 @@ export class Brands {
 
   begunBy(words: string[]): Brand[] {
     const typed = words.join('');
-    const begun = new Set<Brand>();
-    if (typed.length < SHORTEST.begun) return [];
-    this.byName.forEach((brand, name) => {
-      if (name.startsWith(typed)) begun.add(brand);
-    });
-    return [...begun];
+    const names = this.byBeginning.get(typed.slice(0, SHORTEST.begun)) ?? [];
+    return [
+      ...new Set(
+        names
+          .filter(name => name.startsWith(typed))
+          .map(name => this.byName.get(name)!),
+      ),
+    ];
   }
 
   /** "بيتي فور" is a biscuit, whoever else is called بيتي. */

@@ -1,9 +1,10 @@
 import type {CatalogueFood} from '../catalogueData';
 import {plainWords} from '../names';
+import {Memo} from './Memo';
 import {ALIAS_WORTH, groupWords, Names, type Name} from './Names';
-import {readQuery, type ReadTerm} from './query';
+import {matchTerms, readQuery, type ReadTerm} from './query';
 import {Restrictions} from './Restrictions';
-import {Scoreboard, type MatchedTerm} from './Scoreboard';
+import {rank, Scoreboard, type MatchedTerm} from './Scoreboard';
 import {mendSpaces} from './spaces';
 import {withoutArticle} from './spelling';
 import {
@@ -16,7 +17,6 @@ import {
 import {Vocabulary} from './vocabulary';
 
 const LEADERS = 2;
-const LEAST_SHARE_OF_BEST = 0.5;
 /** Only word order tells milk chocolate from chocolate milk. */
 const OWN_NAME_WORTH = 1.01;
 const SPELT_ALIAS_WORTH = (1 + OWN_NAME_WORTH) / 2;
@@ -38,27 +38,13 @@ export interface Identified extends Scored {
   name?: string[];
 }
 
-/** In "tea without milk", the last two words name no food, and count only for names that have both. */
-function heedNegation(term: MatchedTerm, at: number, query: MatchedTerm[]) {
-  const before = query[at - 1];
-  const partner = term.negates ? query[at + 1] : before?.negates && before;
-  if (!partner) return term;
-  const names = new Set(
-    partner.matches.flatMap(({uses}) => uses.map(use => use.name)),
-  );
-  const matches = term.matches.map(({uses, confidence}) => ({
-    uses: uses.filter(use => names.has(use.name)),
-    confidence,
-  }));
-  return {...term, matches, describes: true};
-}
-
 /** Matches plain words with the catalogue's names. */
 export class FoodIndex {
   readonly names: Names;
   readonly vocabulary: Vocabulary;
   private readonly restrictions: Restrictions;
   private readonly scoreboard: Scoreboard;
+  private readonly identified = new Memo<Identified[]>();
 
   constructor(
     private readonly foods: CatalogueFood[],
@@ -73,13 +59,16 @@ export class FoodIndex {
   /** The nearest foods, even if none has every word. */
   search(parts: string[][], limit: number): Scored[] {
     const words = parts.flat();
-    const query = this.match(readQuery(parts, this));
+    const query = matchTerms(readQuery(parts, this), this.names);
     const fits = this.fits(query, words);
     if (this.names.spelt(words).length === 0) {
       this.raiseNearNames(fits, words);
       this.raiseQuotedNames(fits, parts, query);
     }
-    const ranked = this.restrictions.allowed(rank(fits), words);
+    const ranked = this.restrictions.allowed(
+      rank(fits, limit + CANDIDATES),
+      words,
+    );
     const leaders = ranked.slice(0, LEADERS);
     const found = new Set([
       ...leaders,
@@ -93,6 +82,10 @@ export class FoodIndex {
 
   /** Only the foods that the words surely name, best first. */
   identify(words: string[]): Identified[] {
+    return this.identified.get(words.join(' '), () => this.findNamed(words));
+  }
+
+  private findNamed(words: string[]): Identified[] {
     const terms = weighTerms(
       mendSpaces(words, this.vocabulary),
       this.lists,
@@ -100,7 +93,7 @@ export class FoodIndex {
       ...term,
       readings: this.vocabulary.read(term.word, 'strict'),
     }));
-    const query = this.match(terms);
+    const query = matchTerms(terms, this.names);
     const naming = terms.filter((_, at) => !query[at]!.describes);
     const spelt = this.names.spelt(words);
     const isReadable =
@@ -109,8 +102,7 @@ export class FoodIndex {
 
     const fits = this.fits(query, words);
     const candidates = this.restrictions
-      .allowed(rank(fits), words)
-      .slice(0, CANDIDATES)
+      .allowed(rank(fits, CANDIDATES), words)
       .flatMap(food => {
         const whole = spelt.find(name => name.food === food);
         const reading = whole
@@ -162,20 +154,6 @@ export class FoodIndex {
     return {name: fullest?.words, share: Math.max(...names.map(shareOf))};
   }
 
-  private match(terms: ReadTerm[]): MatchedTerm[] {
-    return terms
-      .map(term => ({
-        ...term,
-        matches: [...term.readings]
-          .map(([word, confidence]) => ({
-            uses: this.names.uses.get(word) ?? [],
-            confidence,
-          }))
-          .sort((a, b) => b.confidence - a.confidence),
-      }))
-      .map(heedNegation);
-  }
-
   private fits(query: MatchedTerm[], words: string[]) {
     const fits = this.scoreboard.score(query);
     for (const {food, isAlias} of this.names.spelt(words)) {
@@ -200,7 +178,7 @@ export class FoodIndex {
     if (lacking.length === 0) return [];
     const words = lacking.map(term => term.word);
     return this.restrictions
-      .allowed(rank(this.scoreboard.score(lacking)), words)
+      .allowed(rank(this.scoreboard.score(lacking), CANDIDATES), words)
       .slice(0, 1);
   }
 
@@ -239,16 +217,4 @@ export class FoodIndex {
       fits.set(food, fit + NEAR_NAME.pull * Math.max(0, goal - fit));
     }
   }
-}
-
-/** Food numbers, best first. A tie goes to the earlier food, which is the plainer. */
-function rank(fits: Map<number, number>): number[] {
-  const least = Math.max(...fits.values()) * LEAST_SHARE_OF_BEST;
-  const kept: {food: number; fit: number}[] = [];
-  fits.forEach((fit, food) => {
-    if (fit >= least) kept.push({food, fit});
-  });
-  return kept
-    .sort((a, b) => b.fit - a.fit || a.food - b.food)
-    .map(each => each.food);
 }

@@ -35,13 +35,6 @@ export class PersonalFoods {
     foods: PersonalFood[],
     private readonly index: FoodIndex,
   ) {
-    // "Family" says nothing in the catalogue, but it does in "Family pie".
-    const {fillers, descriptions} = index.lists;
-    const ownLists = {
-      ...index.lists,
-      fillers: new Set<string>(),
-      descriptions: new Set([...fillers, ...descriptions]),
-    };
     const names = foods.flatMap((each, place) =>
       [...each.names, ...each.aliases].map((name, at) => {
         const key = nameKey(name);
@@ -50,10 +43,7 @@ export class PersonalFoods {
           key,
           place,
           isAlias: at >= each.names.length,
-          terms: weighTerms(
-            key.split(' '),
-            each.isOwn ? ownLists : index.lists,
-          ),
+          terms: weighTerms(key.split(' '), index.lists, each.isOwn),
         };
       }),
     );
@@ -75,6 +65,7 @@ export class PersonalFoods {
 
   /** Foods with all the words in one name, the closest first. */
   search(text: string, words: string[]): Food[] {
+    if (this.byWord.size === 0) return [];
     const found = [words, plainWords(text)]
       .flatMap(each => this.match(each, true))
       // Milk is not a way to ask for last week's tea with milk.

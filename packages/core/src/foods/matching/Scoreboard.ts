@@ -17,6 +17,7 @@ export interface MatchedTerm extends Term {
 const FROM_OTHER_NAME = 0.7;
 /** The part of a score that goes to having no words beyond the query's. */
 const PLAINNESS = 0.3;
+const LEAST_SHARE_OF_BEST = 0.5;
 
 /** Scores each food by its best name. A long query touches most names, so the tallies are reused arrays. */
 export class Scoreboard {
@@ -79,4 +80,22 @@ export class Scoreboard {
     });
     return naming;
   }
+}
+
+/** Food numbers, best first. A tie goes to the earlier food, which is the plainer. */
+export function rank(scores: Map<number, number>, limit: number): number[] {
+  const ranked: {food: number; score: number}[] = [];
+  scores.forEach((score, food) => {
+    let place = ranked.length;
+    for (; place > 0; place--) {
+      const above = ranked[place - 1]!;
+      if (above.score > score || (above.score === score && above.food < food))
+        break;
+      if (place < limit) ranked[place] = above;
+    }
+    if (place < limit) ranked[place] = {food, score};
+  });
+  return ranked
+    .filter(({score}) => score >= ranked[0]!.score * LEAST_SHARE_OF_BEST)
+    .map(({food}) => food);
 }

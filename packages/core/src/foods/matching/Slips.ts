@@ -13,9 +13,9 @@ function isSlip(typed: string, word: string): boolean {
   );
 }
 
-/** A slip leaves one end of a word alone, and two letters of a longer word's. */
+/** A slip leaves the first or the last third of a word alone. */
 function ends(text: string, length: number): string[] {
-  const kept = length < 6 ? 1 : 2;
+  const kept = Math.max(1, Math.floor(length / 3));
   return [text.slice(0, kept) + length, length + text.slice(-kept)];
 }
 

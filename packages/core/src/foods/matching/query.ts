@@ -1,5 +1,6 @@
 import {isArabic} from '../names';
 import type {Names} from './Names';
+import type {MatchedTerm} from './Scoreboard';
 import {mendSpaces} from './spaces';
 import {stem, withoutArticle} from './spelling';
 import {namesAFood, weighTerms, type Term, type WordLists} from './terms';
@@ -93,4 +94,31 @@ export function readQuery(
     }
   });
   return [...terms.values()];
+}
+
+/** In "tea without milk", the last two words name no food, and count only for names that have both. */
+function heedNegation(term: MatchedTerm, at: number, query: MatchedTerm[]) {
+  const before = query[at - 1];
+  const partner = term.negates ? query[at + 1] : before?.negates && before;
+  if (!partner) return term;
+  const names = new Set(
+    partner.matches.flatMap(({uses}) => uses.map(use => use.name)),
+  );
+  const matches = term.matches.map(({uses, confidence}) => ({
+    uses: uses.filter(use => names.has(use.name)),
+    confidence,
+  }));
+  return {...term, matches, describes: true};
+}
+
+export function matchTerms(terms: ReadTerm[], {uses}: Names): MatchedTerm[] {
+  return terms
+    .map(({word, weight, describes, negates, readings}) => {
+      const matches: MatchedTerm['matches'] = [];
+      readings.forEach((confidence, meant) => {
+        matches.push({uses: uses.get(meant) ?? [], confidence});
+      });
+      return {word, weight, describes, negates, matches};
+    })
+    .map(heedNegation);
 }

@@ -1,5 +1,5 @@
 export function withoutArticle(word: string): string {
-  return word.replace(/^(و?ب?ال|لل)(?=..)/, '');
+  return word.includes('ل') ? word.replace(/^(و?ب?ال|لل)(?=..)/, '') : word;
 }
 
 /** What a word shares with its plural, dual and feminine. */

@@ -53,7 +53,11 @@ export const weightOf = (terms: Term[]) =>
   terms.reduce((total, term) => total + term.weight, 0);
 
 /** In "a slice of mango cake with cream", cake counts most, then mango, then cream. */
-export function weighTerms(words: string[], lists: WordLists): Term[] {
+export function weighTerms(
+  words: string[],
+  lists: WordLists,
+  keepFillers = false,
+): Term[] {
   const terms: Term[] = [];
   let head: Term | undefined;
   let accompanies = false;
@@ -61,8 +65,10 @@ export function weighTerms(words: string[], lists: WordLists): Term[] {
     const word = withoutArticle(written);
     const links = lists.links.has(word);
     if (head && (links || /^[وب]ال../.test(written))) accompanies = true;
-    const describes = lists.descriptions.has(word) || isNumber(word);
-    if (lists.fillers.has(word) || (links && !describes)) continue;
+    // "Family" says nothing in the catalogue, but it does in someone's "Family pie".
+    const fills = lists.fillers.has(word);
+    const describes = fills || lists.descriptions.has(word) || isNumber(word);
+    if ((fills && !keepFillers) || (links && !describes)) continue;
     const weight =
       (describes ? WEIGHT.description : WEIGHT.other) *
       (accompanies ? WEIGHT.accompaniment : 1);

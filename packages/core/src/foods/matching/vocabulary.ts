@@ -1,11 +1,12 @@
 import {distance} from 'fastest-levenshtein';
 import {groupBy} from './groupBy';
+import {Memo} from './Memo';
 import {consonants, pronounce} from './sound';
 import {isArabic} from '../names';
 import {SHORTEST_MISSPELT, Slips} from './Slips';
 import {stem} from './spelling';
 
-/** Known words that a typed word may mean, each with a confidence up to 1. */
+/** Known words that a typed word may mean, each with a confidence up to 1, surest first. */
 export type Readings = Map<string, number>;
 
 /** A search may offer what a word resembles, or what its last word begins. A typed meal may not guess. */
@@ -26,8 +27,6 @@ const JOINED_PARTICLES = ['و', 'ب', 'بل'];
 const SHORTEST_IN_OTHER_ACCENT = 6;
 const LIKENESS = {least: 0.5, same: 0.8};
 
-const MOST_REMEMBERED = 5000;
-
 /** The shorter a word, the likelier that its neighbour in spelling is another word altogether. */
 const leastSure = ({length}: string) =>
   length >= 7 ? 0.74 : length >= 5 ? 0.8 : 0.84;
@@ -44,7 +43,7 @@ export class Vocabulary {
   private readonly soundsByConsonants: Map<string, string[]>;
   private readonly slips = new Slips(() => this.words);
   private readonly soundSlips = new Slips(() => this.bySound.keys());
-  private readonly remembered = new Map<string, Readings>();
+  private readonly remembered = new Memo<Readings>();
 
   constructor(
     private readonly uses: Map<string, unknown[]>,
@@ -81,18 +80,14 @@ export class Vocabulary {
   }
 
   read(typed: string, leeway: Leeway): Readings {
-    const key = `${leeway} ${typed}`;
-    if (this.remembered.size > MOST_REMEMBERED) this.remembered.clear();
-    const readings =
-      this.remembered.get(key) ??
-      new Map(
-        [...this.guess(typed, leeway)].filter(
-          ([, confidence]) =>
-            leeway !== 'strict' || confidence >= leastSure(typed),
-        ),
+    return this.remembered.get(`${leeway} ${typed}`, () => {
+      const least = leeway === 'strict' ? leastSure(typed) : 0;
+      return new Map(
+        [...this.guess(typed, leeway)]
+          .filter(([, confidence]) => confidence >= least)
+          .sort((a, b) => b[1] - a[1]),
       );
-    this.remembered.set(key, readings);
-    return readings;
+    });
   }
 
   private completions(typed: string): string[] {

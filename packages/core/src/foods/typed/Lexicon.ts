@@ -1,4 +1,5 @@
 import type {Unit} from '../catalogueData';
+import {isArabic} from '../names';
 import {byWord, JOINTS, NUMBERS, SCALES, SIZES, type Scale} from './grammar';
 
 /** A weight or volume, such as a kilo, or a household unit. */
@@ -16,6 +17,7 @@ const ENDINGS: [ending: RegExp, singular: string, count: number][] = [
 
 /** The words of which an Arabic word may be two, or one. */
 export function countedForms(word: string): {word: string; count: number}[] {
+  if (!/[نياه]$/.test(word)) return [];
   return ENDINGS.flatMap(([ending, singular, count]) =>
     ending.test(word) ? {word: word.replace(ending, singular), count} : [],
   );
@@ -47,7 +49,7 @@ export class Lexicon {
   /** With the count that a dual such as رغيفين carries. */
   measure(word = ''): (Measure & {count?: number}) | undefined {
     const listed = this.measures.get(word);
-    if (listed) return listed;
+    if (listed || !isArabic(word)) return listed;
     const dual = countedForms(word).find(
       form =>
         form.count === 2 &&

@@ -1,6 +1,7 @@
 import type {CatalogueFood} from '../catalogueData';
 import type {Food} from '../food';
 import type {Matcher} from '../matching/Matcher';
+import {Memo} from '../matching/Memo';
 import type {PersonalFoods} from '../matching/PersonalFoods';
 import type {Speaker} from '../matching/regionalWords';
 import {withoutArticle} from '../matching/spelling';
@@ -9,7 +10,6 @@ import {SLICES, SUGAR, WITHOUT} from './grammar';
 
 const NEAR_TIE = 0.985;
 const PART_OF_OWN_NAME = 0.7;
-const MOST_REMEMBERED = 2000;
 
 export interface Named {
   food: CatalogueFood | Food;
@@ -28,8 +28,7 @@ export const hasUnit = (
 
 /** Every food that one person may name, as a typed meal asks about them. */
 export class Pantry {
-  /** Each keystroke asks again about all the words before it. */
-  private readonly remembered = new Map<string, Named[]>();
+  private readonly remembered = new Memo<Named[]>();
 
   constructor(
     private readonly matcher: Matcher,
@@ -40,10 +39,7 @@ export class Pantry {
 
   /** Of equally good foods: one that comes in this unit, then one eaten lately. */
   identify(words: string[], unit?: string): Named | undefined {
-    const key = words.join(' ');
-    if (this.remembered.size > MOST_REMEMBERED) this.remembered.clear();
-    const found = this.remembered.get(key) ?? this.find(words);
-    this.remembered.set(key, found);
+    const found = this.remembered.get(words.join(' '), () => this.find(words));
     const tied = found.filter(({fit}) => fit >= found[0]!.fit * NEAR_TIE);
     return (
       tied.find(({food}) => hasUnit(food, unit)) ??

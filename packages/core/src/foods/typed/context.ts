@@ -64,8 +64,8 @@ export class Context {
 
     // تمر is dates, and تمرة is one.
     const isOne =
-      words.includes(`${plainWords(entry.nameAr)[0]}ه`) &&
-      hasUnit(entry, 'one', 'egg');
+      hasUnit(entry, 'one', 'egg') &&
+      words.includes(`${plainWords(entry.nameAr)[0]}ه`);
     if (isOne) item.quantity ??= {count: 1};
     if (says(item, WHOLE) && hasUnit(entry, 'half-chicken', 'large'))
       item.quantity = {count: 1, unit: 'one', ...item.quantity};

@@ -1,6 +1,6 @@
 import type {Locale} from '../../account';
 import {roundTo} from '../../numbers';
-import {amountSchema, measuresOf} from '../amount';
+import {AMOUNT_COUNTS, measuresOf} from '../amount';
 import {nameWhenCooked} from '../cookingOffer';
 import type {FoodMatches, TypedFood} from '../food';
 import type {FoodCatalogue} from '../FoodCatalogue';
@@ -19,7 +19,7 @@ function fitsInAMeal({per100g, grams, amount}: TypedFood): boolean {
     grams <= SERVING_RANGES.grams.max &&
     kcal <= SERVING_RANGES.kcal.max &&
     Math.max(...Object.values(macros)) <= SERVING_RANGES.macro.max &&
-    amountSchema.safeParse(amount).success
+    amount.count <= AMOUNT_COUNTS.max
   );
 }
 
