@@ -13,12 +13,13 @@ import arabic from 'dayjs/locale/ar.js';
 import {inOwnDirection} from './ownDirection';
 import {firstWeekdayIn} from './regions';
 
+const withoutHamza = (names: string[] = []) =>
+  names.map(name => name.replace('إثنين', 'اثنين'));
 dayjs.locale(
   {
     ...arabic,
-    weekdaysShort: arabic.weekdaysShort!.map(name =>
-      name.replace('إثنين', 'اثنين'),
-    ),
+    weekdays: withoutHamza(arabic.weekdays),
+    weekdaysShort: withoutHamza(arabic.weekdaysShort),
   },
   undefined,
   true,
