@@ -12,6 +12,7 @@ import {MOTIONS, RESTS} from './moves';
 import {sceneFor} from './picture/scene';
 import {type Motion, wayIn} from './rig/pose';
 import {skeletonAt, skeletonOf} from './rig/skeleton';
+import {renderTones} from './tones';
 
 const POSTER_PX = 480;
 const GET_READY_SEC = 2;
@@ -51,7 +52,7 @@ async function renderPoster(id: string, motion: Motion) {
 
 const {values, positionals} = parseArgs({
   allowPositionals: true,
-  options: {sheet: {type: 'string'}},
+  options: {sheet: {type: 'string'}, tones: {type: 'boolean'}},
 });
 const known = new Map(Object.entries({...MOTIONS, ...RESTS}));
 const chosen = (positionals.length > 0 ? positionals : [...known.keys()]).map(
@@ -65,7 +66,9 @@ const chosen = (positionals.length > 0 ? positionals : [...known.keys()]).map(
   },
 );
 
-if (values.sheet) {
+if (values.tones) {
+  await renderTones();
+} else if (values.sheet) {
   await writeContactSheet(
     chosen.map(move => move.motion),
     values.sheet,

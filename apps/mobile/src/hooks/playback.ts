@@ -1,6 +1,9 @@
 import {
   beginWatching,
-  firstUnplayedSecond,
+  isReplaying,
+  isUnfinished,
+  nextRound,
+  nextUnplayed,
   playedBetween,
   withPlayed,
   type PlayheadReading,
@@ -16,6 +19,8 @@ import {currentDay} from './today';
 import {useProgramme} from './workouts';
 
 const SAVE_EVERY_SEC = 5;
+const LONGEST_BUFFERING_MS = 15_000;
+const LONGEST_STANDSTILL_MS = 5000;
 
 /** Saves progress, and with it the one dated record that a completed round earns. */
 function createProgressSaver(
@@ -23,13 +28,17 @@ function createProgressSaver(
   start: Watching,
 ) {
   let saved = start;
+  const isNewlyComplete = ({round, roundCompleted}: Watching) =>
+    roundCompleted && (round !== saved.round || !saved.roundCompleted);
   return {
     isDue: (watching: Watching) =>
-      watching.roundCompleted !== saved.roundCompleted ||
+      isNewlyComplete(watching) ||
+      watching.round !== saved.round ||
       watching.watchedSec - saved.watchedSec >= SAVE_EVERY_SEC,
     async save(watching: Watching) {
-      if (watching === saved) return;
-      const completes = watching.roundCompleted && !saved.roundCompleted;
+      const counts = watching.roundCompleted || isUnfinished(watching);
+      if (watching === saved || !counts) return;
+      const completes = isNewlyComplete(watching);
       const completion = {
         kind: 'workoutCompletion',
         record: {id: uuid(), workoutId, durationSec, date: currentDay()},
@@ -47,7 +56,7 @@ function createProgressSaver(
 export function usePlayback(workout: Workout) {
   const {progressOf} = useProgramme();
   const [watching, setWatching] = useState(() =>
-    beginWatching(workout.id, progressOf(workout.id)),
+    beginWatching(workout, progressOf(workout.id), new Date()),
   );
   const [saver] = useState(() => createProgressSaver(workout, watching));
   const [status, setStatus] = useState<
@@ -59,11 +68,32 @@ export function usePlayback(workout: Workout) {
   const latest = useRef(watching);
   const reading = useRef<PlayheadReading>({positionSec, atMs: 0});
 
+  // Until the user goes back on purpose, what this round has played is passed over.
+  const skipsPlayed = useRef(true);
+
+  function update(changed: Watching) {
+    latest.current = changed;
+    setWatching(changed);
+  }
+
   function seekTo(second: number) {
     const target = Math.min(Math.max(0, second), workout.durationSec);
     reading.current = {positionSec: target, atMs: performance.now()};
     setPositionSec(target);
     video.current?.seek(target);
+  }
+
+  function playUnplayed(from: number) {
+    const next = nextUnplayed(latest.current.spans, from, workout.durationSec);
+    skipsPlayed.current = true;
+    seekTo(next ?? workout.durationSec);
+    setStatus(next === undefined ? 'ended' : 'playing');
+  }
+
+  function startAgain() {
+    void saver.save(latest.current);
+    update(nextRound(workout.id, latest.current));
+    playUnplayed(0);
   }
 
   function notePlayhead(second: number) {
@@ -75,16 +105,21 @@ export function usePlayback(workout: Workout) {
     setPositionSec(second);
     if (!span) return;
     setBuffering(false);
-    latest.current = withPlayed(
-      latest.current,
-      span,
-      workout.durationSec,
-      new Date(),
-    );
-    setWatching(latest.current);
+    update(withPlayed(latest.current, span, workout.durationSec, new Date()));
     if (saver.isDue(latest.current)) void saver.save(latest.current);
+    if (skipsPlayed.current && isReplaying(latest.current.spans, second))
+      playUnplayed(second);
   }
 
+  // A request can hang without an error, and the system can pause the video without saying so.
+  useEffect(() => {
+    if (status !== 'playing') return;
+    const timer = setTimeout(
+      () => setStatus(buffering ? 'failed' : 'paused'),
+      buffering ? LONGEST_BUFFERING_MS : LONGEST_STANDSTILL_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [status, buffering, positionSec]);
   useEffect(() => () => void saver.save(latest.current), [saver, status]);
   useEffect(() => {
     const listening = AppState.addEventListener('change', state => {
@@ -112,16 +147,18 @@ export function usePlayback(workout: Workout) {
     watching,
     seekBy: (seconds: number) => {
       seekTo(positionSec + seconds);
-      if (status === 'ended' && seconds < 0) setStatus('paused');
+      if (seconds > 0) return;
+      skipsPlayed.current = false;
+      if (status === 'ended') setStatus('paused');
     },
     pause: () => setStatus('paused'),
     play: () => {
-      if (status === 'ended')
-        seekTo(
-          watching.roundCompleted ? 0 : firstUnplayedSecond(watching.spans),
-        );
-      setStatus('playing');
+      if (status === 'failed') setBuffering(true);
+      if (status !== 'ended') setStatus('playing');
+      else if (watching.roundCompleted) startAgain();
+      else playUnplayed(0);
     },
+    startAgain,
   };
 }
 

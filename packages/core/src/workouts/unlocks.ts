@@ -1,4 +1,5 @@
 import type {WorkoutProgress} from '../records/workouts';
+import {isUnfinished} from './watching';
 import {LEVELS, type Workout} from './workout';
 
 type Place = Pick<Workout, 'season' | 'level'>;
@@ -49,14 +50,6 @@ export function programmeLevels(
     ) + 1,
   );
   return levels.map((level, index) => ({...level, open: index <= furthest}));
-}
-
-export function isUnfinished(progress: WorkoutProgress | undefined): boolean {
-  return (
-    progress !== undefined &&
-    progress.watchedSec > 0 &&
-    !progress.roundCompleted
-  );
 }
 
 /** The one last left unfinished; else the first not yet completed; else the last season, round and round. */

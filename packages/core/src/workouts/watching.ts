@@ -1,12 +1,18 @@
 import {roundTo} from '../numbers';
 import type {WorkoutProgress} from '../records/workouts';
 import {joinSpans, watchedSeconds, type Span} from './spans';
+import type {Workout} from './workout';
 
 export const COMPLETE_AT_PERCENT = 90;
 
 // Progress events arrive about four times a second, and not on the dot.
 const EVENT_SLACK_SEC = 0.5;
 const LONGEST_STEP_SEC = 3;
+/** A stretch this short is not worth a jump, to it or over it. */
+const SLIVER_SEC = 1;
+/** Less of a workout that was already completed is only a look at it. */
+const REPEAT_BEGUN_SEC = 30;
+const COOL_DOWN_WAITS_MS = 60 * 60_000;
 
 /** Where the playhead was at a moment. */
 export interface PlayheadReading {
@@ -31,12 +37,14 @@ export function playedBetween(
 
 export type Watching = Omit<WorkoutProgress, 'updatedAt'>;
 
-/** Carries on with an unfinished round, or begins the next. */
-export function beginWatching(
-  workoutId: string,
-  stored: WorkoutProgress | undefined,
-): Watching {
-  if (stored && !stored.roundCompleted) return stored;
+export function isUnfinished(progress: Watching | undefined): boolean {
+  return (
+    progress?.roundCompleted === false &&
+    progress.watchedSec > (progress.completed ? REPEAT_BEGUN_SEC : 0)
+  );
+}
+
+export function nextRound(workoutId: string, stored?: Watching): Watching {
   return {
     id: workoutId,
     workoutId,
@@ -69,12 +77,37 @@ export function withPlayed(
       };
 }
 
-/** The start of the first stretch that is still unplayed, ignoring slivers. */
-export function firstUnplayedSecond(spans: readonly Span[]): number {
-  let reached = 0;
-  for (const [from, to] of joinSpans(spans)) {
-    if (from - reached > EVENT_SLACK_SEC) break;
-    reached = to;
+/** Where the first stretch from `second` on that is still unplayed begins. */
+export function nextUnplayed(
+  spans: readonly Span[],
+  second: number,
+  durationSec: number,
+): number | undefined {
+  let reached = second;
+  for (const [from, to] of joinSpans([...spans, [durationSec, durationSec]])) {
+    if (from - reached > SLIVER_SEC) return reached;
+    reached = Math.max(reached, to);
   }
-  return reached;
+  return undefined;
+}
+
+export const isReplaying = (spans: readonly Span[], second: number) =>
+  spans.some(([from, to]) => from <= second && to - second > SLIVER_SEC);
+
+/** Carries on with what is left of a round, or with a cool-down just left. Otherwise it begins the next round. */
+export function beginWatching(
+  {id, durationSec}: Pick<Workout, 'id' | 'durationSec'>,
+  stored: WorkoutProgress | undefined,
+  now: Date,
+): Watching {
+  if (!stored) return nextRound(id);
+  const ahead = nextUnplayed(stored.spans, stored.positionSec, durationSec);
+  if (!stored.roundCompleted) {
+    const positionSec = ahead ?? nextUnplayed(stored.spans, 0, durationSec) ?? 0;
+    return {...stored, positionSec};
+  }
+  const isRecent = now.getTime() - Date.parse(stored.updatedAt) < COOL_DOWN_WAITS_MS;
+  return isRecent && ahead !== undefined
+    ? {...stored, positionSec: ahead}
+    : nextRound(id, stored);
 }

@@ -21,6 +21,14 @@ export interface Segment {
   endSec: number;
 }
 
+const withoutSide = (moveId: string) => moveId.replace(/-(left|right)$/, '');
+
+/** Whether a segment's move is the one done just before it, on the other side. */
+export function isOtherSide({moveId}: Segment, before: readonly Segment[]) {
+  const done = before.findLast(({phase}) => phase === 'work')?.moveId ?? moveId;
+  return done !== moveId && withoutSide(done) === withoutSide(moveId);
+}
+
 export interface Workout {
   id: string;
   season: Season;

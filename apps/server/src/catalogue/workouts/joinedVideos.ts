@@ -1,6 +1,7 @@
 import {readFileSync} from 'node:fs';
 import pLimit from 'p-limit';
-import {type Cut, joinClips} from './joinClips';
+import {joinClips, type Script} from './joinClips';
+import {soundPath} from './tones';
 import {digest, VideoCache} from './VideoCache';
 
 const TRIM_EVERY_MS = 5000;
@@ -22,23 +23,26 @@ export class JoinedVideos {
     }, TRIM_EVERY_MS).unref();
   }
 
-  versionOf(cuts: Cut[]): string {
+  versionOf({cuts, tones}: Script): string {
     const version = digest(
-      cuts.map(cut => `${this.digestOf(cut.clip)}:${cut.seconds}`).join(),
+      [
+        ...cuts.map(cut => `${this.digestOf(cut.clip)}:${cut.seconds}`),
+        ...tones.map(tone => `${this.digestOf(soundPath(tone.sound))}@${tone.atSec}`),
+      ].join(),
     );
     this.versions.add(version);
     return version;
   }
 
   /** Joins the video if it is missing or damaged. Callers that arrive meanwhile share the one job. */
-  async fileOf(cuts: Cut[]): Promise<string> {
-    const version = this.versionOf(cuts);
+  async fileOf(script: Script): Promise<string> {
+    const version = this.versionOf(script);
     const file = this.cache.known(version) ?? this.underWay.get(version);
     if (file) return file;
     const job = this.inTurn(
       async () =>
         (await this.cache.check(version)) ??
-        this.cache.store(version, await joinClips(cuts)),
+        this.cache.store(version, await joinClips(script)),
     ).finally(() => this.underWay.delete(version));
     this.underWay.set(version, job);
     return job;

@@ -10,6 +10,7 @@ import {
 } from './catalogueSchema';
 import {clipPath, posterPath} from './clips';
 import {segmentsOf} from './timeline';
+import {tonesOf} from './tones';
 import type {JoinedVideos} from './joinedVideos';
 
 export const MEDIA_PATH = '/media/workouts';
@@ -50,10 +51,11 @@ export function loadLibrary(catalogueFile: string, videos: JoinedVideos) {
       clip: clipPath(phase, phase === 'rest' ? positions.get(moveId)! : moveId),
       seconds: endSec - startSec,
     }));
-    media.set(`${id}.mp4`, () => videos.fileOf(cuts));
+    const script = {cuts, tones: tonesOf(segments)};
+    media.set(`${id}.mp4`, () => videos.fileOf(script));
     return {
       // The version stops a player mixing cached ranges of an old video with a new one.
-      videoUrl: `${MEDIA_PATH}/${id}.mp4?v=${videos.versionOf(cuts)}`,
+      videoUrl: `${MEDIA_PATH}/${id}.mp4?v=${videos.versionOf(script)}`,
       posterUrl: publish(`${id}-poster`, {file: posterPath(routine.poster)}),
       durationSec: segments.at(-1)!.endSec,
       segments,

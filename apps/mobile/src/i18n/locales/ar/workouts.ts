@@ -3,7 +3,7 @@ export const workouts = {
   season: 'الموسم {{season}}',
   seasonAbout: {
     '1': 'بداية هادئة في البيت، بلا أدوات.',
-    '2': 'أطول وأقوى قليلًا، خطوة بخطوة.',
+    '2': 'أطول وأقوى قليلًا، بالتدريج.',
     '3': 'تمارين أشمل، بعدما صارت الحركة جزءًا من أسبوعك.',
   },
   levels: {
@@ -11,11 +11,11 @@ export const workouts = {
     strength: 'مستوى القوة',
     advanced: 'المستوى المتقدم',
   },
-  doneOf: 'تم {{done}} من {{total}}',
+  doneOf: 'اكتمل {{done}} من {{total}}',
   opensAfter: 'يُفتح بعد {{level}} في الموسم {{season}}',
   locked: 'مغلق',
   completed: 'مكتمل',
-  played: 'تم تشغيل {{percent}}٪',
+  played: 'شُغّل {{percent}}٪',
   minutes_zero: 'أقل من دقيقة',
   minutes_one: 'دقيقة واحدة',
   minutes_two: 'دقيقتان',
@@ -34,7 +34,11 @@ export const workouts = {
     completeAt: 'يكتمل عند {{percent}}٪',
     next: 'التالي: {{move}}',
     easier: 'بديل أسهل: {{option}}',
-    complete: 'اكتمل التمرين. وقت جميل لصحتك.',
+    mute: 'كتم النغمات والصوت',
+    unmute: 'تشغيل النغمات والصوت',
+    complete: 'اكتمل التمرين',
+    toTheEnd: 'يمكن البقاء حتى النهاية.',
+    again: 'البدء من جديد',
     opened: 'أصبح {{level}} في الموسم {{season}} متاحًا.',
     partsLeft:
       'بقيت أجزاء لم تُشغَّل، ولا يُحسب إلا وقت التشغيل. ستبقى في انتظارك.',
@@ -42,6 +46,12 @@ export const workouts = {
     failed: 'تعذّر تشغيل الفيديو',
     progressKept: 'تقدّمك محفوظ.',
     gone: 'لم يعد هذا التمرين ضمن البرنامج',
+  },
+  voice: {
+    rest: 'راحة. الحركة التالية: {{move}}.',
+    next: 'استعداد: {{move}}. {{cue}}',
+    side: 'الجهة الأخرى: {{move}}.',
+    complete: 'اكتمل التمرين. وقت جميل للصحة.',
   },
   offer: {
     next: 'التمرين التالي، {{length}}',

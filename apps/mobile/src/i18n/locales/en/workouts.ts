@@ -26,7 +26,11 @@ export const workouts = {
     completeAt: 'complete at {{percent}}%',
     next: 'Next: {{move}}',
     easier: 'Easier: {{option}}',
-    complete: 'This workout is complete. Well done for making the time.',
+    mute: 'Mute tones and voice',
+    unmute: 'Turn on tones and voice',
+    complete: 'Workout complete',
+    toTheEnd: 'Stay to the end if you like.',
+    again: 'Start again',
     opened: 'Season {{season}} {{level}} is now open.',
     partsLeft:
       'Some parts were skipped, and only time played counts. They will wait for you.',
@@ -34,6 +38,12 @@ export const workouts = {
     failed: 'The video could not be played',
     progressKept: 'Your progress is saved.',
     gone: 'This workout is no longer in the programme',
+  },
+  voice: {
+    rest: 'Rest. Next: {{move}}.',
+    next: 'Get ready: {{move}}. {{cue}}',
+    side: 'Change sides: {{move}}.',
+    complete: 'Workout complete. Well done for making the time.',
   },
   offer: {
     next: 'Next workout, {{length}}',

@@ -4,10 +4,11 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import Lock from 'lucide-react-native/icons/lock';
 import {useTranslation} from 'react-i18next';
-import {Image, View} from 'react-native';
+import {View} from 'react-native';
 import {Bar, Card, Heading, Icon, Text, Touchable} from '#/components';
 import {useFormats} from '#/hooks/language';
 import {useProgramme, useWorkoutTitle} from '#/hooks/workouts';
+import {Poster} from './Poster';
 
 function WorkoutRow({workout, open}: {workout: Workout; open: boolean}) {
   const {t} = useTranslation('workouts');
@@ -32,9 +33,7 @@ function WorkoutRow({workout, open}: {workout: Workout; open: boolean}) {
       <View
         aria-hidden
         className={`h-14 w-14 overflow-hidden rounded-control bg-tint ${open ? '' : 'opacity-50'}`}>
-        {workout.posterUrl !== null && (
-          <Image source={{uri: workout.posterUrl}} style={{flex: 1}} />
-        )}
+        {workout.posterUrl !== null && <Poster uri={workout.posterUrl} />}
       </View>
       <View className="flex-1 gap-0.5">
         <Text tone={open ? 'ink' : 'quiet'}>{titleOf(workout)}</Text>

@@ -5,11 +5,14 @@ import RotateBack from 'lucide-react-native/icons/rotate-ccw';
 import RotateForward from 'lucide-react-native/icons/rotate-cw';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Bar, Button, IconButton, Text} from '#/components';
+import {Bar, Button, IconButton, Text, useLook} from '#/components';
 import {useFormats} from '#/hooks/language';
 import type {Playback} from '#/hooks/playback';
+import {CompletionNote} from './CompletionNote';
 
 const JUMP_SEC = 10;
+// With larger text the controls keep to few words, so that they leave room for the picture.
+const MOST_TEXT_SCALE_IN_FULL = 1.3;
 
 export function PlayerControls({
   playback,
@@ -23,38 +26,45 @@ export function PlayerControls({
   const {status, positionSec, watching, seekBy} = playback;
   const share = Math.min(1, watching.watchedSec / durationSec);
   const playing = status === 'playing';
+  const brief = useLook().textScale > MOST_TEXT_SCALE_IN_FULL;
+  const playButton = {
+    icon: playing ? Pause : Play,
+    label: t(playing ? 'player.pause' : 'player.play'),
+    onPress: playing ? playback.pause : playback.play,
+    className: 'flex-1',
+  };
   return (
-    <View className="gap-2 rounded-card bg-card px-4 py-3">
-      <View className="flex-row flex-wrap justify-between gap-x-2">
-        <Text variant="caption" tone="quiet" className="shrink">
-          {formats.list([
-            t('played', {percent: Math.floor(share * 100)}),
-            watching.roundCompleted
-              ? t('completed')
-              : t('player.completeAt', {percent: COMPLETE_AT_PERCENT}),
-          ])}
-        </Text>
-        <Text variant="caption" tone="quiet">
-          {`${formats.duration(positionSec)} / ${formats.duration(durationSec)}`}
-        </Text>
-      </View>
+    <View testID="player-controls" className="gap-2 rounded-card bg-card px-4 py-3">
+      <CompletionNote playback={playback} brief={brief} />
+      {!watching.roundCompleted && (
+        <View className="flex-row flex-wrap justify-between gap-x-2">
+          {!brief && (
+            <Text variant="caption" tone="quiet" className="shrink">
+              {formats.list([
+                t('played', {percent: Math.floor(share * 100)}),
+                t('player.completeAt', {percent: COMPLETE_AT_PERCENT}),
+              ])}
+            </Text>
+          )}
+          <Text variant="caption" tone="quiet">
+            {`${formats.duration(positionSec)} / ${formats.duration(durationSec)}`}
+          </Text>
+        </View>
+      )}
       <Bar share={share} tone="olive" label={t('player.progress')} />
       <View className="flex-row items-center gap-2.5">
         <IconButton
           icon={RotateBack}
           mirror
+          repeats
           label={t('player.back', {seconds: JUMP_SEC})}
           onPress={() => seekBy(-JUMP_SEC)}
         />
-        <Button
-          icon={playing ? Pause : Play}
-          label={t(playing ? 'player.pause' : 'player.play')}
-          onPress={playing ? playback.pause : playback.play}
-          className="flex-1"
-        />
+        {brief ? <IconButton variant="primary" {...playButton} /> : <Button {...playButton} />}
         <IconButton
           icon={RotateForward}
           mirror
+          repeats
           label={t('player.forward', {seconds: JUMP_SEC})}
           onPress={() => seekBy(JUMP_SEC)}
         />
