@@ -4,6 +4,7 @@ import {refreshSteps} from '#/hooks/steps';
 import {syncNow} from '#/hooks/sync';
 import {useToday} from '#/hooks/today';
 import {StepsCard} from '#/screens/activity/StepsCard';
+import {FastCard} from '#/screens/fasting/FastCard';
 import {GuidanceCard} from '#/screens/routine/GuidanceCard';
 import {StreakCard} from '#/screens/routine/StreakCard';
 import {CareNote} from '#/screens/target/CareNote';
@@ -23,6 +24,7 @@ export function TodayScreen() {
     <Screen onRefresh={() => Promise.all([syncNow(), refreshSteps()])}>
       <DayHeader day={day} today={today} onOpen={openDay} />
       <RefusalNotes />
+      {isToday && <FastCard />}
       {isToday && <GuidanceCard />}
       {isToday && <CareNote />}
       <CalorieCard day={day} />

@@ -4,6 +4,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Chip, Heading, IconButton, Text, useLook} from '#/components';
+import {useRamadanDate} from '#/hooks/fasting';
 import {useFormats} from '#/hooks/language';
 import {useHour} from '#/hooks/today';
 import {CalendarSheet} from '#/components/CalendarSheet';
@@ -19,6 +20,8 @@ export function DayHeader(choice: DayChoice) {
   const formats = useFormats();
   const {textScale} = useLook();
   const greeting = t(`greeting.${partOfDay(useHour())}`);
+  const date = formats.day(day, day === today ? 'long' : 'withYear');
+  const ramadanDate = useRamadanDate(day);
   const [browsing, setBrowsing] = useState(false);
   // Weeks are counted back from today, so yesterday is always one tap away.
   const last = addDays(day, daysBetween(day, today) % 7);
@@ -29,7 +32,7 @@ export function DayHeader(choice: DayChoice) {
       <View className="flex-row flex-wrap items-center justify-end gap-1 ps-2">
         <View className="shrink grow basis-words-128">
           <Text variant="label" tone="quiet">
-            {formats.day(day, day === today ? 'long' : 'withYear')}
+            {ramadanDate ? formats.list([date, ramadanDate]) : date}
           </Text>
           <Heading variant="title">
             {day === today ? greeting : formats.day(day, 'weekday')}
