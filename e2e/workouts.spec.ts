@@ -1,32 +1,15 @@
 import {LOCALES} from '@wellness/core';
 import type {Phone} from './support/Phone';
-import {change, TODAY} from './support/records';
+import {TODAY} from './support/records';
 import {expect, test} from './support/test';
+import {jumpTo, openWorkout, playhead, progress} from './support/workouts';
 
-const progress = (workoutId: string, watchedSec: number, completed = false) =>
-  change('workoutProgress', {
-    workoutId,
-    watchedSec,
-    positionSec: watchedSec,
-    spans: [[0, watchedSec]],
-    completed,
-  });
-
-const playhead = ({page}: Phone) =>
-  page
-    .locator('video')
-    .evaluate((video: HTMLVideoElement) => video.currentTime);
 const bar = (phone: Phone) =>
   phone.role('progressbar', 'workouts:player.progress');
 const barWidth = (phone: Phone) =>
   bar(phone).evaluate(track =>
     parseFloat((track.firstChild as HTMLElement).style.width),
   );
-
-async function openWorkout(phone: Phone, id: string) {
-  await phone.openTab('Workouts');
-  await phone.id(id).click();
-}
 
 for (const locale of LOCALES) {
   test(`acceptance 8: pausing stops the bar, and 90% completes (${locale})`, async ({
@@ -111,9 +94,7 @@ test('seeking to the end earns nothing, and what was skipped waits', async ({
   await phone
     .button('workouts:player.forward', {seconds: 10})
     .click({clickCount: 3, delay: 50});
-  await phone.page
-    .locator('video')
-    .evaluate((video: HTMLVideoElement) => void (video.currentTime = 179));
+  await jumpTo(phone, 179);
   await expect(phone.text('workouts:player.partsLeft')).toBeVisible();
   expect(await barWidth(phone)).toBeLessThan(5);
   await phone.look('player-skipped');
@@ -134,6 +115,29 @@ test('offline, the list stays readable and a video can be tried again', async ({
   await expect(phone.text('workouts:player.failed')).toBeVisible();
   await phone.look('player-failed');
   await phone.setOffline(false);
+  await phone.button('retry').click();
+  await expect.poll(() => playhead(phone)).toBeGreaterThan(60.5);
+});
+
+test('pictures load on reconnecting, and a video request that hangs can be tried again', async ({
+  newMember,
+  phoneOf,
+}) => {
+  const phone = await phoneOf(await newMember([progress('s1-warmup-1', 60)]));
+  await expect.poll(async () => (await phone.stored()).queries).toContain('s1-warmup-1');
+  await phone.setOffline(true);
+  const refused = phone.page.waitForEvent('requestfailed', request => request.url().includes('s1-warmup-1-poster'));
+  await phone.openTab('Workouts');
+  await refused;
+  const loaded = phone.page.waitForResponse(/s1-warmup-1-poster/);
+  await phone.setOffline(false);
+  expect((await loaded).ok()).toBe(true);
+
+  let hangs = true;
+  await phone.page.route(/\.mp4/, route => hangs || route.continue());
+  await phone.id('s1-warmup-1').click();
+  await expect(phone.text('workouts:player.failed')).toBeVisible({timeout: 30_000});
+  hangs = false;
   await phone.button('retry').click();
   await expect.poll(() => playhead(phone)).toBeGreaterThan(60.5);
 });

@@ -2,8 +2,9 @@ import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
 import {
   beginWatching,
-  firstUnplayedSecond,
+  isUnfinished,
   LEVELS,
+  nextUnplayed,
   nextWorkout,
   playedBetween,
   programmeLevels,
@@ -13,12 +14,19 @@ import {
 
 const DURATION = 100;
 
+const reopen = (stored, minutesLater = 24 * 60) =>
+  beginWatching(
+    {id: 'w', durationSec: DURATION},
+    stored && {...stored, updatedAt: new Date(0).toISOString()},
+    new Date(minutesLater * 60_000),
+  );
+
 /** A player that reports its playhead four times a second, whatever it is doing. */
 function watch(
   actions: (readonly ['play' | 'wait' | 'seek', number])[],
   stored?,
 ) {
-  let watching = beginWatching('w', stored);
+  let watching = reopen(stored);
   let reading = {positionSec: watching.positionSec, atMs: 0};
   function report(positionSec) {
     const next = {
@@ -107,14 +115,25 @@ describe('watched time', () => {
     });
   });
 
-  test('knows where the first skipped part begins', () => {
-    expect(
-      firstUnplayedSecond([
-        [0.1, 20],
-        [20.2, 30],
-        [60, 100],
-      ]),
-    ).toBe(30);
+  test('knows where each skipped part begins', () => {
+    const spans = [[0.1, 20], [20.2, 30], [60, 70], [80, 99.8]];
+    expect([0, 45, 60, 80].map(second => nextUnplayed(spans, second, DURATION))).toEqual([30, 45, 70, undefined]);
+  });
+
+  test('left at the end with parts skipped, reopens at the first of them', () => {
+    const skipped = watch([['play', 20], ['seek', 50], ['play', 50]]);
+    expect(reopen(skipped).positionSec).toBe(20);
+  });
+
+  test('resumes a cool-down within the hour, but not one that was played out', () => {
+    expect(reopen(watch([['play', 92]]), 10)).toMatchObject({round: 1, positionSec: 92});
+    expect(reopen(watch([['play', 100]]), 10)).toMatchObject({round: 2, positionSec: 0});
+  });
+
+  test('a look at a finished workout leaves it finished', () => {
+    const finished = watch([['play', 100]]);
+    expect(isUnfinished(watch([['play', 2]], finished))).toBe(false);
+    expect(isUnfinished(watch([['play', 40]], finished))).toBe(true);
   });
 });
 

@@ -1,4 +1,5 @@
-import {readFileSync} from 'node:fs';
+import {readFileSync, writeFileSync} from 'node:fs';
+import {join} from 'node:path';
 import {EncodedPacketSink} from 'mediabunny';
 import {expect, test} from 'vitest';
 import shipped from '../../content/workouts/catalogue.json';
@@ -10,18 +11,55 @@ import {
   REST_STEP_SEC,
   WORK_STEP_SEC,
 } from '../../src/catalogue/workouts/clips';
+import {segmentsOf} from '../../src/catalogue/workouts/timeline';
+import {LEAD_IN_PACKETS, soundPath, tonesOf} from '../../src/catalogue/workouts/tones';
 import {outcome} from '../client';
 import {openVideo, secondsOf, serveWorkouts} from './support';
 
 const packetsOf = async bytes =>
   new EncodedPacketSink(await openVideo(bytes).getPrimaryVideoTrack());
 
-test('every workout has a poster, and a square H.264 video as long as it says', async () => {
+async function soundOf(bytes) {
+  const track = await openVideo(bytes).getPrimaryAudioTrack();
+  const packets = [];
+  for await (const packet of new EncodedPacketSink(track).packets()) packets.push(packet);
+  return packets;
+}
+
+/** The tones in a video, known by the first packet of their notes. */
+async function tonesIn(bytes) {
+  const text = packet => Buffer.from(packet.data).toString('latin1');
+  const sounds = new Map();
+  for (const sound of ['start', 'tick', 'side', 'rest', 'finish']) {
+    const packets = await soundOf(readFileSync(soundPath(sound)));
+    sounds.set(text(packets[LEAD_IN_PACKETS]), sound);
+  }
+  return (await soundOf(bytes))
+    .filter(packet => packet.byteLength > 20 && sounds.has(text(packet)))
+    .map(packet => ({sound: sounds.get(text(packet)), atSec: Math.round(packet.timestamp * 20) / 20}));
+}
+
+test('a move is counted in and out, and a rest and a change of side have their own tones', () => {
+  const segments = segmentsOf({
+    easeIn: [],
+    circuit: ['side-plank-right', 'side-plank-left'],
+    coolDown: [],
+    rounds: 1,
+    workSec: 20,
+    restSec: 10,
+  });
+  expect(tonesOf(segments).map(({sound, atSec}) => (sound === 'tick' ? atSec : `${sound} ${atSec}`)).join(', ')).toBe(
+    '7, 8, 9, start 10, 27, 28, 29, rest 30, side 40, 47, 48, 49, start 50, 67, 68, finish 69',
+  );
+});
+
+test('every workout has a poster, and a square H.264 video as long as it says, with its tones on time', async () => {
   const {workouts, get} = await serveWorkouts();
-  for (const {id, videoUrl, posterUrl, durationSec} of workouts) {
+  for (const {id, videoUrl, posterUrl, durationSec, segments} of workouts) {
     const reply = await get(videoUrl);
     expect(reply.headers.get('content-type')).toBe('video/mp4');
-    expect(await secondsOf(reply), id).toBeCloseTo(durationSec, 1);
+    expect(await secondsOf(reply), id).toBe(durationSec);
+    expect(await tonesIn(reply.body), id).toEqual(tonesOf(segments));
     const track = await openVideo(reply.body).getPrimaryVideoTrack();
     expect(await track.getDecoderConfig()).toMatchObject({
       codec: expect.stringMatching(/^avc1/),
@@ -66,6 +104,14 @@ test('each segment starts on the first frame of the clip that it names', async (
       0,
     );
   }
+});
+
+test('a silent video that the first release cached is not sent again', async () => {
+  const {cacheDir, workouts, getFirstVideo} = await serveWorkouts();
+  const silentVersion = 'ad99ecc86bb5dbb4';
+  writeFileSync(join(cacheDir, `${silentVersion}.mp4`), readFileSync(clipPath('work', 'march')));
+  expect(workouts[0].videoUrl).not.toContain(silentVersion);
+  expect(await tonesIn((await getFirstVideo()).body)).not.toEqual([]);
 });
 
 test('answers range requests, with the index at the front', async () => {
