@@ -22,6 +22,8 @@ export const workoutProgressSchema = z
     watchedSec: seconds,
     /** Where playback resumes. */
     positionSec: seconds.default(0),
+    /** When it last played, by the phone's own clock. */
+    playedAt: instantSchema.nullish(),
     /** Completed in any round. It never reverts. */
     completed: z.boolean(),
     completedAt: instantSchema.nullable().default(null),

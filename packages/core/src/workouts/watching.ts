@@ -39,7 +39,8 @@ export type Watching = Omit<WorkoutProgress, 'updatedAt'>;
 
 export function isUnfinished(progress: Watching | undefined): boolean {
   return (
-    progress?.roundCompleted === false &&
+    progress !== undefined &&
+    !progress.roundCompleted &&
     progress.watchedSec > (progress.completed ? REPEAT_BEGUN_SEC : 0)
   );
 }
@@ -66,14 +67,15 @@ export function withPlayed(
 ): Watching {
   const spans = joinSpans([...watching.spans, span]);
   const watchedSec = watchedSeconds(spans);
-  const played = {...watching, spans, watchedSec, positionSec: span[1]};
+  const playedAt = now.toISOString();
+  const played = {...watching, spans, watchedSec, positionSec: span[1], playedAt};
   return watchedSec * 100 < durationSec * COMPLETE_AT_PERCENT
     ? played
     : {
         ...played,
         roundCompleted: true,
         completed: true,
-        completedAt: watching.completedAt ?? now.toISOString(),
+        completedAt: watching.completedAt ?? playedAt,
       };
 }
 
@@ -106,7 +108,7 @@ export function beginWatching(
     const positionSec = ahead ?? nextUnplayed(stored.spans, 0, durationSec) ?? 0;
     return {...stored, positionSec};
   }
-  const isRecent = now.getTime() - Date.parse(stored.updatedAt) < COOL_DOWN_WAITS_MS;
+  const isRecent = stored.playedAt && now.getTime() - Date.parse(stored.playedAt) < COOL_DOWN_WAITS_MS;
   return isRecent && ahead !== undefined
     ? {...stored, positionSec: ahead}
     : nextRound(id, stored);

@@ -39,7 +39,7 @@ export function ramadanNear(
 export function comingRamadan(
   settings: readonly RamadanSetting[],
   day: Day,
-  until: 'lastDay' | 'eid' = 'eid',
+  until: 'lastDay' | 'latest' = 'latest',
 ): Ramadan {
   const near = ramadanNear(settings, day);
   return day <= near[until]

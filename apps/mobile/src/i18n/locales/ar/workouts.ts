@@ -58,7 +58,7 @@ export const workouts = {
     today: 'تمرين اليوم، {{length}}',
     unfinished: 'لنكمل، المتبقي {{length}}',
     needsConnection: 'يحتاج إلى اتصال',
-    done: 'اكتمل تمرين اليوم',
+    done: 'في رصيدك تمرين اليوم',
     rest: 'يوم راحة',
     nextOn: 'تمرينك القادم يوم {{weekday}}.',
     noHurry: 'التمرين التالي في انتظارك، بلا استعجال.',

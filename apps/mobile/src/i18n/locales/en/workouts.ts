@@ -50,7 +50,7 @@ export const workouts = {
     today: 'Today’s workout, {{length}}',
     unfinished: 'Carry on, with {{length}} left',
     needsConnection: 'needs a connection',
-    done: 'Today’s workout is done',
+    done: 'You have exercised today',
     rest: 'A rest day',
     nextOn: 'Your next workout day is {{weekday}}.',
     noHurry: 'The next one will wait for you.',

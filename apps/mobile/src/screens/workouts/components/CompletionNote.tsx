@@ -6,11 +6,13 @@ import {View} from 'react-native';
 import {Button, Icon, Text, useAnnouncement} from '#/components';
 import type {Playback} from '#/hooks/playback';
 import {useProgramme} from '#/hooks/workouts';
+import {useLargeText} from './useLargeText';
 
-/** With `brief` it is words alone, and Back leaves the player. */
-export function CompletionNote({playback, brief}: {playback: Playback; brief: boolean}) {
+/** With large text it is words alone, and Back leaves the player. */
+export function CompletionNote({playback}: {playback: Playback}) {
   const {t} = useTranslation(['workouts', 'common']);
   const navigation = useNavigation();
+  const brief = useLargeText();
   const openLevels = useProgramme().levels.filter(level => level.open);
   const [openAtStart] = useState(openLevels.length);
   const level = openLevels[openAtStart];

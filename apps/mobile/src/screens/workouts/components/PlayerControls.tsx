@@ -5,14 +5,13 @@ import RotateBack from 'lucide-react-native/icons/rotate-ccw';
 import RotateForward from 'lucide-react-native/icons/rotate-cw';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Bar, Button, IconButton, Text, useLook} from '#/components';
+import {Bar, Button, IconButton, Text} from '#/components';
 import {useFormats} from '#/hooks/language';
 import type {Playback} from '#/hooks/playback';
 import {CompletionNote} from './CompletionNote';
+import {useLargeText} from './useLargeText';
 
 const JUMP_SEC = 10;
-// With larger text the controls keep to few words, so that they leave room for the picture.
-const MOST_TEXT_SCALE_IN_FULL = 1.3;
 
 export function PlayerControls({
   playback,
@@ -26,7 +25,7 @@ export function PlayerControls({
   const {status, positionSec, watching, seekBy} = playback;
   const share = Math.min(1, watching.watchedSec / durationSec);
   const playing = status === 'playing';
-  const brief = useLook().textScale > MOST_TEXT_SCALE_IN_FULL;
+  const brief = useLargeText();
   const playButton = {
     icon: playing ? Pause : Play,
     label: t(playing ? 'player.pause' : 'player.play'),
@@ -35,7 +34,7 @@ export function PlayerControls({
   };
   return (
     <View testID="player-controls" className="gap-2 rounded-card bg-card px-4 py-3">
-      <CompletionNote playback={playback} brief={brief} />
+      <CompletionNote playback={playback} />
       {!watching.roundCompleted && (
         <View className="flex-row flex-wrap justify-between gap-x-2">
           {!brief && (
