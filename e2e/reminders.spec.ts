@@ -135,7 +135,7 @@ test('a browser edits reminders for the phone', async ({
   await time(2).blur();
   await expect(time(1)).toHaveValue('20:15');
   await phone.look('reminders-browser');
-  await phone.button('reminders:removeTime', {name, time: '9:00 pm'}).click();
+  await phone.button('reminders:removeTime', {name, time: '21:00'}).click();
   await expect
     .poll(async () =>
       (await member.sync([])).changes.filter(({kind}) => kind === 'reminder'),

@@ -37,7 +37,10 @@ for (const locale of LOCALES) {
       },
     ]);
     await expect(videoOf(phone)).toHaveJSProperty('muted', false);
-    await expect(videoOf(phone)).not.toHaveJSProperty('webkitAudioDecodedByteCount', 0);
+    await expect(videoOf(phone)).not.toHaveJSProperty(
+      'webkitAudioDecodedByteCount',
+      0,
+    );
 
     await jumpTo(phone, 60);
     await expect
@@ -65,7 +68,12 @@ for (const locale of LOCALES) {
       progress('s1-warmup-3', 250, true),
       change('workoutProgress', {
         workoutId: 's1-warmup-1',
-        spans: [[0, 60], [62, 100], [102, 150], [167, 180]],
+        spans: [
+          [0, 60],
+          [62, 100],
+          [102, 150],
+          [167, 180],
+        ],
         watchedSec: 159,
         positionSec: 180,
         completed: false,
@@ -82,7 +90,11 @@ for (const locale of LOCALES) {
       await expect(phone.id('player-controls')).toBeInViewport({ratio: 1});
       const overflowing = await phone.page
         .locator('[data-testid=move-guide] *, [data-testid=player-controls] *')
-        .evaluateAll(parts => parts.filter(part => part.scrollWidth > part.clientWidth + 1).map(part => part.textContent));
+        .evaluateAll(parts =>
+          parts
+            .filter(part => part.scrollWidth > part.clientWidth + 1)
+            .map(part => part.textContent),
+        );
       expect(overflowing).toEqual([]);
       await phone.look('player-large-text');
     });

@@ -124,9 +124,13 @@ test('pictures load on reconnecting, and a video request that hangs can be tried
   phoneOf,
 }) => {
   const phone = await phoneOf(await newMember([progress('s1-warmup-1', 60)]));
-  await expect.poll(async () => (await phone.stored()).queries).toContain('s1-warmup-1');
+  await expect
+    .poll(async () => (await phone.stored()).queries)
+    .toContain('s1-warmup-1');
   await phone.setOffline(true);
-  const refused = phone.page.waitForEvent('requestfailed', request => request.url().includes('s1-warmup-1-poster'));
+  const refused = phone.page.waitForEvent('requestfailed', request =>
+    request.url().includes('s1-warmup-1-poster'),
+  );
   await phone.openTab('Workouts');
   await refused;
   const loaded = phone.page.waitForResponse(/s1-warmup-1-poster/);
@@ -136,7 +140,9 @@ test('pictures load on reconnecting, and a video request that hangs can be tried
   let hangs = true;
   await phone.page.route(/\.mp4/, route => hangs || route.continue());
   await phone.id('s1-warmup-1').click();
-  await expect(phone.text('workouts:player.failed')).toBeVisible({timeout: 30_000});
+  await expect(phone.text('workouts:player.failed')).toBeVisible({
+    timeout: 30_000,
+  });
   hangs = false;
   await phone.button('retry').click();
   await expect.poll(() => playhead(phone)).toBeGreaterThan(60.5);

@@ -1,7 +1,11 @@
 import type {Phone} from './Phone';
 import {change} from './records';
 
-export const progress = (workoutId: string, watchedSec: number, completed = false) =>
+export const progress = (
+  workoutId: string,
+  watchedSec: number,
+  completed = false,
+) =>
   change('workoutProgress', {
     workoutId,
     watchedSec,
@@ -18,10 +22,12 @@ export const playhead = ({page}: Phone) =>
 export const jumpTo = ({page}: Phone, second: number) =>
   page
     .locator('video')
-    .evaluate((video: HTMLVideoElement, to) => void (video.currentTime = to), second);
+    .evaluate(
+      (video: HTMLVideoElement, to) => void (video.currentTime = to),
+      second,
+    );
 
 export async function openWorkout(phone: Phone, id: string) {
   await phone.openTab('Workouts');
   await phone.id(id).click();
 }
-

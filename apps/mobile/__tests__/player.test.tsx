@@ -40,7 +40,10 @@ async function playThrough() {
 
 test('a workout done twice in a row counts twice, and never takes the sound from other apps', async () => {
   chooseLocale('en');
-  queryClient.setQueryData(['catalogue', 'workouts'], {workouts: [WORKOUT], moves: []});
+  queryClient.setQueryData(['catalogue', 'workouts'], {
+    workouts: [WORKOUT],
+    moves: [],
+  });
   await openApp();
   await press('Workouts');
   await press(WORKOUT.titleEn);
@@ -56,7 +59,11 @@ test('a workout done twice in a row counts twice, and never takes the sound from
 });
 
 test('only a voice on the device speaks', async () => {
-  const voice = (identifier, quality) => ({identifier, quality, language: 'ar'});
+  const voice = (identifier, quality) => ({
+    identifier,
+    quality,
+    language: 'ar',
+  });
   const online = voice('ar-xa-x-arc-network', 'Enhanced');
   jest
     .spyOn(Speech, 'getAvailableVoices')
@@ -66,5 +73,8 @@ test('only a voice on the device speaks', async () => {
 
   expect(await findVoice('ar')).toBeUndefined();
   (await findVoice('ar')).say('راحة');
-  expect(speak).toHaveBeenCalledWith('راحة', expect.objectContaining({voice: 'ar-xa-x-arc-local'}));
+  expect(speak).toHaveBeenCalledWith(
+    'راحة',
+    expect.objectContaining({voice: 'ar-xa-x-arc-local'}),
+  );
 });

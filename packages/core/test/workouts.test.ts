@@ -116,18 +116,35 @@ describe('watched time', () => {
   });
 
   test('knows where each skipped part begins', () => {
-    const spans = [[0.1, 20], [20.2, 30], [60, 70], [80, 99.8]];
-    expect([0, 45, 60, 80].map(second => nextUnplayed(spans, second, DURATION))).toEqual([30, 45, 70, undefined]);
+    const spans = [
+      [0.1, 20],
+      [20.2, 30],
+      [60, 70],
+      [80, 99.8],
+    ];
+    expect(
+      [0, 45, 60, 80].map(second => nextUnplayed(spans, second, DURATION)),
+    ).toEqual([30, 45, 70, undefined]);
   });
 
   test('left at the end with parts skipped, reopens at the first of them', () => {
-    const skipped = watch([['play', 20], ['seek', 50], ['play', 50]]);
+    const skipped = watch([
+      ['play', 20],
+      ['seek', 50],
+      ['play', 50],
+    ]);
     expect(reopen(skipped).positionSec).toBe(20);
   });
 
   test('resumes a cool-down within the hour, but not one that was played out', () => {
-    expect(reopen(watch([['play', 92]]), 10)).toMatchObject({round: 1, positionSec: 92});
-    expect(reopen(watch([['play', 100]]), 10)).toMatchObject({round: 2, positionSec: 0});
+    expect(reopen(watch([['play', 92]]), 10)).toMatchObject({
+      round: 1,
+      positionSec: 92,
+    });
+    expect(reopen(watch([['play', 100]]), 10)).toMatchObject({
+      round: 2,
+      positionSec: 0,
+    });
   });
 
   test('a look at a finished workout leaves it finished', () => {

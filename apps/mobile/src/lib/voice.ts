@@ -19,15 +19,19 @@ const ignore = () => {};
 
 /** A voice on the device for the language, if it has one. */
 export async function findVoice(locale: Locale): Promise<Voice | undefined> {
-  const voices = (await Speech.getAvailableVoices(locale).catch(() => [])).filter(
-    ({identifier}) => !UNSUITABLE.test(identifier),
-  );
+  const voices = (
+    await Speech.getAvailableVoices(locale).catch(() => [])
+  ).filter(({identifier}) => !UNSUITABLE.test(identifier));
   const voice = voices.find(({quality}) => quality === 'Enhanced') ?? voices[0];
   // No ducking: on iOS it ends by closing the audio session that the video is using.
   return (
     voice && {
       say: words =>
-        void Speech.speak(words, {voice: voice.identifier, language: voice.language, rate: USUAL_RATE}).catch(ignore),
+        void Speech.speak(words, {
+          voice: voice.identifier,
+          language: voice.language,
+          rate: USUAL_RATE,
+        }).catch(ignore),
       stop: () => void Speech.stop().catch(ignore),
     }
   );

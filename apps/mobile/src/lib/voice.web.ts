@@ -20,7 +20,10 @@ export const findVoice: typeof Native.findVoice = async locale => {
     voice && {
       say: words =>
         speechSynthesis.speak(
-          Object.assign(new SpeechSynthesisUtterance(words), {voice, lang: voice.lang}),
+          Object.assign(new SpeechSynthesisUtterance(words), {
+            voice,
+            lang: voice.lang,
+          }),
         ),
       stop: () => speechSynthesis.cancel(),
     }

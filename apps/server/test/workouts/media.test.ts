@@ -12,7 +12,11 @@ import {
   WORK_STEP_SEC,
 } from '../../src/catalogue/workouts/clips';
 import {segmentsOf} from '../../src/catalogue/workouts/timeline';
-import {LEAD_IN_PACKETS, soundPath, tonesOf} from '../../src/catalogue/workouts/tones';
+import {
+  LEAD_IN_PACKETS,
+  soundPath,
+  tonesOf,
+} from '../../src/catalogue/workouts/tones';
 import {outcome} from '../client';
 import {openVideo, secondsOf, serveWorkouts} from './support';
 
@@ -22,7 +26,8 @@ const packetsOf = async bytes =>
 async function soundOf(bytes) {
   const track = await openVideo(bytes).getPrimaryAudioTrack();
   const packets = [];
-  for await (const packet of new EncodedPacketSink(track).packets()) packets.push(packet);
+  for await (const packet of new EncodedPacketSink(track).packets())
+    packets.push(packet);
   return packets;
 }
 
@@ -36,7 +41,10 @@ async function tonesIn(bytes) {
   }
   return (await soundOf(bytes))
     .filter(packet => packet.byteLength > 20 && sounds.has(text(packet)))
-    .map(packet => ({sound: sounds.get(text(packet)), atSec: Math.round(packet.timestamp * 20) / 20}));
+    .map(packet => ({
+      sound: sounds.get(text(packet)),
+      atSec: Math.round(packet.timestamp * 20) / 20,
+    }));
 }
 
 test('a move is counted in and out, and a rest and a change of side have their own tones', () => {
@@ -48,7 +56,11 @@ test('a move is counted in and out, and a rest and a change of side have their o
     workSec: 20,
     restSec: 10,
   });
-  expect(tonesOf(segments).map(({sound, atSec}) => (sound === 'tick' ? atSec : `${sound} ${atSec}`)).join(', ')).toBe(
+  expect(
+    tonesOf(segments)
+      .map(({sound, atSec}) => (sound === 'tick' ? atSec : `${sound} ${atSec}`))
+      .join(', '),
+  ).toBe(
     '7, 8, 9, start 10, 27, 28, 29, rest 30, side 40, 47, 48, 49, start 50, 67, 68, finish 69',
   );
 });
@@ -109,7 +121,10 @@ test('each segment starts on the first frame of the clip that it names', async (
 test('a silent video that the first release cached is not sent again', async () => {
   const {cacheDir, workouts, getFirstVideo} = await serveWorkouts();
   const silentVersion = 'ad99ecc86bb5dbb4';
-  writeFileSync(join(cacheDir, `${silentVersion}.mp4`), readFileSync(clipPath('work', 'march')));
+  writeFileSync(
+    join(cacheDir, `${silentVersion}.mp4`),
+    readFileSync(clipPath('work', 'march')),
+  );
   expect(workouts[0].videoUrl).not.toContain(silentVersion);
   expect(await tonesIn((await getFirstVideo()).body)).not.toEqual([]);
 });

@@ -68,7 +68,13 @@ export function withPlayed(
   const spans = joinSpans([...watching.spans, span]);
   const watchedSec = watchedSeconds(spans);
   const playedAt = now.toISOString();
-  const played = {...watching, spans, watchedSec, positionSec: span[1], playedAt};
+  const played = {
+    ...watching,
+    spans,
+    watchedSec,
+    positionSec: span[1],
+    playedAt,
+  };
   return watchedSec * 100 < durationSec * COMPLETE_AT_PERCENT
     ? played
     : {
@@ -105,10 +111,13 @@ export function beginWatching(
   if (!stored) return nextRound(id);
   const ahead = nextUnplayed(stored.spans, stored.positionSec, durationSec);
   if (!stored.roundCompleted) {
-    const positionSec = ahead ?? nextUnplayed(stored.spans, 0, durationSec) ?? 0;
+    const positionSec =
+      ahead ?? nextUnplayed(stored.spans, 0, durationSec) ?? 0;
     return {...stored, positionSec};
   }
-  const isRecent = stored.playedAt && now.getTime() - Date.parse(stored.playedAt) < COOL_DOWN_WAITS_MS;
+  const isRecent =
+    stored.playedAt &&
+    now.getTime() - Date.parse(stored.playedAt) < COOL_DOWN_WAITS_MS;
   return isRecent && ahead !== undefined
     ? {...stored, positionSec: ahead}
     : nextRound(id, stored);

@@ -6,7 +6,17 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import Video from 'react-native-video';
-import {Button, Card, EmptyState, IconButton, Loading, Notice, Screen, Text, useLook} from '#/components';
+import {
+  Button,
+  Card,
+  EmptyState,
+  IconButton,
+  Loading,
+  Notice,
+  Screen,
+  Text,
+  useLook,
+} from '#/components';
 import {useOnline} from '#/hooks/connection';
 import {usePlayback} from '#/hooks/playback';
 import {useWorkoutCatalogue, useWorkoutTitle} from '#/hooks/workouts';
@@ -27,7 +37,8 @@ function Player({workout, moves}: {workout: Workout; moves: Move[]}) {
   const {status, positionSec, watching} = playback;
   const source = useMemo(() => ({uri: workout.videoUrl}), [workout.videoUrl]);
   const inProgress = status === 'playing' || status === 'paused';
-  const pictureHeight = (height * PICTURE_SHARE_OF_HEIGHT) / Math.sqrt(useLook().textScale);
+  const pictureHeight =
+    (height * PICTURE_SHARE_OF_HEIGHT) / Math.sqrt(useLook().textScale);
   const coaching = useCoaching(workout.segments, moves, positionSec);
   const {muted, toggle} = useMute();
   const spoken: Partial<Record<typeof status, string>> = {
@@ -91,7 +102,11 @@ function Player({workout, moves}: {workout: Workout; moves: Move[]}) {
       )}
       {inProgress && coaching && <MoveGuide {...coaching} />}
       {inProgress && watching.roundCompleted && (
-        <Button variant="plain" label={t('player.again')} onPress={playback.startAgain} />
+        <Button
+          variant="plain"
+          label={t('player.again')}
+          onPress={playback.startAgain}
+        />
       )}
     </Screen>
   );
@@ -105,7 +120,14 @@ export function PlayerScreen({route}: ScreenProps<{workoutId: string}>) {
     <Player key={workout.id} workout={workout} moves={data.moves} />
   ) : (
     <Screen title={t('common:tabs.Workouts')}>
-      {isFetching ? <Loading /> : <EmptyState icon={VideoOff} title={t(data ? 'player.gone' : 'unavailable')} />}
+      {isFetching ? (
+        <Loading />
+      ) : (
+        <EmptyState
+          icon={VideoOff}
+          title={t(data ? 'player.gone' : 'unavailable')}
+        />
+      )}
     </Screen>
   );
 }

@@ -59,10 +59,15 @@ async function readAlike<Config>(paths: string[]) {
 }
 
 async function layPicture(cuts: Cut[]) {
-  const {packets, decoderConfig} = await readAlike<VideoDecoderConfig>(cuts.map(cut => cut.clip));
+  const {packets, decoderConfig} = await readAlike<VideoDecoderConfig>(
+    cuts.map(cut => cut.clip),
+  );
   const laid = cuts.flatMap(({clip, seconds}) => {
     const loop = packets.get(clip)!;
-    return Array.from({length: seconds * FRAME_RATE}, (_, frame) => loop[frame % loop.length]!);
+    return Array.from(
+      {length: seconds * FRAME_RATE},
+      (_, frame) => loop[frame % loop.length]!,
+    );
   });
   return {laid, decoderConfig};
 }
@@ -74,12 +79,16 @@ async function laySound(tones: Tone[], seconds: number) {
     silence,
     ...tones.map(tone => soundPath(tone.sound)),
   ]);
-  const laid = Array<EncodedPacket>(Math.floor(seconds / SOUND_PACKET_SEC)).fill(
-    packets.get(silence)!.at(-1)!,
-  );
+  const laid = Array<EncodedPacket>(
+    Math.floor(seconds / SOUND_PACKET_SEC),
+  ).fill(packets.get(silence)!.at(-1)!);
   for (const {sound, atSec} of tones) {
     const tone = packets.get(soundPath(sound))!;
-    laid.splice(Math.round(atSec / SOUND_PACKET_SEC) - LEAD_IN_PACKETS, tone.length, ...tone);
+    laid.splice(
+      Math.round(atSec / SOUND_PACKET_SEC) - LEAD_IN_PACKETS,
+      tone.length,
+      ...tone,
+    );
   }
   return {laid, decoderConfig};
 }
@@ -110,7 +119,8 @@ export async function joinClips({cuts, tones}: Script): Promise<Buffer> {
   for (let frame = 0; frame < picture.laid.length; frame++) {
     await video.add(timed(picture.laid, frame, 1 / FRAME_RATE), picture);
     const due = Math.floor((frame + 1) / FRAME_RATE / SOUND_PACKET_SEC);
-    while (heard < due) await audio.add(timed(sound.laid, heard++, SOUND_PACKET_SEC), sound);
+    while (heard < due)
+      await audio.add(timed(sound.laid, heard++, SOUND_PACKET_SEC), sound);
     // The muxer's promises are already settled, so they alone let no request in.
     if (frame % FRAMES_PER_TURN === 0) await nextTurn();
   }

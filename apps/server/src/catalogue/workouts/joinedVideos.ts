@@ -27,7 +27,9 @@ export class JoinedVideos {
     const version = digest(
       [
         ...cuts.map(cut => `${this.digestOf(cut.clip)}:${cut.seconds}`),
-        ...tones.map(tone => `${this.digestOf(soundPath(tone.sound))}@${tone.atSec}`),
+        ...tones.map(
+          tone => `${this.digestOf(soundPath(tone.sound))}@${tone.atSec}`,
+        ),
       ].join(),
     );
     this.versions.add(version);

@@ -19,7 +19,8 @@ export const soundPath = (sound: Sound) =>
 
 function openingSound(segment: Segment, before: Segment[]): Sound | undefined {
   if (segment.phase === 'work') return 'start';
-  if (segment.phase === 'preview' && isOtherSide(segment, before)) return 'side';
+  if (segment.phase === 'preview' && isOtherSide(segment, before))
+    return 'side';
   return before.at(-1)?.phase === 'work' ? 'rest' : undefined;
 }
 
@@ -30,7 +31,10 @@ export function tonesOf(segments: Segment[]): Tone[] {
     const counts = segment.phase === 'rest' ? [] : [3, 2, 1];
     return [
       ...(sound ? [{sound, atSec: segment.startSec}] : []),
-      ...counts.map((left): Tone => ({sound: 'tick', atSec: segment.endSec - left})),
+      ...counts.map((left): Tone => ({
+        sound: 'tick',
+        atSec: segment.endSec - left,
+      })),
     ];
   });
   return [...tones.slice(0, -1), {...tones.at(-1)!, sound: 'finish'}];

@@ -17,10 +17,16 @@ export function CompletionNote({playback}: {playback: Playback}) {
   const [openAtStart] = useState(openLevels.length);
   const level = openLevels[openAtStart];
   const opened =
-    level && t('player.opened', {level: t(`levels.${level.level}`), season: level.season});
+    level &&
+    t('player.opened', {
+      level: t(`levels.${level.level}`),
+      season: level.season,
+    });
   const {roundCompleted} = playback.watching;
   const ended = playback.status === 'ended';
-  useAnnouncement(roundCompleted ? [t('player.complete'), opened].join('. ') : null);
+  useAnnouncement(
+    roundCompleted ? [t('player.complete'), opened].join('. ') : null,
+  );
   if (!roundCompleted) return null;
   return (
     <View testID="workout-complete" className="flex-row items-center gap-2.5">
@@ -29,7 +35,9 @@ export function CompletionNote({playback}: {playback: Playback}) {
         <Text variant={brief ? 'label' : 'body'} weight="medium" tone="olive">
           {t('player.complete')}
         </Text>
-        {opened !== undefined && <Text variant={brief ? 'caption' : 'label'}>{opened}</Text>}
+        {opened !== undefined && (
+          <Text variant={brief ? 'caption' : 'label'}>{opened}</Text>
+        )}
         {!brief && !ended && (
           <Text variant="label" tone="quiet">
             {t('player.toTheEnd')}

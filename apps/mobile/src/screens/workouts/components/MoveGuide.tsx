@@ -6,7 +6,14 @@ import type {Coaching} from './useCoaching';
 import {useLargeText} from './useLargeText';
 
 /** The words that the picture leaves out. The countdown is large enough to read from a mat. */
-export function MoveGuide({phase, move, cue, easier, next, secondsLeft}: Coaching) {
+export function MoveGuide({
+  phase,
+  move,
+  cue,
+  easier,
+  next,
+  secondsLeft,
+}: Coaching) {
   const {t} = useTranslation('workouts');
   const formats = useFormats();
   const tone = phase === 'work' ? 'clay' : 'olive';

@@ -33,7 +33,9 @@ export function PlayerControls({
     className: 'flex-1',
   };
   return (
-    <View testID="player-controls" className="gap-2 rounded-card bg-card px-4 py-3">
+    <View
+      testID="player-controls"
+      className="gap-2 rounded-card bg-card px-4 py-3">
       <CompletionNote playback={playback} />
       {!watching.roundCompleted && (
         <View className="flex-row flex-wrap justify-between gap-x-2">
@@ -59,7 +61,11 @@ export function PlayerControls({
           label={t('player.back', {seconds: JUMP_SEC})}
           onPress={() => seekBy(-JUMP_SEC)}
         />
-        {brief ? <IconButton variant="primary" {...playButton} /> : <Button {...playButton} />}
+        {brief ? (
+          <IconButton variant="primary" {...playButton} />
+        ) : (
+          <Button {...playButton} />
+        )}
         <IconButton
           icon={RotateForward}
           mirror

@@ -7,6 +7,16 @@ import {useWorkoutCatalogue} from '#/hooks/workouts';
 export function Poster({uri}: {uri: string}) {
   const attempt = `${useOnline()}/${useWorkoutCatalogue().dataUpdatedAt}`;
   const [loadedAt, setLoadedAt] = useState<string>();
-  const keep = useCallback(() => setLoadedAt(first => first ?? attempt), [attempt]);
-  return <Image key={loadedAt ?? attempt} source={{uri}} onLoad={loadedAt ? undefined : keep} style={{flex: 1}} />;
+  const keep = useCallback(
+    () => setLoadedAt(first => first ?? attempt),
+    [attempt],
+  );
+  return (
+    <Image
+      key={loadedAt ?? attempt}
+      source={{uri}}
+      onLoad={loadedAt ? undefined : keep}
+      style={{flex: 1}}
+    />
+  );
 }
