@@ -41,14 +41,20 @@ export async function grantConsent(
   }
 }
 
-/** Revokes, unless the standing grant is surely the later decision. Returns the mark of the grant that it ended. */
+/** Revokes, unless the standing grant is surely the later decision. Returns the mark of the turn that it ended. */
 export async function revokeConsent(
   query: Query,
   userId: string,
   {decided, declined = false}: AccountPatch,
 ) {
-  const [standing] = await query<{mark: string; at: Date | null; now: Date}>(
-    `SELECT mark_of(id, ai_consent_turn) AS mark, ai_consent_at AS at, now()
+  const [standing] = await query<{
+    mark: string;
+    at: Date | null;
+    revoked: boolean;
+    now: Date;
+  }>(
+    `SELECT mark_of(id, ai_consent_turn) AS mark, ai_consent_at AS at, now(),
+       ai_consent_revoked_at IS NOT NULL AS revoked
      FROM users WHERE id = $1 FOR NO KEY UPDATE`,
     [userId],
   );
@@ -66,5 +72,6 @@ export async function revokeConsent(
      WHERE id = $1`,
     [userId, declined ? null : new Date(Math.min(decidedAt, now))],
   );
-  return standing.at ? [standing] : [];
+  // Even with no grant here, a later backup than the one restored may hold one.
+  return standing.at || !(standing.revoked || declined) ? [standing] : [];
 }

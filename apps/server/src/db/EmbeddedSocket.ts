@@ -26,16 +26,21 @@ export class EmbeddedSocket extends Duplex {
     // Lets HTTP and timers run between queries.
     setImmediate(() => {
       if (this.destroyed) return done();
-      try {
-        const reply = this.engine.execProtocolRawSync(
-          Buffer.concat(chunks.map(({chunk}) => chunk)),
-        );
-        if (reply.length > 0) this.push(Buffer.from(reply));
-        done();
-      } catch (error) {
-        done(error as Error);
-      }
+      this.exchange(Buffer.concat(chunks.map(({chunk}) => chunk))).then(
+        () => done(),
+        done,
+      );
     });
+  }
+
+  /** The streaming call, because the others keep every reply for as long as the engine lives. */
+  private async exchange(batch: Buffer): Promise<void> {
+    const reply: Buffer[] = [];
+    await this.engine.execProtocolRawStream(batch, {
+      syncToFs: false,
+      onRawData: bytes => reply.push(Buffer.from(bytes)),
+    });
+    if (reply.length > 0) this.push(Buffer.concat(reply));
   }
 
   override _final(done: Done): void {
