@@ -19,7 +19,7 @@ const logged = () => diary.view.logs['2027-02']?.[day]?.meals ?? [];
 const tapSave = () =>
   act(async () => fireEvent.press(screen.getByTestId('save-meal')));
 
-test('when the phone cannot store a meal its form comes back as it was, and Save works again', async () => {
+test('when the phone cannot store a meal the form keeps it, and Save works again', async () => {
   await diary.open([]);
   await diary.claimFor('owner');
   render(

@@ -26,7 +26,6 @@ export function EditMealScreen({
     <MealForm
       title={t('form.edit')}
       day={opened[0]!.date}
-      mealType={opened[0]!.mealType}
       opened={opened}
       start={() => ({spots: opened.map(savedSpot)})}
     />

@@ -12,17 +12,7 @@ export function NewMealScreen({
   const {day, draftId} = route.params ?? {};
   const [start] = useState(() => handedOver(draftId));
   const {t} = useTranslation('meals');
-  const {unsaved} = start;
-  return unsaved ? (
-    <MealForm
-      unsaved
-      title={t('form.check')}
-      day={unsaved.day}
-      mealType={unsaved.mealType}
-      opened={unsaved.opened}
-      start={() => unsaved}
-    />
-  ) : (
+  return (
     <MealForm
       title={t(start.foods ? 'form.check' : 'form.manual')}
       day={day}

@@ -34,7 +34,6 @@ export function PhotoMealScreen({
   if (reply) {
     return (
       <MealForm
-        unsaved
         title={t('form.check')}
         day={day}
         analysed={{photo, estimate: reply}}

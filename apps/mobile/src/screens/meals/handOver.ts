@@ -1,11 +1,5 @@
-import type {Picked, PlateSpot} from '@wellness/core';
+import type {Picked} from '@wellness/core';
 import {v4 as uuid} from 'uuid';
-import type {PlateEdit} from '#/diary/plates';
-
-/** What a form saves, with its foods just as it showed them. */
-export interface FinishedForm extends PlateEdit {
-  spots: PlateSpot[];
-}
 
 /** Without foods the form is Manual, which can start from a name. */
 export interface FormStart {
@@ -13,8 +7,6 @@ export interface FormStart {
   /** The parts of a typed meal that were not understood. */
   unknown?: string[];
   name?: string;
-  /** A form that the phone could not store. */
-  unsaved?: FinishedForm;
 }
 
 let latest: {id: string; start: FormStart} | undefined;

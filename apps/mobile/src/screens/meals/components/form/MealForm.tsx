@@ -1,14 +1,10 @@
-import {
-  totalNutrients,
-  type Day,
-  type Meal,
-  type MealType,
-} from '@wellness/core';
+import {totalNutrients, type Day, type Meal} from '@wellness/core';
 import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card, Screen, useLook} from '#/components';
+import {savePlate} from '#/hooks/meals';
 import {FavouriteButton} from '../../FavouriteButton';
 import type {FormStart} from '../../handOver';
 import {FoodFinder} from '../FoodFinder';
@@ -27,28 +23,17 @@ interface Props {
   title: string;
   /** Without one, the meal goes to whichever day is today. */
   day?: Day;
-  mealType?: MealType;
   start: PlateStart;
   analysed?: Analysed;
   /** The saved meals that are being edited. */
   opened?: readonly Meal[];
-  /** It opens with something that leaving would lose. */
-  unsaved?: boolean;
 }
 
 /** The one form that a photo, a typed meal, a search result, a manual entry and an edit all open in. */
-export function MealForm({
-  title,
-  day,
-  mealType,
-  start,
-  analysed,
-  opened = [],
-  unsaved = false,
-}: Props) {
+export function MealForm({title, day, start, analysed, opened = []}: Props) {
   const {t} = useTranslation('meals');
   const plate = usePlate(start);
-  const slot = useMealSlot(day, mealType);
+  const slot = useMealSlot(day, opened[0]?.mealType);
   const {textScale} = useLook();
   const [openPlace, setOpenPlace] = useState<number>();
   /** The place that the search will fill. One past the last adds a food. */
@@ -93,9 +78,11 @@ export function MealForm({
     );
   }
 
-  function finish() {
+  async function save() {
     const foods = plate.foodsToSave();
-    return foods && {...slot, foods, opened, spots: plate.spots};
+    if (foods) return savePlate({...slot, foods, opened});
+    setRefusals(refusals + 1);
+    return false;
   }
 
   const servings = entries.flatMap(entry => entry.serving ?? []);
@@ -125,9 +112,8 @@ export function MealForm({
           {typesInFooter && <MealTypeChips slot={slot} onPage />}
           <SaveButton
             kcal={complete ? kcal : undefined}
-            finish={finish}
-            onRefused={() => setRefusals(refusals + 1)}
-            unsaved={plate.changed || slot.changed || unsaved}
+            onSave={save}
+            unsaved={plate.changed || slot.changed || !!analysed}
           />
         </>
       }>

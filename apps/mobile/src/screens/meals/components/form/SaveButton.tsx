@@ -1,10 +1,9 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
-import {useLayoutEffect, useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, LeaveGuard} from '#/components';
-import {savePlate} from '#/hooks/meals';
+import {uncoverScreen} from '#/components/uncover';
 import type {Routes} from '#/navigation/routes';
-import {handOver, type FinishedForm} from '../../handOver';
 
 const MEAL_FLOW: string[] = [
   'PhotoMeal',
@@ -13,39 +12,38 @@ const MEAL_FLOW: string[] = [
   'EditMeal',
 ] satisfies (keyof Routes)[];
 
+const depthOfFlow = (state?: {routes: {name: string}[]}) =>
+  state!.routes.filter(({name}) => MEAL_FLOW.includes(name)).length;
+
 interface Props {
-  /** Null while the form has a mistake. */
-  finish: () => FinishedForm | null;
-  onRefused: () => void;
+  /** Resolves to whether the meal was stored. If not, the form stays as it is. */
+  onSave: () => Promise<boolean>;
   unsaved: boolean;
   /** Named on the button, once the meal is complete. */
   kcal?: number;
 }
 
-/** Returns at once to where the meal was begun. If the phone then cannot store it, the form comes back as it was. */
-export function SaveButton({finish, onRefused, unsaved, kcal}: Props) {
+/** Saves once, then returns to where the meal was begun. Its state is its own, so the form does not render again. */
+export function SaveButton({onSave, unsaved, kcal}: Props) {
   const {t} = useTranslation('meals');
   const navigation = useNavigation();
   const taken = useRef(false);
-  const [leaving, setLeaving] = useState(false);
+  const cover = useRef(() => {});
+  const [saved, setSaved] = useState(false);
 
-  useLayoutEffect(() => {
-    if (!leaving) return;
-    navigation.dispatch(({routes}) =>
-      StackActions.pop(
-        routes.length - routes.findIndex(({name}) => MEAL_FLOW.includes(name)),
-      ),
-    );
-  }, [leaving, navigation]);
+  useEffect(() => {
+    if (!saved) return;
+    navigation.dispatch(state => StackActions.pop(depthOfFlow(state)));
+    return cover.current;
+  }, [saved, navigation]);
 
   async function saveOnce() {
     if (taken.current) return;
-    const form = finish();
-    if (!form) return onRefused();
     taken.current = true;
-    setLeaving(true);
-    if (!(await savePlate(form)))
-      navigation.navigate('NewMeal', {draftId: handOver({unsaved: form})});
+    cover.current = uncoverScreen(depthOfFlow(navigation.getState()));
+    taken.current = await onSave();
+    if (!taken.current) cover.current();
+    setSaved(taken.current);
   }
 
   return (
@@ -55,7 +53,7 @@ export function SaveButton({finish, onRefused, unsaved, kcal}: Props) {
         label={kcal === undefined ? t('form.save') : t('form.saveKcal', {kcal})}
         onPress={saveOnce}
       />
-      <LeaveGuard unsaved={unsaved && !leaving} />
+      <LeaveGuard unsaved={unsaved && !saved} />
     </>
   );
 }

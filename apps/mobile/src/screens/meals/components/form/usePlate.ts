@@ -106,7 +106,6 @@ export function usePlate(start: PlateStart) {
 
   return {
     habits,
-    spots,
     /** The removed foods too. */
     rows,
     entries,

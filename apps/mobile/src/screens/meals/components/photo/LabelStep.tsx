@@ -5,7 +5,6 @@ import {
   labelItem,
   MEAL_RANGES,
   NUTRIENTS,
-  spotFor,
   type Day,
   type TypedAmount,
 } from '@wellness/core';
@@ -20,6 +19,7 @@ import {
   Text,
   useRuleMessage,
 } from '#/components';
+import {savePlate} from '#/hooks/meals';
 import type {MealPhoto} from '#/lib/photo/contract';
 import {AmountControl} from '../form/AmountControl';
 import {LabelFields} from '../form/LabelFields';
@@ -49,13 +49,11 @@ export function LabelStep({photo, day, onRetake}: Props) {
   const serving = checkLabel(typed).label && checked.serving;
   const nameError = useRuleMessage(insist ? checked.problems.name : undefined);
 
-  const finish = () =>
-    serving && {
-      ...slot,
-      foods: [{serving}],
-      opened: [],
-      spots: [spotFor(item)],
-    };
+  async function save() {
+    if (serving) return savePlate({...slot, foods: [{serving}], opened: []});
+    setRefusals(refusals + 1);
+    return false;
+  }
 
   return (
     <Screen
@@ -66,8 +64,7 @@ export function LabelStep({photo, day, onRetake}: Props) {
       footer={
         <SaveButton
           kcal={serving?.kcal}
-          finish={finish}
-          onRefused={() => setRefusals(refusals + 1)}
+          onSave={save}
           unsaved={typed !== EMPTY_LABEL || name !== ''}
         />
       }>
