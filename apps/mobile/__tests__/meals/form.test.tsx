@@ -17,7 +17,11 @@ const routes = [{name: 'Tabs'}, {name: 'NewMeal', params: {day}}];
 const Home = () => null;
 const logged = () => diary.view.logs['2027-02']?.[day]?.meals ?? [];
 const tapSave = () =>
-  act(async () => fireEvent.press(screen.getByTestId('save-meal')));
+  act(async () => {
+    await fireEvent.press(screen.getByTestId('save-meal'));
+    // Reads take their turn after the write.
+    await diary.read(['2027-01']);
+  });
 
 test('when the phone cannot store a meal the form keeps it, and Save works again', async () => {
   await diary.open([]);
