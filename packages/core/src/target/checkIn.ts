@@ -15,6 +15,7 @@ import {
 import {profileOn, weightHistory} from './profileHistory';
 import {checkInKcalOn, targetOn} from './targetOn';
 import {mayOfferLess} from './weightStory';
+import {weightTrend} from './weightTrend';
 
 const EVERY_DAYS = 14;
 const STEP_KCAL = 100;
@@ -88,7 +89,20 @@ function isLoggedInFull(days: EnergyDay[], versions: readonly Profile[]) {
 }
 
 /** Someone who logs half of twice the target has an estimate that only now and then creeps into belief. */
-function isWellBelieved(kcal: number, days: EnergyDay[], formulaKcal: number) {
+function isWellBelieved(
+  kcal: number,
+  days: EnergyDay[],
+  {today, versions}: CheckInFacts,
+) {
+  const profile = profileOn(versions, today)!;
+  // A last weigh-in that was typed too low must not lower the bar.
+  const {trendKg} = weightTrend(
+    versions,
+    addDays(today, -CUT_NEEDS.ofLastDays),
+    today,
+  ).at(-1)!;
+  const weightKg = Math.max(trendKg, profile.weightKg);
+  const formulaKcal = formulaParts({...profile, weightKg}, today).maintenance;
   return (
     kcal >= CUT_NEEDS.formulaShare * formulaKcal &&
     CUT_NEEDS.believedDaysAgo.every(ago =>
@@ -100,8 +114,9 @@ function isWellBelieved(kcal: number, days: EnergyDay[], formulaKcal: number) {
 function verdictOn(
   {use}: EnergyEvidence,
   days: EnergyDay[],
-  {today, versions}: CheckInFacts,
+  facts: CheckInFacts,
 ): Verdict {
+  const {today, versions} = facts;
   const profile = profileOn(versions, today)!;
   const nextOn =
     profile.checkedInOn && addDays(profile.checkedInOn, EVERY_DAYS);
@@ -137,7 +152,7 @@ function verdictOn(
     inUse > use.high &&
     mayCut() &&
     isLoggedInFull(days, versions) &&
-    isWellBelieved(use.kcal, days, maintenance);
+    isWellBelieved(use.kcal, days, facts);
   return (needsLess && offer('cut', -STEP_KCAL)) || {kind: 'stays'};
 }
 

@@ -52,7 +52,7 @@ export interface EnergyEvidence extends Record<
 }
 
 function quantile(values: readonly number[], share: number): number {
-  const sorted = Float64Array.from(values).sort();
+  const sorted = new Float64Array(values).sort();
   const at = (sorted.length - 1) * share;
   return (sorted[Math.floor(at)]! + sorted[Math.ceil(at)]!) / 2;
 }
@@ -62,9 +62,11 @@ function believableWeights(days: readonly EnergyDay[]) {
   const all = days.flatMap(({weightKg}, at) =>
     weightKg ? {at, kg: weightKg} : [],
   );
-  const slopes = all.flatMap((a, index) =>
-    all.slice(index + 1).map(b => (b.kg - a.kg) / (b.at - a.at)),
-  );
+  const slopes: number[] = [];
+  all.forEach((a, index) => {
+    for (let later = index + 1; later < all.length; later++)
+      slopes.push((all[later]!.kg - a.kg) / (all[later]!.at - a.at));
+  });
   const slope = slopes.length > 0 ? quantile(slopes, 0.5) : 0;
   const levels = all.map(({at, kg}) => kg - slope * at);
   const level = quantile(levels, 0.5);

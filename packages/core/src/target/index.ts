@@ -1,5 +1,4 @@
 export * from './age';
-export * from './calorieAverage';
 export * from './calorieTarget';
 export * from './checkIn';
 export * from './energyUse';

@@ -10,10 +10,6 @@ const ENERGY_SHARE = {proteinG: 0.2, carbsG: 0.5, fatG: 0.3};
 const PROTEIN_PERCENT = {min: 10, max: 35};
 const KCAL_PER_GRAM = {proteinG: 4, carbsG: 4, fatG: 9};
 
-export function macroTarget(macro: Macro, targetKcal: number): number {
-  return roundTo((targetKcal * ENERGY_SHARE[macro]) / KCAL_PER_GRAM[macro]);
-}
-
 /** The grams that an own protein goal may be, beside this calorie target. */
 export function proteinRange(targetKcal: number): Range {
   const grams = (percent: number) =>

@@ -11,6 +11,10 @@ export interface TrendPoint extends WeighIn {
 export const TREND_REACH_DAYS = 28;
 // Holds the slope back where all the weigh-ins lie within a few days, so that water is not read as a trend.
 const SLOPE_DAMPING = 12;
+const TRICUBE = Array.from(
+  {length: TREND_REACH_DAYS},
+  (_, days) => (1 - (days / TREND_REACH_DAYS) ** 3) ** 3,
+);
 
 interface Reading {
   at: number;
@@ -41,7 +45,7 @@ function smoothed(readings: Reading[], index: number): number {
   for (let near = Math.max(0, index - TREND_REACH_DAYS); near < last; near++) {
     const {at: then, kg} = readings[near]!;
     const days = then - at;
-    const weight = Math.max(0, 1 - Math.abs(days / TREND_REACH_DAYS) ** 3) ** 3;
+    const weight = TRICUBE[Math.abs(days)] ?? 0;
     total += weight;
     x += weight * days;
     y += weight * kg;

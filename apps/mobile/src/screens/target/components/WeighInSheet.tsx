@@ -4,13 +4,15 @@ import {
   PROFILE_RANGES,
   weighInOn,
   weightHistory,
+  type Day,
   type WeighIn,
 } from '@wellness/core';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, ErrorText, Row} from '#/components';
-import {CalendarSheet} from '#/components/CalendarSheet';
+import {DayRow} from '#/components/DayRow';
+import {MonthGrid} from '#/components/MonthGrid';
 import {removeWithUndo} from '#/hooks/diary';
 import {showToast} from '#/hooks/feedback';
 import {useFormats} from '#/hooks/language';
@@ -83,6 +85,24 @@ export function WeighInSheet({saved, deletable, onClose}: Props) {
     });
   }
 
+  function choose(day: Day) {
+    setDate(day);
+    setChoosingDay(false);
+  }
+
+  if (choosingDay)
+    return (
+      <FormSheet
+        question={null}
+        title={t('weight.whichDay')}
+        onClose={() => choose(date)}>
+        <MonthGrid opensOn={date} latest={today}>
+          {days => (
+            <DayRow days={days} day={date} today={today} onOpen={choose} />
+          )}
+        </MonthGrid>
+      </FormSheet>
+    );
   return (
     <FormSheet
       question={question}
@@ -112,15 +132,6 @@ export function WeighInSheet({saved, deletable, onClose}: Props) {
           variant="plain"
           label={t('weight.delete')}
           onPress={() => remove(saved)}
-        />
-      )}
-      {choosingDay && (
-        <CalendarSheet
-          title={t('weight.whichDay')}
-          day={date}
-          today={today}
-          onOpen={setDate}
-          onClose={() => setChoosingDay(false)}
         />
       )}
     </FormSheet>
