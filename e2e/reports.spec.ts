@@ -58,8 +58,8 @@ for (const {os, locale} of DEVICES) {
 
       const {t} = phone;
       const days = (count: number) => t('reports:counts.days', {count});
-      const reached = (count: number) =>
-        t('reports:goalReached', {days: days(count)});
+      const reached = (count: number, of: number) =>
+        t('reports:notes.reached', {days: days(of), reached: days(count)});
       async function expectFigures(card: string, figures: object) {
         for (const [measure, parts] of Object.entries(figures))
           for (const part of parts)
@@ -78,8 +78,8 @@ for (const {os, locale} of DEVICES) {
       await expectFigures('weekly-report', {
         calories: [2200, days(2), 2259],
         protein: [100, days(2), 113],
-        water: [1750, days(2), reached(1)],
-        steps: [11_250, days(2), reached(2)],
+        water: [1750, reached(1, 2)],
+        steps: [11_250, reached(2, 2)],
         mood: [t('moods.4')],
         activeMinutes: [t('reports:counts.minutes', {count: 8})],
       });
@@ -98,8 +98,8 @@ for (const {os, locale} of DEVICES) {
       await phone.button('earlierMonth').click();
       await expectFigures('monthly-summary', {
         calories: [2200, days(4), 2509],
-        water: [1500, days(3), reached(1)],
-        steps: [8600, days(2), reached(1)],
+        water: [1500, reached(1, 3)],
+        steps: [8600, reached(1, 2)],
         mood: [t('moods.3')],
         activeMinutes: [t('reports:counts.workouts', {count: 3}), 22, days(2)],
       });

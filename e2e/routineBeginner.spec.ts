@@ -24,6 +24,7 @@ test('routine: an Arabic-speaking beginner over four weeks, with five days away'
 }) => {
   test.slow();
   const member = await server.signIn(newEmail());
+  await member.call('PATCH', '/account', {locale: 'ar'});
   const phone = await newPhone({locale: 'ar', now: clockAt(day(1))});
   const {t} = phone;
   const take = () => phone.id('take-suggestion').click();
@@ -164,7 +165,7 @@ test('routine: an Arabic-speaking beginner over four weeks, with five days away'
         when: t('progress:lookBack.everyDay'),
       }),
     );
-    await expect(phone.id('idea')).toContainText(t('units.ml', {value: 1250}));
+    await expect(phone.id('idea')).toContainText(t('units.ml', {value: 950}));
     await phone.look('first-look-back');
     await phone.back();
     await expectSuggestion(phone, 'dailyCup');

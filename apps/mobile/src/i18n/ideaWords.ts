@@ -49,7 +49,7 @@ export function createIdeaWords(
       ...figures,
       top: MOODS.length,
       days: days && inDays(days),
-      times: times && t('times', {count: times}),
+      times: times === 2 ? t('twice') : times && t('times', {count: times}),
       usual: about(usual),
       others: about(others),
       aim: unit && aim && amount(unit, Math.round(aim)),

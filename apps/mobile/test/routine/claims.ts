@@ -128,6 +128,7 @@ export const CLAIMS = {
     usual: usual(week, ml),
     replaces: profile.waterGoalMl,
   }),
+  bestWaterDay: ({week}, figures) => split(week, on(figures), ml),
   noteWater: daysLogged,
   moodAndWater: ({month, profiles}) =>
     split(
@@ -158,6 +159,10 @@ export const CLAIMS = {
     };
   },
   bestDay: ({week}, figures) => split(week, on(figures), steps),
+  moreSteps: ({week}) => ({usual: usual(week, steps)}),
+  dinnerWalk: ({week}) => ({
+    days: count(week, log => of(log, 'dinner').length),
+  }),
   newSport: ({month}, {sport}) => ({
     times: count(sessions(month), done => done.sport !== sport),
   }),
@@ -189,5 +194,10 @@ export const CLAIMS = {
     days: count(week, log => log.water.some(cup => hour(cup) < 4)),
   }),
   easyDay: ({week}) => ({days: count(week, trained)}),
+  goodDay: ({week}) => ({
+    weekday: weekday(
+      week.find(log => log.mood === Math.max(...week.map(mood))),
+    ),
+  }),
   noteMood: daysLogged,
 };

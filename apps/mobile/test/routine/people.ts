@@ -25,6 +25,8 @@ interface Person {
   body: object;
   mayEatLess: boolean;
   fasts?: true;
+  /** How many logged weeks may pass with no idea, when a diary says little. */
+  quietWeeks?: number;
   /** Null for a day away from the app. */
   day: (moment: Moment) => Plan | null;
   /** Given in turn. */
@@ -160,6 +162,21 @@ export const PEOPLE: Record<string, Person> = {
       };
     },
     answers: ['ignore', 'accept', 'decline', 'accept', 'ignore'],
+  },
+  'someone who enters only calories': {
+    body: {goal: 'maintain'},
+    quietWeeks: 3,
+    mayEatLess: false,
+    day: ({weekday, pick}) => ({
+      breakfast: ['Breakfast'],
+      lunch: ['Lunch'],
+      dinner: ['Dinner'],
+      cups: [8, 10, 12, 14, 16, 18, 20, 22].slice(0, pick(6, 7, 8)),
+      mood: pick(3, 4),
+      steps: pick(5000, 6500, 8000),
+      workout: weekday % 3 ? undefined : 'warmup',
+    }),
+    answers: ['accept', 'ignore'],
   },
   'someone fasting': {
     body: {

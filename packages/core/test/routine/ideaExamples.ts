@@ -136,6 +136,11 @@ export const EXAMPLES = {
     {usual: 1250, replaces: 2000, aim: 1500},
     ml(1500),
   ),
+  bestWaterDay: example(
+    day => ml(day === 7 ? 2500 : 1500),
+    {weekday: THURSDAY, usual: 2500, others: 1500, aim: 2000},
+    ml(2000),
+  ),
   noteWater: example(() => ({mood: 3}), {days: 7}, ml(250)),
   moodAndWater: example(
     day => (day % 2 ? {...ml(2000), mood: 4} : {...ml(500), mood: 3}),
@@ -185,6 +190,16 @@ export const EXAMPLES = {
     {weekday: THURSDAY, usual: 7400, others: 4000, aim: 7000},
     {steps: 7000},
   ),
+  moreSteps: example(
+    () => ({steps: 4230}),
+    {usual: 4230, aim: 5200},
+    {steps: 5200},
+  ),
+  dinnerWalk: example(
+    () => ({...plainDay(), ...did('warmup')}),
+    {days: 7},
+    played('walk', 10),
+  ),
   newSport: example(
     () => played('walk'),
     {sport: 'cycle', times: 28},
@@ -222,6 +237,11 @@ export const EXAMPLES = {
     day => (day > 3 ? {} : played('run')),
     {days: 3},
     did('warmup'),
+  ),
+  goodDay: example(
+    day => ({mood: day === 7 ? 5 : 3}),
+    {weekday: THURSDAY},
+    {mood: 4},
   ),
   noteMood: example(() => ml(2000), {days: 7}, {mood: 3}),
 };

@@ -5,7 +5,7 @@ import {ago, answer, span, TODAY} from './diaries';
 import {evidenceOf} from './evidence';
 import {ate, EXAMPLES} from './ideaExamples';
 
-const shown = (id: string, daysAgo: number, figures?: object): any => ({
+const shown = (id: string, daysAgo: number, figures: object = {}): any => ({
   id,
   week: ago(daysAgo),
   figures,

@@ -1,9 +1,9 @@
 import {describe, expect, test} from 'vitest';
-import {IDEA_KINDS, IDEAS, weekdayOf} from '../../src';
+import {checkChange, IDEA_KINDS, IDEAS, weekdayOf} from '../../src';
 import {SOFT_DRINKS} from '../../src/routine/ideas/lighterFood';
 import {CAFFEINATED} from '../../src/routine/ideas/rest';
 import {WHOLEGRAIN_FOR} from '../../src/routine/ideas/variety';
-import {ago, logOf} from './diaries';
+import {ago, logOf, TODAY} from './diaries';
 import {evidenceOf, FOODS, PROFILE, serving} from './evidence';
 import {ate, drank, EXAMPLES, played} from './ideaExamples';
 
@@ -11,9 +11,13 @@ describe.each(IDEA_KINDS)('%s', kind => {
   const {diary, figures, keptBy, facts} = EXAMPLES[kind];
   const evidence = evidenceOf(diary, facts);
 
-  test('has the figures of its diary, and knows a day on which it was done', () => {
+  test('has the figures of its diary, can be stored, and knows a day on which it was done', () => {
     const found = IDEAS[kind].find(evidence)!;
     expect(found).toMatchObject(figures);
+    const record = {id: kind, week: TODAY, figures: found};
+    expect(checkChange({kind: 'idea', record}, new Date(TODAY))).toMatchObject({
+      change: {record},
+    });
     const kept = log => IDEAS[kind].kept(log, found, evidence);
     expect(kept(logOf(0, keptBy))).toBe(true);
     expect(kept(logOf(0))).toBe(false);

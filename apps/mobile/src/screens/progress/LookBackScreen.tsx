@@ -1,6 +1,6 @@
 import type {PastWeek} from '@wellness/core';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import {useEffect} from 'react';
+import {useDeferredValue, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, EmptyState, Loading, Screen} from '#/components';
 import {useEvidence, usePastWeek} from '#/hooks/lookBack';
@@ -13,6 +13,8 @@ import {WhatChanged} from './components/WhatChanged';
 function LookBack({week}: {week: PastWeek}) {
   const {t} = useTranslation('progress');
   const evidence = useEvidence(week);
+  // The tap shows the screen at once, and the reading of four weeks follows.
+  const opened = useDeferredValue(true, false);
   // However it was reached, Today need not invite to it again.
   useEffect(() => void markTakenUp('lookBack'), [week.to]);
   return (
@@ -20,7 +22,7 @@ function LookBack({week}: {week: PastWeek}) {
       title={t(week.number === 1 ? 'lookBack.first' : 'lookBack.title')}
       headerEnd={<DateRange from={week.from} to={week.to} />}>
       <WeightCard onlyWithTrend />
-      {evidence ? (
+      {opened && evidence ? (
         <>
           <WhatChanged week={week} evidence={evidence} />
           {week.steadiest && <IdeaCard evidence={evidence} />}

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {Row, RowGroup, Screen, Text} from '#/components';
+import {View} from 'react-native';
+import {Card, Icon, Screen, Text} from '#/components';
 import {useStreakNote, useStreaks} from '#/hooks/streaks';
 import {HABIT_MARKS} from '#/screens/routine/habitMarks';
 
@@ -9,20 +10,25 @@ export function StreaksScreen() {
   return (
     <Screen title={t('streaks.title')}>
       {useStreaks().map(streak => (
-        <RowGroup key={streak.habit}>
-          <Row
-            testID={`streak-${streak.habit}`}
-            icon={HABIT_MARKS[streak.habit].of}
-            tone={HABIT_MARKS[streak.habit].tone}
-            label={t(`habits.${streak.habit}`)}
-            detail={noteOn(streak)}>
-            {streak.current > 0 && (
-              <Text testID="current-streak" variant="subheading" tone="olive">
-                {t('days', {count: streak.current})}
-              </Text>
-            )}
-          </Row>
-        </RowGroup>
+        <Card
+          key={streak.habit}
+          testID={`streak-${streak.habit}`}
+          className="flex-row items-center">
+          <Icon {...HABIT_MARKS[streak.habit]} />
+          <View className="flex-1">
+            <View className="flex-row flex-wrap justify-between gap-x-2">
+              <Text>{t(`habits.${streak.habit}`)}</Text>
+              {streak.current > 0 && (
+                <Text testID="current-streak" weight="medium" tone="olive">
+                  {t('days', {count: streak.current})}
+                </Text>
+              )}
+            </View>
+            <Text variant="label" tone="quiet">
+              {noteOn(streak)}
+            </Text>
+          </View>
+        </Card>
       ))}
       <Text variant="caption" tone="quiet" center className="px-4">
         {t('streaks.rule')}

@@ -3,6 +3,7 @@ import {activeMinutes, hasEntries, type DayLog} from '../../diary';
 import {activeWeek, isStrengthDay, WHO_GUIDANCE} from '../../reports';
 import {ageOn} from '../../target';
 import {
+  bestDayOf,
   betterMood,
   fittedGoal,
   lowWeekday,
@@ -13,8 +14,10 @@ import {
   ENOUGH_DAYS,
   fastedDays,
   groupsOf,
+  hasMeal,
   isOrdinaryWeek,
   roundedTo,
+  unfasted,
   usualOf,
 } from './reading';
 import type {Evidence, IdeaRule, IdeaRules} from './rule';
@@ -25,7 +28,7 @@ const MINUTES_BEFORE_STRENGTH = 45;
 const LONG_WALK_MINUTES = 45;
 const MOST_STEPS = 12_000;
 const SESSIONS_OF_A_HABIT = 8;
-const GENTLE_SPORTS = ['walk', 'cycle', 'swim'] as const;
+const GENTLE_SPORTS = ['cycle', 'swim'] as const;
 
 const reached = reachesAim('steps');
 const wasActive = (log: DayLog) => activeMinutes(log) > 0;
@@ -35,6 +38,8 @@ const walksIn = (logs: readonly DayLog[]) =>
   sessionsIn(logs).filter(({sport}) => sport === 'walk');
 const didSport: IdeaRule['kept'] = ({exercise}, {sport}) =>
   exercise.some(done => done.sport === sport);
+const walkedThatLong: IdeaRule['kept'] = (log, {aim = 0}) =>
+  walksIn([log]).some(walk => walk.minutes >= aim);
 const movementIn = ({week, profile, today, workouts}: Evidence) =>
   activeWeek(week, ageOn(profile.birthDate, today), workouts);
 
@@ -125,23 +130,37 @@ export const MOVEMENT_IDEAS = {
       if (walks.length >= 2 && usual < LONG_WALK_MINUTES)
         return {times: walks.length, usual, aim: usual + SHORT_WALK.minutes};
     },
-    kept: (log, {aim = 0}) => walksIn([log]).some(walk => walk.minutes >= aim),
+    kept: walkedThatLong,
   },
   bestDay: {
     unit: 'steps',
     find(evidence) {
-      const [best, ...rest] = [...evidence.week].sort(
-        (a, b) => (b.steps ?? 0) - (a.steps ?? 0),
-      );
-      const {day, steps} = best!;
-      const others = usualOf('steps', rest, evidence);
-      if (!steps || !others || steps > MOST_STEPS || !isOrdinaryWeek(evidence))
-        return;
-      const aim = Math.floor(steps / 500) * 500;
-      if (aim >= others + SHORT_WALK.steps)
-        return {weekday: weekdayOf(day), usual: steps, others, aim};
+      const best = bestDayOf('steps', SHORT_WALK.steps, evidence);
+      if (best && best.usual <= MOST_STEPS)
+        return {...best, aim: Math.floor(best.usual / 500) * 500};
     },
     kept: reached,
+  },
+  moreSteps: {
+    unit: 'steps',
+    find(evidence) {
+      const usual = usualOf('steps', evidence.week, evidence);
+      if (!usual || !isOrdinaryWeek(evidence)) return;
+      const aim = roundedTo(100, usual) + SHORT_WALK.steps;
+      if (aim <= evidence.profile.stepGoal) return {usual, aim};
+    },
+    kept: reached,
+  },
+  dinnerWalk: {
+    unit: 'minutes',
+    find(evidence) {
+      const {week} = evidence;
+      const days = unfasted(week, evidence).filter(hasMeal('dinner')).length;
+      // With no exercise at all, the short walk is the same idea.
+      if (days >= ENOUGH_DAYS && week.some(wasActive) && !walksIn(week).length)
+        return {days, aim: SHORT_WALK.minutes};
+    },
+    kept: walkedThatLong,
   },
   newSport: {
     find({month}) {

@@ -1,12 +1,12 @@
 import type {DayLog} from '../../diary';
 import {nutrientsFor} from '../../foods';
 import {roundTo} from '../../numbers';
-import type {MealType} from '../../records';
 import {buildReport, dailyAverage} from '../../reports';
 import {
   ENOUGH_DAYS,
   ENOUGH_FASTED_DAYS,
   fastedDays,
+  hasMeal,
   knownProtein,
   mainMealsIn,
   unfasted,
@@ -15,11 +15,6 @@ import type {Evidence, IdeaRule, IdeaRules} from './rule';
 
 const LITTLE_PROTEIN_G = 15;
 const FAR_UNDER_TARGET = 0.7;
-
-const includes =
-  (type: MealType) =>
-  ({meals}: DayLog) =>
-    meals.some(({mealType}) => mealType === type);
 
 /** Suhoor is stored as breakfast. */
 const breakfastProtein = ({meals}: DayLog) =>
@@ -68,7 +63,7 @@ export const NOURISHING_IDEAS = {
     unit: 'kcal',
     pressing: true,
     find: evidence => farUnder('calories', evidence.week, evidence),
-    kept: includes('snack'),
+    kept: hasMeal('snack'),
   },
   breakfastProtein: {
     unit: 'g',
@@ -96,10 +91,10 @@ export const NOURISHING_IDEAS = {
   breakfast: {
     find(evidence) {
       const days = unfasted(evidence.week, evidence).filter(
-        log => mainMealsIn(log) === 2 && !includes('breakfast')(log),
+        log => mainMealsIn(log) === 2 && !hasMeal('breakfast')(log),
       ).length;
       if (days >= ENOUGH_DAYS) return {days};
     },
-    kept: includes('breakfast'),
+    kept: hasMeal('breakfast'),
   },
 } satisfies IdeaRules;

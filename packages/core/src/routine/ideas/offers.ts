@@ -62,7 +62,11 @@ function offeredFor(week: Day, history: IdeaHistory): WeekIdea[] {
     const given = history.dismissals.find(
       ({id, date}) => id === kind && date >= week,
     );
-    const answer = given?.times ? 'declined' : given ? 'accepted' : 'open';
+    const answer = given?.times
+      ? 'declined'
+      : given && figures
+        ? 'accepted'
+        : 'open';
     return {kind, week, figures: figures ?? {}, answer};
   });
 }

@@ -29,9 +29,25 @@ export function lowWeekday(measure: Measure, evidence: Evidence) {
   }
 }
 
+/** The week's highest day, if it stands at least `gap` above the average of the others. */
+export function bestDayOf(measure: Measure, gap: number, evidence: Evidence) {
+  const valueOf = (log: DayLog) => DAILY_VALUES[measure](log) ?? 0;
+  const [best, ...rest] = [...evidence.week].sort(
+    (a, b) => valueOf(b) - valueOf(a),
+  );
+  const others = usualOf(measure, rest, evidence);
+  if (
+    best &&
+    others &&
+    isOrdinaryWeek(evidence) &&
+    valueOf(best) >= others + gap
+  )
+    return {weekday: weekdayOf(best.day), usual: valueOf(best), others};
+}
+
 const MOOD_DAYS = 14;
 const DAYS_ON_EACH_SIDE = 5;
-const LEAST_MOOD_GAP = 0.5;
+export const LEAST_MOOD_GAP = 0.5;
 const STANDARD_ERRORS = 2;
 
 function squaredError(moods: readonly number[]): number {

@@ -2,7 +2,7 @@ import {localDay} from '../../days';
 import type {DayLog} from '../../diary';
 import {totalNutrients} from '../../foods';
 import {roundTo} from '../../numbers';
-import type {Meal} from '../../records';
+import type {Meal, MealType} from '../../records';
 import {DAILY_VALUES, dailyAverage, type Measure} from '../../reports';
 import type {Evidence} from './rule';
 
@@ -48,6 +48,11 @@ export function knownProtein(meals: readonly Meal[]): number | null {
 
 export const mealsIn = (logs: readonly DayLog[]) =>
   logs.flatMap(log => log.meals);
+
+export const hasMeal =
+  (type: MealType) =>
+  ({meals}: DayLog) =>
+    meals.some(({mealType}) => mealType === type);
 
 export const mainMealsIn = ({meals}: DayLog) =>
   new Set(meals.map(meal => meal.mealType).filter(type => type !== 'snack'))

@@ -2,11 +2,12 @@ import {weekdayOf} from '../../days';
 import {hasEntries, type DayLog} from '../../diary';
 import type {Meal} from '../../records';
 import {isStrengthDay, type WorkoutLevels} from '../../reports';
-import {lowWeekday, unkeptHabit} from './patterns';
-import {ENOUGH_DAYS, hoursOf, unfasted} from './reading';
+import {bestDayOf, LEAST_MOOD_GAP, lowWeekday, unkeptHabit} from './patterns';
+import {ENOUGH_DAYS, hasMeal, hoursOf, unfasted} from './reading';
 import type {IdeaRules} from './rule';
 
 const LOW_MOOD = 2;
+const GOOD_MOOD = 4;
 const HARD_DAYS = {many: 3, tooMany: 6};
 const EVENING_HOUR = 19;
 const DAWN_HOUR = 4;
@@ -87,9 +88,7 @@ export const REST_IDEAS = {
       ).length;
       if (days >= ENOUGH_DAYS) return {days};
     },
-    kept: ({meals}) =>
-      meals.some(({mealType}) => mealType === 'dinner') &&
-      !meals.some(isLateCaffeine),
+    kept: log => hasMeal('dinner')(log) && !log.meals.some(isLateCaffeine),
   },
   earlyNight: {
     needsWholeDay: true,
@@ -107,6 +106,13 @@ export const REST_IDEAS = {
     },
     kept: (log, _, {workouts}) =>
       log.workouts.length > 0 && !wasHard(log, workouts),
+  },
+  goodDay: {
+    find(evidence) {
+      const best = bestDayOf('mood', LEAST_MOOD_GAP, evidence);
+      if (best && best.usual >= GOOD_MOOD) return {weekday: best.weekday};
+    },
+    kept: ({mood}) => (mood ?? 0) >= GOOD_MOOD,
   },
   noteMood: unkeptHabit('mood'),
 } satisfies IdeaRules;

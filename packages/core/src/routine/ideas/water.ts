@@ -1,6 +1,7 @@
 import {weekdayOf} from '../../days';
 import {activeMinutes, waterMl, type DayLog} from '../../diary';
 import {
+  bestDayOf,
   fittedGoal,
   lowWeekday,
   moodAtGoal,
@@ -101,6 +102,16 @@ export const WATER_IDEAS = {
       least: 1500,
       most: 3000,
     }),
+    kept: reached,
+  },
+  bestWaterDay: {
+    unit: 'ml',
+    find(evidence) {
+      const {cupMl, waterGoalMl} = evidence.profile;
+      const best = bestDayOf('water', cupMl, evidence);
+      if (best && best.others < waterGoalMl)
+        return {...best, aim: Math.min(best.usual, waterGoalMl)};
+    },
     kept: reached,
   },
   noteWater: unkeptHabit('water'),

@@ -9,13 +9,14 @@ export const ideas = {
   reconsider: 'Change my answer',
   none: 'Nothing to suggest this week. Ideas come only when your diary clearly shows something.',
   outcome: {
-    title: 'Last week: {{step}}',
+    title: 'Your small step: {{step}}',
     notSeen: 'It didn’t show in your diary, and that’s fine.',
     once: '{{seen}}.',
     plain: '{{seen}} on {{days}}.',
     more: '{{seen}} on {{days}}, up from {{before}}.',
     same: '{{seen}} on {{days}}, as in the week before.',
   },
+  twice: 'twice',
   times_one: 'once',
   times_other: '{{count}} times',
   minutes_one: '{{count}} minute',
@@ -256,6 +257,12 @@ export const ideas = {
       step: 'One meal with lentils, chickpeas or beans',
       seen: 'You had some',
     },
+    bestWaterDay: {
+      evidence:
+        'On {{weekday}} you logged about {{usual}} of water, and on other days {{others}} on average. Whatever helped that day might help again.',
+      step: 'Another day with {{aim}} of water',
+      seen: 'You reached it',
+    },
     noteWater: {
       evidence:
         'You kept your diary on {{days}}. Water can go in it too, at one tap a cup, and a few days are enough to see how much you drink.',
@@ -264,15 +271,33 @@ export const ideas = {
     },
     bestDay: {
       evidence:
-        'On {{weekday}} you walked about {{usual}}, and on other days {{others}}. Whatever that day held, could it happen once more?',
+        'On {{weekday}} you walked about {{usual}}, and on other days {{others}} on average. Whatever that day held, could it happen once more?',
       step: 'One day with {{aim}}',
       seen: 'You reached it',
+    },
+    moreSteps: {
+      evidence:
+        'You walked about {{usual}} a day. Ten more minutes on foot, on an errand or a call, would bring it to about {{aim}}.',
+      step: 'Ten more minutes on foot',
+      seen: 'You reached {{aim}}',
+    },
+    dinnerWalk: {
+      evidence:
+        'You logged dinner on {{days}}. A new habit settles best beside an old one, so a walk of {{aim}} could follow it.',
+      step: 'A walk of {{aim}} after dinner',
+      seen: 'You logged a walk that long',
     },
     newSport: {
       evidence:
         'You logged exercise {{times}} in four weeks. A change can keep it fresh, and “{{sport}}” wasn’t among them.',
       step: 'Try “{{sport}}” once',
       seen: 'You logged it',
+    },
+    goodDay: {
+      evidence:
+        'By the moods you noted, {{weekday}} was one of your best days. If you remember what made it good, could this week hold a little of the same?',
+      step: 'A little of what made {{weekday}} good',
+      seen: 'You felt good or great',
     },
     noteMood: {
       evidence:
