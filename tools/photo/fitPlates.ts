@@ -1,80 +1,100 @@
-import {readFileSync, writeFileSync} from 'node:fs';
+import {writeFileSync} from 'node:fs';
+import {parseArgs} from 'node:util';
 import {format, resolveConfig} from 'prettier';
-import {presentReading} from '../../apps/server/src/analysis/estimate';
-import type {Linear} from '../../apps/server/src/analysis/model/vectors';
 import {
-  foodLead,
-  loadLabels,
-} from '../../apps/server/src/analysis/recognition/labels';
+  unit,
+  weightedSum,
+  type Linear,
+} from '../../apps/server/src/analysis/model/vectors';
+import {openPhoto, renderPixels} from '../../apps/server/src/analysis/photo';
 import {
-  findLayout,
   sharesAround,
-} from '../../apps/server/src/analysis/recognition/layout';
+  WHOLE_GRID,
+} from '../../apps/server/src/analysis/recognition/grid';
+import {loadLabels} from '../../apps/server/src/analysis/recognition/labels';
+import {findLayout} from '../../apps/server/src/analysis/recognition/layout';
+import {findOdds} from '../../apps/server/src/analysis/recognition/odds';
 import {
   PLATE_FIT,
   plateFeatures,
   type PlateFit,
 } from '../../apps/server/src/analysis/recognition/plateFit';
-import {recognise} from '../../apps/server/src/analysis/recognition/recognise';
+import {look} from '../../apps/server/src/analysis/recognition/sight';
 import {loadFoodCatalogue} from '../../apps/server/src/foods/catalogue';
-import {openCachedEncoder} from './cachedSights';
-import {
-  describeError,
-  FITTED_PLATES,
-  foldersGiven,
-  readWeighed,
-  sourceOf,
-} from './photoSets';
+import {showCalories} from './accuracy';
+import {analyseHere, openCachedModel} from './cachedModel';
+import {readPhotoSets} from './photoSets';
 import {fitRidge} from './ridge';
 import {otherViews} from './views';
 
 const FOLDS = 10;
-const PENALTY = {patches: 0.1, totals: 2};
+const PENALTY = {patches: 0.1, totals: 1.2};
+/** The three last features stand against thousands, so they are penalised less. */
+const EMPHASIS = [19, 10, 19];
 const PLATES_FOR_PATCHES = 64;
 const LEAST_PATCH_LEAD = 1.5;
 
+const {positionals, values} = parseArgs({
+  allowPositionals: true,
+  options: {clones: {type: 'string'}},
+});
 // Only Nutrition5k's licence allows a fit that anyone may use.
-const plates = readWeighed(foldersGiven('npm run photo:fit -- DIR...')).filter(
-  plate => sourceOf(plate) === 'Nutrition5k',
+const plates = readPhotoSets(positionals, values.clones).weighed.filter(
+  ({set, split}) => set === 'n5k-overhead' && split === 'train',
 );
 const groups = [...new Set(plates.map(plate => plate.group))];
-if (groups.length < FOLDS)
-  throw new Error(`A fit needs Nutrition5k plates in ${FOLDS} groups or more.`);
+if (groups.length < FOLDS) {
+  console.error(
+    `Usage: npm run photo:fit -- DIR --clones DIR\nIts weighed-more.tsv must list overhead training plates in ${FOLDS} groups or more.`,
+  );
+  process.exit(2);
+}
 const foldOf = ({group}: {group: string}) => groups.indexOf(group) % FOLDS;
 const labels = loadLabels(loadFoodCatalogue());
-const see = await openCachedEncoder();
+const model = await openCachedModel(labels);
+const see = async (image: Buffer) =>
+  look(model, labels, await renderPixels(await openPhoto(image)));
 
 /** Learns from the model's own reading of each patch, less the specks outside solid food. */
 async function fitFoodPatch(): Promise<Linear> {
   const inputs: Float32Array[] = [];
   const targets: number[] = [];
-  const stride = Math.ceil(plates.length / PLATES_FOR_PATCHES);
-  for (const {path} of plates.filter((_, at) => at % stride === 0)) {
-    const {patches, tokens} = await see(readFileSync(path));
-    const marks = patches.map(
-      patch => foodLead(labels, patch) > LEAST_PATCH_LEAD,
+  const stride = Math.round(plates.length / PLATES_FOR_PATCHES) || 1;
+  for (const plate of plates.filter((_, at) => at % stride === 0)) {
+    const {patches, tokens} = await see(plate.bytes());
+    const marked = WHOLE_GRID.filter(
+      at => patches[at]!.foodLead > LEAST_PATCH_LEAD,
     );
-    const nearSolid = sharesAround(
-      sharesAround(marks).map(share => share > 0.85),
-    );
+    const around = sharesAround(marked);
+    const nearSolid = sharesAround(WHOLE_GRID.filter(at => around[at]! > 0.85));
     inputs.push(...tokens);
     targets.push(
-      ...marks.map((mark, at) => (mark && nearSolid[at]! > 0.2 ? 1 : -1)),
+      ...WHOLE_GRID.map(at =>
+        marked.includes(at) && nearSolid[at]! > 0.2 ? 1 : -1,
+      ),
     );
   }
   return fitRidge(inputs, targets, PENALTY.patches);
 }
 
 const foodPatch = await fitFoodPatch();
-const views: ((typeof plates)[number] & {features: Float32Array})[] = [];
+const views: ((typeof plates)[number] & {
+  features: Float32Array;
+  asTaken?: Float32Array;
+})[] = [];
 for (const [at, plate] of plates.entries()) {
   if (at % 20 === 0) console.error(`Plate ${at + 1} of ${plates.length}`);
-  const photo = readFileSync(plate.path);
+  const photo = plate.bytes();
   for (const view of [photo, ...(await otherViews(photo))]) {
     const sight = await see(view);
     views.push({
       ...plate,
-      features: plateFeatures(sight, findLayout(sight, labels, foodPatch)),
+      features: plateFeatures(
+        sight,
+        findLayout(sight, foodPatch),
+        findOdds(sight),
+      ),
+      asTaken: view === photo ? sight.whole.meaning.slice() : undefined,
     });
   }
 }
@@ -85,41 +105,15 @@ function fitTo(known: typeof views): PlateFit {
       known.map(view => view.features),
       known.map(view => Math.sqrt(view[figure])),
       PENALTY.totals,
+      EMPHASIS,
     );
-  return {foodPatch, rootKcal: fitRoot('kcal'), rootGrams: fitRoot('mass_g')};
+  return {
+    foodPatch,
+    rootKcal: fitRoot('kcal'),
+    rootGrams: fitRoot('mass_g'),
+    typical: unit(weightedSum(known.flatMap(view => view.asTaken ?? []))),
+  };
 }
-
-const fitsWithout = Array.from({length: FOLDS}, (_, fold) =>
-  fitTo(views.filter(view => foldOf(view) !== fold)),
-);
-const meals = [];
-for (const plate of plates) {
-  const reading = recognise(
-    await see(readFileSync(plate.path)),
-    labels,
-    fitsWithout[foldOf(plate)]!,
-  );
-  meals.push(reading && presentReading(reading, 'en'));
-}
-console.log(
-  `${plates.length} plates in ${groups.length} groups, cross-validated in ${FOLDS} folds`,
-);
-console.log(
-  'Calorie error:',
-  describeError(
-    plates.map(plate => plate.kcal),
-    meals.map(meal => meal?.kcal ?? 0),
-    'kcal',
-  ),
-);
-console.log(
-  'Weight error:',
-  describeError(
-    plates.map(plate => plate.mass_g),
-    meals.map(meal => meal?.grams ?? 0),
-    'g',
-  ),
-);
 
 const json = JSON.stringify(fitTo(views), (_, value: unknown) => {
   if (value instanceof Float32Array) return [...value];
@@ -129,7 +123,16 @@ writeFileSync(
   PLATE_FIT,
   await format(json, {...(await resolveConfig(PLATE_FIT)), parser: 'json'}),
 );
-writeFileSync(
-  FITTED_PLATES,
-  ['file', ...plates.map(plate => plate.file).sort(), ''].join('\n'),
+
+const fitsWithout = Array.from({length: FOLDS}, (_, fold) =>
+  fitTo(views.filter(view => foldOf(view) !== fold)),
 );
+const tried = [];
+for (const plate of plates) {
+  const fit = fitsWithout[foldOf(plate)]!;
+  tried.push({
+    ...plate,
+    reply: await analyseHere({model, labels, fit}, plate.bytes()),
+  });
+}
+showCalories({[`cross-validated in ${FOLDS} folds`]: tried});

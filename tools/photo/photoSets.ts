@@ -1,71 +1,113 @@
-import {existsSync} from 'node:fs';
-import {join, resolve} from 'node:path';
-import {sum} from '@wellness/core';
+import {execFileSync} from 'node:child_process';
+import {existsSync, readFileSync} from 'node:fs';
+import {basename, join, resolve} from 'node:path';
 import {z} from 'zod';
 import {readTable} from '../../apps/server/src/foods/table';
 
-/** The folders named on the command line, as seen from where npm was run. */
-export function foldersGiven(usage: string): string[] {
-  const folders = process.argv
-    .slice(2)
-    .map(folder => resolve(process.env.INIT_CWD ?? '', folder));
-  const hasLabels = (folder: string) =>
-    ['weighed', 'dishes', 'not-food', 'formats'].some(set =>
-      existsSync(join(folder, set, 'labels.csv')),
-    );
-  if (folders.length > 0 && folders.every(hasLabels)) return folders;
-  console.error(
-    `Usage: ${usage}\nDIR holds weighed/, dishes/, not-food/ or formats/, each with a labels.csv.`,
-  );
-  process.exit(2);
+export interface Photo {
+  name: string;
+  /** Nothing was chosen by looking at its result. */
+  heldOut: boolean;
+  bytes(): Buffer;
 }
 
-/** The rows of a set's labels.csv, each with its photo's path. A missing set is empty. */
-export function readSet<Shape extends z.ZodRawShape>(
-  folders: string[],
-  set: string,
-  shape: Shape,
-) {
-  return folders.flatMap(folder => {
-    const labels = join(folder, set, 'labels.csv');
-    if (!existsSync(labels)) return [];
-    const files = readTable(labels, z.object({file: z.string()}));
-    return readTable(labels, z.object(shape)).map((row, at) => {
-      const {file} = files[at]!;
-      return {...row, file, path: join(folder, set, file)};
+const HELD_OUT_BLOGS = /^(flothesof|chakrabar|thearod5)\//;
+const TUNED_DISH_SOURCES = /^(arb|egy|sau|f101|smf)_/;
+const weights = {kcal: z.coerce.number(), mass_g: z.coerce.number()};
+
+/** A path on the command line, as seen from where npm was run. */
+export const given = (path: string) =>
+  resolve(process.env.INIT_CWD ?? '', path);
+
+/** `clones` holds a git clone at OWNER/NAME of each repository that a list names. */
+export function readPhotoSets(folders: string[], clones?: string) {
+  const uncloned = new Set<string>();
+  const tables = (file: string) =>
+    folders.map(folder => join(given(folder), file)).filter(existsSync);
+
+  function inFolder<Shape extends z.ZodRawShape>(set: string, shape: Shape) {
+    return tables(join(set, 'labels.csv')).flatMap(table => {
+      const files = readTable(table, z.object({file: z.string()}));
+      return readTable(table, z.object(shape)).map((row, at) => {
+        const name = files[at]!.file;
+        const bytes = () => readFileSync(join(table, '..', name));
+        return {...row, name, heldOut: false, bytes};
+      });
     });
-  });
-}
+  }
 
-export const readWeighed = (folders: string[]) =>
-  readSet(folders, 'weighed', {
-    kcal: z.coerce.number(),
-    mass_g: z.coerce.number(),
+  function listed<Shape extends z.ZodRawShape>(list: string, shape: Shape) {
+    const place = z.object({
+      set: z.string(),
+      repo: z.string(),
+      commit: z.hex(),
+      path: z.string(),
+    });
+    return tables(list).flatMap(table => {
+      const places = readTable(table, place);
+      return readTable(table, z.object(shape)).flatMap((row, at) => {
+        const {set, repo, commit, path} = places[at]!;
+        const clone = clones && join(given(clones), repo);
+        if (!clone || !existsSync(clone)) {
+          uncloned.add(repo);
+          return [];
+        }
+        const bytes = () =>
+          execFileSync('git', ['-C', clone, 'show', `${commit}:${path}`], {
+            maxBuffer: Infinity,
+          });
+        return [
+          {
+            ...row,
+            set,
+            repo,
+            at,
+            name: `${basename(repo)}/${path}`,
+            heldOut: false,
+            bytes,
+          },
+        ];
+      });
+    });
+  }
+
+  const everyday = listed('everyday.tsv', {
+    foods: z.string(),
+    kcal: weights.kcal,
+  }).map(row => ({
+    ...row,
+    heldOut:
+      row.set === 'diary' ? row.at % 4 === 0 : HELD_OUT_BLOGS.test(row.repo),
+  }));
+  const weighed = listed('weighed-more.tsv', {
+    ...weights,
+    split: z.string(),
     group: z.string(),
-  });
-
-/** A weighed photo's data set, from the start of its name. */
-export function sourceOf({file}: {file: string}): string {
-  return (
-    {n5k: 'Nutrition5k', nvr: 'NutritionVerse'}[file.slice(0, 3)] ?? 'other'
-  );
-}
-
-/** The mean absolute error, beside that of always guessing the mean. */
-export function describeError(
-  truths: number[],
-  estimates: number[],
-  unit: string,
-): string {
-  const mean = sum(truths) / truths.length;
-  const describe = (guesses: number[]) => {
-    const error =
-      sum(truths.map((truth, at) => Math.abs(truth - guesses[at]!))) /
-      truths.length;
-    return `${error.toFixed(0)} ${unit}, ${((100 * error) / mean).toFixed(1)}%`;
+  }).map(row => ({
+    ...row,
+    heldOut:
+      row.split === 'test' ||
+      (row.set === 'nutritionverse' && row.at % 3 === 0) ||
+      (row.set === 'menu-match' && row.at % 2 === 1),
+  }));
+  return {
+    everyday: everyday.filter(({set}) => set === 'diary' || set === 'home'),
+    packs: everyday.filter(({set}) => set === 'label'),
+    notFood: [
+      ...everyday.filter(({set}) => set === 'not-food'),
+      ...inFolder('not-food', {}),
+    ],
+    weighed,
+    weighedHere: inFolder('weighed', weights),
+    dishes: inFolder('dishes', {dish: z.string(), arab: z.stringbool()}).map(
+      row => ({
+        ...row,
+        heldOut: !TUNED_DISH_SOURCES.test(row.name),
+      }),
+    ),
+    formats: inFolder('formats', {exif_orientation: z.coerce.number()}),
+    uncloned: [...uncloned],
   };
-  return `${describe(estimates)} (guessing the mean: ${describe(truths.map(() => mean))})`;
 }
 
-/** The photos behind the shipped fit, on which its error flatters it. */
-export const FITTED_PLATES = join(import.meta.dirname, 'fitted-plates.csv');
+export type PhotoSets = ReturnType<typeof readPhotoSets>;

@@ -36,12 +36,16 @@ export function fitRidge(
   inputs: Float32Array[],
   targets: number[],
   penalty: number,
+  emphasisOfLast: number[] = [],
 ): Linear {
   const centre = weightedSum(inputs);
   const centred = inputs.map(input => weightedSum([input, centre], [1, -1]));
   const spreads = weightedSum(
     centred.map(row => row.map(value => value ** 2)),
-  ).map(variance => Math.sqrt(variance) || 1);
+  ).map(
+    (variance, at, {length}) =>
+      (Math.sqrt(variance) || 1) / (emphasisOfLast.at(at - length) ?? 1),
+  );
   const scale = (row: Float32Array) =>
     row.map((value, at) => value / spreads[at]!);
   const rows = centred.map(scale);

@@ -1,7 +1,7 @@
 import {readFile} from 'node:fs/promises';
 import {Tokenizer} from '@huggingface/tokenizers';
-import {openTower} from '../../apps/server/src/analysis/model/encoders';
 import type {ModelFolder} from '../../apps/server/src/analysis/model/ModelFolder';
+import {openSession} from '../../apps/server/src/analysis/model/session';
 import {
   PARTS,
   PROMPT_TOKENS,
@@ -30,20 +30,15 @@ export async function* encodePrompts(
 ): AsyncGenerator<[string, Float32Array]> {
   const tokenised = await tokenise(folder, prompts);
   const read = await folder.tensors('text');
-  const tower = await openTower(folder, 'text', [1, PROMPT_TOKENS, WIDTH]);
-  try {
-    for (const [index, tokens] of tokenised.entries()) {
-      const input = new Float32Array(PROMPT_TOKENS * WIDTH);
-      rowsOf(input, WIDTH).forEach((row, at) => {
-        const first = (tokens[at] ?? PAD_TOKEN) * WIDTH;
-        row.set(
-          read('embeddings.token_embedding.weight', {first, count: WIDTH}),
-        );
-      });
-      const output = await tower.run(input);
-      yield [prompts[index]!, unit(output('meanings')[0]!)];
-    }
-  } finally {
-    await tower.release();
+  const tower = await readFile(await folder.converted('text'));
+  const run = await openSession(tower, folder.path());
+  for (const [index, tokens] of tokenised.entries()) {
+    const input = new Float32Array(PROMPT_TOKENS * WIDTH);
+    rowsOf(input, WIDTH).forEach((row, at) => {
+      const first = (tokens[at] ?? PAD_TOKEN) * WIDTH;
+      row.set(read('embeddings.token_embedding.weight', {first, count: WIDTH}));
+    });
+    const output = await run(input, [1, PROMPT_TOKENS, WIDTH]);
+    yield [prompts[index]!, unit(output('meanings'))];
   }
 }

@@ -9,9 +9,10 @@ const DISTANCES = [
   [0.7, 1],
   [0.4, 0.75],
 ] as const;
+const CLOSE_UP = {left: 24, top: 20, width: 208, height: 216};
 
 /**
- * Sets a Nutrition5k plate on plain tables, nearer and farther, in brighter light.
+ * Sets a Nutrition5k plate on plain tables, nearer and farther, and in a bright close-up.
  * Without these a fit reads the weight from how much of the frame the food fills.
  */
 export async function otherViews(photo: Buffer): Promise<Buffer[]> {
@@ -20,36 +21,44 @@ export async function otherViews(photo: Buffer): Promise<Buffer[]> {
   const between = (least: number, most: number) =>
     least + ((most - least) * dice.pop()!) / 255;
 
-  return Promise.all(
-    DISTANCES.map(async ([least, most]) => {
-      const width = Math.round(SIDE_PX * between(least, most));
-      const height = Math.round(SIDE_PX * between(least, most));
-      const grey = between(20, 220);
-      const background = {
-        r: grey + between(-5, 35),
-        g: grey,
-        b: grey + between(-20, 15),
-      };
-      const outline = `<svg width="${width}" height="${height}"><rect width="100%" height="100%" rx="42%" ry="42%"/></svg>`;
-      const plate = await sharp(photo)
-        .extract({
-          left: Math.round(size.width * PLATE.left),
-          width: Math.round(size.width * PLATE.width),
-          top: 0,
-          height: size.height,
-        })
-        .resize(width, height, {fit: 'fill'})
-        .flip(between(0, 1) < 0.5)
-        .modulate({brightness: between(1, 1.5)})
-        .composite([{input: Buffer.from(outline), blend: 'dest-in'}])
-        .png()
-        .toBuffer();
-      return sharp({
-        create: {width: SIDE_PX, height: SIDE_PX, channels: 3, background},
-      })
-        .composite([{input: plate}])
-        .png()
-        .toBuffer();
-    }),
-  );
+  const plateAlone = () =>
+    sharp(photo).extract({
+      left: Math.round(size.width * PLATE.left),
+      width: Math.round(size.width * PLATE.width),
+      top: 0,
+      height: size.height,
+    });
+
+  const onTables = DISTANCES.map(async ([least, most]) => {
+    const width = Math.round(SIDE_PX * between(least, most));
+    const height = Math.round(SIDE_PX * between(least, most));
+    const grey = between(20, 220);
+    const background = {
+      r: grey + between(-5, 35),
+      g: grey,
+      b: grey + between(-20, 15),
+    };
+    const outline = `<svg width="${width}" height="${height}"><rect width="100%" height="100%" rx="42%" ry="42%"/></svg>`;
+    const plate = await plateAlone()
+      .resize(width, height, {fit: 'fill'})
+      .flip(between(0, 1) < 0.5)
+      .modulate({brightness: between(1, 1.5)})
+      .composite([{input: Buffer.from(outline), blend: 'dest-in'}])
+      .png()
+      .toBuffer();
+    return sharp({
+      create: {width: SIDE_PX, height: SIDE_PX, channels: 3, background},
+    })
+      .composite([{input: plate}])
+      .png()
+      .toBuffer();
+  });
+  const closeUp = plateAlone()
+    .resize(SIDE_PX, SIDE_PX, {fit: 'fill'})
+    .extract(CLOSE_UP)
+    .flip()
+    .modulate({brightness: between(1.1, 1.6), saturation: between(1, 1.4)})
+    .png()
+    .toBuffer();
+  return Promise.all([...onTables, closeUp]);
 }

@@ -1,7 +1,8 @@
 import {appendFileSync, writeFileSync} from 'node:fs';
+import {WIDTH} from '../../apps/server/src/analysis/model/siglip';
 import {weightedSum} from '../../apps/server/src/analysis/model/vectors';
 import {
-  describeLabels,
+  buildLabels,
   LABEL_VECTORS,
 } from '../../apps/server/src/analysis/recognition/labels';
 import {
@@ -25,8 +26,11 @@ async function encode(prompts: string[]): Promise<VectorFile> {
   return new VectorFile(PROMPT_VECTORS);
 }
 
-const {foods, others} = describeLabels(loadFoodCatalogue());
-const labels = [...foods, ...others].map(label => label.prompts);
+const labels: string[][] = [];
+buildLabels(loadFoodCatalogue(), prompts => {
+  labels.push(prompts);
+  return new Float32Array(WIDTH);
+});
 const shipped = new VectorFile(LABEL_VECTORS);
 const encoded = await encode(labels.filter(each => !shipped.get(each)).flat());
 

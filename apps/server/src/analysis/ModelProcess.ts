@@ -2,13 +2,22 @@ import {fork, type ChildProcess} from 'node:child_process';
 import {once} from 'node:events';
 import {HttpError} from '../http/errors';
 import {packagePath} from '../paths';
-import type {Reading} from './analyser';
+import type {Seen} from './analyser';
+import type {Box} from './photo';
+import type {IfQuiet} from './WaitingLine';
+
+/** A photo, or the close-up that the worker asked for. No pixels means that it must do without. */
+export interface ServerMessage {
+  pixels?: Uint8Array;
+}
+
+type Answer = {type: 'seen'; seen: Seen} | {type: 'zoom'; box: Box};
 
 export type WorkerMessage =
   | {type: 'progress'; line: string}
   | {type: 'ready'}
   | {type: 'failed'; cause: string}
-  | {type: 'reading'; reading: Reading | null};
+  | Answer;
 
 const TIMING = {firstRetryMs: 1000, longestRetryMs: 600_000, stuckMs: 60_000};
 
@@ -17,6 +26,13 @@ const loading = (stage: string) =>
     503,
     'model_loading',
     `The photo model is not ready yet: ${stage}.`,
+  );
+
+const stopped = () =>
+  new HttpError(
+    502,
+    'analysis_failed',
+    'The photo model stopped while reading this photo.',
   );
 
 /**
@@ -28,7 +44,7 @@ export class ModelProcess {
   /** Why photos are refused now; undefined while the model is ready. */
   private refusal?: HttpError = loading('starting');
   private waiting?: {
-    resolve(reading: Reading | null): void;
+    resolve(answer: Answer): void;
     reject(error: Error): void;
   };
   private retry?: NodeJS.Timeout;
@@ -60,22 +76,24 @@ export class ModelProcess {
       );
   }
 
-  async read(pixels: Uint8Array): Promise<Reading | null> {
+  /** `render` gives the photo, or a part of it, as the model takes it. */
+  async read(
+    render: (box?: Box) => Promise<Uint8Array>,
+    ifQuiet: IfQuiet,
+  ): Promise<Seen> {
+    const pixels = await render();
     if (this.refusal) throw this.refusal;
     const child = this.child!;
-    const watchdog = setTimeout(
-      () => child.kill('SIGKILL'),
-      this.timing.stuckMs,
-    );
-    try {
-      return await new Promise((resolve, reject) => {
-        this.waiting = {resolve, reject};
-        child.send(pixels);
-      });
-    } finally {
-      clearTimeout(watchdog);
-      this.waiting = undefined;
+    let answer = await this.ask(child, {pixels});
+    while (answer.type === 'zoom') {
+      const {box} = answer;
+      // The worker waits for a reply, so it gets one even if the close-up fails.
+      const closer = await ifQuiet(async () =>
+        this.ask(child, {pixels: await render(box).catch(() => undefined)}),
+      );
+      answer = closer ?? (await this.ask(child, {}));
     }
+    return answer.seen;
   }
 
   async close(): Promise<void> {
@@ -84,10 +102,30 @@ export class ModelProcess {
     if (this.child?.kill('SIGKILL')) await once(this.child, 'close');
   }
 
+  private async ask(
+    child: ChildProcess,
+    message: ServerMessage,
+  ): Promise<Answer> {
+    if (child !== this.child) throw stopped();
+    const watchdog = setTimeout(
+      () => child.kill('SIGKILL'),
+      this.timing.stuckMs,
+    );
+    try {
+      return await new Promise((resolve, reject) => {
+        this.waiting = {resolve, reject};
+        child.send(message);
+      });
+    } finally {
+      clearTimeout(watchdog);
+      this.waiting = undefined;
+    }
+  }
+
   private receive(message: Exclude<WorkerMessage, {type: 'failed'}>): void {
-    if (message.type === 'reading') {
+    if (message.type === 'seen' || message.type === 'zoom') {
       this.failures = 0;
-      this.waiting?.resolve(message.reading);
+      this.waiting?.resolve(message);
     } else if (message.type === 'ready') {
       this.refusal = undefined;
       this.report('Photo model: ready');
@@ -104,13 +142,7 @@ export class ModelProcess {
       'model_unavailable',
       `The photo model is unavailable: ${cause}.`,
     );
-    this.waiting?.reject(
-      new HttpError(
-        502,
-        'analysis_failed',
-        'The photo model stopped while reading this photo.',
-      ),
-    );
+    this.waiting?.reject(stopped());
     if (this.closed) return;
 
     const {firstRetryMs, longestRetryMs} = this.timing;

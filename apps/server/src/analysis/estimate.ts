@@ -2,15 +2,17 @@ import {
   LIMITS,
   MEAL_RANGES,
   nutrientsFor,
+  roundTo,
   sum,
   totalNutrients,
+  type EstimatedChoice,
+  type EstimatedItem,
   type Locale,
   type MealEstimate,
   type Nutrients,
-  type WeighedFood,
 } from '@wellness/core';
 import {presentFood} from '../foods/catalogue';
-import type {Helping, Reading} from './analyser';
+import type {Helping, Reading, Seen, SeenFood} from './analyser';
 
 /** The most of a food that can be saved as one meal. */
 function heaviest({kcal, proteinG, carbsG, fatG}: Nutrients): number {
@@ -23,24 +25,55 @@ function heaviest({kcal, proteinG, carbsG, fatG}: Nutrients): number {
   );
 }
 
-export function presentReading(reading: Reading, locale: Locale): MealEstimate {
-  const weigh = ({food, grams}: Helping): WeighedFood => ({
+function presentChoice(
+  {food, grams, chance}: Helping,
+  locale: Locale,
+): EstimatedChoice {
+  return {
     ...presentFood(food, locale),
     grams: Math.min(Math.max(Math.round(grams), 1), heaviest(food.per100g)),
-  });
-  const items = reading.items.map(weigh);
-  const names = items.map(item => item.name);
-  const listed = names.join(locale === 'ar' ? '، ' : ', ');
+    chance: chance === undefined ? null : roundTo(chance, 3),
+  };
+}
+
+function presentItem(item: SeenFood, locale: Locale): EstimatedItem {
+  const {at, wholeGrams} = item;
+  const most = heaviest(item.food.per100g);
   return {
-    name: listed.length <= LIMITS.nameLength ? listed : names[0]!,
-    ...totalNutrients(
-      items.map(item => nutrientsFor(item.per100g, item.grams)),
-    ),
+    ...presentChoice(item, locale),
+    at: at ? {x: roundTo(at.x, 3), y: roundTo(at.y, 3)} : null,
+    unsure: item.unsure || item.grams > most,
+    alternatives: item.alternatives.map(each => presentChoice(each, locale)),
+    wholeGrams: wholeGrams ? Math.min(Math.round(wholeGrams), most) : null,
+  };
+}
+
+function presentReading(reading: Reading, locale: Locale): MealEstimate {
+  const items = reading.items.map(item => presentItem(item, locale));
+  const main = items[0]!;
+  const listed = items
+    .map(item => item.name)
+    .join(locale === 'ar' ? '، ' : ', ');
+  const total = totalNutrients(
+    items.map(item => nutrientsFor(item.per100g, item.grams)),
+  );
+  return {
+    name: listed.length <= LIMITS.nameLength ? listed : main.name,
+    ...total,
+    kcalLow: Math.round(total.kcal * reading.range.low),
+    kcalHigh: Math.round(total.kcal * reading.range.high),
     grams: sum(items.map(item => item.grams)),
     items,
-    alternatives: reading.alternatives.map(weigh),
-    unsure:
-      reading.unsure ||
-      reading.items.some(({food, grams}) => grams > heaviest(food.per100g)),
+    maybe: reading.maybe.map(item => presentItem(item, locale)),
+    shared: items.some(item => item.wholeGrams),
+    alternatives: main.alternatives,
+    unsure: main.unsure,
   };
+}
+
+export function presentSeen(
+  seen: Seen,
+  locale: Locale,
+): MealEstimate | {seen: 'label'} | null {
+  return seen === 'label' ? {seen} : seen && presentReading(seen, locale);
 }

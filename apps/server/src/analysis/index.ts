@@ -1,9 +1,9 @@
 import {extname, resolve} from 'node:path';
-import type {Disclosure, Locale, MealEstimate} from '@wellness/core';
+import type {Disclosure, Locale} from '@wellness/core';
 import type {HttpError} from '../http/errors';
 import type {Analyser} from './analyser';
 import {disclose} from './disclosure';
-import {presentReading} from './estimate';
+import {presentSeen} from './estimate';
 import {ModelProcess} from './ModelProcess';
 import {openPhoto, renderPixels} from './photo';
 import {unsupportedMachine} from './runtimeCheck';
@@ -35,9 +35,9 @@ function builtInAnalyser({modelDir, report}: AnalysisOptions): Analyser {
 
   return {
     concurrency: 1,
-    async read(photo) {
+    async read(photo, {ifQuiet}) {
       if (unsupported) throw unsupported;
-      return model.read(await renderPixels(photo));
+      return model.read(box => renderPixels(photo, box), ifQuiet);
     },
     start: () => void startIfSupported(),
     close: () => model.close(),
@@ -58,17 +58,13 @@ export function createAnalysis(options: AnalysisOptions) {
     }),
 
     /** Null means that the photo shows no food. */
-    async analyse(
-      image: Buffer,
-      locale: Locale,
-      signal?: AbortSignal,
-    ): Promise<MealEstimate | null> {
+    async analyse(image: Buffer, locale: Locale, signal?: AbortSignal) {
       const photo = await openPhoto(image);
-      const reading = await line.join(
-        () => analyser.read(photo, signal),
+      const seen = await line.join(
+        ifQuiet => analyser.read(photo, {ifQuiet, signal}),
         signal,
       );
-      return reading && presentReading(reading, locale);
+      return presentSeen(seen, locale);
     },
 
     start: () => analyser.start?.(),

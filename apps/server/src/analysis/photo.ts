@@ -6,6 +6,11 @@ import {SIDE_PX} from './model/siglip';
 // The cache would keep decoded photos after their analysis.
 sharp.cache(false);
 
+/** A part of the upright photo, in fractions of its sides. */
+export type Box = Record<'left' | 'top' | 'width' | 'height', number>;
+
+export const WHOLE_PHOTO: Box = {left: 0, top: 0, width: 1, height: 1};
+
 const SIGNATURE_BYTES = 256;
 // Wider than any panorama. Shrinking takes memory by the length of a side, however few the pixels.
 const LONGEST_SIDE_PX = 20_000;
@@ -62,9 +67,19 @@ export async function openPhoto(image: Buffer): Promise<Sharp> {
   return photo.autoOrient().flatten({background: 'white'});
 }
 
+async function crop(photo: Sharp, box: Box): Promise<Sharp> {
+  const {width, height} = (await photo.metadata()).autoOrient;
+  return photo.clone().extract({
+    left: Math.floor(box.left * width),
+    top: Math.floor(box.top * height),
+    width: Math.max(Math.floor(box.width * width), 1),
+    height: Math.max(Math.floor(box.height * height), 1),
+  });
+}
+
 /** Squeezed to a square of RGB bytes, as the model's training photos were. */
-export function renderPixels(photo: Sharp): Promise<Buffer> {
-  return photo
+export async function renderPixels(photo: Sharp, box?: Box): Promise<Buffer> {
+  return (box ? await crop(photo, box) : photo.clone())
     .resize(SIDE_PX, SIDE_PX, {fit: 'fill'})
     .toColourspace('srgb')
     .raw()

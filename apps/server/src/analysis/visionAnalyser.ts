@@ -5,11 +5,13 @@ import {HttpError} from '../http/errors';
 import {
   explain,
   MOST_ALTERNATIVES,
+  PHONE_PHOTO_RANGE,
   type Analyser,
-  type Helping,
   type Reading,
+  type SeenFood,
 } from './analyser';
 import {renderJpeg} from './photo';
+import {usualServing} from './recognition/foodKinds';
 
 /** The operator's own vision-language server, with what users are told of it. */
 export interface VisionServer {
@@ -26,15 +28,22 @@ const MOST_ITEMS = 12;
 const MOST_REPLY_TOKENS = 1000;
 const INSTRUCTION = `List each food or drink in this photo with its edible weight in grams, the main one first.
 Use short, plain English names. Give a known dish, such as koshari or pizza, as one item under its own name.
-If there is nothing to eat or drink, give no items.
-Reply with JSON only: {"items": [{"name": "...", "grams": 0}]}`;
+x and y are the middle of the food, from 0 at the photo's left and top to 1 at its right and bottom.
+Set "unsure" if it could be another food, and "shared" for a whole tray, pizza or cake that several people would eat.
+If there is nothing to eat or drink, give no items. For a nutrition label or the back of a pack, also set "label".
+Reply with JSON only: {"label": false, "items": [{"name": "...", "grams": 0, "x": 0.5, "y": 0.5, "unsure": false, "shared": false}]}`;
 
 const listSchema = z.object({
+  label: z.boolean().optional(),
   items: z
     .array(
       z.object({
         name: z.string().min(1).max(LIMITS.queryLength),
         grams: z.number().positive().max(MEAL_RANGES.grams.max),
+        x: z.number().optional(),
+        y: z.number().optional(),
+        unsure: z.boolean().optional(),
+        shared: z.boolean().optional(),
       }),
     )
     .max(MOST_ITEMS),
@@ -101,25 +110,55 @@ async function listFoods(
   if (!reply.ok) throw new Error(`it answered ${reply.status}`);
   const {content} = parseReply(completionSchema, body).choices[0].message;
   const bare = content.replace(/^.*<\/think>|```(json)?/gs, '');
-  return parseReply(listSchema, bare).items;
+  return parseReply(listSchema, bare);
 }
 
-function matchCatalogue(listed: z.infer<typeof listSchema>['items']): Reading {
-  const matches = listed
-    .map(({name, grams}) =>
-      searchCatalogue(name, MOST_ALTERNATIVES + 1).map(food => ({food, grams})),
-    )
-    .filter(hits => hits.length > 0);
-  if (!matches[0]) throw new Error('it named no food that the catalogue has');
+type Listed = z.infer<typeof listSchema>['items'][number];
 
-  const items = new Map<string, Helping>();
-  for (const {food, grams} of matches.map(hits => hits[0]!)) {
-    items.set(food.id, {food, grams: grams + (items.get(food.id)?.grams ?? 0)});
+function matchFood({
+  name,
+  grams,
+  x = NaN,
+  y = NaN,
+  ...flags
+}: Listed): SeenFood[] {
+  const [food, ...others] = searchCatalogue(name, MOST_ALTERNATIVES + 1);
+  if (!food) return [];
+  const eaten = flags.shared
+    ? Math.min(grams, usualServing(food).grams)
+    : grams;
+  // Some models answer in pixels, whatever they are asked.
+  const isPlaced = [x, y].every(share => share >= 0 && share <= 1);
+  return [
+    {
+      food,
+      grams: eaten,
+      wholeGrams: eaten < grams ? grams : undefined,
+      at: isPlaced ? {x, y} : undefined,
+      unsure: flags.unsure ?? false,
+      alternatives: others.map(other => ({food: other, grams: eaten})),
+    },
+  ];
+}
+
+function matchCatalogue(listed: Listed[]): Reading {
+  const matches = listed.flatMap(matchFood);
+  if (!matches[0]) throw new Error('it named no food that the catalogue has');
+  matches[0].unsure ||= matches.length < listed.length;
+
+  const items = new Map<string, SeenFood>();
+  for (const match of matches) {
+    const same = items.get(match.food.id);
+    if (same) same.grams += match.grams;
+    else items.set(match.food.id, match);
   }
   return {
-    items: [...items.values()],
-    alternatives: matches[0].filter(({food}) => !items.has(food.id)),
-    unsure: matches.length < listed.length,
+    items: [...items.values()].map(item => ({
+      ...item,
+      alternatives: item.alternatives.filter(({food}) => !items.has(food.id)),
+    })),
+    maybe: [],
+    range: PHONE_PHOTO_RANGE,
   };
 }
 
@@ -129,16 +168,17 @@ export function visionAnalyser(
 ): Analyser {
   return {
     concurrency: 4,
-    async read(photo, signal) {
+    async read(photo, {signal}) {
       const jpeg = await renderJpeg(photo);
       const timeout = AbortSignal.timeout(LIMITS.analysisTimeoutMs);
       try {
-        const listed = await listFoods(
+        const {label, items} = await listFoods(
           server,
           jpeg,
           signal ? AbortSignal.any([signal, timeout]) : timeout,
         );
-        return listed.length === 0 ? null : matchCatalogue(listed);
+        if (label) return 'label';
+        return items.length === 0 ? null : matchCatalogue(items);
       } catch (error) {
         signal?.throwIfAborted();
         report(

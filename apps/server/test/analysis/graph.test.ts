@@ -2,10 +2,10 @@ import {appendFileSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
-import {openTower} from '../../src/analysis/model/encoders';
 import {OnnxGraph} from '../../src/analysis/model/onnxGraph';
 import {spread} from '../../src/analysis/model/quantise';
 import {openTensors} from '../../src/analysis/model/safetensors';
+import {openSession} from '../../src/analysis/model/session';
 import {HEADS, WIDTH} from '../../src/analysis/model/siglip';
 import {Transformer} from '../../src/analysis/model/transformer';
 import {
@@ -41,19 +41,22 @@ function safetensors(tensors, missingBytes = 0) {
   return openTensors(path, {path, start: 0});
 }
 
-const open = path =>
-  openTower({converted: async () => path}, 'vision', [1, TOKENS.length, WIDTH]);
-
-async function run(build, tensors = {}) {
+function compile(build, tensors = {}) {
   const folder = scratchFolder();
   const graph = new OnnxGraph('weights', bytes =>
     appendFileSync(join(folder, 'weights'), bytes),
   );
   const result = build(new Transformer(graph, safetensors(tensors)));
-  writeFileSync(join(folder, 'model.onnx'), graph.encode({result}));
-  const tower = await open(join(folder, 'model.onnx'));
-  return (await tower.run(INPUT))('result');
+  return {model: graph.encode({result}), folder};
 }
+
+async function runModel({model, folder}) {
+  const session = await openSession(model, folder);
+  const output = await session(INPUT, [1, TOKENS.length, WIDTH]);
+  return rowsOf(output('result'), WIDTH);
+}
+
+const run = (build, tensors?) => runModel(compile(build, tensors));
 
 function relativeError(actual, exact) {
   const difference = weightedSum([actual, exact], [1, -1]);
@@ -132,8 +135,27 @@ test('tensors are read in part, and faults are named', () => {
   expect(() => read('c')).toThrow('no tensor c');
 });
 
-test('a damaged model file says how to recover', async () => {
-  const path = join(scratchFolder(), 'model.onnx');
-  writeFileSync(path, 'damaged');
-  await expect(open(path)).rejects.toThrow('delete them from MODEL_DIR');
+test('a stored graph can be entered halfway, and extended', async () => {
+  const [stored, added] = [noise(WIDTH, 2), noise(WIDTH, 3)];
+  const {model, folder} = compile(({graph}) =>
+    graph.op('Mul', [graph.op('Abs', ['input']), graph.constant(stored)]),
+  );
+  const {graph, outputs} = OnnxGraph.reopen(model);
+  const result = graph.op('Add', [outputs.result, graph.constant(added)]);
+  const [row] = await runModel({
+    model: graph.encode({result}, graph.last('Abs').outputs[0]),
+    folder,
+  });
+  expect(
+    relativeError(
+      row,
+      TOKENS[0].map((value, at) => value * stored[at] + added[at]),
+    ),
+  ).toBeLessThan(1e-6);
+});
+
+test('a damaged model says how to recover', async () => {
+  await expect(
+    openSession(Buffer.from('damaged'), scratchFolder()),
+  ).rejects.toThrow('delete them from MODEL_DIR');
 });

@@ -4,7 +4,7 @@ import {expect, onTestFinished, test, vi} from 'vitest';
 import {ModelProcess} from '../../src/analysis/ModelProcess';
 import {scratchFolder} from './support';
 
-const [ANSWER, CRASH, HANG] = [0, 1, 2];
+const [ANSWER, CRASH, HANG, ZOOM] = [0, 1, 2, 3];
 
 function standIn(folder = scratchFolder(), stuckMs = 30_000) {
   const lines = [];
@@ -19,7 +19,7 @@ function standIn(folder = scratchFolder(), stuckMs = 30_000) {
   return {
     model,
     lines,
-    read: (...bytes) => model.read(Uint8Array.from(bytes)),
+    read: (...bytes) => model.read(async () => Uint8Array.from(bytes)),
     reported: pattern =>
       vi.waitFor(() => expect(lines.at(-1)).toMatch(pattern), {
         timeout: 30_000,
@@ -38,6 +38,19 @@ test('refuses while loading, shows progress, then answers', async () => {
   expect(lines[0]).toBe('Photo model: downloading, 50%');
   expect(await read(ANSWER, 5)).toEqual({echo: 5});
   expect(await read(ANSWER, 6)).toEqual({echo: 6});
+});
+
+test('the model gets the close-up that it asks for, or goes on without', async () => {
+  const {model, read, reported} = standIn();
+  await reported(/ready/);
+  const render = async box =>
+    box ? Uint8Array.of(ANSWER, box.left) : Uint8Array.of(ZOOM, 9);
+  const failing = box => (box ? Promise.reject(new Error('Broken')) : render());
+  const [quiet, crowded] = [work => work(), async () => undefined];
+  expect(await model.read(render, quiet)).toEqual({echo: 9});
+  expect(await model.read(render, crowded)).toEqual({echo: 'no close-up'});
+  expect(await model.read(failing, quiet)).toEqual({echo: 'no close-up'});
+  expect(await read(ANSWER, 4)).toEqual({echo: 4});
 });
 
 test('a crash fails that photo alone', async () => {

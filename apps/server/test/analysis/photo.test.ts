@@ -36,6 +36,13 @@ test.each([
     const pixels = await decode(image);
     expect(pixels[0]).toBeLessThan(20);
     expect(pixels.at(-1)).toBeGreaterThan(235);
+    const corner = await renderPixels(await openPhoto(image), {
+      left: 0,
+      top: 0,
+      width: 0.2,
+      height: 0.2,
+    });
+    expect(corner.at(-1)).toBeLessThan(20);
     const forwarded = await sharp(
       await renderJpeg(await openPhoto(image)),
     ).metadata();

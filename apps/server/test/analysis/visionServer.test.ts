@@ -75,6 +75,27 @@ test('an empty list is no food', async () => {
   expect(await analyse()).toBeNull();
 });
 
+test('a label, places, doubts and a shared tray come through', async () => {
+  const ask = async reply =>
+    (await standIn(says(JSON.stringify(reply)))).analyse();
+  expect(await ask({label: true, items: []})).toEqual({seen: 'label'});
+  const meal = await ask({
+    items: [
+      {name: 'chicken kabsa', grams: 2000, x: 0.4, y: 0.6, shared: true},
+      {name: 'green salad', grams: 90, x: 512, y: 80, unsure: true},
+    ],
+  });
+  expect(meal).toMatchObject({
+    shared: true,
+    items: [
+      {grams: 450, wholeGrams: 2000, at: {x: 0.4, y: 0.6}, unsure: false},
+      {grams: 90, wholeGrams: null, at: null, unsure: true},
+    ],
+  });
+  expect(meal.items[1].alternatives).not.toEqual([]);
+  expect(meal.kcalLow < meal.kcal && meal.kcal < meal.kcalHigh).toBe(true);
+});
+
 test('thinking and code fences around the list are skipped', async () => {
   const {analyse} = await standIn(
     says(`<think>{red}</think>\n\`\`\`json\n${listOf({apple: 150})}\n\`\`\``),

@@ -49,14 +49,3 @@ export interface FoodSearchReply extends FoodMatches {
 export interface WeighedFood extends Food {
   grams: number;
 }
-
-export interface MealEstimate extends Nutrients {
-  name: string;
-  grams: number;
-  /** The main item comes first. */
-  items: WeighedFood[];
-  /** Other readings of the main item, likeliest first. */
-  alternatives: WeighedFood[];
-  /** The app should ask which dish it is. */
-  unsure: boolean;
-}

@@ -69,14 +69,14 @@ export type EstimatedChoice = z.infer<typeof choice>;
 export type EstimatedItem = z.infer<typeof item>;
 export type ReceivedEstimate = z.infer<typeof estimate>;
 
-const noFood = z.strictObject({}).transform(() => null);
+/** As the server sends it. */
+export type MealEstimate = ReceivedEstimate &
+  Record<'grams' | 'kcalLow' | 'kcalHigh', number>;
 
 /** A name with its figures is enough. Only `{}` means "no food", so that a garbled reply is never taken for it. */
 export const analysisReplySchema = z.union([
   estimate,
   z.object({seen: z.literal('label')}),
-  noFood,
+  z.strictObject({}).transform(() => null),
 ]);
 export type AnalysisReply = z.infer<typeof analysisReplySchema>;
-
-export const estimateReplySchema = z.union([estimate, noFood]);

@@ -29,6 +29,14 @@ const LARGEST_INLINE_BYTES = 1024;
 type Values = Float32Array | Int8Array | BigInt64Array;
 type Attributes = Record<string, number | number[]>;
 
+interface Node {
+  op: string;
+  inputs: string[];
+  outputs: [string];
+  domain?: string;
+  attributes?: object[];
+}
+
 function elementType(values: Values): number {
   if (values instanceof Float32Array) return ELEMENT.float;
   return values instanceof Int8Array ? ELEMENT.int8 : ELEMENT.int64;
@@ -41,6 +49,12 @@ function encodeAttribute([name, value]: [string, number | number[]]) {
     : {name, float: value, type: ATTRIBUTE.float};
 }
 
+const rename = (source: string, name: string): Node => ({
+  op: 'Identity',
+  inputs: [source],
+  outputs: [name],
+});
+
 const floatPort = (name: string) => ({
   name,
   kind: {tensor: {type: ELEMENT.float}},
@@ -48,14 +62,35 @@ const floatPort = (name: string) => ({
 
 /** Builds an ONNX graph whose large constants stream to a file beside it. */
 export class OnnxGraph {
-  private readonly nodes: object[] = [];
-  private readonly constants: object[] = [];
+  private readonly nodes: Node[] = [];
+  private readonly constants: {name: string; dims: number[]; type: number}[] =
+    [];
   private bytesStored = 0;
 
   constructor(
     private readonly weightsFile: string,
-    private readonly appendWeights: (bytes: Uint8Array) => void,
+    private readonly appendWeights?: (bytes: Uint8Array) => void,
   ) {}
+
+  /** A finished model, to be extended or cut up in memory. Its weights stay in their file. */
+  static reopen(model: Uint8Array) {
+    const saved = ModelMessage.decode(model) as unknown as {
+      graph: {name: string; nodes: Node[]; constants: OnnxGraph['constants']};
+    };
+    const {name, nodes, constants} = saved.graph;
+    const graph = new OnnxGraph(name);
+    const outputs: Record<string, string> = {};
+    graph.constants.push(...constants);
+    for (const node of nodes) {
+      if (node.op === 'Identity') outputs[node.outputs[0]] = node.inputs[0]!;
+      else graph.nodes.push(node);
+    }
+    return {graph, outputs};
+  }
+
+  last(op: string): Node {
+    return this.nodes.filter(node => node.op === op).at(-1)!;
+  }
 
   constant(values: Values, dims = [values.length]): string {
     const name = `constant${this.constants.length}`;
@@ -65,7 +100,9 @@ export class OnnxGraph {
       name,
       dims,
       type: elementType(values),
-      ...(byteLength > LARGEST_INLINE_BYTES ? this.store(bytes) : {bytes}),
+      ...(this.appendWeights && byteLength > LARGEST_INLINE_BYTES
+        ? this.store(bytes)
+        : {bytes}),
     });
     return name;
   }
@@ -92,13 +129,17 @@ export class OnnxGraph {
     return this.op(op, inputs, attributes, RUNTIME_DOMAIN);
   }
 
-  /** The finished model, whose one input is named "input". */
-  encode(outputs: Record<string, string>): Uint8Array {
-    const renames = Object.entries(outputs).map(([name, source]) => ({
-      op: 'Identity',
-      inputs: [source],
-      outputs: [name],
-    }));
+  /** The model that leads from the value `start` to `outputs`. Its one input is named "input". */
+  encode(outputs: Record<string, string>, start = 'input'): Uint8Array {
+    const nodes = Object.entries(outputs).map(([name, source]) =>
+      rename(source, name),
+    );
+    const needed = new Set(Object.values(outputs));
+    for (const node of [...this.nodes].reverse()) {
+      if (!needed.has(node.outputs[0])) continue;
+      nodes.unshift(node.outputs[0] === start ? rename('input', start) : node);
+      nodes[0]!.inputs.forEach(input => needed.add(input));
+    }
     return ModelMessage.encode({
       irVersion: 8,
       opsets: [
@@ -107,8 +148,8 @@ export class OnnxGraph {
       ],
       graph: {
         name: this.weightsFile,
-        nodes: [...this.nodes, ...renames],
-        constants: this.constants,
+        nodes,
+        constants: this.constants.filter(({name}) => needed.has(name)),
         inputs: [floatPort('input')],
         outputs: Object.keys(outputs).map(floatPort),
       },
@@ -121,7 +162,7 @@ export class OnnxGraph {
       offset: this.bytesStored,
       length: bytes.length,
     }).map(([key, value]) => ({key, value: String(value)}));
-    this.appendWeights(bytes);
+    this.appendWeights!(bytes);
     this.bytesStored += bytes.length;
     return {place, isExternal: 1};
   }

@@ -1,5 +1,3 @@
-import {sum} from '@wellness/core';
-
 export function dot(a: Float32Array, b: Float32Array): number {
   const {length} = a;
   let total = 0;
@@ -31,15 +29,30 @@ export function rowsOf(values: Float32Array, width: number): Float32Array[] {
   );
 }
 
-export function softmax(scores: number[]): number[] {
-  const top = Math.max(...scores);
-  const weights = scores.map(score => Math.exp(score - top));
-  const total = sum(weights);
-  return weights.map(weight => weight / total);
+export function joinRows(rows: Float32Array[]): Float32Array {
+  const width = rows[0]!.length;
+  const values = new Float32Array(rows.length * width);
+  rows.forEach((row, at) => values.set(row, at * width));
+  return values;
 }
 
-export const indexOfMax = (values: number[]) =>
-  values.indexOf(Math.max(...values));
+export function indexOfMax(values: ArrayLike<number>): number {
+  let best = 0;
+  for (let at = 1; at < values.length; at++)
+    if (values[at]! > values[best]!) best = at;
+  return best;
+}
+
+export const maxOf = (values: ArrayLike<number>) => values[indexOfMax(values)]!;
+
+export function softmax(scores: Float32Array): Float32Array {
+  const top = maxOf(scores);
+  const weights = new Float32Array(scores.length);
+  let total = 0;
+  for (let at = 0; at < scores.length; at++)
+    total += weights[at] = Math.exp(scores[at]! - top);
+  return weightedSum([weights], [1 / total]);
+}
 
 export const clamp = (value: number, least = 0, most = 1) =>
   Math.min(Math.max(value, least), most);

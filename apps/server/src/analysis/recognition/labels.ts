@@ -2,29 +2,31 @@ import {z} from 'zod';
 import type {CatalogueFood} from '../../foods/catalogue';
 import {readTable} from '../../foods/table';
 import {contentPath} from '../../paths';
-import {SHARPNESS} from '../model/siglip';
-import {dot} from '../model/vectors';
+import {unit, weightedSum} from '../model/vectors';
+import {SCENES} from './scenes';
 import {VectorFile} from './VectorFile';
 
 export interface FoodLabel {
   food: CatalogueFood;
-  vector: Float32Array;
+  /** One for each way that it can look. The best of them counts. */
+  rows: number[];
   /** Eaten far more often than most, so it wins a close call. */
   common: boolean;
-  /** Served beside a dish, where most foods would be part of it. */
-  side: boolean;
 }
 
-/** Everything that a photo is compared with. */
+/** Everything that a photo is compared with. A row is a place in `vectors`. */
 export interface Labels {
+  vectors: Float32Array[];
   foods: FoodLabel[];
-  others: {vector: Float32Array; isPlate: boolean}[];
+  others: {row: number; isPlate: boolean}[];
+  scenes: Map<string, number>;
   /** Foods that a photo cannot tell from a plainer one. */
   unseen: CatalogueFood[];
 }
 
 export const LABEL_VECTORS = contentPath('analysis', 'label-vectors.bin');
-const COMMON_LOG_ODDS = 2;
+
+const photoOf = (subject: string) => [`a photo of ${subject.toLowerCase()}.`];
 
 function promptsFor({nameEn, nameAr, looks, region}: CatalogueFood): string[] {
   return [
@@ -40,23 +42,49 @@ export const readList = (file: string, column: string) =>
     z.object({[column]: z.string()}),
   ).map(row => row[column]!);
 
-export function describeLabels(catalogue: CatalogueFood[]) {
-  const common = readList('common-foods.csv', 'id');
-  const sides = readList('sides.csv', 'id');
-  return {
-    foods: catalogue
-      .filter(food => food.looks !== null)
-      .map(food => ({
-        food,
-        prompts: promptsFor(food),
-        common: common.includes(food.id),
-        side: sides.includes(food.id),
-      })),
-    others: readList('not-food.csv', 'subject').map(subject => ({
-      prompts: [`a photo of ${subject.toLowerCase()}.`],
-      isPlate: /\bplate\b/.test(subject),
-    })),
+/** A label for whose prompts `vectorOf` has nothing is left out. */
+export function buildLabels(
+  catalogue: CatalogueFood[],
+  vectorOf: (prompts: string[]) => Float32Array | undefined,
+): Labels {
+  const common = new Set(readList('common-foods.csv', 'id'));
+  const moreLooks = readTable(
+    contentPath('analysis', 'more-looks.csv'),
+    z.object({id: z.string(), looks: z.string()}),
+  );
+  const labels: Labels = {
+    vectors: [],
+    foods: [],
+    others: [],
+    scenes: new Map(),
+    unseen: catalogue.filter(food => food.looks === null),
   };
+  const addRow = (vector: Float32Array) => labels.vectors.push(vector) - 1;
+
+  for (const food of catalogue) {
+    const vector = food.looks !== null && vectorOf(promptsFor(food));
+    if (!vector) continue;
+    // Each further look is tied to the food by being half its own vector.
+    const further = moreLooks
+      .flatMap(({id, looks}) => (id === food.id ? looks.split('|') : []))
+      .flatMap(look => vectorOf(photoOf(look.trim())) ?? [])
+      .map(look => unit(weightedSum([vector, look])));
+    labels.foods.push({
+      food,
+      rows: [vector, ...further].map(addRow),
+      common: common.has(food.id),
+    });
+  }
+  for (const subject of readList('not-food.csv', 'subject')) {
+    const vector = vectorOf(photoOf(subject));
+    const isPlate = /\bplate\b/.test(subject);
+    if (vector) labels.others.push({row: addRow(vector), isPlate});
+  }
+  for (const scene of SCENES) {
+    const vector = vectorOf(photoOf(scene));
+    if (vector) labels.scenes.set(scene, addRow(vector));
+  }
+  return labels;
 }
 
 /** `unlearnt` names the labels left out because their prompts have no vector yet. */
@@ -65,33 +93,10 @@ export function loadLabels(
 ): Labels & {unlearnt: string[]} {
   const vectors = new VectorFile(LABEL_VECTORS);
   const unlearnt: string[] = [];
-  const withVector = <Label extends {prompts: string[]}>(label: Label) => {
-    const vector = vectors.get(label.prompts);
-    if (!vector) unlearnt.push(label.prompts[0]!);
-    return vector ? [{...label, vector}] : [];
-  };
-  const {foods, others} = describeLabels(catalogue);
-  return {
-    foods: foods.flatMap(withVector),
-    others: others.flatMap(withVector),
-    unseen: catalogue.filter(food => food.looks === null),
-    unlearnt,
-  };
-}
-
-/** Log-odds that a photo or a patch shows this label. */
-export function scoreOf(
-  label: {vector: Float32Array; common?: boolean},
-  seen: Float32Array,
-): number {
-  return (
-    SHARPNESS * dot(label.vector, seen) + (label.common ? COMMON_LOG_ODDS : 0)
-  );
-}
-
-/** How far the best food is ahead of the best thing that is not food, in log-odds. */
-export function foodLead({foods, others}: Labels, seen: Float32Array): number {
-  const best = (labels: {vector: Float32Array}[]) =>
-    Math.max(...labels.map(({vector}) => scoreOf({vector}, seen)));
-  return best(foods) - best(others);
+  const labels = buildLabels(catalogue, prompts => {
+    const vector = vectors.get(prompts);
+    if (!vector) unlearnt.push(prompts[0]!);
+    return vector;
+  });
+  return {...labels, unlearnt};
 }

@@ -1,49 +1,42 @@
-import type {Sight} from '../model/encoders';
-import {GRID} from '../model/siglip';
-import {dot, indexOfMax, predict, type Linear} from '../model/vectors';
-import type {Labels} from './labels';
+import {indexOfMax, predict, type Linear} from '../model/vectors';
+import {isDrink} from './foodKinds';
+import {solid, union, WHOLE_GRID, without, type Region} from './grid';
+import type {Sight} from './sight';
 
-/** Which of the grid's patches show food, and how many show bare plate. */
+/** What lies where. */
 export interface Layout {
-  food: number[];
-  plate: number;
+  /** What the plate fit takes for food. It has never seen a cup or a glass. */
+  plated: Region;
+  /** The same with any drinks. */
+  food: Region;
+  /** Bare plate. */
+  plate: Region;
 }
 
-// The model keeps notes on the whole photo in scattered background patches.
 const LEAST_FOOD_AROUND = 0.4;
+const DRINK = {lead: 1, leastAround: 0.5, fewestPatches: 4};
 
-/** For each patch, the share of marked ones among it and its neighbours. */
-export function sharesAround(marks: boolean[]): number[] {
-  const near = (line: number) =>
-    [line - 1, line, line + 1].filter(each => each >= 0 && each < GRID);
-  return marks.map((_, at) => {
-    const around = near(Math.floor(at / GRID)).flatMap(row =>
-      near(at % GRID).map(column => marks[row * GRID + column]),
+function findDrinks({patches, labels}: Sight): Region {
+  const marked = WHOLE_GRID.filter(patch => {
+    const {foods, foodLead} = patches[patch]!;
+    return (
+      foodLead > DRINK.lead && isDrink(labels.foods[indexOfMax(foods)]!.food)
     );
-    return around.filter(Boolean).length / around.length;
   });
+  const drinks = solid(marked, DRINK.leastAround);
+  return drinks.length >= DRINK.fewestPatches ? drinks : [];
 }
 
-export function findLayout(
-  {patches, tokens}: Sight,
-  {others}: Labels,
-  foodPatch: Linear,
-): Layout {
-  const marks = tokens.map(token => predict(foodPatch, token) > 0);
-  const isFood = sharesAround(marks).map(
-    (share, at) => marks[at] && share > LEAST_FOOD_AROUND,
+export function findLayout(sight: Sight, foodPatch: Linear): Layout {
+  const plated = solid(
+    WHOLE_GRID.filter(patch => predict(foodPatch, sight.tokens[patch]!) > 0),
+    LEAST_FOOD_AROUND,
   );
-  const isPlate = (patch: Float32Array) =>
-    others[indexOfMax(others.map(({vector}) => dot(vector, patch)))]!.isPlate;
   return {
-    food: [...isFood.keys()].filter(at => isFood[at]),
-    plate: patches.filter((patch, at) => !isFood[at] && isPlate(patch)).length,
+    plated,
+    food: union(plated, findDrinks(sight)),
+    plate: without(WHOLE_GRID, plated).filter(
+      patch => sight.patches[patch]!.isPlate,
+    ),
   };
-}
-
-/** The share of the frame's edge that food touches. */
-export function croppedShare({food}: Layout): number {
-  const onEdge = (at: number) =>
-    [Math.floor(at / GRID), at % GRID].some(line => line % (GRID - 1) === 0);
-  return food.filter(onEdge).length / (4 * (GRID - 1));
 }

@@ -1,8 +1,16 @@
 import {readFileSync} from 'node:fs';
 import {contentPath} from '../../paths';
-import type {Sight} from '../model/encoders';
-import {predict, unit, weightedSum, type Linear} from '../model/vectors';
+import {
+  dot,
+  predict,
+  softmax,
+  weightedSum,
+  type Linear,
+} from '../model/vectors';
+import {usualServing} from './foodKinds';
 import type {Layout} from './layout';
+import type {Odds} from './odds';
+import type {Sight} from './sight';
 
 /** Fitted to Nutrition5k's weighed plates by `npm run photo:fit`. */
 export interface PlateFit {
@@ -11,6 +19,8 @@ export interface PlateFit {
   /** Square roots, so that the heaviest plates do not rule the fit. */
   rootKcal: Linear;
   rootGrams: Linear;
+  /** The mean meaning of the fitted photos. */
+  typical: Float32Array;
 }
 
 export interface PlateTotals {
@@ -20,6 +30,8 @@ export interface PlateTotals {
 
 export const PLATE_FIT = contentPath('analysis', 'plate-fit.json');
 const LEAST_ROOT = 4;
+/** A patch's guesses are softened, since one patch says little. */
+const GUESS_WEIGHTS = {patch: 0.67, usual: 0.47, whole: 0.2};
 
 export function loadPlateFit(): PlateFit {
   return JSON.parse(readFileSync(PLATE_FIT, 'utf8'), (_, value: unknown) =>
@@ -27,19 +39,51 @@ export function loadPlateFit(): PlateFit {
   ) as PlateFit;
 }
 
-/** The photo's meaning, its mean token, and the mean token of its food alone. */
+/**
+ * Means over the photo and over its food alone, then three figures: how rich
+ * the catalogue says that food is, how large its servings are, and its area.
+ */
 export function plateFeatures(
-  {whole, tokens}: Sight,
-  {food}: Layout,
+  {whole, patches, tokens, labels}: Sight,
+  {plated}: Layout,
+  odds: Odds,
 ): Float32Array {
-  const units = tokens.map(unit);
-  const onFood = units.map(
-    (_, at) => Number(food.includes(at)) / (food.length + 1),
+  const toUnit = tokens.map(token => 1 / Math.sqrt(dot(token, token)));
+  const onFood = tokens.map(
+    (_, at) => Number(plated.includes(at)) / (plated.length + 1),
+  );
+  const guesses = weightedSum(
+    [whole, ...plated.map(at => patches[at]!)].map(({foods}) =>
+      softmax(
+        weightedSum(
+          [foods, odds.usual, odds.whole],
+          Object.values(GUESS_WEIGHTS),
+        ),
+      ),
+    ),
+  );
+  const foods = labels.foods.map(label => label.food);
+  const richness = Float32Array.from(foods, food => food.per100g.kcal + 10);
+  const servings = Float32Array.from(foods, food =>
+    Math.log(usualServing(food).grams),
   );
   return Float32Array.of(
-    ...whole,
-    ...weightedSum(units),
-    ...weightedSum(units, onFood),
+    ...whole.meaning,
+    ...weightedSum(
+      tokens,
+      toUnit.map(scale => scale / tokens.length),
+    ),
+    ...weightedSum(
+      patches.map(patch => patch.meaning),
+      onFood,
+    ),
+    ...weightedSum(
+      tokens,
+      toUnit.map((scale, at) => scale * onFood[at]!),
+    ),
+    Math.log(dot(guesses, richness)),
+    dot(guesses, servings),
+    Math.log(plated.length + 2),
   );
 }
 

@@ -1,86 +1,118 @@
 import {sum} from '@wellness/core';
 import type {CatalogueFood} from '../../foods/catalogue';
-import type {Helping} from '../analyser';
+import {PHONE_PHOTO_RANGE, type Helping, type Reading} from '../analyser';
 import {clamp} from '../model/vectors';
-import {foodOf, type Item} from './items';
-import {croppedShare, type Layout} from './layout';
+import type {Find} from './finds';
+import {isDrink, isPrepared, usualServing} from './foodKinds';
+import {isOnEdge, WHOLE_GRID} from './grid';
+import type {Layout} from './layout';
 import type {PlateTotals} from './plateFit';
 
-/** How far the photo outweighs the usual serving, with no plate and with a whole one. */
-const TRUST = {
-  mixed: [0.6, 1],
-  plain: [0.05, 0.9],
-  dish: [0.1, 0.55],
-  fruit: [0.05, 0.4],
-} as const;
-const PLATE_PATCHES = {none: 8, whole: 26};
+/** What the photo offers to judge amounts by, each from 0 to 1. */
+export interface Scale {
+  /** Without a plate in view, a close-up and a feast look alike. */
+  plate: number;
+  /** How like the fit's own photos it is: one plate, from above. */
+  familiar: number;
+  /** Several foods give each other a scale. */
+  mixed: number;
+}
+
+/** How far the photo outweighs the usual serving: at the least, and what adds to that. */
+const TRUST = {served: 0.15, loose: 0.5, plate: 0.25, mixed: 0.1};
+const PLATE_PATCHES = {none: 8, whole: 40};
 const CROPPED_SHARE = {none: 0.15, all: 0.45};
+const LIKENESS = {none: 0.76, full: 0.82};
+/** A plate seen aslant shows less of its food than the fit saw from above. */
+const ASLANT = 1.2;
+const FAMILIAR_RANGE = {low: 0.68, high: 1.45};
 /** Small servings are of light or thin foods, so the same area weighs less. */
 const HEFT = 0.5;
 /** The most that the plate's calories may move an item from its share of the weight. */
-const MOST_CORRECTION = 2;
+const MOST_CORRECTION = 3;
 /** Below this, the fit's own error outweighs what its calories could correct. */
-const FIT_NOISE_KCAL = 150;
-const MOST_SERVINGS = 5;
+const FIT_NOISE_KCAL = 60;
+const MOST_SERVINGS = 6;
 /** A photo cannot tell a smaller difference from the usual serving. */
 const NEAR_USUAL = 0.1;
 
-const usualGrams = (food: CatalogueFood) => food.portions[0]!.grams;
+const usualGrams = (food: CatalogueFood) => usualServing(food).grams;
+const between = (value: number, zero: number, one: number) =>
+  clamp((value - zero) / (one - zero));
+const mix = (from: number, to: number, share: number) =>
+  from + (to - from) * share;
 
-function kindOfPlate(items: Item[]) {
-  if (items.length > 1) return 'mixed';
-  return foodOf(items[0]!).group === 'fruit' ? 'fruit' : 'plain';
+/** `likeness` is the photo's cosine with the fit's typical one. */
+export function findScale(
+  {plate, plated}: Layout,
+  likeness: number,
+  items: Find[],
+): Scale {
+  const cropped =
+    plated.filter(isOnEdge).length / WHOLE_GRID.filter(isOnEdge).length;
+  return {
+    plate:
+      between(plate.length, PLATE_PATCHES.none, PLATE_PATCHES.whole) *
+      between(cropped, CROPPED_SHARE.all, CROPPED_SHARE.none),
+    familiar: between(likeness, LIKENESS.none, LIKENESS.full),
+    mixed: Number(items.filter(item => !isDrink(item.food)).length > 1),
+  };
 }
 
-/** A plate gives the scale. Without one, a close-up and a feast look alike. */
-export function trustInPhoto(
-  layout: Layout,
-  items: Item[],
-  isDish: boolean,
-): number {
-  const between = (value: number, zero: number, one: number) =>
-    clamp((value - zero) / (one - zero));
-  const plateInView =
-    between(layout.plate, PLATE_PATCHES.none, PLATE_PATCHES.whole) *
-    between(croppedShare(layout), CROPPED_SHARE.all, CROPPED_SHARE.none);
-  const [least, most] = TRUST[isDish ? 'dish' : kindOfPlate(items)];
-  return least + (most - least) * plateInView;
-}
+export const rangeAt = ({familiar}: Scale): Reading['range'] => ({
+  low: mix(PHONE_PHOTO_RANGE.low, FAMILIAR_RANGE.low, familiar),
+  high: mix(PHONE_PHOTO_RANGE.high, FAMILIAR_RANGE.high, familiar),
+});
 
-/** Splits the weight by area, then lets the richer items meet the calories. */
-export function sharePlate(items: Item[], totals: PlateTotals): Helping[] {
-  const bulk = (item: Item) => item.share * usualGrams(foodOf(item)) ** HEFT;
-  const parts = items.map(item => {
-    const food = foodOf(item);
-    const grams = (totals.grams * bulk(item)) / sum(items.map(bulk));
-    const richness = Math.max(food.per100g.kcal, 1) / 100;
-    return {food, grams, richness, kcal: grams * richness};
-  });
-  const kcal = sum(parts.map(part => part.kcal));
-  const meanRichness = sum(parts.map(part => part.kcal * part.richness)) / kcal;
+/** Splits the weight by area, then lets the richer items meet the calories. Drinks take no part. */
+export function sharePlate(items: Find[], totals: PlateTotals): Helping[] {
+  const plated = items.filter(item => !isDrink(item.food));
+  const bulk = ({region, food}: Find) =>
+    region.length * usualGrams(food) ** HEFT;
+  const gramsOf = (item: Find) =>
+    (totals.grams * bulk(item)) / sum(plated.map(bulk));
+  const richness = ({food}: Find) => Math.max(food.per100g.kcal, 1) / 100;
+  const kcal = sum(plated.map(item => gramsOf(item) * richness(item)));
+  const meanRichness =
+    sum(plated.map(item => gramsOf(item) * richness(item) ** 2)) / kcal;
   const pull = kcal ** 2 / (kcal ** 2 + FIT_NOISE_KCAL ** 2);
-  return parts.map(({food, grams, richness}) => {
-    const correction =
-      (totals.kcal / kcal) ** ((pull * richness) / meanRichness);
-    return {
-      food,
-      grams: grams * clamp(correction, 1 / MOST_CORRECTION, MOST_CORRECTION),
-    };
+  return items.map(item => {
+    const {food} = item;
+    if (isDrink(food)) return {food, grams: usualGrams(food)};
+    const correction = clamp(
+      (totals.kcal / kcal) ** ((pull * richness(item)) / meanRichness),
+      1 / MOST_CORRECTION,
+      MOST_CORRECTION,
+    );
+    return {food, grams: gramsOf(item) * correction};
   });
 }
 
-/** The amount to offer of `food`, in the place of what was seen. */
+/** A dish, or a fruit held up alone, is nearly always one serving. */
+function trustIn(food: CatalogueFood, {plate, mixed, familiar}: Scale): number {
+  const isServed = isPrepared(food) || (food.group === 'fruit' && !mixed);
+  const trust =
+    TRUST[isServed ? 'served' : 'loose'] +
+    TRUST.plate * plate +
+    TRUST.mixed * mixed;
+  return mix(trust, 1, familiar);
+}
+
+/** The grams to offer of `food`, in the place of what was seen. */
 export function offer(
   food: CatalogueFood,
   seen: Helping,
-  trust: number,
-): Helping {
+  scale: Scale,
+): number {
   const usual = usualGrams(food);
-  // The fit has never seen a cup or a glass.
-  if (food.group === 'drink') return {food, grams: usual};
-  const seenGrams = seen.grams * (usual / usualGrams(seen.food)) ** HEFT;
-  const grams = usual * Math.min(seenGrams / usual, MOST_SERVINGS) ** trust;
-  if (Math.abs(grams / usual - 1) < NEAR_USUAL) return {food, grams: usual};
+  if (isDrink(food)) return usual;
+  const seenGrams =
+    seen.grams *
+    (usual / usualGrams(seen.food)) ** HEFT *
+    mix(1, ASLANT, scale.plate * (1 - scale.familiar));
+  const grams =
+    usual * Math.min(seenGrams / usual, MOST_SERVINGS) ** trustIn(food, scale);
+  if (Math.abs(grams / usual - 1) < NEAR_USUAL) return usual;
   const step = grams < 30 ? 1 : 5;
-  return {food, grams: Math.max(step * Math.round(grams / step), 1)};
+  return Math.max(step * Math.round(grams / step), 1);
 }

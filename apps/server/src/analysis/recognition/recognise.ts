@@ -1,47 +1,85 @@
-import type {Reading} from '../analyser';
-import type {Sight} from '../model/encoders';
-import {findAlternatives} from './alternatives';
-import {findItems, foodOf, type Guess} from './items';
-import {foodLead, type Labels} from './labels';
+import type {Seen} from '../analyser';
+import type {ImageModel} from '../model/imageModel';
+import {maxOf} from '../model/vectors';
+import {WHOLE_PHOTO, type Box} from '../photo';
+import {faintestDish, renamed, smallMeal} from './closerLook';
+import {describeMeal, type View} from './describeMeal';
+import {findFoods} from './finds';
+import type {Labels} from './labels';
 import {findLayout} from './layout';
-import {plateFeatures, plateTotals, type PlateFit} from './plateFit';
-import {offer, sharePlate, trustInPhoto} from './portions';
+import {findOdds} from './odds';
+import type {PlateFit} from './plateFit';
+import {PACK_LABELS} from './scenes';
+import {look, type Impression, type Sight} from './sight';
 
-/** Between these leads a morsel and a smear look alike, so the patches decide. */
-const FOOD_LEAD = {least: -1, clear: 2};
-const FEWEST_FOOD_PATCHES = 3;
-const LEAST_SURE_CHANCE = 0.7;
+export interface Recogniser {
+  model: ImageModel;
+  labels: Labels;
+  fit: PlateFit;
+}
 
-export function recognise(
-  sight: Sight,
-  labels: Labels,
-  fit: PlateFit,
-): Reading | null {
-  const lead = foodLead(labels, sight.whole);
-  if (lead < FOOD_LEAD.least) return null;
-  const layout = findLayout(sight, labels, fit.foodPatch);
-  const doubtful = lead < FOOD_LEAD.clear;
-  if (doubtful && layout.food.length < FEWEST_FOOD_PATCHES) return null;
+/** Gives a part of the photo as a square of RGB bytes, or nothing when there is no time. */
+export type Zoom = (box: Box) => Promise<Uint8Array | undefined>;
 
-  const foodPatches = layout.food.map(at => sight.patches[at]!);
-  const {items, isDish} = findItems(sight.whole, foodPatches, labels.foods);
-  const seen = sharePlate(
-    items,
-    plateTotals(fit, plateFeatures(sight, layout)),
-  );
-  const trust = trustInPhoto(layout, items, isDish);
+/** In log-odds. A label may trail the food that its pack names. */
+const LABEL_LEAD = -1.5;
+const FOOD_LEAD = {whole: 2, part: 3.5, worthALook: 0};
+/** How much the rest of the photo counts in judging a part. */
+const SURROUNDINGS = 0.5;
+const FEWEST_FOOD_PATCHES = 6;
 
-  const {guesses} = items[0]!;
-  const sure = guesses[0]!.chance >= LEAST_SURE_CHANCE;
-  const isDrink = ({food}: Guess) => food.group === 'drink';
-  return {
-    items: seen.map(helping => offer(helping.food, helping, trust)),
-    alternatives: findAlternatives(
-      // Behind a sure guess the rest is mostly noise, such as a latte for a pizza.
-      guesses.filter(guess => !sure || isDrink(guess) === isDrink(guesses[0]!)),
-      items.map(foodOf),
-      labels.unseen,
-    ).map(food => offer(food, seen[0]!, trust)),
-    unsure: doubtful || !sure,
+function isLabel({foods, foodLead, bestOf}: Impression): boolean {
+  const bestOther = maxOf(foods) - Math.min(foodLead, 0);
+  return bestOf(PACK_LABELS) - bestOther > LABEL_LEAD;
+}
+
+function partLead({sight, finds}: View, fewestPatches: number): number {
+  const leads = finds
+    .filter(find => find.region.length >= fewestPatches)
+    .map(find => find.seen.foodLead);
+  return Math.max(...leads) + SURROUNDINGS * sight.whole.foodLead;
+}
+
+/** A tray, a cloth or a room can outweigh the meal, so any part that is plainly food is enough. */
+const showsFood = (view: View) =>
+  view.sight.whole.foodLead > FOOD_LEAD.whole ||
+  partLead(view, FEWEST_FOOD_PATCHES) > FOOD_LEAD.part;
+
+async function survey(sight: Sight, fit: PlateFit, box: Box): Promise<View> {
+  const layout = findLayout(sight, fit.foodPatch);
+  const odds = findOdds(sight);
+  const found = await findFoods(sight, odds, layout.food);
+  return {sight, box, layout, odds, ...found};
+}
+
+/** One pass of the model, and at most one more for a closer look. */
+export async function recognise(
+  {model, labels, fit}: Recogniser,
+  pixels: Uint8Array,
+  zoom: Zoom,
+): Promise<Seen> {
+  const lookAt = async (box?: Box) => {
+    const closeUp = box && (await zoom(box));
+    return closeUp && look(model, labels, closeUp);
   };
+  const sight = await look(model, labels, pixels);
+  if (isLabel(sight.whole)) return 'label';
+  const view = await survey(sight, fit, WHOLE_PHOTO);
+  const isMeal = showsFood(view);
+  if (!isMeal && partLead(view, 1) < FOOD_LEAD.worthALook) return null;
+
+  const box = smallMeal(sight, view.layout);
+  const nearer = await lookAt(box);
+  const near = nearer && (await survey(nearer, fit, box!));
+  if (near && showsFood(near)) return describeMeal(near, fit);
+  if (!isMeal) return null;
+
+  const dish = box ? undefined : faintestDish(view.finds, view.layout);
+  const closeUp = await lookAt(dish?.box);
+  if (!dish || !closeUp) return describeMeal(view, fit);
+  const finds = view.finds.with(
+    view.finds.indexOf(dish.find),
+    await renamed(dish.find, dish.box, closeUp),
+  );
+  return describeMeal({...view, finds}, fit);
 }
