@@ -55,13 +55,15 @@ for (const locale of LOCALES) {
     await expect(phone.id('plate-range')).toBeHidden();
     await phone.look('estimate-typed');
 
-    await phone.id('open-food').click();
-    const choose = (name: string) =>
-      phone.id('alternative').filter({hasText: name}).click();
+    async function choose(name: string) {
+      await phone.id('open-food').click();
+      await phone.id('alternative').filter({hasText: name}).click();
+    }
     await choose(foodName('lentils', locale));
     await expectFigures(phone, {kcal: 390, grams: 300});
-    await phone.look('food-page');
     await choose('كشري البيت');
+    await phone.id('open-food').click();
+    await phone.look('food-page');
     await phone.back();
     await saveMeal(phone, 600);
     expect(await kept()).toMatchObject([

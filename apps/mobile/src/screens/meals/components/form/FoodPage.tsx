@@ -34,7 +34,7 @@ export function FoodPage({entry, insist, onSearch, onDone}: Props) {
         />
       }>
       <FoodCards entry={entry} insist={refusals > 0}>
-        <OtherFoods entry={entry} onSearch={onSearch} onRemoved={onDone} />
+        <OtherFoods entry={entry} onSearch={onSearch} onSettled={onDone} />
       </FoodCards>
     </Screen>
   );

@@ -8,11 +8,12 @@ interface Props {
   /** How many alternatives to name. By default, all. */
   most?: number;
   onSearch: () => void;
-  onRemoved?: () => void;
+  /** The food was swapped or removed. */
+  onSettled?: () => void;
 }
 
 /** What else a food might be, or that it is not there at all. */
-export function OtherFoods({entry, most, onSearch, onRemoved}: Props) {
+export function OtherFoods({entry, most, onSearch, onSettled}: Props) {
   const {t} = useTranslation('meals');
   const {alternatives, pictured, doubt, swap, update} = entry;
   return (
@@ -22,7 +23,10 @@ export function OtherFoods({entry, most, onSearch, onRemoved}: Props) {
           key={index}
           testID="alternative"
           label={item.name}
-          onPress={() => swap({item})}
+          onPress={() => {
+            swap({item});
+            onSettled?.();
+          }}
         />
       ))}
       <Chip
@@ -33,7 +37,7 @@ export function OtherFoods({entry, most, onSearch, onRemoved}: Props) {
         label={t(pictured ? 'plate.notThere' : 'plate.remove')}
         onPress={() => {
           update({removed: true});
-          onRemoved?.();
+          onSettled?.();
         }}
       />
     </View>
