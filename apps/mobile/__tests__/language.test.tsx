@@ -6,6 +6,7 @@ import {openApp, press} from './support/app';
 jest.mock('react-native-localize', () => ({
   findBestLanguageTag: () => ({languageTag: 'ar', isRTL: true}),
   getCountry: () => 'EG',
+  uses24HourClock: () => false,
 }));
 
 function directionAround(element) {

@@ -18,7 +18,7 @@ body,
 #root {
   height: 100%;
   margin: 0 auto;
-  overflow: hidden;
+  overflow: clip;
 }
 
 body {
