@@ -1,6 +1,6 @@
 import {KCAL_PER_KG} from './calorieTarget';
 
-export interface FilterDay {
+interface FilterDay {
   /** That morning's weight. */
   weightKg: number | null;
   kcal: number;

@@ -17,7 +17,7 @@ interface Diary {
 }
 
 /** Energy used a day, in the diary's own calories, with about an 80% range. */
-export interface EnergyUse {
+interface EnergyUse {
   kcal: number;
   low: number;
   high: number;

@@ -15,7 +15,7 @@ export function isSuddenJump(knownKg: number, kg: number, days: number) {
   return Math.abs(kg - knownKg) > likely * knownKg;
 }
 
-export interface WeightDoubt {
+interface WeightDoubt {
   /** The weigh-in that it is far from. Without one, it is unlikely for the height. */
   nearest: WeighIn | undefined;
   /** The same figure in the other unit, where that would raise no doubt. */

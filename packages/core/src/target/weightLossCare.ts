@@ -4,7 +4,7 @@ import {ADULT_AGE, ageOn} from './age';
 import {formulaParts, type BodyFacts} from './calorieTarget';
 
 export const LOSS_CONCERNS = ['growing', 'underweight'] as const;
-export type LossConcern = (typeof LOSS_CONCERNS)[number];
+type LossConcern = (typeof LOSS_CONCERNS)[number];
 
 const UNDERWEIGHT_BMI = 18.5;
 

@@ -59,7 +59,7 @@ export function goalWeightOn(facts: CareFacts, day: Day): number | null {
 }
 
 /** Trend and scale agree that the goal is reached, so "maintain" can be offered. */
-export function hasReachedGoal(
+function hasReachedGoal(
   facts: CareFacts,
   {trendKg, weightKg}: TrendPoint,
   day: Day,
