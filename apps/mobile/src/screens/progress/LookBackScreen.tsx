@@ -6,8 +6,8 @@ import {Card, EmptyState, Loading, Screen} from '#/components';
 import {useEvidence, usePastWeek} from '#/hooks/lookBack';
 import {markTakenUp} from '#/hooks/routine';
 import {WeightCard} from '#/screens/target/WeightCard';
-import {DateRange} from './components/DateRange';
 import {IdeaCard} from './components/IdeaCard';
+import {WeekScreen} from './components/WeekScreen';
 import {WhatChanged} from './components/WhatChanged';
 
 function LookBack({week}: {week: PastWeek}) {
@@ -18,9 +18,10 @@ function LookBack({week}: {week: PastWeek}) {
   // However it was reached, Today need not invite to it again.
   useEffect(() => void markTakenUp('lookBack'), [week.to]);
   return (
-    <Screen
+    <WeekScreen
       title={t(week.number === 1 ? 'lookBack.first' : 'lookBack.title')}
-      headerEnd={<DateRange from={week.from} to={week.to} />}>
+      from={week.from}
+      to={week.to}>
       <WeightCard onlyWithTrend />
       {opened && evidence ? (
         <>
@@ -30,7 +31,7 @@ function LookBack({week}: {week: PastWeek}) {
       ) : (
         <Loading />
       )}
-    </Screen>
+    </WeekScreen>
   );
 }
 

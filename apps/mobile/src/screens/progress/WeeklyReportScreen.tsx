@@ -1,19 +1,17 @@
 import {useTranslation} from 'react-i18next';
-import {Card, Screen, Text} from '#/components';
+import {Card, Text} from '#/components';
 import {weekEndingOn} from '#/hooks/reports';
 import {useToday} from '#/hooks/today';
 import {ActiveWeekCard} from '#/screens/activity/ActiveWeekCard';
 import {WeightChange} from '#/screens/target/WeightChange';
-import {DateRange} from './components/DateRange';
 import {RangeReport} from './components/RangeReport';
+import {WeekScreen} from './components/WeekScreen';
 
 export function WeeklyReportScreen() {
   const {t} = useTranslation('reports');
   const [from, to] = weekEndingOn(useToday());
   return (
-    <Screen
-      title={t('week.title')}
-      headerEnd={<DateRange from={from} to={to} />}>
+    <WeekScreen title={t('week.title')} from={from} to={to}>
       <Card>
         <WeightChange from={from} to={to} />
         <Text variant="label" tone="quiet">
@@ -27,6 +25,6 @@ export function WeeklyReportScreen() {
         emptyTitle={t('week.empty')}
       />
       <ActiveWeekCard day={to} />
-    </Screen>
+    </WeekScreen>
   );
 }

@@ -45,10 +45,12 @@ export function WeekInBrief() {
               key={measure}
               accessible
               testID={`brief-${measure}`}
-              className="shrink grow basis-words-144">
+              className="shrink grow basis-words-128">
               <View className="flex-row items-center gap-2">
                 <Icon {...MEASURE_LOOKS[measure]} size={18} />
-                <Text variant="subheading">{inWords(measure, value)}</Text>
+                <Text variant="subheading" className="shrink">
+                  {inWords(measure, value)}
+                </Text>
               </View>
               <Text variant="caption" tone="quiet">
                 {t(`brief.${measure}`, {goal})}
