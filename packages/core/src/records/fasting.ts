@@ -25,6 +25,8 @@ export const fastChoiceSchema = z.object({
   date: daySchema,
   /** Null takes the choice back. */
   on: z.boolean().nullable(),
+  /** The day of the first iftar after it was made. */
+  madeBefore: daySchema.nullish(),
 });
 export type FastChoice = z.infer<typeof fastChoiceSchema>;
 

@@ -84,5 +84,5 @@ export function singlesOn(
           : choice.times.map(time => localMoment(day, time)),
       ),
     ),
-  ].sort((a, b) => a.firstAt.getTime() - b.firstAt.getTime());
+  ];
 }

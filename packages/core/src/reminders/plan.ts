@@ -100,7 +100,9 @@ function planSingles(
         });
     }
   }
-  return planned.slice(0, room);
+  return planned
+    .sort((a, b) => a.firstAt.getTime() - b.firstAt.getTime())
+    .slice(0, room);
 }
 
 /**

@@ -18,9 +18,10 @@ const choice = (
   fast: FastChoice['fast'],
   date: Day,
   on: boolean | null,
+  madeBefore?: Day,
 ): Draft => ({
   kind: 'fastChoice',
-  record: {id: `${fast}.${date}`, fast, date, on},
+  record: {id: `${fast}.${date}`, fast, date, on, madeBefore},
 });
 
 /** The first day that a switch can still change: after iftar, today is settled. */
@@ -85,19 +86,21 @@ export function switchedFast(
   const ended = endsDaily ? endDaily(fasts, open) : [];
   const before = lastChoice(fasts, fast, earliest, latest);
   // Switching back before the next iftar undoes the switch altogether.
-  if (
-    before &&
-    (before.date >= open ||
-      firstOpenDay(fasts, new Date(before.updatedAt)) === open)
-  ) {
+  if (before && (before.date >= open || before.madeBefore === open)) {
     const wasOn =
       lastChoice(fasts, fast, earliest, addDays(before.date, -1))?.on ?? false;
-    return [choice(fast, before.date, wasOn === on ? null : on), ...ended];
+    return [
+      choice(fast, before.date, wasOn === on ? null : on, open),
+      ...ended,
+    ];
   }
 
   // Ramadan counts from its first day, however late it is switched on.
   const from = fast === 'ramadan' && !before ? earliest : open;
-  return [choice(fast, [earliest, from, latest].sort()[1]!, on), ...ended];
+  return [
+    choice(fast, [earliest, from, latest].sort()[1]!, on, open),
+    ...ended,
+  ];
 }
 
 /** Marks one day as fasted or not. A day set back follows the switches again. */
