@@ -90,9 +90,10 @@ export class MealSearch {
       return {...meal, isMeal: false, ...this.listOf(foods, counted)};
     // "Eggs and toast" and "Meatloaf, beef" are each also the name of one dish.
     const inDoubt =
-      unknown.length > 0 ||
-      (!counted && text.includes(',')) ||
-      !plate.some(({id}) => id === foods[0]?.id);
+      !counted &&
+      (unknown.length > 0 ||
+        text.includes(',') ||
+        !plate.some(({id}) => id === foods[0]?.id));
     const others = inDoubt ? foods.map(food => this.offer(food)) : [];
     return {...meal, isMeal: true, others};
   }

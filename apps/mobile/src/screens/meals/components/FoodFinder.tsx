@@ -70,7 +70,10 @@ export function FoodFinder({
   }
 
   const meal = found?.isMeal ? found : undefined;
-  const isOnlyAMeal = meal && meal.plate.length > 1 && meal.others.length === 0;
+  const isOnlyAMeal =
+    meal &&
+    meal.plate.length + meal.unknown.length > 1 &&
+    meal.others.length === 0;
   const plate = found && {
     meal: found,
     purpose,

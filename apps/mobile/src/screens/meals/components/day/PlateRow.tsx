@@ -68,12 +68,12 @@ export function PlateRow({plate}: {plate: Meal[]}) {
         </View>
       </SwipeToDelete>
       {plateId && open ? (
-        <View className="mx-3 mb-2 overflow-hidden rounded-control">
+        <View className="mx-3 mb-2 rounded-control bg-page px-3">
           {plate.map(meal => (
             <SwipeToDelete
               key={meal.id}
               onDelete={() => removePlate(meal.name, [meal])}>
-              <View className="bg-page px-3">
+              <View className="bg-page">
                 <FoodLine
                   testID="plate-food"
                   name={meal.name}
