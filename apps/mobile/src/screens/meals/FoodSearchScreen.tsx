@@ -1,9 +1,12 @@
 import type {Day} from '@wellness/core';
+import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import {useTranslation} from 'react-i18next';
-import {Text, Touchable} from '#/components';
+import {View} from 'react-native';
+import {IconButton, useLook} from '#/components';
 import {dayParams, useVisitedDay} from '#/hooks/visit';
 import type {ScreenProps} from '#/navigation/routes';
 import {FoodFinder} from './components/FoodFinder';
+import {TextButton} from './components/form/TextButton';
 import {handOver} from './handOver';
 
 export function FoodSearchScreen({
@@ -12,18 +15,22 @@ export function FoodSearchScreen({
 }: ScreenProps<{day?: Day} | undefined>) {
   const {t} = useTranslation(['mealList', 'foods']);
   const [day] = useVisitedDay(route.params?.day);
+  const myFoods = {
+    label: t('foods:own.title'),
+    onPress: () => navigation.navigate('MyFoods'),
+  };
   return (
     <FoodFinder
       title={t('sheet.search')}
       action={t('foods:typed.check')}
       headerEnd={
-        <Touchable
-          onPress={() => navigation.navigate('MyFoods')}
-          className="max-w-[40%] justify-center px-2">
-          <Text variant="label" weight="medium" tone="clay" center>
-            {t('foods:own.title')}
-          </Text>
-        </Touchable>
+        useLook().textScale > 1.15 ? (
+          <IconButton {...myFoods} variant="soft" icon={CookingPot} />
+        ) : (
+          <View className="px-2">
+            <TextButton {...myFoods} />
+          </View>
+        )
       }
       onPick={start =>
         navigation.navigate('NewMeal', {

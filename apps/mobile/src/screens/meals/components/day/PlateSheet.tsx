@@ -42,7 +42,7 @@ function MoveChoice({plate, onClose}: Pick<Props, 'plate' | 'onClose'>) {
 
   return (
     <>
-      <View className="rounded-card bg-page px-1 py-2">
+      <View className="-mx-3 rounded-card bg-page px-0.5 py-2">
         <WeekdayNames week={week} />
         <DayRow days={week} day={day} today={today} onOpen={setDay} />
       </View>

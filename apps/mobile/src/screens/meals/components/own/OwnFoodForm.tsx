@@ -12,6 +12,7 @@ import {
   LeaveGuard,
   Screen,
   Text,
+  useLook,
   useRuleMessage,
 } from '#/components';
 import {showToast} from '#/hooks/feedback';
@@ -41,7 +42,7 @@ interface Props {
   /** Null while the rest of the form has a mistake. */
   figures: OwnFigures | null;
   changed: boolean;
-  /** Stays in view above Save. */
+  /** Stays in view above Save, unless large text needs the room. */
   summary?: ReactNode;
   /** `insist` is true once Save has been refused. */
   children: (insist: boolean) => ReactNode;
@@ -52,6 +53,7 @@ export function OwnFoodForm(props: Props) {
   const {id, editing, naming, onNaming, figures} = props;
   const {t} = useTranslation(['foods', 'mealList', 'common']);
   const navigation = useNavigation();
+  const roomy = useLook().textScale <= 1.15;
   const words = useAmountWords();
   const [units] = useState([...new Set([...SERVING_UNITS, naming.unit])]);
   const [failedSaves, setFailedSaves] = useState(0);
@@ -86,7 +88,7 @@ export function OwnFoodForm(props: Props) {
       }
       footer={
         <>
-          {props.summary}
+          {roomy && props.summary}
           <Button testID="save-food" label={t('common:save')} onPress={save} />
         </>
       }>
@@ -102,6 +104,7 @@ export function OwnFoodForm(props: Props) {
         />
       </Card>
       {props.children(insist)}
+      {!roomy && props.summary}
       {figures?.servingGrams ? (
         <Card title={t('own.unit')}>
           <Chips

@@ -35,7 +35,7 @@ export function SearchStart({search, purpose, onPick, onType, newFood}: Props) {
         onPick={onPick}>
         {newFood}
       </OfferList>
-      {latest.length < LATEST_SHOWN && (
+      {latest.length < LATEST_SHOWN / 2 && (
         <Card title={t('search.examplesTitle')}>
           {line !== false && <Chip label={line} onPress={() => onType(line)} />}
           <View className="flex-row flex-wrap gap-1.5">
