@@ -129,3 +129,34 @@ test('saving with a mistake off the screen scrolls to it', async ({
   await expect(mistake).toBeInViewport();
   await phone.look('mistake');
 });
+
+test('a typed meal is not saved until its unknown part is settled, and its dish can become the user’s recipe', async ({
+  newDiner,
+}) => {
+  const {phone, kept} = await newDiner();
+  await beginMeal(phone, 'search');
+  await phone.id('food-search').fill('300 g molokhia and a blorft');
+  await phone.id('typed-meal').waitFor();
+  await phone.id('food-search').press('Enter');
+  await phone.id('save-meal').click();
+  await expect(
+    phone.page.getByRole('alert').filter({visible: true}),
+  ).toHaveText(phone.t('meals:plate.unknown'));
+  await phone.look('typed-plate');
+  await phone.button('meals:plate.find').click();
+  await phone.id('food-search').fill('banana');
+  await phone.id('food-row').first().click();
+
+  await phone.id('open-food').first().click();
+  await phone.button('meals:cooking.makeMine').click();
+  await phone.id('save-food').click();
+  await expect(phone.id('meal-name')).not.toHaveValue('Molokhia');
+  await phone.id('food-done').click();
+  await phone.id('save-meal').click();
+  await expect(phone.id('save-meal')).toBeHidden();
+  const [recipe] = await kept('ownFood');
+  expect((await kept()).sort((a, b) => b.grams - a.grams)).toMatchObject([
+    {foodId: recipe.id, grams: 300},
+    {name: 'Banana'},
+  ]);
+});

@@ -99,8 +99,10 @@ for (const locale of LOCALES) {
 
     const row = (place: number) => phone.id('plate-item').nth(place);
     await phone.button('meals:plate.notThere').click();
-    await expect(phone.id('photo-mark')).toHaveCount(2);
+    await phone.id('remove-food').last().click();
+    await expect(phone.id('photo-mark')).toHaveCount(1);
     await phone.look('plate-removed');
+    await phone.id('put-back').last().click();
     await phone.id('put-back').click();
     await phone.id('alternative').first().click();
     await row(2).getByTestId('amount-less').click();

@@ -223,6 +223,7 @@ export const meals = {
     find: 'بحث…',
     notThere: 'غير موجود',
     remove: 'إزالة',
+    removeMarked: 'إزالة {{number}}، {{name}}',
     putBack: 'إعادة',
     usual: 'كميتك المعتادة: {{amount}}',
     usualIn: 'كميتك المعتادة: {{amount}} ({{weight}})',

@@ -227,6 +227,7 @@ export const meals = {
     find: 'Search…',
     notThere: 'Not there',
     remove: 'Remove',
+    removeMarked: 'Remove {{number}}, {{name}}',
     putBack: 'Put back',
     usual: 'Your usual: {{amount}}',
     usualIn: 'Your usual: {{amount}} ({{weight}})',

@@ -1,5 +1,7 @@
+import X from 'lucide-react-native/icons/x';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Text, useLook} from '#/components';
+import {Icon, Text, Touchable, useLook} from '#/components';
 import {useFormats} from '#/hooks/language';
 import type {PlateEntry} from './usePlate';
 
@@ -18,5 +20,25 @@ export function Mark({entry: {place, doubt, removed}}: {entry: PlateEntry}) {
         {useFormats().number(place + 1)}
       </Text>
     </View>
+  );
+}
+
+/** A row's mark, with a cross: one tap takes off a food that is not there. */
+export function RemovableMark({entry}: {entry: PlateEntry}) {
+  const {t} = useTranslation('meals');
+  const {item, place, update} = entry;
+  return (
+    <Touchable
+      testID="remove-food"
+      aria-label={t('plate.removeMarked', {number: place + 1, name: item.name})}
+      onPress={() => update({removed: true})}
+      className="-mx-[7px] justify-center px-[7px]">
+      <View>
+        <Mark entry={entry} />
+        <View className="absolute -start-1.5 -top-1.5 rounded-full border border-card bg-tint p-0.5">
+          <Icon of={X} tone="ink" size={11} />
+        </View>
+      </View>
+    </Touchable>
   );
 }

@@ -89,13 +89,14 @@ export function MealForm({title, day, start, analysed, opened = []}: Props) {
   const complete = servings.length > 0 && servings.length === entries.length;
   const {kcal} = totalNutrients(servings);
   const only = rows.length === 1 ? entries[0] : undefined;
+  const isBlank = only?.item.name === '' && only.problems.kcal === 'required';
   const lastLine = (
     <View className="min-h-11 flex-row items-center justify-between gap-2">
       <TextButton
         testID="add-food"
         icon={Plus}
         label={t('plate.add')}
-        onPress={() => setSoughtPlace(rows.length)}
+        onPress={() => setSoughtPlace(isBlank ? 0 : rows.length)}
       />
       {complete && <FavouriteButton servings={servings} />}
     </View>

@@ -12,7 +12,7 @@ import {Chip, ErrorText, Icon, Text, Touchable, useLook} from '#/components';
 import {AmountSteps} from './AmountSteps';
 import {ScaleOwnChip} from './FiguresCard';
 import type {EditorProps} from './ItemInput';
-import {Mark} from './Mark';
+import {Mark, RemovableMark} from './Mark';
 import {OtherFoods} from './OtherFoods';
 import {SharedQuestion} from './SharedQuestion';
 import {useAmountWords} from './useAmountWords';
@@ -86,11 +86,10 @@ export function PlateRow({
   const {entry} = editor;
   const {item, doubt, serving, setAmount} = entry;
   const name = item.name || t('plate.unnamed');
-  const mark = numbered && <Mark entry={entry} />;
   if (entry.removed) {
     return (
       <View className="flex-row items-center gap-2">
-        {mark}
+        {numbered && <Mark entry={entry} />}
         <RemovedRow entry={entry} name={name} />
       </View>
     );
@@ -102,13 +101,13 @@ export function PlateRow({
   return (
     <View testID="plate-item" className="gap-1.5">
       <View className="flex-row flex-wrap items-center justify-end gap-x-2">
-        <Touchable
-          testID="open-food"
-          accessibilityHint={t('plate.open')}
-          onPress={onOpen}
-          className="shrink grow basis-words-144 flex-row items-center gap-2">
-          {mark}
-          <View className="flex-1">
+        <View className="shrink grow basis-words-144 flex-row items-center gap-2">
+          {numbered && <RemovableMark entry={entry} />}
+          <Touchable
+            testID="open-food"
+            accessibilityHint={t('plate.open')}
+            onPress={onOpen}
+            className="flex-1 justify-center">
             <View className="flex-row items-center gap-1.5">
               <Text testID="food-name" weight="medium" className="shrink">
                 {inDoubt ? t('plate.doubtful', {name}) : name}
@@ -116,8 +115,8 @@ export function PlateRow({
               <Icon of={Pencil} tone="quiet" size={13} />
             </View>
             <Details {...editor} />
-          </View>
-        </Touchable>
+          </Touchable>
+        </View>
         {(item.per100g || serving) && (
           <AmountSteps name={name} value={item.amount} onChange={setAmount} />
         )}
