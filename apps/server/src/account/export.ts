@@ -5,7 +5,7 @@ import type {Query} from '../db/database';
 import {listPushTokens} from './pushTokens';
 
 // The embedded database holds up every other request while it reads a page.
-const PAGE = 200;
+const PAGE = 100;
 const DAY = `coalesce(body #>> '{record,date}', '') COLLATE "C"`;
 
 // One row for the page, with the records as text that is never parsed here.

@@ -9,14 +9,14 @@ import {Sunrise} from './components/Sunrise';
 
 export function WelcomeScreen() {
   const {t} = useTranslation(['signIn', 'common']);
-  const {email, delivery} = useWelcome();
+  const {email, delivery, ending} = useWelcome();
   return (
     <Screen>
       <View className="self-end pt-2">
         <LanguageSwitch />
       </View>
       <View className="grow items-center justify-center gap-2 px-4 py-4">
-        <Sunrise />
+        {!ending && <Sunrise />}
         <Heading variant="display" tone="clay">
           {t('common:appName')}
         </Heading>
