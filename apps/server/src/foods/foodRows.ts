@@ -13,8 +13,6 @@ import {
 } from './cells';
 import {contentError, keyedBy, readTable} from './table';
 
-export type {FoodGroup} from '@wellness/core';
-
 const source = z
   .string()
   .overwrite(plainId)

@@ -24,6 +24,8 @@ const COST = {
   strangeWord: 2.6,
   chatter: 0.01,
 };
+/** More than this of oats with milk is the whole bowl. */
+const MOST_DRY_GRAMS = 100;
 const SPOONS = ['spoon', 'tbsp', 'tsp'];
 const COUNTED_SINGLY = ['one', 'medium', 'egg'];
 
@@ -178,6 +180,7 @@ class RunReader {
   /** "3 dates with milk" counts the dates, and "50 g oats with milk" weighs the oats. */
   private countsOnly(head: string[], dish: Named): boolean {
     const {count, unit = 'one', exact} = this.amount ?? {};
+    if (exact && exact.value > MOST_DRY_GRAMS) return false;
     if (exact || SPOONS.includes(unit)) {
       const {group, per100g} =
         inCatalogue(this.pantry.identify(head)?.food) ?? {};
