@@ -2,8 +2,9 @@ import type {FoodOffer} from '@wellness/core';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Text} from '#/components';
+import {FoodLine} from '../FoodLine';
 import {ListCard} from '../ListCard';
-import {OfferRow} from './OfferRow';
+import {useOfferLine} from './useOfferLine';
 
 interface Props {
   title: string;
@@ -16,6 +17,7 @@ interface Props {
 
 export function OfferList({offers, onPick, children, ...card}: Props) {
   const {t} = useTranslation('foods');
+  const lineOf = useOfferLine({dated: true});
   return (
     offers.length > 0 && (
       <ListCard
@@ -27,7 +29,12 @@ export function OfferList({offers, onPick, children, ...card}: Props) {
         }>
         {/* Keyed by place, so that a keystroke rewrites the rows and builds none. */}
         {offers.map((offer, place) => (
-          <OfferRow key={place} offer={offer} onPress={() => onPick(offer)} />
+          <FoodLine
+            key={place}
+            testID="food-row"
+            {...lineOf(offer)}
+            onPress={() => onPick(offer)}
+          />
         ))}
         {children}
       </ListCard>

@@ -4,8 +4,9 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card, Heading, Icon, Text} from '#/components';
-import {OfferRow} from './OfferRow';
+import {FoodLine} from '../FoodLine';
 import type {Purpose} from './purpose';
+import {useOfferLine} from './useOfferLine';
 
 interface Props {
   meal: MealMatches;
@@ -17,6 +18,8 @@ interface Props {
 /** What a typed line was understood to hold. */
 export function TypedMealCard({meal, purpose, onCheck, children}: Props) {
   const {t} = useTranslation(['foods', 'common']);
+  const lineOf = useOfferLine({dated: false});
+  const isOneFood = meal.plate.length + meal.unknown.length === 1;
   const {kcal} = totalNutrients(meal.plate.map(({serving}) => serving));
   return (
     <Card main testID="typed-meal">
@@ -34,14 +37,11 @@ export function TypedMealCard({meal, purpose, onCheck, children}: Props) {
       </View>
       <View className="border-t border-tint pt-1">
         {meal.plate.map((offer, place) => (
-          <OfferRow
+          <FoodLine
             key={place}
-            offer={offer}
-            onPress={
-              meal.plate.length + meal.unknown.length === 1
-                ? onCheck
-                : undefined
-            }
+            testID={isOneFood ? 'food-row' : 'typed-food'}
+            {...lineOf(offer)}
+            onPress={isOneFood ? onCheck : undefined}
           />
         ))}
         {meal.unknown.map((words, place) => (

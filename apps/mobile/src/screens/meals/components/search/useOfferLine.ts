@@ -3,19 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {useFormats} from '#/hooks/language';
 import {currentDay} from '#/hooks/today';
 import {usePortionWords} from '../../usePortionWords';
-import {FoodLine} from '../FoodLine';
 
 const DAYS_WITHOUT_YEAR = 300;
 
-interface Props {
-  offer: FoodOffer;
-  onPress?: () => void;
-}
-
-export function OfferRow({offer: {food, familiar, serving}, onPress}: Props) {
+/** Gives the function that puts a found food into words. `dated` adds when it was last logged. */
+export function useOfferLine({dated}: {dated: boolean}) {
   const {t} = useTranslation('foods');
   const formats = useFormats();
-  const portion = usePortionWords()(serving);
+  const portionOf = usePortionWords();
 
   function loggedOn(day: Day) {
     const age = daysBetween(day, currentDay());
@@ -24,23 +19,19 @@ export function OfferRow({offer: {food, familiar, serving}, onPress}: Props) {
     return t('origin.logged', {day: formats.day(day, style)});
   }
 
-  function origin(): string[] {
+  function originOf({familiar}: FoodOffer): string[] {
     if (familiar?.kind === 'label' || familiar?.kind === 'recipe')
       return [t(`origin.${familiar.kind}`)];
-    return onPress && familiar?.last ? [loggedOn(familiar.last.date)] : [];
+    return dated && familiar?.last ? [loggedOn(familiar.last.date)] : [];
   }
 
-  return (
-    <FoodLine
-      testID={onPress ? 'food-row' : 'typed-food'}
-      name={serving.name}
-      details={[
-        ...origin(),
-        ...portion,
-        ...(food.approximates ? [t('portion.approximate')] : []),
-      ]}
-      kcal={serving.kcal}
-      onPress={onPress}
-    />
-  );
+  return (offer: FoodOffer) => ({
+    name: offer.serving.name,
+    kcal: offer.serving.kcal,
+    details: [
+      ...originOf(offer),
+      ...portionOf(offer.serving),
+      ...(offer.food.approximates ? [t('portion.approximate')] : []),
+    ],
+  });
 }
