@@ -122,6 +122,7 @@ const ROUTES = [
     '/products',
     '/media/products/:name',
     '/media/workouts/:name',
+    '/app{/*screen}',
   ].map(path => ['GET', path, undefined]),
 ];
 

@@ -26,7 +26,6 @@ export const common = {
     kcal: '{{value}} سعرة',
     g: '{{value}} غ',
     ml: '{{value}} مل',
-    kg: '{{value}} كغ',
   },
   macros: {proteinG: 'بروتين', carbsG: 'كربوهيدرات', fatG: 'دهون'},
   mealTypes: {

@@ -27,7 +27,6 @@ export const common = {
     kcal: '{{value}} kcal',
     g: '{{value}} g',
     ml: '{{value}} ml',
-    kg: '{{value}} kg',
   },
   macros: {proteinG: 'Protein', carbsG: 'Carbs', fatG: 'Fat'},
   mealTypes: {
