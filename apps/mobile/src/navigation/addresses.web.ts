@@ -18,10 +18,15 @@ const pathsOf = (names: string[]): PathConfigMap<ParamListBase> =>
     ]),
   ) as PathConfigMap<ParamListBase>;
 
-function hasImpossibleDay(path: string): boolean {
-  const day = new URL(path, location.origin).searchParams.get('day');
+/** A photo or a picked food is held only in memory, so its form cannot be opened again. */
+function canOpen(path: string): boolean {
+  const {pathname, searchParams} = new URL(path, location.origin);
+  const day = searchParams.get('day') ?? currentDay();
   return (
-    day !== null && !(daySchema.safeParse(day).success && day <= currentDay())
+    daySchema.safeParse(day).success &&
+    day <= currentDay() &&
+    pathname !== '/app/photo-meal' &&
+    !searchParams.has('draftId')
   );
 }
 
@@ -30,5 +35,5 @@ export const addressesOf: typeof Native.addressesOf = names => ({
   prefixes: [],
   config: {initialRouteName: names[0], screens: pathsOf(names)},
   getStateFromPath: (path, config) =>
-    hasImpossibleDay(path) ? undefined : getStateFromPath(path, config),
+    canOpen(path) ? getStateFromPath(path, config) : undefined,
 });
