@@ -106,7 +106,7 @@ test.each([
 
 test('Monday is spelt without a hamza', () => {
   expect(
-    createFormats('ar', 'arabic', EGYPT).weekdayColumn('2027-02-08', 1),
+    createFormats('ar', 'arabic', EGYPT).weekdayColumn('2027-02-08', false),
   ).toBe('اثنين');
 });
 

@@ -1,12 +1,13 @@
 import type {Day, MeasuredDay} from '@wellness/core';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {useFormats} from '#/hooks/language';
 import type {Tone} from '#/themes';
 import {useLook} from './Surface';
 import {Text} from './Text';
+import {useCrampedWeek} from './weekColumns';
 
 interface Props {
   /** What is charted, for screen readers. */
@@ -25,8 +26,6 @@ interface Props {
 // About a phone's width. The drawing is stretched to fit, so it needs no measuring.
 const WIDTH = 336;
 const LEAST_BAR = 3;
-// On a narrower screen, seven numbers no longer fit side by side, and are listed instead.
-const NUMBERED_WIDTH = {ltr: 320, rtl: 355};
 
 const isWeek = (days: MeasuredDay[]) => days.length <= 7;
 
@@ -86,16 +85,14 @@ function Bars({days, tone, fullAt = 1}: Props) {
 
 function WeekAxis({days, mark}: Props) {
   const formats = useFormats();
-  const {textScale, direction} = useLook();
-  const {width} = useWindowDimensions();
-  const cramped = width < NUMBERED_WIDTH[direction] * textScale;
+  const cramped = useCrampedWeek();
   const listed = !mark && cramped;
   const numbered = (value: number) => (
     <Text variant="caption">{formats.number(value)}</Text>
   );
-  const weekday = (day: Day, scale: number) => (
+  const weekday = (day: Day, short: boolean) => (
     <Text variant="caption" tone="quiet">
-      {formats.weekdayColumn(day, scale)}
+      {formats.weekdayColumn(day, short)}
     </Text>
   );
   return (
@@ -103,7 +100,7 @@ function WeekAxis({days, mark}: Props) {
       <View className="flex-row">
         {days.map(({day, value}) => (
           <View key={day} className="flex-1 items-center gap-0.5">
-            {weekday(day, cramped ? 2 : textScale)}
+            {weekday(day, cramped)}
             {value !== null && !listed && (mark ?? numbered)(value)}
           </View>
         ))}
@@ -114,7 +111,7 @@ function WeekAxis({days, mark}: Props) {
             ({day, value}) =>
               value !== null && (
                 <View key={day} className="flex-row gap-1.5">
-                  {weekday(day, 1)}
+                  {weekday(day, false)}
                   {numbered(value)}
                 </View>
               ),

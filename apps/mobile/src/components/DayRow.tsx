@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useDiary} from '#/hooks/diary';
 import {useFormats} from '#/hooks/language';
-import {useLook} from './Surface';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {useCrampedWeek} from './weekColumns';
 
 export interface DayChoice {
   day: Day;
@@ -15,7 +15,7 @@ export interface DayChoice {
 
 export function WeekdayNames({week}: {week: Day[]}) {
   const formats = useFormats();
-  const {textScale} = useLook();
+  const cramped = useCrampedWeek();
   return (
     <View aria-hidden className="flex-row">
       {week.map(day => (
@@ -25,7 +25,7 @@ export function WeekdayNames({week}: {week: Day[]}) {
           tone="quiet"
           center
           className="flex-1">
-          {formats.weekdayColumn(day, textScale)}
+          {formats.weekdayColumn(day, cramped)}
         </Text>
       ))}
     </View>

@@ -21,3 +21,4 @@ export {TimeField} from './TimeField';
 export {Toasts} from './Toasts';
 export {Touchable} from './Touchable';
 export {useAnnouncement} from './useAnnouncement';
+export {useCrampedWeek} from './weekColumns';

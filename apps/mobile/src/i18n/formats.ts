@@ -68,9 +68,9 @@ export function createFormats(
       formatNumber(value, digits, {decimals: 2, grouped: false}),
     day: (day: Day, style: keyof typeof DAY_PATTERNS = 'long') =>
       show(localMoment(day, '12:00'), DAY_PATTERNS[style]),
-    /** A weekday's name, short enough for one of seven columns at this text size. */
-    weekdayColumn: (day: Day, textScale: number) =>
-      show(localMoment(day, '12:00'), textScale > 1.15 ? 'dd' : 'ddd'),
+    /** A weekday's name, short enough for one of seven columns. */
+    weekdayColumn: (day: Day, cramped: boolean) =>
+      show(localMoment(day, '12:00'), cramped ? 'dd' : 'ddd'),
     month: (month: Month) => show(localMoment(`${month}-15`), 'MMMM YYYY'),
     /** From `HH:mm`. */
     time,

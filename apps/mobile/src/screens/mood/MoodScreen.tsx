@@ -8,7 +8,7 @@ import {
   MoodFace,
   Screen,
   Text,
-  useLook,
+  useCrampedWeek,
 } from '#/components';
 import {useDayLogs} from '#/hooks/diary';
 import {useFormats} from '#/hooks/language';
@@ -32,12 +32,12 @@ function MoodDay({day, mood}: DayLog) {
       aria-label={`${formats.day(day)}: ${feeling}`}
       className="flex-1 items-center gap-0.5">
       <Text variant="caption" tone="quiet">
-        {formats.weekdayColumn(day, useLook().textScale)}
+        {formats.weekdayColumn(day, useCrampedWeek())}
       </Text>
       {mood ? (
-        <MoodFace mood={mood} size={38} selected />
+        <MoodFace mood={mood} size={34} selected />
       ) : (
-        <View className="h-[38px] w-[38px] rounded-full bg-page" />
+        <View className="h-[34px] w-[34px] rounded-full bg-page" />
       )}
       <Text variant="caption">{formats.day(day, 'date')}</Text>
     </View>

@@ -4,7 +4,7 @@ import Armchair from 'lucide-react-native/icons/armchair';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Icon, Ring, Text, useLook} from '#/components';
+import {Icon, Ring, Text, useCrampedWeek} from '#/components';
 import {useFormats} from '#/hooks/language';
 
 export const DAY_MARKS = {
@@ -26,7 +26,7 @@ interface Props {
 export function DayRing({day, state, isToday, played}: Props) {
   const {t} = useTranslation('workouts');
   const formats = useFormats();
-  const {textScale} = useLook();
+  const cramped = useCrampedWeek();
   const mark = state !== 'free' && <Icon {...DAY_MARKS[state]} size={16} />;
   return (
     <View
@@ -36,7 +36,7 @@ export function DayRing({day, state, isToday, played}: Props) {
       aria-label={`${formats.day(day, 'weekday')}: ${t(`week.states.${state}`)}`}
       className={`flex-1 items-center gap-1 rounded-control border py-1.5 ${isToday ? 'border-clay' : 'border-transparent'}`}>
       <Text variant="caption" tone={isToday ? 'clay' : 'quiet'} center>
-        {formats.weekdayColumn(day, textScale)}
+        {formats.weekdayColumn(day, cramped)}
       </Text>
       {state === 'rest' && played === 0 ? (
         <View className="justify-center" style={{height: RING_SIZE}}>
