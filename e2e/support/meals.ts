@@ -127,6 +127,9 @@ export async function expectFigures(
 export async function saveMeal(phone: Phone, dayTotal: number) {
   await phone.id('save-meal').click();
   await expect(phone.id('eaten')).toHaveText(phone.formats.number(dayTotal));
+  // The total shows first. The form goes once the meal is stored.
+  await expect(phone.page.getByTestId('save-meal')).toHaveCount(0);
+  await expect(phone.page).not.toHaveURL(/-meal\b/);
 }
 
 interface Diner {
