@@ -58,7 +58,7 @@ test('reminders are set at launch, on return and in a new language', async () =>
 
   await press('Profile');
   await press(/العربية/);
-  expect(title()).toBe('ما رأيك بكوب ماء؟');
+  expect(title()).toBe('ما رأيك في كوب ماء؟');
 });
 
 test('a return leaves unchanged reminders alone, so a late one still rings today', async () => {

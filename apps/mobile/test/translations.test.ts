@@ -2,6 +2,7 @@ import {describe, expect, test} from 'vitest';
 import {createFormats} from '../src/i18n/formats';
 import * as ar from '../src/i18n/locales/ar';
 import * as en from '../src/i18n/locales/en';
+import {contraryDirection} from '../src/i18n/ownDirection';
 import {arabicDigitsIn} from '../src/i18n/regions';
 import {createTranslator} from '../src/i18n/translator';
 
@@ -53,15 +54,28 @@ test.each(['ar', 'en'])(
   },
 );
 
+/** The Arabic messages whose own words, apart from the values put into them, have a fault. */
+const arabicWith = (fault: (words: string) => unknown) =>
+  flatten(ar).filter(([, text]) =>
+    fault(text.replace(/{{.*?}}|\$t\(.*?\)/g, '')),
+  );
+
 test('Arabic messages hold no fixed digits, and none is left in English', () => {
-  const faulty = flatten(ar).filter(([, text]) => {
-    const words = text.replace(/{{.*?}}|\$t\(.*?\)/g, '');
-    return (
-      /[\d٠-٩]/.test(words) ||
-      (/[a-z]/i.test(words) && !/\p{Script=Arabic}/u.test(words))
-    );
-  });
-  expect(faulty).toEqual([]);
+  expect(
+    arabicWith(
+      words =>
+        /[\d٠-٩]/.test(words) ||
+        (/[a-z]/i.test(words) && !/\p{Script=Arabic}/u.test(words)),
+    ),
+  ).toEqual([]);
+});
+
+test('no Arabic message begins with a Latin word, which would show it left to right', () => {
+  expect(arabicWith(words => contraryDirection(words, 'rtl'))).toEqual([]);
+});
+
+test('no Arabic message asks with the official «يُرجى»', () => {
+  expect(arabicWith(words => /يُ?رجى|الرجاء/.test(words))).toEqual([]);
 });
 
 describe('digits', () => {

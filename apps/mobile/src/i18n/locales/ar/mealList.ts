@@ -4,7 +4,7 @@ export const mealList = {
   emptyHint: 'يمكن إضافة وجبة بصورة أو بالبحث أو يدويًا.',
   editHint: 'فتح الوجبة للتعديل',
   remove: 'حذف {{name}}',
-  removed: 'تم حذف {{name}}',
+  removed: 'حذفنا {{name}}',
   weekAverage: 'متوسط الأسبوع: {{value}} سعرة',
   overDays_zero: 'لا أيام مسجّلة، والهدف {{target}}',
   overDays_one: 'من يوم مسجّل واحد، والهدف {{target}}',
@@ -15,7 +15,7 @@ export const mealList = {
   calories: {
     of: 'من {{target}} سعرة',
     gramsOf: '{{eaten}} من {{target}} غ',
-    left: 'المتبقي {{value}} سعرة',
+    left: 'بقي {{value}} سعرة',
     above: '{{value}} سعرة فوق الهدف',
   },
   plate: {
@@ -44,10 +44,10 @@ export const mealList = {
     manual: 'إدخال يدوي',
     offline:
       'لا يوجد اتصال الآن، وتحليل الصور يحتاج إليه. يمكن إدخال الوجبة يدويًا.',
-    revoked: 'التحليل بالذكاء الاصطناعي متوقف. يمكن تفعيله من «حسابي».',
+    revoked: 'تحليل الصور متوقف. يمكن تفعيله من «حسابي».',
   },
   quick: {
-    yesterday: 'مثل الأمس',
+    yesterday: 'مثل أمس',
     dayBefore: 'مثل اليوم السابق',
     usual: 'وجباتك المعتادة',
     favourites: 'المفضّلة',
@@ -57,8 +57,8 @@ export const mealList = {
   favourites: {
     add: 'إضافة {{name}} إلى المفضّلة',
     remove: 'إزالة {{name}} من المفضّلة',
-    added: 'تم الحفظ في المفضّلة بهذه الكمية.',
-    removed: 'تمت إزالة {{name}} من المفضّلة.',
+    added: 'حُفظت في المفضّلة بهذه الكمية.',
+    removed: 'أزلنا {{name}} من المفضّلة.',
     empty:
       'النجمة بجانب الوجبة تحفظها بكميتها، فتظهر في الأعلى عند إضافة وجبة.',
   },

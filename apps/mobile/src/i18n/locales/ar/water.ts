@@ -1,6 +1,6 @@
 export const water = {
   title: 'الماء',
-  cups_zero: 'لم نبدأ',
+  cups_zero: 'لا أكواب',
   cups_one: 'كوب واحد',
   cups_two: 'كوبان',
   cups_few: '{{count}} أكواب',

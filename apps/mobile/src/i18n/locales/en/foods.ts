@@ -40,7 +40,7 @@ export const foods = {
   },
   dish: {
     label: 'The dish',
-    about: 'Pick a dish, then change its ingredients to match your kitchen.',
+    about: 'Choose a dish, then change its ingredients to match your kitchen.',
     found: 'The dish',
     take: 'Start from this',
   },
@@ -48,7 +48,7 @@ export const foods = {
     oneDish: 'Or one dish?',
     several: 'Or several foods?',
     check: 'Check the meal',
-    unknown: 'Not understood. Reword it, or fix it next.',
+    unknown: 'Not understood. Reword it, or fix it on the next screen.',
     swaps: 'Swap for one of my foods',
   },
   live: {
@@ -93,7 +93,7 @@ export const foods = {
     label: 'One ingredient, or several with their amounts',
     example: '2 onions and 3 tablespoons of oil',
     about:
-      'Rice, pasta and lentils are listed both cooked and uncooked. Pick the one that you measured.',
+      'Rice, pasta and lentils are listed both cooked and uncooked. Choose the one that you measured.',
     found: 'Ingredients',
     take: 'Add to the recipe',
     add: 'Add ingredients',

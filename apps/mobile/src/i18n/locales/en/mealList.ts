@@ -1,7 +1,7 @@
 export const mealList = {
   addMeal: 'Add a meal',
   empty: 'No meals on this day yet',
-  emptyHint: 'Add one by photo, by search or by hand.',
+  emptyHint: 'Add one by photo, by search or manually.',
   editHint: 'Opens it for editing',
   remove: 'Delete {{name}}',
   removed: 'Deleted {{name}}',
@@ -36,7 +36,7 @@ export const mealList = {
     manual: 'Manual',
     offline:
       'You are offline, and photo analysis needs a connection. You can still enter the meal manually.',
-    revoked: 'AI analysis is off. You can turn it on again in Profile.',
+    revoked: 'Photo analysis is off. You can turn it on again in Profile.',
   },
   quick: {
     yesterday: 'Same as yesterday',
@@ -49,9 +49,9 @@ export const mealList = {
   favourites: {
     add: 'Add {{name}} to favourites',
     remove: 'Remove {{name}} from favourites',
-    added: 'In your favourites, with this portion.',
+    added: 'In your favourites, with this amount.',
     removed: '{{name}} is no longer a favourite.',
     empty:
-      'Tap the star beside a meal. It will wait, with its portion, at the top when you next add a meal.',
+      'Tap the star beside a meal to keep it, with its amount, at the top when you add a meal.',
   },
 };

@@ -9,7 +9,7 @@ export const reminders = {
   meals: {
     name: 'Meals',
     title: 'What did you have?',
-    body: 'Note your meal while you remember it.',
+    body: 'Log your meal while you remember it.',
   },
   workouts: {
     name: 'Workouts',

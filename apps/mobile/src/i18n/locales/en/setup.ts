@@ -80,9 +80,9 @@ export const setup = {
   care: {
     title: 'Let’s keep it steady',
     growing:
-      'Under eighteen, your body is still growing and needs its energy. We will keep your target at maintaining, unless a doctor or dietitian has advised you to lose weight.',
+      'Under eighteen, your body is still growing and needs its energy. Your goal stays at maintaining your weight, unless a doctor or dietitian has advised you to lose weight.',
     underweight:
-      'Your weight is already low for your height, and losing more could harm you. We will keep your target at maintaining, unless a doctor or dietitian has advised otherwise.',
+      'Your weight is already low for your height, and losing more could harm you. Your goal stays at maintaining your weight, unless a doctor or dietitian has advised otherwise.',
     maintain: 'Keep maintaining',
     advised: 'A doctor or dietitian advised it',
     pregnancy:

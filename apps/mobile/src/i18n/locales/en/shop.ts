@@ -10,5 +10,5 @@ export const shop = {
   offline: 'The shop needs a connection.',
   failed: 'The shop could not be loaded.',
   empty: 'Nothing in the shop yet',
-  emptyHint: 'Products will appear here when there are some to order.',
+  emptyHint: 'New products will appear here.',
 };

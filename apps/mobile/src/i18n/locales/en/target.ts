@@ -2,14 +2,14 @@ export const target = {
   title: 'Your daily target',
   perDay: 'kcal a day',
   guide: 'A guide for the week, not a limit for the day.',
-  asOf: 'This is the target that held on {{day}}.',
+  asOf: 'This was your target on {{day}}.',
   changed: 'From today your target is {{value}} kcal.',
   how: 'How we got there',
   activityShare: '{{percent}}% more than at rest',
   adjustment: {
-    lose: 'A moderate step down',
+    lose: 'A moderate decrease',
     maintain: 'No adjustment',
-    gain: 'A moderate step up',
+    gain: 'A moderate increase',
   },
   lines: {
     resting: {name: 'Your body at rest', why: 'Mifflin-St Jeor formula'},
@@ -61,7 +61,7 @@ export const target = {
   },
   edit: {
     title: 'Edit profile',
-    ownHolds: 'Your own target of {{value}} kcal holds whichever you choose.',
+    ownHolds: 'Your own target of {{value}} kcal stays, whichever you choose.',
     fromToday:
       'Changes apply from today. Past days keep the target and goals that they had.',
   },
@@ -159,7 +159,7 @@ export const target = {
     fits: 'Your target fits what your meals and weigh-ins show.',
     stays: 'There is no change to suggest. Your target stays as it is.',
     fasting:
-      'A long fast moves the body’s water, so weigh-ins count again three weeks after it ends.',
+      'A long fast changes how much water the body holds, so weigh-ins count again three weeks after it ends.',
     missing: {
       days_one:
         'Your meals and a weekly weigh-in can show how well your target fits. That needs one more day.',

@@ -16,7 +16,7 @@ export const today = {
     deletedElsewhere:
       'Your changes to the following were not kept, because it was deleted on another phone.',
     accountFull:
-      'Your account is full, so new entries are staying on this phone. Deleting old entries makes room for them.',
+      'Your account is full, so new entries stay on this phone. Deleting old entries makes room for them.',
     kinds: {
       meal: 'A meal',
       water: 'A cup of water',

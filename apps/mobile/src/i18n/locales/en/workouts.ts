@@ -3,7 +3,7 @@ export const workouts = {
   season: 'Season {{season}}',
   seasonAbout: {
     '1': 'A gentle start, at home and with no equipment.',
-    '2': 'A little longer and stronger, one step at a time.',
+    '2': 'A little longer and stronger, bit by bit.',
     '3': 'Fuller workouts, for when moving is part of your week.',
   },
   levels: {warmup: 'Warm-up', strength: 'Strength', advanced: 'Advanced'},
@@ -14,7 +14,7 @@ export const workouts = {
   played: '{{percent}}% played',
   minutes_one: '{{count}} minute',
   minutes_other: '{{count}} minutes',
-  offline: 'No connection right now. Videos play once you are back online.',
+  offline: 'You are offline. Videos play once you are back online.',
   unavailable: 'The workouts could not be loaded',
   phases: {preview: 'Watch', work: 'Your turn', rest: 'Rest'},
   player: {
