@@ -27,7 +27,7 @@ export function MonthStepper({month, latest, onChange}: Props) {
         label={t('earlierMonth')}
         onPress={() => onChange(addMonths(month, -1))}
       />
-      <Text variant="subheading" center aria-live="polite" className="flex-1">
+      <Text variant="subheading" center role="status" className="flex-1">
         {name}
       </Text>
       <IconButton
