@@ -1,5 +1,4 @@
 export const meals = {
-  forDay: 'For {{day}}',
   ways: {
     retry: 'Try again',
     retake: 'Use another photo',
@@ -90,7 +89,7 @@ export const meals = {
         'This photo was not analysed. Read the new details, then decide.',
     },
     consent_revoked: {
-      title: 'You withdrew photo consent',
+      title: 'You revoked photo consent',
       message:
         'The analysis was stopped. You can give consent again in Profile.',
     },
