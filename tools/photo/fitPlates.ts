@@ -6,7 +6,11 @@ import {
   weightedSum,
   type Linear,
 } from '../../apps/server/src/analysis/model/vectors';
-import {openPhoto, renderPixels} from '../../apps/server/src/analysis/photo';
+import {
+  openPhoto,
+  renderPixels,
+  type Box,
+} from '../../apps/server/src/analysis/photo';
 import {
   sharesAround,
   WHOLE_GRID,
@@ -18,6 +22,7 @@ import {
   PLATE_FIT,
   plateFeatures,
   type PlateFit,
+  type TotalsFit,
 } from '../../apps/server/src/analysis/recognition/plateFit';
 import {look} from '../../apps/server/src/analysis/recognition/sight';
 import {loadFoodCatalogue} from '../../apps/server/src/foods/catalogue';
@@ -25,10 +30,10 @@ import {showCalories} from './accuracy';
 import {analyseHere, openCachedModel} from './cachedModel';
 import {readPhotoSets} from './photoSets';
 import {fitRidge} from './ridge';
-import {otherViews} from './views';
+import {otherViews, partOfPlate} from './views';
 
 const FOLDS = 10;
-const PENALTY = {patches: 0.1, totals: 1.2};
+const PENALTY = {patches: 0.1, overhead: 7, anyDistance: 3};
 /** The three last features stand against thousands, so they are penalised less. */
 const EMPHASIS = [19, 10, 19];
 const PLATES_FOR_PATCHES = 64;
@@ -52,8 +57,8 @@ if (groups.length < FOLDS) {
 const foldOf = ({group}: {group: string}) => groups.indexOf(group) % FOLDS;
 const labels = loadLabels(loadFoodCatalogue());
 const model = await openCachedModel(labels);
-const see = async (image: Buffer) =>
-  look(model, labels, await renderPixels(await openPhoto(image)));
+const see = async (image: Buffer, box?: Box) =>
+  look(model, labels, await renderPixels(await openPhoto(image), box));
 
 /** Learns from the model's own reading of each patch, less the specks outside solid food. */
 async function fitFoodPatch(): Promise<Linear> {
@@ -78,41 +83,54 @@ async function fitFoodPatch(): Promise<Linear> {
 }
 
 const foodPatch = await fitFoodPatch();
-const views: ((typeof plates)[number] & {
-  features: Float32Array;
-  asTaken?: Float32Array;
-})[] = [];
-for (const [at, plate] of plates.entries()) {
-  if (at % 20 === 0) console.error(`Plate ${at + 1} of ${plates.length}`);
-  const photo = plate.bytes();
-  for (const view of [photo, ...(await otherViews(photo))]) {
-    const sight = await see(view);
-    views.push({
-      ...plate,
-      features: plateFeatures(
-        sight,
-        findLayout(sight, foodPatch),
-        findOdds(sight),
-      ),
-      asTaken: view === photo ? sight.whole.meaning.slice() : undefined,
-    });
-  }
+
+async function describe(image: Buffer, box?: Box) {
+  const sight = await see(image, box);
+  const layout = findLayout(sight, foodPatch);
+  return {
+    features: plateFeatures(sight, layout, findOdds(sight)),
+    meaning: sight.whole.meaning.slice(),
+    food: layout.plated,
+  };
 }
 
-function fitTo(known: typeof views): PlateFit {
+/** The photo as it was taken comes first. `share` is how much of the plate's food a view holds. */
+async function viewsOf(plate: (typeof plates)[number], at: number) {
+  const photo = plate.bytes();
+  const views = [];
+  for (const view of [photo, ...(await otherViews(photo))])
+    views.push({...plate, ...(await describe(view)), share: 1});
+  const {box, share} = partOfPlate(views[0]!.food, at);
+  return [...views, {...plate, ...(await describe(photo, box)), share}];
+}
+
+type Views = Awaited<ReturnType<typeof viewsOf>>;
+
+function fitTotals(views: Views, penalty: number): TotalsFit {
   const fitRoot = (figure: 'kcal' | 'mass_g') =>
     fitRidge(
-      known.map(view => view.features),
-      known.map(view => Math.sqrt(view[figure])),
-      PENALTY.totals,
+      views.map(view => view.features),
+      views.map(view => Math.sqrt(view.share * view[figure])),
+      penalty,
       EMPHASIS,
     );
+  return {kcal: fitRoot('kcal'), grams: fitRoot('mass_g')};
+}
+
+function fitTo(known: Views[]): PlateFit {
+  const asTaken = known.map(views => views[0]!);
   return {
     foodPatch,
-    rootKcal: fitRoot('kcal'),
-    rootGrams: fitRoot('mass_g'),
-    typical: unit(weightedSum(known.flatMap(view => view.asTaken ?? []))),
+    overhead: fitTotals(asTaken, PENALTY.overhead),
+    typical: unit(weightedSum(asTaken.map(view => view.meaning))),
+    anyDistance: fitTotals(known.flat(), PENALTY.anyDistance),
   };
+}
+
+const views: Views[] = [];
+for (const [at, plate] of plates.entries()) {
+  if (at % 20 === 0) console.error(`Plate ${at + 1} of ${plates.length}`);
+  views.push(await viewsOf(plate, at));
 }
 
 const json = JSON.stringify(fitTo(views), (_, value: unknown) => {
@@ -125,7 +143,7 @@ writeFileSync(
 );
 
 const fitsWithout = Array.from({length: FOLDS}, (_, fold) =>
-  fitTo(views.filter(view => foldOf(view) !== fold)),
+  fitTo(views.filter(([view]) => foldOf(view!) !== fold)),
 );
 const tried = [];
 for (const plate of plates) {

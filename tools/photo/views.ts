@@ -1,6 +1,12 @@
 import {createHash} from 'node:crypto';
+import {mean} from '@wellness/core';
 import sharp from 'sharp';
 import {SIDE_PX} from '../../apps/server/src/analysis/model/siglip';
+import {clamp} from '../../apps/server/src/analysis/model/vectors';
+import {
+  placeOf,
+  type Region,
+} from '../../apps/server/src/analysis/recognition/grid';
 
 /** Where Nutrition5k's fixed camera has the plate, as shares of the width. */
 const PLATE = {left: 0.18, width: 0.78};
@@ -9,6 +15,7 @@ const DISTANCES = [
   [0.7, 1],
   [0.4, 0.75],
 ] as const;
+const PART_HEIGHTS = [0.44, 0.5, 0.56, 0.63];
 const CLOSE_UP = {left: 24, top: 20, width: 208, height: 216};
 
 /**
@@ -61,4 +68,25 @@ export async function otherViews(photo: Buffer): Promise<Buffer[]> {
     .png()
     .toBuffer();
   return Promise.all([...onTables, closeUp]);
+}
+
+/** A square from the middle of the food, with its share of that food. It teaches that what looks large may be near. */
+export function partOfPlate(food: Region, turn: number) {
+  const places = food.map(placeOf);
+  const height = PART_HEIGHTS[turn % PART_HEIGHTS.length]!;
+  const width = 0.75 * height;
+  const start = (axis: 'x' | 'y', length: number) =>
+    clamp(
+      (mean(places.map(place => place[axis])) ?? 0.5) - length / 2,
+      0,
+      1 - length,
+    );
+  const [left, top] = [start('x', width), start('y', height)];
+  const inside = places.filter(
+    ({x, y}) => x > left && x < left + width && y > top && y < top + height,
+  );
+  return {
+    box: {left, top, width, height},
+    share: inside.length / places.length || 1,
+  };
 }

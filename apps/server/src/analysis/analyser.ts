@@ -42,7 +42,7 @@ export interface Analyser {
 
 export const MOST_ALTERNATIVES = 5;
 export const MOST_MAYBE = 3;
-export const PHONE_PHOTO_RANGE = {low: 0.65, high: 1.6};
+export const PHONE_PHOTO_RANGE = {low: 0.66, high: 1.63};
 
 /** An error's message with its causes, where fetch keeps the useful part. */
 export function explain(error: unknown): string {

@@ -40,8 +40,8 @@ test.each(['common-foods.csv', 'more-looks.csv'])(
 );
 
 test("the plate fit has the model's width", () => {
-  const widths = Object.values(loadPlateFit()).map(
-    part => (part.weights ?? part).length,
-  );
-  expect(widths).toEqual([WIDTH, 4 * WIDTH + 3, 4 * WIDTH + 3, WIDTH]);
+  const {foodPatch, typical, overhead, anyDistance} = loadPlateFit();
+  expect([foodPatch.weights.length, typical.length]).toEqual([WIDTH, WIDTH]);
+  for (const {weights} of [overhead, anyDistance].flatMap(Object.values))
+    expect(weights).toHaveLength(4 * WIDTH + 3);
 });

@@ -80,10 +80,11 @@ export async function read(
   photo,
   {kcal = 400, grams = 300, likeness = 0, zoom = () => undefined} = {},
 ) {
+  const totals = {kcal: always(kcal), grams: always(grams)};
   const fit = {
     foodPatch: {weights: Float32Array.of(1), bias: 0},
-    rootKcal: always(kcal),
-    rootGrams: always(grams),
+    overhead: totals,
+    anyDistance: totals,
     typical: Float32Array.of(likeness),
   };
   return presentSeen(await recognise({model, labels, fit}, photo, zoom), 'en');

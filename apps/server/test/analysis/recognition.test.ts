@@ -83,7 +83,7 @@ describe('each food once', () => {
       await itemsIn({
         whole: {...kabsa, 'white-rice': 10, 'roast-chicken': 10},
         heaps: parts,
-        together: kabsa,
+        together: {'chicken-kabsa': 13},
       }),
     ).toEqual(['chicken-kabsa']);
     expect(

@@ -64,3 +64,10 @@ export interface Linear {
 
 export const predict = ({weights, bias}: Linear, input: Float32Array) =>
   dot(weights, input) + bias;
+
+/** 0 at `zero`, 1 at `one`, and level beyond them. */
+export const between = (value: number, zero: number, one: number) =>
+  clamp((value - zero) / (one - zero));
+
+export const mix = (from: number, to: number, share: number) =>
+  from + (to - from) * share;

@@ -1,7 +1,6 @@
 import {sum} from '@wellness/core';
 import type {CatalogueFood} from '../../foods/catalogue';
 import type {Reading, SeenFood} from '../analyser';
-import {dot} from '../model/vectors';
 import type {Box} from '../photo';
 import {findAlternatives} from './alternatives';
 import type {Find} from './finds';
@@ -10,7 +9,12 @@ import {middleOf, uncrop} from './grid';
 import {chooseItems, chooseMaybe} from './items';
 import type {Layout} from './layout';
 import type {Odds} from './odds';
-import {plateFeatures, plateTotals, type PlateFit} from './plateFit';
+import {
+  familiarity,
+  plateFeatures,
+  plateTotals,
+  type PlateFit,
+} from './plateFit';
 import {findScale, offer, rangeAt, sharePlate} from './portions';
 import {sharedGrams} from './scenes';
 import type {Sight} from './sight';
@@ -36,10 +40,10 @@ export function describeMeal(view: View, fit: PlateFit): Reading {
   const hints = [...view.finds, ...view.pieces];
   const taken = items.map(item => item.food);
   const area = sum(items.map(item => item.region.length));
-  const scale = findScale(layout, dot(sight.whole.meaning, fit.typical), items);
+  const scale = findScale(layout, familiarity(fit, sight), items);
   const seen = sharePlate(
     items,
-    plateTotals(fit, plateFeatures(sight, layout, odds)),
+    plateTotals(fit, plateFeatures(sight, layout, odds), scale.familiar),
   );
 
   function describe(

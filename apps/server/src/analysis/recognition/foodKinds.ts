@@ -1,5 +1,5 @@
 import {nutrientsFor, type FoodGroup} from '@wellness/core';
-import type {CatalogueFood} from '../../foods/catalogue';
+import {loadFoodCatalogue, type CatalogueFood} from '../../foods/catalogue';
 
 const STARCHY_SERVING_CARBS_G = 35;
 
@@ -29,12 +29,26 @@ export const kindOf = ({nameEn}: CatalogueFood) =>
     .split(' ')
     .at(-1)!;
 
+const isStarchy = (food: CatalogueFood) =>
+  nutrientsFor(food.per100g, usualServing(food).grams).carbsG >=
+  STARCHY_SERVING_CARBS_G;
+
+const isMeat = inGroup('meat', 'fish');
+
 /** Usually served beside this dish, where other foods would be part of it. A starchy dish has its own rice. */
-export function isSideOf(dish: CatalogueFood, food: CatalogueFood): boolean {
-  if (food.id !== 'white-rice')
-    return inGroup('bread', 'salad')(food) || kindOf(food) === 'fries';
-  const {carbsG} = nutrientsFor(dish.per100g, usualServing(dish).grams);
-  return carbsG < STARCHY_SERVING_CARBS_G;
+export const isSideOf = (dish: CatalogueFood, food: CatalogueFood) =>
+  food.id === 'white-rice'
+    ? !isStarchy(dish)
+    : inGroup('bread', 'salad')(food) || kindOf(food) === 'fries';
+
+/** Kabsa is built of a grain and a meat. */
+export function isBuiltOf(dish: CatalogueFood, food: CatalogueFood): boolean {
+  if (dish.group !== 'dish' || !isStarchy(dish)) return false;
+  if (!isMeat(food)) return food === dish || food.group === 'grain';
+  const ids = dish.recipe?.parts.map(part => part.id) ?? [];
+  return loadFoodCatalogue().some(
+    part => ids.includes(part.id) && isMeat(part),
+  );
 }
 
 export const isSandwich = (food: CatalogueFood) =>

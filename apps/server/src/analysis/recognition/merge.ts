@@ -1,6 +1,7 @@
 import type {CatalogueFood} from '../../foods/catalogue';
 import {dot, indexOfMax, softmax, weightedSum} from '../model/vectors';
 import {
+  isBuiltOf,
   isDrink,
   isSandwich,
   isSandwichPart,
@@ -27,6 +28,7 @@ const FOR = {
   sameGuesses: 2.5,
   sameKind: 2,
   inASandwich: 2.5,
+  inTheLikeliestDish: 3,
 };
 const AGAINST = {any: 0.6, side: 1.3};
 const CONTACT = {apart: 0.08, close: 0.25};
@@ -63,6 +65,7 @@ function gainOfJoining(a: Part, b: Part, both: Part, odds: Odds): number {
   const makeASandwich =
     [a, b, both].some(({food}) => isSandwich(food)) &&
     [a, b].every(({food}) => isSandwich(food) || isSandwichPart(food));
+  const makeTheDish = [a, b].every(({food}) => isBuiltOf(odds.likeliest, food));
   const apart =
     (bestScore(a) * a.region.length + bestScore(b) * b.region.length) /
     both.region.length;
@@ -73,7 +76,8 @@ function gainOfJoining(a: Part, b: Part, both: Part, odds: Odds): number {
     FOR.sameGuesses * dot(rootChances(a), rootChances(b)) +
     FOR.partsOfADish * Number(touching && odds.isDish) +
     FOR.sameKind * Number(touching && kindOf(a.food) === kindOf(b.food)) +
-    FOR.inASandwich * Number(close && makeASandwich) -
+    FOR.inASandwich * Number(close && makeASandwich) +
+    FOR.inTheLikeliestDish * Number(close && makeTheDish) -
     AGAINST.side * Number([a, b].some(isForeignSide)) -
     AGAINST.any
   );

@@ -1,6 +1,6 @@
 import {sum} from '@wellness/core';
 import type {CatalogueFood} from '../../foods/catalogue';
-import {softmax, weightedSum} from '../model/vectors';
+import {indexOfMax, softmax, weightedSum} from '../model/vectors';
 import {isPrepared} from './foodKinds';
 import type {Sight} from './sight';
 
@@ -12,6 +12,7 @@ export interface Odds {
   asPart: Float32Array;
   /** As the name of the whole photo. */
   whole: Float32Array;
+  likeliest: CatalogueFood;
   /** The photo is almost surely of a prepared dish. */
   isDish: boolean;
 }
@@ -42,6 +43,7 @@ export function findOdds(sight: Sight): Odds {
         (food.region ? OUT_OF_PLACE * foreign : 0)
       );
     }),
+    likeliest: foods[indexOfMax(whole)]!.food,
     isDish: chanceOf(isPrepared) > LEAST_DISH_CHANCE,
   };
 }

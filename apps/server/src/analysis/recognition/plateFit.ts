@@ -1,7 +1,9 @@
 import {readFileSync} from 'node:fs';
 import {contentPath} from '../../paths';
 import {
+  between,
   dot,
+  mix,
   predict,
   softmax,
   weightedSum,
@@ -12,24 +14,31 @@ import type {Layout} from './layout';
 import type {Odds} from './odds';
 import type {Sight} from './sight';
 
-/** Fitted to Nutrition5k's weighed plates by `npm run photo:fit`. */
-export interface PlateFit {
-  /** Above zero for the token of a patch that shows food. */
-  foodPatch: Linear;
-  /** Square roots, so that the heaviest plates do not rule the fit. */
-  rootKcal: Linear;
-  rootGrams: Linear;
-  /** The mean meaning of the fitted photos. */
-  typical: Float32Array;
-}
-
 export interface PlateTotals {
   kcal: number;
   grams: number;
 }
 
+/** They give square roots, so that the heaviest plates do not rule the fit. */
+export type TotalsFit = Record<keyof PlateTotals, Linear>;
+
+/** Fitted to Nutrition5k's weighed plates by `npm run photo:fit`. */
+export interface PlateFit {
+  /** Above zero for the token of a patch that shows food. */
+  foodPatch: Linear;
+  /** For a photo like the fitted ones, whose camera is at a known height. */
+  overhead: TotalsFit;
+  /** Their mean meaning. */
+  typical: Float32Array;
+  /** For any other: fitted to the same plates from near and far. */
+  anyDistance: TotalsFit;
+}
+
 export const PLATE_FIT = contentPath('analysis', 'plate-fit.json');
 const LEAST_ROOT = 4;
+const LIKENESS = {none: 0.76, full: 0.82};
+/** The fit leans to its cafeteria's small plates, and reads other meals low. */
+const UNFAMILIAR_GAIN = 1.25;
 /** A patch's guesses are softened, since one patch says little. */
 const GUESS_WEIGHTS = {patch: 0.67, usual: 0.47, whole: 0.2};
 
@@ -87,11 +96,22 @@ export function plateFeatures(
   );
 }
 
+/** From 0 to 1: how like the fitted photos this one is. */
+export const familiarity = (fit: PlateFit, {whole}: Sight) =>
+  between(dot(whole.meaning, fit.typical), LIKENESS.none, LIKENESS.full);
+
 export function plateTotals(
   fit: PlateFit,
   features: Float32Array,
+  familiar: number,
 ): PlateTotals {
   const squared = (root: Linear) =>
     Math.max(predict(root, features), LEAST_ROOT) ** 2;
-  return {kcal: squared(fit.rootKcal), grams: squared(fit.rootGrams)};
+  const total = (figure: keyof PlateTotals) =>
+    mix(
+      UNFAMILIAR_GAIN * squared(fit.anyDistance[figure]),
+      squared(fit.overhead[figure]),
+      familiar,
+    );
+  return {kcal: total('kcal'), grams: total('grams')};
 }

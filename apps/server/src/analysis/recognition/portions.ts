@@ -1,7 +1,7 @@
 import {sum} from '@wellness/core';
 import type {CatalogueFood} from '../../foods/catalogue';
 import {PHONE_PHOTO_RANGE, type Helping, type Reading} from '../analyser';
-import {clamp} from '../model/vectors';
+import {between, clamp, mix} from '../model/vectors';
 import type {Find} from './finds';
 import {isDrink, isPrepared, usualServing} from './foodKinds';
 import {isOnEdge, WHOLE_GRID} from './grid';
@@ -19,13 +19,11 @@ export interface Scale {
 }
 
 /** How far the photo outweighs the usual serving: at the least, and what adds to that. */
-const TRUST = {served: 0.15, loose: 0.5, plate: 0.25, mixed: 0.1};
+const TRUST = {fruit: 0.1, dish: 0.35, plain: 0.6, plate: 0.18, mixed: 0.12};
 const PLATE_PATCHES = {none: 8, whole: 40};
 const CROPPED_SHARE = {none: 0.15, all: 0.45};
-const LIKENESS = {none: 0.76, full: 0.82};
-/** A plate seen aslant shows less of its food than the fit saw from above. */
-const ASLANT = 1.2;
-const FAMILIAR_RANGE = {low: 0.68, high: 1.45};
+const FAMILIAR_RANGE = {low: 0.68, high: 1.58};
+const UNSCALED_RANGE = {low: 0.52, high: 1.8};
 /** Small servings are of light or thin foods, so the same area weighs less. */
 const HEFT = 0.5;
 /** The most that the plate's calories may move an item from its share of the weight. */
@@ -37,15 +35,10 @@ const MOST_SERVINGS = 6;
 const NEAR_USUAL = 0.1;
 
 const usualGrams = (food: CatalogueFood) => usualServing(food).grams;
-const between = (value: number, zero: number, one: number) =>
-  clamp((value - zero) / (one - zero));
-const mix = (from: number, to: number, share: number) =>
-  from + (to - from) * share;
 
-/** `likeness` is the photo's cosine with the fit's typical one. */
 export function findScale(
   {plate, plated}: Layout,
-  likeness: number,
+  familiar: number,
   items: Find[],
 ): Scale {
   const cropped =
@@ -54,15 +47,18 @@ export function findScale(
     plate:
       between(plate.length, PLATE_PATCHES.none, PLATE_PATCHES.whole) *
       between(cropped, CROPPED_SHARE.all, CROPPED_SHARE.none),
-    familiar: between(likeness, LIKENESS.none, LIKENESS.full),
+    familiar,
     mixed: Number(items.filter(item => !isDrink(item.food)).length > 1),
   };
 }
 
-export const rangeAt = ({familiar}: Scale): Reading['range'] => ({
-  low: mix(PHONE_PHOTO_RANGE.low, FAMILIAR_RANGE.low, familiar),
-  high: mix(PHONE_PHOTO_RANGE.high, FAMILIAR_RANGE.high, familiar),
-});
+export function rangeAt({plate, mixed, familiar}: Scale): Reading['range'] {
+  const {low, high} = plate || mixed ? PHONE_PHOTO_RANGE : UNSCALED_RANGE;
+  return {
+    low: mix(low, FAMILIAR_RANGE.low, familiar),
+    high: mix(high, FAMILIAR_RANGE.high, familiar),
+  };
+}
 
 /** Splits the weight by area, then lets the richer items meet the calories. Drinks take no part. */
 export function sharePlate(items: Find[], totals: PlateTotals): Helping[] {
@@ -88,11 +84,11 @@ export function sharePlate(items: Find[], totals: PlateTotals): Helping[] {
   });
 }
 
-/** A dish, or a fruit held up alone, is nearly always one serving. */
+/** A fruit held up alone is nearly always one fruit, and a dish is often one serving. */
 function trustIn(food: CatalogueFood, {plate, mixed, familiar}: Scale): number {
-  const isServed = isPrepared(food) || (food.group === 'fruit' && !mixed);
+  const kind = isPrepared(food) ? 'dish' : 'plain';
   const trust =
-    TRUST[isServed ? 'served' : 'loose'] +
+    TRUST[food.group === 'fruit' && !mixed ? 'fruit' : kind] +
     TRUST.plate * plate +
     TRUST.mixed * mixed;
   return mix(trust, 1, familiar);
@@ -106,10 +102,7 @@ export function offer(
 ): number {
   const usual = usualGrams(food);
   if (isDrink(food)) return usual;
-  const seenGrams =
-    seen.grams *
-    (usual / usualGrams(seen.food)) ** HEFT *
-    mix(1, ASLANT, scale.plate * (1 - scale.familiar));
+  const seenGrams = seen.grams * (usual / usualGrams(seen.food)) ** HEFT;
   const grams =
     usual * Math.min(seenGrams / usual, MOST_SERVINGS) ** trustIn(food, scale);
   if (Math.abs(grams / usual - 1) < NEAR_USUAL) return usual;
