@@ -7,7 +7,6 @@ import {
   describeShare,
   isLabel,
   mealOf,
-  percentile,
   show,
   visibleFoods,
   type Analyse,
@@ -87,16 +86,11 @@ export function showCalories(sources: Record<string, Read<{kcal: number}>[]>) {
         return meal && meal.kcalLow <= kcal && kcal <= meal.kcalHigh;
       },
     );
+    showShare('  its top is under 2.5 times its bottom', plates, ({reply}) => {
+      const meal = mealOf(reply);
+      return meal && meal.kcalHigh < 2.5 * meal.kcalLow;
+    });
   }
-  const widths = Object.values(sources)
-    .flat()
-    .flatMap(plate => mealOf(plate.reply) ?? [])
-    .map(meal => meal.kcalHigh / meal.kcalLow);
-  if (widths.length > 0)
-    show(
-      'The range’s top over its bottom, median',
-      percentile(widths, 0.5).toFixed(2),
-    );
 }
 
 function showDishes(photos: Read<{dish: string; arab: boolean}>[]) {

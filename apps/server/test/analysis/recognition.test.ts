@@ -206,9 +206,10 @@ describe('a closer look', () => {
     expect(await itemsIn(photo)).toEqual(['falafel', 'arabic-bread', 'labneh']);
   });
 
-  test('a plate that fills the frame takes one pass', async () => {
+  test('a plate that fills the frame, or lies under a known camera, takes one pass', async () => {
     const zoom = vi.fn();
     await alone('koshari', {zoom});
+    await alone('koshari', {zoom, likeness: 1}, 'table');
     expect(zoom).not.toHaveBeenCalled();
   });
 });
@@ -229,6 +230,8 @@ describe('amounts', () => {
       other.kcalHigh / other.kcalLow,
     );
     expect(other.kcalHigh / other.kcalLow).toBeLessThan(2.5);
+    const unscaled = await alone('koshari', {}, 'table');
+    expect(unscaled.kcalHigh / unscaled.kcalLow).toBeGreaterThan(3);
   });
 
   test('the photo sets the amount on a plate, and the usual serving elsewhere', async () => {

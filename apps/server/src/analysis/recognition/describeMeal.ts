@@ -76,6 +76,6 @@ export function describeMeal(view: View, fit: PlateFit): Reading {
     maybe: chooseMaybe(items, hints, odds, sight.labels).map(find =>
       describe(find),
     ),
-    range: rangeAt(scale),
+    range: rangeAt(scale, items[0]!),
   };
 }

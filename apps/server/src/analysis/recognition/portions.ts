@@ -22,8 +22,9 @@ export interface Scale {
 const TRUST = {fruit: 0.1, dish: 0.35, plain: 0.6, plate: 0.18, mixed: 0.12};
 const PLATE_PATCHES = {none: 8, whole: 40};
 const CROPPED_SHARE = {none: 0.15, all: 0.45};
-const FAMILIAR_RANGE = {low: 0.68, high: 1.58};
-const UNSCALED_RANGE = {low: 0.52, high: 1.8};
+const FAMILIAR_RANGE = {low: 0.67, high: 1.6};
+/** The range when nothing gives a scale, or the main dish is under this chance. */
+const VAGUE = {chance: 0.55, low: 0.5, high: 1.85};
 /** Small servings are of light or thin foods, so the same area weighs less. */
 const HEFT = 0.5;
 /** The most that the plate's calories may move an item from its share of the weight. */
@@ -52,8 +53,13 @@ export function findScale(
   };
 }
 
-export function rangeAt({plate, mixed, familiar}: Scale): Reading['range'] {
-  const {low, high} = plate || mixed ? PHONE_PHOTO_RANGE : UNSCALED_RANGE;
+export function rangeAt(
+  {plate, mixed, familiar}: Scale,
+  main: Find,
+): Reading['range'] {
+  const isVague =
+    plate + mixed === 0 || main.chances[main.label]! < VAGUE.chance;
+  const {low, high} = isVague ? VAGUE : PHONE_PHOTO_RANGE;
   return {
     low: mix(low, FAMILIAR_RANGE.low, familiar),
     high: mix(high, FAMILIAR_RANGE.high, familiar),

@@ -8,7 +8,7 @@ import {findFoods} from './finds';
 import type {Labels} from './labels';
 import {findLayout} from './layout';
 import {findOdds} from './odds';
-import type {PlateFit} from './plateFit';
+import {familiarity, type PlateFit} from './plateFit';
 import {PACK_LABELS} from './scenes';
 import {look, type Impression, type Sight} from './sight';
 
@@ -68,7 +68,9 @@ export async function recognise(
   const isMeal = showsFood(view);
   if (!isMeal && partLead(view, 1) < FOOD_LEAD.worthALook) return null;
 
-  const box = smallMeal(sight, view.layout);
+  // A crop would lose the scale of a photo like the fit's own.
+  const hasScale = familiarity(fit, sight) > 0.5;
+  const box = hasScale ? undefined : smallMeal(sight, view.layout);
   const nearer = await lookAt(box);
   const near = nearer && (await survey(nearer, fit, box!));
   if (near && showsFood(near)) return describeMeal(near, fit);
