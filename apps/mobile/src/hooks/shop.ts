@@ -2,6 +2,7 @@ import {useQuery} from '@tanstack/react-query';
 import type {Product} from '@wellness/core';
 import {useTranslation} from 'react-i18next';
 import {fetchProducts} from '#/api/products';
+import {asPlainText} from '#/i18n/ownDirection';
 import {showToast} from '#/lib/toast';
 import {openWhatsApp} from '#/lib/whatsapp';
 import {useLocale} from './language';
@@ -15,7 +16,7 @@ export function useOrdering({nameAr, nameEn, priceText, waNumber}: Product) {
   async function order() {
     const outcome = await openWhatsApp(
       waNumber,
-      t('message', {name, price: priceText}),
+      asPlainText(t('message', {name, price: priceText})),
     );
     // The mark keeps the plus sign in front of the number in an Arabic sentence.
     if (outcome === 'copied')

@@ -18,3 +18,7 @@ export function inOwnDirection(text: string, locale: string | undefined) {
     ? isolated(text)
     : text;
 }
+
+/** For a message that leaves the app. */
+export const asPlainText = (text: string) =>
+  text.replace(/[\u2068\u2069]/g, '');
