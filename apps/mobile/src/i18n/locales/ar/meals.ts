@@ -107,7 +107,7 @@ export const meals = {
   },
   result: {
     about: 'نحو {{value}} سعرة',
-    likely: 'غالبًا بين {{min}} و{{max}}',
+    likely: 'غالبًا من {{min}} إلى {{max}}',
     byAi: 'تقدير بالذكاء الاصطناعي',
     maybe: 'وربما معها',
     plus: '+ {{name}}',
@@ -198,7 +198,7 @@ export const meals = {
     shrink: 'تصغير الصورة',
     namePlaceholder: 'ما اسم المنتج؟',
     tooMuch:
-      'الحد الأقصى للصنف الواحد {{kcal}} سعرة، و{{grams}} غ من الدهون أو الكربوهيدرات أو البروتين.',
+      'الحد الأقصى للصنف الواحد {{kcal}} سعرة، ومن الدهون أو الكربوهيدرات أو البروتين {{grams}} غ.',
     per: 'الأرقام محسوبة',
     bases: {'100g': 'لكل مئة غ أو مل', serving: 'لكل حصة'},
     servingGrams: {
