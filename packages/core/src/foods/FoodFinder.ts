@@ -3,6 +3,7 @@ import {LIMITS} from '../limits';
 import type {CatalogueFood} from './catalogueData';
 import type {Food, FoodMatches} from './food';
 import type {FoodCatalogue} from './FoodCatalogue';
+import {flat} from './matching/flatMap';
 import {PersonalFoods} from './matching/PersonalFoods';
 import type {Speaker} from './matching/regionalWords';
 import {nameKey, plainWords} from './names';
@@ -114,16 +115,17 @@ export class FoodFinder {
     const isMeal =
       isClear &&
       parts.length === 1 &&
+      plate.some(({id}) => id !== nearest[0]?.id) &&
       !(
-        nearest[0] && catalogue.matcher.index.mentions(nearest[0], parts.flat())
+        nearest[0] && catalogue.matcher.index.mentions(nearest[0], flat(parts))
       );
     const ours = distinct([
-      ...(isMeal ? plate.flatMap(({id}) => catalogue.entry(id) ?? []) : []),
+      ...(isMeal ? plate.map(({id}) => catalogue.entry(id)).filter(food => food !== undefined) : []),
       ...nearest,
     ]);
     return {
       foods: distinct([
-        ...this.personal.search(text, parts.flat()).slice(0, MOST.personal),
+        ...this.personal.search(text, flat(parts)).slice(0, MOST.personal),
         ...ours
           .slice(0, MOST.ours)
           .map(food => catalogue.present(food, locale)),

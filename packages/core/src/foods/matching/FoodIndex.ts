@@ -1,10 +1,12 @@
 import type {CatalogueFood} from '../catalogueData';
 import {plainWords} from '../names';
+import {flat, flatMap} from './flatMap';
 import {Memo} from './Memo';
 import {ALIAS_WORTH, groupWords, Names, type Name} from './Names';
-import {matchTerms, readQuery, type ReadTerm} from './query';
+import {matchTerms, readQuery, withReadings, type ReadTerm} from './query';
 import {Restrictions} from './Restrictions';
-import {rank, Scoreboard, type MatchedTerm} from './Scoreboard';
+import {Scoreboard, type MatchedTerm} from './Scoreboard';
+import {Scores} from './Scores';
 import {mendSpaces} from './spaces';
 import {withoutArticle} from './spelling';
 import {
@@ -44,6 +46,7 @@ export class FoodIndex {
   readonly vocabulary: Vocabulary;
   private readonly restrictions: Restrictions;
   private readonly scoreboard: Scoreboard;
+  private readonly scores: {query: Scores; passedOver: Scores};
   private readonly identified = new Memo<Identified[]>();
 
   constructor(
@@ -54,19 +57,21 @@ export class FoodIndex {
     this.vocabulary = new Vocabulary(this.names.uses, lists.synonyms);
     this.restrictions = new Restrictions(foods, this.names, lists.restricted);
     this.scoreboard = new Scoreboard(foods.length, this.names.count);
+    this.scores = {query: new Scores(foods.length), passedOver: new Scores(foods.length)};
   }
 
   /** The nearest foods, even if none has every word. */
   search(parts: string[][], limit: number): Scored[] {
-    const words = parts.flat();
+    const words = flat(parts);
     const query = matchTerms(readQuery(parts, this), this.names);
-    const fits = this.fits(query, words);
-    if (this.names.spelt(words).length === 0) {
+    const spelt = this.names.spelt(words);
+    const fits = this.fits(query, spelt);
+    if (spelt.length === 0) {
       this.raiseNearNames(fits, words);
       this.raiseQuotedNames(fits, parts, query);
     }
     const ranked = this.restrictions.allowed(
-      rank(fits, limit + CANDIDATES),
+      fits.best(limit + CANDIDATES),
       words,
     );
     const leaders = ranked.slice(0, LEADERS);
@@ -77,7 +82,7 @@ export class FoodIndex {
     ]);
     return [...found]
       .slice(0, limit)
-      .map(food => ({food: this.foods[food]!, fit: fits.get(food) ?? 0}));
+      .map(food => ({food: this.foods[food]!, fit: fits.of(food)}));
   }
 
   /** Only the foods that the words surely name, best first. */
@@ -89,10 +94,7 @@ export class FoodIndex {
     const terms = weighTerms(
       mendSpaces(words, this.vocabulary),
       this.lists,
-    ).map(term => ({
-      ...term,
-      readings: this.vocabulary.read(term.word, 'strict'),
-    }));
+    ).map(term => withReadings(term, this.vocabulary.read(term.word, 'strict')));
     const query = matchTerms(terms, this.names);
     const naming = terms.filter((_, at) => !query[at]!.describes);
     const spelt = this.names.spelt(words);
@@ -100,18 +102,16 @@ export class FoodIndex {
       naming.length > 0 && naming.every(term => term.readings.size > 0);
     if (!isReadable && spelt.length === 0) return [];
 
-    const fits = this.fits(query, words);
-    const candidates = this.restrictions
-      .allowed(rank(fits, CANDIDATES), words)
-      .flatMap(food => {
-        const whole = spelt.find(name => name.food === food);
-        const reading = whole
-          ? {name: whole.words, share: 1}
-          : isReadable && this.explain(food, naming, terms);
-        return reading
-          ? {...reading, food: this.foods[food]!, fit: fits.get(food)!}
-          : [];
-      });
+    const fits = this.fits(query, spelt);
+    const ranked = this.restrictions.allowed(fits.best(CANDIDATES), words);
+    const candidates = flatMap(ranked, food => {
+      const whole = spelt.find(name => name.food === food);
+      if (!whole && !(isReadable && this.hasAll(food, naming))) return [];
+      const {name, share} = whole
+        ? {name: whole.words, share: 1}
+        : this.explain(food, terms);
+      return [{name, share, food: this.foods[food]!, fit: fits.of(food)}];
+    });
     const {enough, least, mostRivals} = PART_OF_NAME;
     return candidates.filter(
       ({share}) => share >= (candidates.length > mostRivals ? enough : least),
@@ -131,39 +131,38 @@ export class FoodIndex {
       );
   }
 
-  /** How much of a food's name the terms make up. Undefined if one that names a food is in none of its names. */
-  private explain(food: number, naming: ReadTerm[], terms: ReadTerm[]) {
-    const names = this.names.ofFood[food]!;
-    const isIn = (name: Name, {readings}: ReadTerm) =>
-      name.terms.some(({word}) => readings.has(word));
-    const isKind = ({readings}: ReadTerm) =>
-      groupWords(this.foods[food]!).some(word => readings.has(word));
-    if (
-      !naming.every(
-        term => isKind(term) || names.some(name => isIn(name, term)),
-      )
-    )
-      return undefined;
-    const isSaid = ({word}: Term) =>
-      terms.some(term => term.readings.has(word));
-    const shareOf = (name: Name) =>
-      weightOf(name.terms.filter(isSaid)) / weightOf(name.terms);
-    const [fullest] = names
-      .filter(name => name.terms.every(term => term.describes || isSaid(term)))
-      .sort((a, b) => b.terms.length - a.terms.length);
-    return {name: fullest?.words, share: Math.max(...names.map(shareOf))};
+  /** Whether each term is in one of the food's names, or says what kind of food it is. */
+  private hasAll(food: number, terms: ReadTerm[]): boolean {
+    return terms.every(
+      ({readings}) =>
+        this.names.ofFood[food]!.some(name =>
+          name.terms.some(({word}) => readings.has(word)),
+        ) || groupWords(this.foods[food]!).some(word => readings.has(word)),
+    );
   }
 
-  private fits(query: MatchedTerm[], words: string[]) {
-    const fits = this.scoreboard.score(query);
-    for (const {food, isAlias} of this.names.spelt(words)) {
-      fits.set(
-        food,
-        Math.max(
-          fits.get(food) ?? 0,
-          isAlias ? SPELT_ALIAS_WORTH : OWN_NAME_WORTH,
-        ),
-      );
+  /** How much of a food's name the terms make up, and its longest name that they say in full. */
+  private explain(food: number, terms: ReadTerm[]) {
+    let fullest: Name | undefined;
+    let share = 0;
+    for (const name of this.names.ofFood[food]!) {
+      let said = 0;
+      let isFull = true;
+      for (const {word, weight, describes} of name.terms) {
+        if (terms.some(term => term.readings.has(word))) said += weight;
+        else isFull &&= describes;
+      }
+      share = Math.max(share, said / weightOf(name.terms));
+      if (isFull && name.terms.length > (fullest?.terms.length ?? 0))
+        fullest = name;
+    }
+    return {name: fullest?.words, share};
+  }
+
+  private fits(query: MatchedTerm[], spelt: Name[]) {
+    const fits = this.scoreboard.score(query, this.scores.query);
+    for (const {food, isAlias} of spelt) {
+      fits.raise(food, isAlias ? SPELT_ALIAS_WORTH : OWN_NAME_WORTH);
     }
     return fits;
   }
@@ -177,19 +176,20 @@ export class FoodIndex {
     );
     if (lacking.length === 0) return [];
     const words = lacking.map(term => term.word);
+    const fits = this.scoreboard.score(lacking, this.scores.passedOver);
     return this.restrictions
-      .allowed(rank(this.scoreboard.score(lacking), CANDIDATES), words)
+      .allowed(fits.best(CANDIDATES), words)
       .slice(0, 1);
   }
 
   /** A name that stands whole in the query beats one whose words are scattered through it. */
   private raiseQuotedNames(
-    fits: Map<number, number>,
+    fits: Scores,
     parts: string[][],
     query: Term[],
   ) {
     const raises = new Map<number, number>();
-    for (const {food, terms} of parts.flatMap(words =>
+    for (const {food, terms} of flatMap(parts, words =>
       this.names.quotedIn(words),
     )) {
       const quoted = query.filter(({word}) =>
@@ -204,17 +204,17 @@ export class FoodIndex {
       );
     }
     for (const [food, raise] of raises) {
-      if (fits.has(food)) fits.set(food, fits.get(food)! + raise);
+      if (fits.of(food) > 0) fits.raise(food, fits.of(food) + raise);
     }
   }
 
-  private raiseNearNames(fits: Map<number, number>, words: string[]) {
+  private raiseNearNames(fits: Scores, words: string[]) {
     const goal = Math.min(1 - 1 / words.join('').length, NEAR_NAME.likeness);
     for (const food of new Set(
       this.names.withinOneSlip(words).map(name => name.food),
     )) {
-      const fit = fits.get(food) ?? 0;
-      fits.set(food, fit + NEAR_NAME.pull * Math.max(0, goal - fit));
+      const fit = fits.of(food);
+      fits.raise(food, fit + NEAR_NAME.pull * (goal - fit));
     }
   }
 }

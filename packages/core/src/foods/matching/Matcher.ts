@@ -1,6 +1,7 @@
 import {brandedId} from '../branded';
 import type {Brand, CatalogueData, CatalogueFood} from '../catalogueData';
 import {Brands} from './Brands';
+import {flat, flatMap} from './flatMap';
 import {FoodIndex, type Identified, type Scored} from './FoodIndex';
 import {inPlainTerms, type Speaker} from './regionalWords';
 import {stem, withoutArticle} from './spelling';
@@ -31,10 +32,10 @@ export class Matcher {
     const foodsOf = (scored: Scored[]) => scored.map(each => each.food);
     if (!brand) {
       const begun = this.brands
-        .begunBy(parts.flat())
-        .flatMap(each => this.rangeOf(each).slice(0, 1));
+        .begunBy(flat(parts))
+        .map(each => this.rangeOf(each)[0]!);
       const sure =
-        this.index.vocabulary.begins(parts.flat().at(-1) ?? '') ||
+        this.index.vocabulary.begins(flat(parts).at(-1) ?? '') ||
         (found[0]?.fit ?? 0) > 0.9;
       const foods = foodsOf(found);
       foods.splice(sure ? 3 : 0, 0, ...begun);
@@ -43,7 +44,7 @@ export class Matcher {
     const ranked = foodsOf(this.favour(brand, found));
     const its = [...ranked.filter(food => food.brand), ...this.rangeOf(brand)];
     const namesTheFood =
-      brand.kind === 'product' && !this.hasFlavouredHead(rest.flat());
+      brand.kind === 'product' && !this.hasFlavouredHead(flat(rest));
     return [
       ...new Set(namesTheFood ? [...its, ...ranked] : [...ranked, ...its]),
     ].slice(0, limit);
@@ -81,17 +82,15 @@ export class Matcher {
   }
 
   private setBrandAside(parts: string[][], speaker: Speaker) {
-    const mentions = parts.flatMap(words => this.brands.mentionedIn(words));
+    const mentions = flatMap(parts, words => this.brands.mentionedIn(words));
     const {brand} =
       mentions.find(each => each.brand.kind === 'product') ?? mentions[0] ?? {};
     // "KFC Zinger" is one order, but "KFC Pepsi" is two.
-    const aside = mentions
-      .filter(each =>
+    const aside = flatMap(mentions, each =>
         each.brand.range.some(({id}) =>
           brand?.range.some(other => other.id === id),
-        ),
-      )
-      .flatMap(each => each.words);
+        ) ? each.words : [],
+      );
     const asSpoken = {...speaker, region: brand?.country ?? speaker.region};
     const rest = parts
       .map(words => words.filter(word => !aside.includes(word)))

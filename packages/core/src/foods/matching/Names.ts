@@ -1,5 +1,6 @@
 import type {CatalogueFood, FoodGroup} from '../catalogueData';
 import {plainWords} from '../names';
+import {flatMap} from './flatMap';
 import {fileUnder} from './groupBy';
 import type {Use} from './Scoreboard';
 import {Slips} from './Slips';
@@ -8,6 +9,7 @@ import {weighTerms, weightOf, type Term, type WordLists} from './terms';
 
 /** A food's own name beats the same words as another's alias. */
 export const ALIAS_WORTH = 0.99;
+const LONGEST_QUOTE = 4;
 
 /** People add the kind of food to its name: "cashew nuts", "سمك سردين". */
 const GROUP_WORDS: Partial<Record<FoodGroup, string[]>> = {
@@ -80,16 +82,17 @@ export class Names {
 
   /** The names that are all of the words, or a run of two or more. */
   quotedIn(words: string[]): Name[] {
-    const runs = words.flatMap((_, at) =>
-      [2, 3, 4].flatMap(length =>
-        at + length <= words.length ? [words.slice(at, at + length)] : [],
-      ),
-    );
-    return [words, ...runs].flatMap(run => this.spelt(run));
+    const quoted = [...this.spelt(words)];
+    words.forEach((_, from) => {
+      const most = Math.min(words.length, from + LONGEST_QUOTE);
+      for (let to = from + 2; to <= most; to++)
+        quoted.push(...this.spelt(words.slice(from, to)));
+    });
+    return quoted;
   }
 
   withinOneSlip(words: string[]): Name[] {
-    return this.slips.from(keyOf(words)).flatMap(key => this.byKey.get(key)!);
+    return flatMap(this.slips.from(keyOf(words)), key => this.byKey.get(key)!);
   }
 
   private add(added: Name): Name {

@@ -34,6 +34,7 @@ export class Restrictions {
 
   /** "Bacon" asks for bacon, unless the best match shows that it was beef bacon. */
   allowed(ranked: number[], words: string[]): number[] {
+    if (!ranked.some(food => this.foods.has(food))) return ranked;
     const said = words.map(bare).filter(word => this.words.has(word));
     const isNamed = (food: number) =>
       this.names.ofFood[food]!.some(name =>

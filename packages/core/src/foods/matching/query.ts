@@ -1,4 +1,5 @@
 import {isArabic} from '../names';
+import {flat, flatMap} from './flatMap';
 import type {Names} from './Names';
 import type {MatchedTerm} from './Scoreboard';
 import {mendSpaces} from './spaces';
@@ -9,6 +10,12 @@ import type {Readings, Vocabulary} from './vocabulary';
 export interface ReadTerm extends Term {
   readings: Readings;
 }
+
+export const withReadings = (
+  {word, weight: own, describes, negates}: Term,
+  readings: Readings,
+  weight = own,
+): ReadTerm => ({word, weight, describes, negates, readings});
 
 const MOST_WORDS = 20;
 /** In "Acme Farms, Potato Chips, Sour Cream", the middle part says what it is. */
@@ -50,15 +57,16 @@ export function readQuery(
     room -= kept.length;
     return mendSpaces(kept, vocabulary);
   });
-  const last = withoutArticle(parts.flat().at(-1) ?? '');
+  const all = flat(parts);
+  const last = withoutArticle(all.at(-1) ?? '');
   const read = (word: string) =>
     vocabulary.read(word, word === last ? 'unfinished' : 'loose');
   const naming = (words: string[]) =>
     words.map(withoutArticle).filter(word => namesAFood(word, lists));
   const knows = (word: string) => vocabulary.knows(word);
 
-  const [first = -1, second] = parts.flatMap((words, at) =>
-    naming(words).some(knows) ? at : [],
+  const [first = -1, second] = flatMap(parts, (words, at) =>
+    naming(words).some(knows) ? [at] : [],
   );
   const opening = naming(typedParts[0] ?? []);
   const hasKind = (words: string[] = []) =>
@@ -72,12 +80,12 @@ export function readQuery(
   const main = opensWithMaker ? (second ?? first) : first;
   const isReadable = (word: string) =>
     main < 0 ||
-    parts.flat().length <= 2 ||
+    all.length <= 2 ||
     !namesAFood(word, lists) ||
     surest(read(word)) >= LEAST_BESIDE_KNOWN;
 
   const terms = new Map<string, ReadTerm>();
-  (main < 0 ? [parts.flat()] : parts).forEach((words, at) => {
+  (main < 0 ? [all] : parts).forEach((words, at) => {
     const worth =
       PART_WORTH[
         at < main ? 'maker' : at === main || main < 0 ? 'main' : 'detail'
@@ -89,7 +97,7 @@ export function readQuery(
       const weight = worth * term.weight;
       const isFiller = main >= 0 && lists.fillers.has(term.word);
       if (!isFiller && weight > (terms.get(term.word)?.weight ?? 0)) {
-        terms.set(term.word, {...term, weight, readings: read(term.word)});
+        terms.set(term.word, withReadings(term, read(term.word), weight));
       }
     }
   });

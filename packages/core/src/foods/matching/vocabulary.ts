@@ -38,12 +38,16 @@ export class Vocabulary {
   private readonly words: Set<string>;
   private readonly synonyms: Map<string, string[][]>;
   private readonly byStem: Map<string, string[]>;
-  private readonly byFirstLetter: Map<string, string[]>;
+  private readonly byBeginning: Map<string, string[]>;
   private readonly bySound: Map<string, string[]>;
   private readonly soundsByConsonants: Map<string, string[]>;
   private readonly slips = new Slips(() => this.words);
   private readonly soundSlips = new Slips(() => this.bySound.keys());
-  private readonly remembered = new Memo<Readings>();
+  private readonly remembered: Record<Leeway, Memo<Readings>> = {
+    strict: new Memo(),
+    loose: new Memo(),
+    unfinished: new Memo(),
+  };
 
   constructor(
     private readonly uses: Map<string, unknown[]>,
@@ -52,7 +56,8 @@ export class Vocabulary {
     this.words = new Set([...uses.keys(), ...synonymSets.flat()]);
     this.synonyms = groupBy(synonymSets, set => set);
     this.byStem = groupBy(this.words, word => [stem(word)]);
-    this.byFirstLetter = groupBy(this.words, word => [word[0]!]);
+    this.byBeginning = groupBy(this.words, word =>
+ word.length > 1 ? [word[0]!, word.slice(0, 2)] : []);
     this.bySound = groupBy(this.words, word => [pronounce(word)]);
     this.soundsByConsonants = groupBy(this.bySound.keys(), sound => [
       consonants(sound),
@@ -80,10 +85,12 @@ export class Vocabulary {
   }
 
   read(typed: string, leeway: Leeway): Readings {
-    return this.remembered.get(`${leeway} ${typed}`, () => {
+    return this.remembered[leeway].get(typed, () => {
       const least = leeway === 'strict' ? leastSure(typed) : 0;
+      const guesses = this.guess(typed, leeway);
+      if (guesses.size === 0) return guesses;
       return new Map(
-        [...this.guess(typed, leeway)]
+        [...guesses]
           .filter(([, confidence]) => confidence >= least)
           .sort((a, b) => b[1] - a[1]),
       );
@@ -91,7 +98,7 @@ export class Vocabulary {
   }
 
   private completions(typed: string): string[] {
-    return (this.byFirstLetter.get(typed.slice(0, 1)) ?? []).filter(
+    return (this.byBeginning.get(typed.slice(0, 2)) ?? []).filter(
       word => word !== typed && word.startsWith(typed),
     );
   }
@@ -175,13 +182,13 @@ export class Vocabulary {
 
   private soundAlikes(typed: string) {
     const sound = pronounce(typed);
-    return (this.soundsByConsonants.get(consonants(sound)) ?? [])
-      .flatMap(near =>
-        this.bySound
-          .get(near)!
-          .map(word => ({word, alike: likeness(sound, near)})),
-      )
-      .filter(({alike}) => alike >= LIKENESS.least);
+    const found: {word: string; alike: number}[] = [];
+    for (const near of this.soundsByConsonants.get(consonants(sound)) ?? []) {
+      const alike = likeness(sound, near);
+      if (alike < LIKENESS.least) continue;
+      for (const word of this.bySound.get(near)!) found.push({word, alike});
+    }
+    return found;
   }
 
   /** A word that is one slip away and also sounds alike beats one that is only either. */
@@ -190,20 +197,18 @@ export class Vocabulary {
       ? CONFIDENCE.misspeltOrUnfinished
       : CONFIDENCE.misspelt;
     // The catalogue lists some foods only in the plural.
-    const slips = new Set(
-      [typed, `${typed}s`].flatMap(each =>
-        this.slips
-          .from(each)
-          .filter(word => each === typed || word.endsWith('s')),
-      ),
-    );
+    const plurals = isArabic(typed) ? [] : this.slips.from(`${typed}s`);
+    const slips = [
+      ...this.slips.from(typed),
+      ...plurals.filter(word => word.endsWith('s')),
+    ];
     for (const word of slips) {
       const startsAlike = word[0] === typed[0] ? 1 : 0.9;
       const alike = likeness(typed, word, 1) * startsAlike;
       this.addInflections(readings, word, trust * (0.4 + 0.5 * alike));
     }
     for (const {word, alike} of this.soundAlikes(typed)) {
-      const confidence = slips.has(word)
+      const confidence = slips.includes(word)
         ? 0.8 + 0.2 * alike
         : 0.5 + 0.4 * alike;
       this.addInflections(readings, word, trust * confidence);

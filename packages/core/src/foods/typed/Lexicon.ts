@@ -18,9 +18,7 @@ const ENDINGS: [ending: RegExp, singular: string, count: number][] = [
 /** The words of which an Arabic word may be two, or one. */
 export function countedForms(word: string): {word: string; count: number}[] {
   if (!/[نياه]$/.test(word)) return [];
-  return ENDINGS.flatMap(([ending, singular, count]) =>
-    ending.test(word) ? {word: word.replace(ending, singular), count} : [],
-  );
+  return ENDINGS.filter(([ending]) => ending.test(word)).map(([ending, singular, count]) => ({word: word.replace(ending, singular), count}));
 }
 
 /** The words for amounts. */

@@ -1,3 +1,4 @@
+import {flatMap} from '../matching/flatMap';
 import {WITHOUT_IN_DIALECT} from './grammar';
 import {countedForms, type Lexicon} from './Lexicon';
 import type {Pantry} from './Pantry';
@@ -37,7 +38,7 @@ export function separateParticles(
   }
 
   const mended: Token[] = [];
-  for (const token of tokens.flatMap(part)) {
+  for (const token of flatMap(tokens, part)) {
     const {word, start, end} = token;
     const before = mended.at(-1);
     const isChatLetter =

@@ -119,9 +119,9 @@ class RunReader {
 
   private identify(from: number, to: number): Named | undefined {
     const run = this.run.slice(from, to);
-    const joints = run.flatMap((piece, at) =>
-      piece.kind === 'joint' ? piece : (this.attachedWith(piece, at) ?? []),
-    );
+    const joints = run.map((piece, at) =>
+      piece.kind === 'joint' ? piece : this.attachedWith(piece, at),
+    ).filter(joint => joint !== undefined);
     if (run.at(-1)!.kind === 'joint' || joints.length > 2) return undefined;
     const words = wordsOf(run);
     if (this.attachedWith(run[0]!, from)) words[0] = words[0]!.slice(1);

@@ -176,9 +176,10 @@ class PieceReader {
         });
     }
     this.pieces.push({
-      ...token,
       kind: 'word',
       word: counted?.word ?? token.word,
+      start: token.start,
+      end: token.end,
     });
   }
 

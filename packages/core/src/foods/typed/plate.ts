@@ -31,18 +31,18 @@ function serve(
   locale: Locale,
 ): TypedFood | undefined {
   if (!food) return undefined;
-  const {unitGrams, ...amount} = weigh(food, quantity);
-  const served: TypedFood = {
-    ...('group' in food ? catalogue.present(food, locale) : food),
-    grams: roundTo(amount.count * unitGrams, 1),
-    amount,
+  const {count, unit, unitGrams} = weigh(food, quantity);
+  const served: TypedFood = Object.assign(
+    'group' in food ? catalogue.present(food, locale) : {...food}, {
+    grams: roundTo(count * unitGrams, 1),
+    amount: {count, unit},
     typed,
     stated: quantity !== undefined,
-  };
-  if (!measuresOf(served).some(({unit}) => unit === amount.unit)) {
+  });
+  if (!measuresOf(served).some(measure => measure.unit === unit)) {
     served.portions = [
       ...served.portions,
-      catalogue.namePortion({unit: amount.unit, grams: unitGrams}, locale),
+      catalogue.namePortion({unit, grams: unitGrams}, locale),
     ];
   }
   if (spoons !== undefined && 'group' in food) {

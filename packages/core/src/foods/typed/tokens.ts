@@ -38,29 +38,29 @@ const TOKEN = new RegExp(
   'gimu',
 );
 
-function readDigits(typed: string): Omit<Token, keyof Span> {
+function readDigits(typed: string): [word: string, value?: number] {
   const text = plainDigits(typed).normalize('NFKD');
   const word = text.replace(/\D/g, '');
   // A percentage describes the food.
-  if (/[%٪]/.test(text)) return {word};
+  if (/[%٪]/.test(text)) return [word];
   const [above = NaN, below = 1, more] = text
     .split(/[/⁄]/)
     .map(part => Number(parseTypedNumber(part)));
-  return {word, value: more === undefined ? above / below : NaN};
+  return [word, more === undefined ? above / below : NaN];
 }
 
 export function readTokens(text: string): Token[] {
-  return [...text.matchAll(TOKEN)].flatMap((match): Token[] => {
+  const tokens: Token[] = [];
+  // Unlike matchAll, exec does not copy the long pattern for each text.
+  for (let match; (match = TOKEN.exec(text)); ) {
     const [typed, listNumber, digits, mark, emoji] = match;
-    const span = {start: match.index, end: match.index + typed.length};
-    if (listNumber ?? mark)
-      return [{...span, word: SIGNS[typed.toLowerCase()] ?? STOP}];
-    if (emoji) return [{...span, word: emoji}];
-    return digits
-      ? [{...span, ...readDigits(digits)}]
-      : plainWords(typed).map(word => ({
-          ...span,
-          word: word === 'n' ? 'and' : word,
-        }));
-  });
+    const [start, end] = [match.index, TOKEN.lastIndex];
+    const add = (word: string, value?: number) =>
+      tokens.push({word, start, end, value});
+    if (listNumber ?? mark) add(SIGNS[typed.toLowerCase()] ?? STOP);
+    else if (emoji) add(emoji);
+    else if (digits) add(...readDigits(digits));
+    else for (const word of plainWords(typed)) add(word === 'n' ? 'and' : word);
+  }
+  return tokens;
 }
