@@ -1,20 +1,11 @@
-import {
-  LIMITS,
-  localeSchema,
-  type FoodMatches,
-  type FoodSearchReply,
-} from '@wellness/core';
+import {LIMITS, localeSchema, type FoodSearchReply} from '@wellness/core';
 import {Router, type Request} from 'express';
-import {LRUCache} from 'lru-cache';
 import {z} from 'zod';
 import {HttpError} from '../http/errors';
 import {parseInput} from '../http/input';
 import {openCatalogue} from './catalogue';
 import {createUsdaSearch, type UsdaOptions} from './usda/client';
 import {joinUsda, usdaQuery} from './usda/join';
-
-/** People type the same few foods, and the catalogue's answer is the same for them all. */
-const ANSWERS_KEPT = 5000;
 
 const searchSchema = z.object({
   query: z.string().trim(),
@@ -33,7 +24,6 @@ interface FoodOptions extends UsdaOptions {
 export function foodRoutes(options: FoodOptions): Router {
   const catalogue = openCatalogue();
   const searchUsda = createUsdaSearch(options);
-  const answers = new LRUCache<string, FoodMatches>({max: ANSWERS_KEPT});
 
   return Router().get('/foods/search', async (request, response) => {
     const {query, locale, region} = parseInput(searchSchema, request.query);
@@ -45,10 +35,7 @@ export function foodRoutes(options: FoodOptions): Router {
       );
     }
     const finder = catalogue.finder({locale, region});
-    const key = [locale, region, query].join();
-    const answer = answers.get(key) ?? finder.search(query);
-    answers.set(key, answer);
-    const {foods, plate, unknown} = answer;
+    const {foods, plate, unknown} = finder.search(query);
     // USDA wants every word in one food's name, so a meal would spend a look-up on nothing.
     const isMeal = plate.filter(food => food.stated).length > 1;
     const english =

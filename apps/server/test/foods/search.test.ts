@@ -40,6 +40,20 @@ test.each([
   expect(searchCatalogue(query, 1)[0].nameEn).toBe(name);
 });
 
+test.each([
+  ['Milk, Chocolate', 'chocolate-milk'],
+  ['Sauce, Pesto, Ready-to-Serve', 'pesto'],
+  ['Olive Garden, Breadstick', 'breadsticks'],
+  ['Cracker Barrel, Extra Sharp Cheddar', 'cheddar-cheese'],
+  ["Amy's, Bean & Cheese Burrito", 'burrito'],
+  ['Larabar, Apple Pie', 'granola-bar'],
+  ['نادك لبنة', 'labneh'],
+  ['ابو كاس ارز بسمتي', 'white-rice'],
+  ['عدس مطبوخ', 'lentils'],
+])('the diary name "%s" is %s', (query, id) => {
+  expect(first(query)).toBe(id);
+});
+
 test('a query that names two foods offers both in the first three', () => {
   expect(searchCatalogue('rice and saloona', 3).map(food => food.id)).toEqual(
     expect.arrayContaining(['white-rice', 'saloona']),

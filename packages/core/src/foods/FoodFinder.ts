@@ -120,7 +120,11 @@ export class FoodFinder {
         nearest[0] && catalogue.matcher.index.mentions(nearest[0], flat(parts))
       );
     const ours = distinct([
-      ...(isMeal ? plate.map(({id}) => catalogue.entry(id)).filter(food => food !== undefined) : []),
+      ...(isMeal
+        ? plate
+            .map(({id}) => catalogue.entry(id))
+            .filter(food => food !== undefined)
+        : []),
       ...nearest,
     ]);
     return {

@@ -57,18 +57,23 @@ export class FoodIndex {
     this.vocabulary = new Vocabulary(this.names.uses, lists.synonyms);
     this.restrictions = new Restrictions(foods, this.names, lists.restricted);
     this.scoreboard = new Scoreboard(foods.length, this.names.count);
-    this.scores = {query: new Scores(foods.length), passedOver: new Scores(foods.length)};
+    this.scores = {
+      query: new Scores(foods.length),
+      passedOver: new Scores(foods.length),
+    };
   }
 
   /** The nearest foods, even if none has every word. */
   search(parts: string[][], limit: number): Scored[] {
     const words = flat(parts);
     const query = matchTerms(readQuery(parts, this), this.names);
-    const spelt = this.names.spelt(words);
+    const inverted = this.names.invertedIn(parts);
+    const spelt = inverted.length > 0 ? [] : this.speltApartFromFillers(words);
     const fits = this.fits(query, spelt);
     if (spelt.length === 0) {
+      const quoted = flatMap(parts, part => this.names.quotedIn(part));
       this.raiseNearNames(fits, words);
-      this.raiseQuotedNames(fits, parts, query);
+      this.raiseQuotedNames(fits, [...quoted, ...inverted], query);
     }
     const ranked = this.restrictions.allowed(
       fits.best(limit + CANDIDATES),
@@ -94,7 +99,9 @@ export class FoodIndex {
     const terms = weighTerms(
       mendSpaces(words, this.vocabulary),
       this.lists,
-    ).map(term => withReadings(term, this.vocabulary.read(term.word, 'strict')));
+    ).map(term =>
+      withReadings(term, this.vocabulary.read(term.word, 'strict')),
+    );
     const query = matchTerms(terms, this.names);
     const naming = terms.filter((_, at) => !query[at]!.describes);
     const spelt = this.names.spelt(words);
@@ -102,7 +109,7 @@ export class FoodIndex {
       naming.length > 0 && naming.every(term => term.readings.size > 0);
     if (!isReadable && spelt.length === 0) return [];
 
-    const fits = this.fits(query, spelt);
+    const fits = this.fits(query, this.speltApartFromFillers(words));
     const ranked = this.restrictions.allowed(fits.best(CANDIDATES), words);
     const candidates = flatMap(ranked, food => {
       const whole = spelt.find(name => name.food === food);
@@ -159,6 +166,15 @@ export class FoodIndex {
     return {name: fullest?.words, share};
   }
 
+  /** "Medium fries" names what "fries" does. */
+  private speltApartFromFillers(words: string[]): Name[] {
+    const spelt = this.names.spelt(words);
+    const said = words.filter(word => !this.lists.fillers.has(word));
+    return spelt.length > 0 || said.length === words.length
+      ? spelt
+      : this.names.spelt(said);
+  }
+
   private fits(query: MatchedTerm[], spelt: Name[]) {
     const fits = this.scoreboard.score(query, this.scores.query);
     for (const {food, isAlias} of spelt) {
@@ -177,21 +193,13 @@ export class FoodIndex {
     if (lacking.length === 0) return [];
     const words = lacking.map(term => term.word);
     const fits = this.scoreboard.score(lacking, this.scores.passedOver);
-    return this.restrictions
-      .allowed(fits.best(CANDIDATES), words)
-      .slice(0, 1);
+    return this.restrictions.allowed(fits.best(CANDIDATES), words).slice(0, 1);
   }
 
   /** A name that stands whole in the query beats one whose words are scattered through it. */
-  private raiseQuotedNames(
-    fits: Scores,
-    parts: string[][],
-    query: Term[],
-  ) {
+  private raiseQuotedNames(fits: Scores, names: Name[], query: Term[]) {
     const raises = new Map<number, number>();
-    for (const {food, terms} of flatMap(parts, words =>
-      this.names.quotedIn(words),
-    )) {
+    for (const {food, terms} of names) {
       const quoted = query.filter(({word}) =>
         terms.some(term => term.word === word),
       );

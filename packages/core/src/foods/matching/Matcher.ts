@@ -43,8 +43,10 @@ export class Matcher {
     }
     const ranked = foodsOf(this.favour(brand, found));
     const its = [...ranked.filter(food => food.brand), ...this.rangeOf(brand)];
+    // An Oreo cheesecake is a cheesecake, but "Larabar, Apple Pie" is a bar.
     const namesTheFood =
-      brand.kind === 'product' && !this.hasFlavouredHead(flat(rest));
+      brand.kind === 'product' &&
+      (rest.length < parts.length || !this.hasFlavouredHead(flat(rest)));
     return [
       ...new Set(namesTheFood ? [...its, ...ranked] : [...ranked, ...its]),
     ].slice(0, limit);
@@ -87,10 +89,12 @@ export class Matcher {
       mentions.find(each => each.brand.kind === 'product') ?? mentions[0] ?? {};
     // "KFC Zinger" is one order, but "KFC Pepsi" is two.
     const aside = flatMap(mentions, each =>
-        each.brand.range.some(({id}) =>
-          brand?.range.some(other => other.id === id),
-        ) ? each.words : [],
-      );
+      each.brand.range.some(({id}) =>
+        brand?.range.some(other => other.id === id),
+      )
+        ? each.words
+        : [],
+    );
     const asSpoken = {...speaker, region: brand?.country ?? speaker.region};
     const rest = parts
       .map(words => words.filter(word => !aside.includes(word)))

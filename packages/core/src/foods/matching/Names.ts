@@ -91,6 +91,13 @@ export class Names {
     return quoted;
   }
 
+  /** The names that a table has turned round: "Milk, Chocolate" is chocolate milk. */
+  invertedIn(parts: string[][]): Name[] {
+    return flatMap(parts.slice(1), (words, at) =>
+      this.spelt([...words, ...parts[at]!.slice(-1)]),
+    );
+  }
+
   withinOneSlip(words: string[]): Name[] {
     return flatMap(this.slips.from(keyOf(words)), key => this.byKey.get(key)!);
   }

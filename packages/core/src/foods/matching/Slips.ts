@@ -9,7 +9,10 @@ const sortedLetters = (word: string) => [...word].sort().join('');
 function isSlip(typed: string, word: string): boolean {
   const edits = distance(typed, word);
   return (
-    edits === 1 || (edits === 2 && typed.length === word.length && sortedLetters(typed) === sortedLetters(word))
+    edits === 1 ||
+    (edits === 2 &&
+      typed.length === word.length &&
+      sortedLetters(typed) === sortedLetters(word))
   );
 }
 

@@ -1,11 +1,12 @@
 import {isArabic} from '../names';
 import {flat, flatMap} from './flatMap';
+import type {FoodIndex} from './FoodIndex';
 import type {Names} from './Names';
 import type {MatchedTerm} from './Scoreboard';
 import {mendSpaces} from './spaces';
 import {stem, withoutArticle} from './spelling';
 import {namesAFood, weighTerms, type Term, type WordLists} from './terms';
-import type {Readings, Vocabulary} from './vocabulary';
+import type {Readings} from './vocabulary';
 
 export interface ReadTerm extends Term {
   readings: Readings;
@@ -28,6 +29,10 @@ const BESIDE_KIND_WEIGHT = 0.8;
 
 const surest = (readings: Readings) => Math.max(0, ...readings.values());
 
+/** English ends with its main noun, so "Cracker Barrel" is no cracker. */
+const headOf = (words: string[]) =>
+  words.some(isArabic) ? words : words.slice(-1);
+
 /** A carrot soup that we lack is nearer to any soup than to a carrot. */
 function stressKind(terms: Term[], {kinds}: WordLists): Term[] {
   const named = terms.filter(
@@ -42,15 +47,21 @@ function stressKind(terms: Term[], {kinds}: WordLists): Term[] {
   }));
 }
 
+/** A bean and cheese burrito is a burrito, and not beans with something beside them. */
+function joinFillings(words: string[], {kinds}: WordLists): string[] {
+  return words.includes('and') &&
+    words.findIndex(word => kinds.has(stem(word))) === words.length - 1 &&
+    words.at(-2) !== 'and'
+    ? words.filter(word => word !== 'and')
+    : words;
+}
+
 /** The terms of a search, from its comma-separated parts. */
 export function readQuery(
   typedParts: string[][],
-  {
-    vocabulary,
-    names,
-    lists,
-  }: {vocabulary: Vocabulary; names: Names; lists: WordLists},
+  index: FoodIndex,
 ): ReadTerm[] {
+  const {vocabulary, names, lists} = index;
   let room = MOST_WORDS;
   const parts = typedParts.map(words => {
     const kept = words.slice(0, room);
@@ -71,13 +82,16 @@ export function readQuery(
   const opening = naming(typedParts[0] ?? []);
   const hasKind = (words: string[] = []) =>
     naming(words).some(word => lists.kinds.has(stem(word)));
-  const isStrange =
-    opening.some(word => !knows(word) && !names.has([word])) &&
-    (!hasKind(opening) || hasKind(parts[second ?? -1]));
+  // "Olive Garden" has two words that we know, and is still no food.
+  const isStrange = () =>
+    opening.some(word => !knows(word) && !names.has([word])) ||
+    (opening.length === 2 && index.identify(opening).length === 0);
   const opensWithMaker =
     first === 0 &&
-    (isStrange || opening.every(word => lists.categories.has(word)));
-  const main = opensWithMaker ? (second ?? first) : first;
+    second !== undefined &&
+    (opening.every(word => lists.categories.has(word)) ||
+      (isStrange() && (!hasKind(headOf(opening)) || hasKind(parts[second]))));
+  const main = opensWithMaker ? second : first;
   const isReadable = (word: string) =>
     main < 0 ||
     all.length <= 2 ||
@@ -90,7 +104,7 @@ export function readQuery(
       PART_WORTH[
         at < main ? 'maker' : at === main || main < 0 ? 'main' : 'detail'
       ];
-    const readable = words.filter(word =>
+    const readable = joinFillings(words, lists).filter(word =>
       (at < main ? knows : isReadable)(withoutArticle(word)),
     );
     for (const term of stressKind(weighTerms(readable, lists), lists)) {

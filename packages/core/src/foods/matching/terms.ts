@@ -13,6 +13,7 @@ export interface Term {
 }
 
 const WEIGHT = {head: 1.25, other: 1, description: 0.45, accompaniment: 0.5};
+const NOT = 'غير';
 
 export function readWordLists(rows: CatalogueData['words']) {
   const listed = (role: WordRole) =>
@@ -63,6 +64,12 @@ export function weighTerms(
   let accompanies = false;
   for (const written of words) {
     const word = withoutArticle(written);
+    const before = terms.at(-1);
+    // As one word, like "uncooked", or cooked rice would find أرز غير مطبوخ.
+    if (before?.word === NOT && lists.descriptions.has(word)) {
+      before.word += word;
+      continue;
+    }
     const links = lists.links.has(word);
     if (head && (links || /^[وب]ال../.test(written))) accompanies = true;
     // "Family" says nothing in the catalogue, but it does in someone's "Family pie".

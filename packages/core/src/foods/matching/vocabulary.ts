@@ -18,12 +18,14 @@ const CONFIDENCE = {
   joinedParticle: 0.9,
   unfinished: 0.7,
   sameSound: 0.8,
+  chatSpelling: 0.92,
   misspelt: 0.9,
   misspeltOrUnfinished: 0.75,
   otherAccent: 0.6,
 };
 /** "And", "with", and "with the" as it is spoken. */
 const JOINED_PARTICLES = ['و', 'ب', 'بل'];
+const HAS_CHAT_DIGIT = /[a-z][2357]|[2357][a-z]/;
 const SHORTEST_IN_OTHER_ACCENT = 6;
 const LIKENESS = {least: 0.5, same: 0.8};
 
@@ -57,7 +59,8 @@ export class Vocabulary {
     this.synonyms = groupBy(synonymSets, set => set);
     this.byStem = groupBy(this.words, word => [stem(word)]);
     this.byBeginning = groupBy(this.words, word =>
- word.length > 1 ? [word[0]!, word.slice(0, 2)] : []);
+      word.length > 1 ? [word[0]!, word.slice(0, 2)] : [],
+    );
     this.bySound = groupBy(this.words, word => [pronounce(word)]);
     this.soundsByConsonants = groupBy(this.bySound.keys(), sound => [
       consonants(sound),
@@ -66,6 +69,10 @@ export class Vocabulary {
 
   lists(word: string): boolean {
     return this.words.has(word);
+  }
+
+  hasSynonyms(word: string): boolean {
+    return this.synonyms.has(word);
   }
 
   /** Whether a known word starts so. */
@@ -115,6 +122,8 @@ export class Vocabulary {
           this.addSameSounds(readings, rest, CONFIDENCE.joinedParticle);
       }
     }
+    if (!known && HAS_CHAT_DIGIT.test(typed))
+      this.addArabicSpellings(readings, typed);
     const isShort =
       typed.length < SHORTEST_MISSPELT + (leeway === 'strict' ? 2 : 0);
     if (leeway === 'unfinished' || (leeway === 'loose' && !known && !isShort)) {
@@ -166,6 +175,17 @@ export class Vocabulary {
       if (!listed || isArabic(word) !== isArabic(typed)) {
         this.add(readings, word, trust * CONFIDENCE.sameSound);
       }
+    }
+  }
+
+  /** "fera5" can only be Arabic, which leaves its short vowels unwritten. */
+  private addArabicSpellings(readings: Readings, typed: string) {
+    const written = new RegExp(
+      `^${pronounce(typed).replace(/[aiu]/g, '$&?')}$`,
+    );
+    for (const {word} of this.soundAlikes(typed)) {
+      if (isArabic(word) && written.test(pronounce(word)))
+        this.addInflections(readings, word, CONFIDENCE.chatSpelling);
     }
   }
 

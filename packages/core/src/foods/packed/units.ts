@@ -20,6 +20,7 @@ export default [
 {"id":"tbsp","nameEn":"tablespoon","nameAr":"ملعقة كبيرة","pluralEn":"tablespoons","formsAr":["ملعقتان كبيرتان","ملاعق كبيرة"],"step":1},
 {"id":"tsp","nameEn":"teaspoon","nameAr":"ملعقة صغيرة","pluralEn":"teaspoons","formsAr":["ملعقتان صغيرتان","ملاعق صغيرة"],"step":1},
 {"id":"pinch","nameEn":"pinch","nameAr":"رشة","pluralEn":"pinch","formsAr":[],"step":0.5,"sameAs":{"count":0.125,"unit":"tsp"}},
+{"id":"bite","nameEn":"bite","nameAr":"لقمة","pluralEn":"bite","formsAr":[],"step":0.5,"sameAs":{"count":1,"unit":"tbsp"}},
 {"id":"splash","nameEn":"splash","nameAr":"سكبة","pluralEn":"splash","formsAr":[],"step":0.5,"sameAs":{"count":2,"unit":"tbsp"}},
 {"id":"ladle","nameEn":"ladle","nameAr":"مغرفة","pluralEn":"ladles","formsAr":["مغرفتان","مغارف"],"step":1},
 {"id":"handful","nameEn":"handful","nameAr":"حفنة","pluralEn":"handfuls","formsAr":["حفنتان","حفنات"],"step":0.5},

@@ -13,12 +13,18 @@ const ENDINGS: [ending: RegExp, singular: string, count: number][] = [
   // Egypt's "one of", as in طماطماية.
   [/(?<=...)ايه$/, '', 1],
   [/(?<=...)ايه$/, 'ه', 1],
+  [/(?<=...)ايه$/, 'ا', 1],
 ];
 
 /** The words of which an Arabic word may be two, or one. */
 export function countedForms(word: string): {word: string; count: number}[] {
   if (!/[نياه]$/.test(word)) return [];
-  return ENDINGS.filter(([ending]) => ending.test(word)).map(([ending, singular, count]) => ({word: word.replace(ending, singular), count}));
+  return ENDINGS.filter(([ending]) => ending.test(word)).map(
+    ([ending, singular, count]) => ({
+      word: word.replace(ending, singular),
+      count,
+    }),
+  );
 }
 
 /** The words for amounts. */
@@ -51,6 +57,8 @@ export class Lexicon {
     const dual = countedForms(word).find(
       form =>
         form.count === 2 &&
+        // مليان is "full", and not two millilitres.
+        form.word !== 'ملي' &&
         form.word.length > 1 &&
         this.measures.has(form.word),
     );

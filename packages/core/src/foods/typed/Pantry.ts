@@ -55,6 +55,14 @@ export class Pantry {
     return this.matcher.index.names.has(words) || this.isProperName(words);
   }
 
+  /** Whether the word stands by itself, as بسلة does, and is not ب with another. */
+  isWholeWord(word: string): boolean {
+    return (
+      this.matcher.index.vocabulary.hasSynonyms(word) ||
+      this.isWholeName([word])
+    );
+  }
+
   /** A brand's name, or an own food's. */
   isProperName(words: string[]): boolean {
     return (

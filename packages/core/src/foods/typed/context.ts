@@ -6,8 +6,10 @@ import {withoutArticle} from '../matching/spelling';
 import {isArabic, plainWords} from '../names';
 import {
   EGG,
+  FILLED,
   POTATO,
   SANDWICH,
+  SOLD_BY_THE_KILO,
   SUGAR,
   UNSWEETENED,
   WHOLE,
@@ -18,8 +20,9 @@ import {hasUnit, inCatalogue, type Pantry} from './Pantry';
 import {weigh} from './weigh';
 
 const SPLASH_OF_MILK = {count: 3, unit: 'tbsp'};
+const MADE_OF_MILK = /latte|cappuccino|mocha|frappe|hot-chocolate/;
 const WITH_FRIES =
-  /burger|big-mac|whopper|sandwich|wrap|pizza|fried-chicken|breaded|nuggets|strips/;
+  /burger|big-mac|whopper|sandwich|wrap|shawarma|pizza|fried-chicken|breaded|nuggets|strips/;
 const WITH_CHIPS =
   /burger|steak$|chicken$|fish$|cod|egg$|sausage$|nuggets|kebab/;
 
@@ -35,9 +38,13 @@ export class Context {
     private readonly pantry: Pantry,
   ) {}
 
-  read(said: Item[]): Item[] {
+  read(all: Item[]): Item[] {
     const items: Item[] = [];
+    const said = all.filter(
+      (item, at) => !this.countSandwichesOf(all[at - 1], item),
+    );
     said.forEach((item, at) => {
+      this.repeatOrder(said[at - 1], item);
       this.makeSandwich(item, said[at - 1], said[at + 1]);
     });
     for (const item of said) {
@@ -45,8 +52,19 @@ export class Context {
       this.fryPotatoes(item, said);
       const drink = this.drinkBefore(item, items);
       if (drink && this.sweeten(drink, item)) continue;
-      if (drink && item.joint === 'with' && item.food?.id.endsWith('-milk'))
-        item.quantity ??= SPLASH_OF_MILK;
+      if (
+        item.joint === 'with' &&
+        !item.quantity &&
+        item.food?.id.endsWith('-milk')
+      ) {
+        // The milk of "latte with oat milk" is the latte's own.
+        const before = items.at(-1);
+        if (before?.food && MADE_OF_MILK.test(before.food.id)) {
+          before.end = item.end;
+          continue;
+        }
+        if (drink) item.quantity = SPLASH_OF_MILK;
+      }
       if (!this.countEggsIn(items.at(-1), item)) items.push(item);
     }
     return items;
@@ -69,6 +87,9 @@ export class Context {
     if (isOne) item.quantity ??= {count: 1};
     if (says(item, WHOLE) && hasUnit(entry, 'half-chicken', 'large'))
       item.quantity = {count: 1, unit: 'one', ...item.quantity};
+    const {count = 1} = item.quantity ?? {};
+    if (isBareCount(item) && count < 1 && SOLD_BY_THE_KILO.includes(words[0]!))
+      item.quantity = {exact: {scale: 'grams', value: 1000 * count}};
     // "An omelette" is not an omelette of one egg.
     if (
       isBareCount(item) &&
@@ -92,11 +113,44 @@ export class Context {
     else if (namesSugar && usual) item.spoons = 'usual';
   }
 
+  private isBareSandwich({food, words: [word = '', ...more]}: Item): boolean {
+    return !food && more.length === 0 && this.pantry.means(word, SANDWICH);
+  }
+
+  /** The sandwiches of "كبدة ٣ سندوتشات" are liver sandwiches. */
+  private countSandwichesOf(filling: Item | undefined, item: Item): boolean {
+    if (!filling?.food || item.joint || !this.isBareSandwich(item))
+      return false;
+    const filledWith = (words: string[]) =>
+      this.pantry.identify([...item.words, ...words])?.food;
+    const sandwich = [
+      filling.food,
+      filledWith(filling.words),
+      filledWith(filling.words.slice(0, 1)),
+    ].find(food => food && hasUnit(food, 'sandwich'));
+    if (!sandwich || (filling.quantity && item.quantity)) return false;
+    filling.food = sandwich;
+    filling.quantity ??= item.quantity;
+    filling.end = item.end;
+    return true;
+  }
+
+  /** The second item of "٢ منقوشة جبنة و١ زعتر" is a منقوشة too. */
+  private repeatOrder(before: Item | undefined, item: Item) {
+    if (!before || item.joint !== 'and' || says(item, EGG)) return;
+    if (!isBareCount(before) || !isBareCount(item)) return;
+    const [kind = ''] = before.words;
+    if (!inCatalogue(item.food) || !this.pantry.means(kind, FILLED)) return;
+    const words = [kind, ...item.words];
+    const {food, name} = this.pantry.identify(words) ?? {};
+    if (name && inCatalogue(item.food)?.group !== 'fruit')
+      Object.assign(item, {food, words});
+  }
+
   /** A sandwich that the catalogue lacks is its bread and its filling. */
   private makeSandwich(item: Item, before?: Item, after?: Item) {
-    const [word = '', ...more] = item.words;
-    if (item.food || more.length > 0 || !this.pantry.means(word, SANDWICH))
-      return;
+    if (!this.isBareSandwich(item)) return;
+    const word = item.words[0]!;
     const filling =
       !item.joint && before?.food
         ? before

@@ -17,7 +17,7 @@ export const NUMBERS: [number, string][] = [
   [9, 'nine تسع تسعه'],
   [10, 'ten عشر عشره'],
   [11, 'eleven حداشر احداشر احدعش حدعش'],
-  [12, 'twelve dozen اتناشر اطناشر اثنعش اطنعش طنعش دسته درزن'],
+  [12, 'twelve dozen اتناشر اطناشر اثنعش اطنعش طنعش دسته درزن دزينه'],
   [13, 'thirteen تلتاشر تلاتاشر ثلطعش'],
   [14, 'fourteen اربعتاشر اربعطعش'],
   [15, 'fifteen خمستاشر خمسطعش'],
@@ -82,9 +82,9 @@ export const SCALES: [Scale, number, string][] = [
 export type Size = 'small' | 'medium' | 'large';
 
 export const SIZES: [Size, string][] = [
-  ['small', 'small mini صغير صغيره صغار زغير زغيره سمول ميني'],
-  ['medium', 'medium regular وسط متوسط متوسطه ميديم'],
-  ['large', 'large big huge كبير كبيره كبار لارج'],
+  ['small', 'small sm sml mini tiny صغير صغيره صغار زغير زغيره سمول ميني'],
+  ['medium', 'medium med regular وسط متوسط متوسطه ميديم'],
+  ['large', 'large lg lrg big huge كبير كبيره كبار لارج'],
 ];
 
 export type Joint = 'stop' | 'and' | 'with';
@@ -105,6 +105,13 @@ export const SUGAR = ['sugar', 'sugars', 'سكر'];
 export const UNSWEETENED = ['unsweetened', 'ساده'];
 export const EGG = ['egg', 'eggs', 'بيض', 'بيضه', 'بيضات'];
 export const POTATO = ['بطاطس', 'بطاطا', 'بطاط'];
+/** Butchers and grills sell these by the kilo, and leave the word out: "ربع كباب". */
+export const SOLD_BY_THE_KILO =
+  'لحم لحمه كباب كفته مشاوي مشويات ريش طرب سجق كبده لانشون بسطرمه جمبري روبيان سبيط'.split(
+    ' ',
+  );
+/** An order names these once: "٢ ساندوتش فول و١ طعمية". */
+export const FILLED = ['شطيره', 'منقوشه', 'فطيره'];
 export const SLICES = 'شرايح';
 export const WHOLE = ['whole', 'كامله'];
 export const SANDWICH = ['sandwich', 'شطيره'];

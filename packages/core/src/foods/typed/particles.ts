@@ -1,4 +1,5 @@
 import {flatMap} from '../matching/flatMap';
+import {CHAT_WORDS} from './chat';
 import {WITHOUT_IN_DIALECT} from './grammar';
 import {countedForms, type Lexicon} from './Lexicon';
 import type {Pantry} from './Pantry';
@@ -37,22 +38,27 @@ export function separateParticles(
       : [token];
   }
 
+  /** A digit at either end of a word may be a letter of chat Arabic: "3eish", "fera5". */
+  function isChatWord(first: string, second: string): boolean {
+    const whole = first + second;
+    if (!/^[235-9][a-z]{2}|[a-z]{2}[2357]$/.test(whole)) return false;
+    if (
+      CHAT_WORDS.has(whole) ||
+      pantry.isListed(whole) ||
+      /^3(ei|ai|asal|adas|enab)/.test(whole)
+    )
+      return true;
+    return /^\d$/.test(first)
+      ? !isWord(second) && pantry.confidence(second) < 0.9
+      : !isWord(first) && pantry.confidence(whole) > pantry.confidence(first);
+  }
+
   const mended: Token[] = [];
   for (const token of flatMap(tokens, part)) {
     const {word, start, end} = token;
     const before = mended.at(-1);
-    const isChatLetter =
-      before?.end === start &&
-      /^[235-9]$/.test(before.word) &&
-      /^[a-z]{2}/.test(word) &&
-      !isWord(word) &&
-      pantry.confidence(word) < 0.9;
     const dialect = WITHOUT_IN_DIALECT.indexOf(word);
-    if (
-      isChatLetter ||
-      (before?.end === start &&
-        /^3(ei|ai|asal|adas|enab)/.test(before.word + word))
-    ) {
+    if (before?.end === start && isChatWord(before.word, word)) {
       mended.splice(-1, 1, {
         word: before.word + word,
         start: before.start,
@@ -64,5 +70,12 @@ export function separateParticles(
       mended.push(dialect > 1 ? {...token, word: 'بدون'} : token);
     }
   }
-  return mended;
+  return mended.map((token, at) => {
+    const word = CHAT_WORDS.get(token.word);
+    // "Lahm bi ajeen" is an English name.
+    const isInName = () =>
+      at > 0 &&
+      pantry.isWholeName(mended.slice(at - 1, at + 2).map(each => each.word));
+    return word && !isInName() ? {...token, word} : token;
+  });
 }

@@ -34,6 +34,11 @@ const saysAnd = (word: string) => word === 'and' || word.startsWith('و');
 const saysWith = (text: string) =>
   / (with|and|on|in) | (ب|و|مع |على )/.test(text);
 
+/** "Chicken rice broccoli" lists three foods, though two of them make a dish's name. */
+const isPairing = ({food, name = []}: Named) =>
+  name.some(word => word === 'with' || word === 'مع') &&
+  inCatalogue(food)?.nameAr.includes(' مع ');
+
 /** Splits words that no amount or comma divides into foods: "mac and cheese" is one, "رز وبامية" two. */
 class RunReader {
   constructor(
@@ -109,7 +114,7 @@ class RunReader {
     const isAttached =
       at > 0 &&
       word.startsWith('ب') &&
-      (word.startsWith('بال') || !this.pantry.isWholeName([word])) &&
+      (word.startsWith('بال') || !this.pantry.isWholeWord(word)) &&
       word.length > 3 &&
       this.pantry.confidence(word.slice(1)) > 0.9;
     return isAttached
@@ -119,9 +124,11 @@ class RunReader {
 
   private identify(from: number, to: number): Named | undefined {
     const run = this.run.slice(from, to);
-    const joints = run.map((piece, at) =>
-      piece.kind === 'joint' ? piece : this.attachedWith(piece, at),
-    ).filter(joint => joint !== undefined);
+    const joints = run
+      .map((piece, at) =>
+        piece.kind === 'joint' ? piece : this.attachedWith(piece, at),
+      )
+      .filter(joint => joint !== undefined);
     if (run.at(-1)!.kind === 'joint' || joints.length > 2) return undefined;
     const words = wordsOf(run);
     if (this.attachedWith(run[0]!, from)) words[0] = words[0]!.slice(1);
@@ -129,7 +136,8 @@ class RunReader {
       words,
       from === 0 ? this.amount?.unit : undefined,
     );
-    if (!named || joints.length === 0) return named;
+    if (!named) return undefined;
+    if (joints.length === 0) return isPairing(named) ? undefined : named;
     const head = wordsOf(run.filter(piece => piece.start < joints[0]!.start));
     const isOneDish = joints.every(joint =>
       this.holdsTogether(named, joint, run),

@@ -33,12 +33,14 @@ function serve(
   if (!food) return undefined;
   const {count, unit, unitGrams} = weigh(food, quantity);
   const served: TypedFood = Object.assign(
-    'group' in food ? catalogue.present(food, locale) : {...food}, {
-    grams: roundTo(count * unitGrams, 1),
-    amount: {count, unit},
-    typed,
-    stated: quantity !== undefined,
-  });
+    'group' in food ? catalogue.present(food, locale) : {...food},
+    {
+      grams: roundTo(count * unitGrams, 1),
+      amount: {count, unit},
+      typed,
+      stated: quantity !== undefined,
+    },
+  );
   if (!measuresOf(served).some(measure => measure.unit === unit)) {
     served.portions = [
       ...served.portions,

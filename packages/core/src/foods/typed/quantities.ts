@@ -13,7 +13,12 @@ export interface Quantity {
 
 const ARTICLES = ['a', 'an'];
 const AND = ['and', 'و'];
-const DOZEN = ['dozen', 'دسته', 'درزن'];
+const DOZEN = ['dozen', 'دسته', 'درزن', 'دزينه'];
+/** How full a spoon or how thick a slice is: before the unit in English, and after it in Arabic. */
+const FULLNESS = {
+  before: /^(heaped|heaping|level|rounded|thin|thick|full|generous|good)$/,
+  after: /^(مليان|ممتلي|مملو|ممسوح|رفيع|رقيق|سميك|تخين)(ه|ين|تين|تان)?$/,
+};
 const SPOON_KINDS = new Map<string, Size>([
   ['شاي', 'small'],
   ['طعام', 'large'],
@@ -118,13 +123,7 @@ export class QuantityReader {
 
   private measured(said: number | undefined): Quantity | undefined {
     const sizeBefore = this.lexicon.size(this.word());
-    const ahead =
-      sizeBefore ||
-      ['heaped', 'heaping', 'level', 'thin', 'thick', 'full'].includes(
-        this.word(),
-      )
-        ? 1
-        : 0;
+    const ahead = sizeBefore || FULLNESS.before.test(this.word()) ? 1 : 0;
     const measure = this.lexicon.measure(this.word(ahead));
     // Arabic puts a size after its noun, so this one belongs to the food before.
     if (!measure || (ahead && !/^[a-z]/.test(this.word()))) return undefined;
@@ -157,6 +156,7 @@ export class QuantityReader {
     }
     const {unit, isPlural} = measure;
     const size = sizeBefore ?? this.sizeAfter(unit);
+    if (FULLNESS.after.test(this.word())) this.at++;
     return {
       unit,
       size,

@@ -19,6 +19,9 @@ export const STOP = ',';
 const DIGIT = '[0-9٠-٩۰-۹０-９]';
 const UNSEEN = '\\u061c\\u200b-\\u200f\\u202a-\\u202e\\u2066-\\u2069\\ufeff';
 const LIST_NUMBER = `^ *${DIGIT}{1,2}[.)-] `;
+const CLOCK = `${DIGIT}{1,2}(?:[:.]${DIGIT}{2})?`;
+/** A time of day, or a pizza's width, counts nothing. */
+const NO_AMOUNT = `الساع[ةه] ${CLOCK}|${CLOCK}[ -]?(?:[ap]m|o['’]?clock|inch(?:es)?)\\b`;
 const NUMBER = `(?:${DIGIT}+|(?<![^\\s(+])[.٫]${DIGIT}+)(?:[.,٫٬،/⁄:–-]${DIGIT}+)*(?: ?[%٪])?|[¼½¾⅓⅔⅛]`;
 const MARK =
   '\\bw/o?(?![a-z])|(?<!\\b(?:[dm]r|oz|fl|lbs?|tb?sp))\\.|[,،;؛+\\n!?؟/|•&×*]';
@@ -34,7 +37,7 @@ const SIGNS: Record<string, string> = {
 // A digit between Latin letters is a letter of chat Arabic, as in "ta3meya".
 const WORD = /\p{L}(?:[\p{L}\p{M}'’‘`]|(?<=[a-wyz])[235-9](?=[a-z]))*/u;
 const TOKEN = new RegExp(
-  `(${LIST_NUMBER})|(${NUMBER})|(${MARK})|(${EMOJI})|${WORD.source}(?:[${UNSEEN}]+${WORD.source})*`,
+  `(${LIST_NUMBER})|(${NO_AMOUNT})|(${NUMBER})|(${MARK})|(${EMOJI})|${WORD.source}(?:[${UNSEEN}]+${WORD.source})*`,
   'gimu',
 );
 
@@ -52,8 +55,9 @@ function readDigits(typed: string): [word: string, value?: number] {
 export function readTokens(text: string): Token[] {
   const tokens: Token[] = [];
   // Unlike matchAll, exec does not copy the long pattern for each text.
-  for (let match; (match = TOKEN.exec(text)); ) {
-    const [typed, listNumber, digits, mark, emoji] = match;
+  for (let match; (match = TOKEN.exec(text));) {
+    const [typed, listNumber, noAmount, digits, mark, emoji] = match;
+    if (noAmount) continue;
     const [start, end] = [match.index, TOKEN.lastIndex];
     const add = (word: string, value?: number) =>
       tokens.push({word, start, end, value});

@@ -32,6 +32,7 @@ const MEANT_BY: Record<string, string[]> = {
   slice: PIECES,
   patty: ['one', 'piece', 'loaf'],
   skewer: ['piece'],
+  triangle: ['slice', 'piece'],
   leaf: ['one', 'piece'],
   clove: ['slice', 'piece'],
   fillet: ['piece'],

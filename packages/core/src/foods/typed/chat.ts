@@ -1,0 +1,38 @@
+import {byWord} from './grammar';
+
+/** Arabic's amounts and joints as they are typed in Latin letters. Foods need no list, since they are matched by sound. */
+export const CHAT_WORDS = byWord([
+  ['واحد', 'wa7ed wa7d wa7ad wahed wahad wa7da wa7de wahda'],
+  ['اتنين', 'etnen etnein itnen itnein itneen etneen tnen tnein'],
+  ['تلاته', 'talat talata tlat tlata tlete tleta'],
+  ['اربعه', 'arba3 arba3a arb3a'],
+  ['خمسه', 'khamas khams khamsa khamse 5amas 5ams 5amsa'],
+  ['ربع', 'rob3 rub3 robe3'],
+  ['طبق', 'taba2 tab2 tabaq tabak sa7n sa7en sahn sahen'],
+  ['طبقين', 'taba2en taba2ein sa7nen sa7nein'],
+  ['رغيف', 'regheef reghif raghif ragheef rghif rgheef r8eef re8eef'],
+  [
+    'رغيفين',
+    'reghifen reghifein regheefen regheefein raghifen rghifen rghifein',
+  ],
+  ['معلقه', 'ma3la2a ma3la2et ma3la2t ma3la2it mal3a2a mal3a2et mal3aqa'],
+  ['معلقتين', 'ma3la2ten ma3la2tein ma3la2teen mal3a2ten mal3a2tein'],
+  ['معالق', 'ma3ale2 ma3ali2 mala3e2'],
+  ['كوبايه', 'kobaya kobayet kobbaya kobbayet kubaya kubayet kobayt koob'],
+  ['كاسه', 'kaset kasset kasit kasa kase'],
+  ['فنجان', 'fenjan finjan fengan fingan fenjen'],
+  ['علبه', '3elba 3elbet 3elbe 3ilba 3ilbet 3olba'],
+  ['حته', '7eta 7etta 7etet 7ettet hetet 2et3a 2et3et sha2fe sha2fet'],
+  ['حتتين', '7eteten 7etetein 2et3eten 2et3etein'],
+  ['حبه', '7aba 7abba 7abbe 7abet 7abbet habba habbet'],
+  ['حبتين', '7abten 7abtein 7abbeten 7abbetein 7abbatein'],
+  ['حبات', '7abat 7abbat habbat'],
+  ['بيضتين', 'beidtein beidten bedten bedtein bedteen baydtein'],
+  ['شويه', 'shwaya shwayet shewaya shwayyet shway'],
+  ['كبير', 'kbeer kbir kebeer kebir kabeer kabir kbeera kbire kebira'],
+  ['صغير', 'soghayar soghayara so8ayar sgheer saghir zghir zgheer zghire'],
+  ['و', 'wa wi wel'],
+  ['مع', 'ma3 ma3a'],
+  ['ب', 'b bel bil bl bi'],
+  ['بدون', 'bdoun bdoon bedoon bidoun bidun bala'],
+]);
