@@ -66,13 +66,16 @@ export async function tapsUntil(
   await expect(outcome).toHaveCount(0);
   const counter = await phone.page.evaluateHandle(() => {
     // By place, so that a run in which every tap is doubled counts the same.
-    const places = new Set();
-    addEventListener('pointerdown', ({x, y}) => places.add(`${x},${y}`), true);
+    const places: PointerEvent[] = [];
+    const note = (tap: PointerEvent) =>
+      places.some(({x, y}) => Math.hypot(x - tap.x, y - tap.y) < 3) ||
+      places.push(tap);
+    addEventListener('pointerdown', note, true);
     return places;
   });
   for (const control of controls) await control.click();
   await expect(outcome).toBeVisible();
-  return counter.evaluate(places => places.size);
+  return counter.evaluate(places => places.length);
 }
 
 export const caloriesAt = (phone: Phone, kcal: number) =>
