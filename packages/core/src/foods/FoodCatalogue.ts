@@ -22,7 +22,7 @@ import {nameIn, unitOf} from './units';
 export class FoodCatalogue {
   private readonly foods: Map<string, CatalogueFood>;
   private readonly units: Map<string, Unit>;
-  private readonly portions = new Memo<Portion[]>();
+  private readonly portions: Record<Locale, Memo<Portion[]>> = {en: new Memo(), ar: new Memo()};
   private byMark?: Map<string, CatalogueFood[]>;
   private built?: Matcher;
   readonly lexicon: Lexicon;
@@ -81,7 +81,7 @@ export class FoodCatalogue {
       fdcId: food.fdcId,
       per100g: food.per100g,
       ...(food.brand && {approximates: nameIn(food.brand, locale)}),
-      portions: this.portions.get(`${locale} ${food.id}`, () =>
+      portions: this.portions[locale].get(food.id, () =>
         householdPortions(food).map(portion =>
           this.namePortion(portion, locale),
         ),

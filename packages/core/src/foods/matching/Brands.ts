@@ -42,10 +42,8 @@ export class Brands {
   named(words: string[]): Brand | undefined {
     const typed = words.join('');
     const bare = withoutArticle(typed);
-    const brand =
-      this.byName.get(typed) ??
-      this.byName.get(bare) ??
-      this.byName.get(typed.replace(/s$/, ''));
+    const singular = typed.endsWith('s') ? typed.slice(0, -1) : bare;
+    const brand = this.byName.get(typed) ?? this.byName.get(singular);
     if (brand || words.length > 1 || typed.length < SHORTEST.byEar)
       return brand;
     const {vocabulary, lists} = this.index;

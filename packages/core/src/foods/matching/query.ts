@@ -133,13 +133,17 @@ function heedNegation(term: MatchedTerm, at: number, query: MatchedTerm[]) {
   return {...term, matches, describes: true};
 }
 
+/** A word's readings are remembered, and its matches last as long. */
+const matchesOf = new WeakMap<Readings, MatchedTerm['matches']>();
+
 export function matchTerms(terms: ReadTerm[], {uses}: Names): MatchedTerm[] {
   return terms
     .map(({word, weight, describes, negates, readings}) => {
-      const matches: MatchedTerm['matches'] = [];
-      readings.forEach((confidence, meant) => {
-        matches.push({uses: uses.get(meant) ?? [], confidence});
-      });
+      let matches = matchesOf.get(readings);
+      if (!matches) {
+        matches = [...readings].map(([meant, confidence]) => ({uses: uses.get(meant) ?? [], confidence}));
+        matchesOf.set(readings, matches);
+      }
       return {word, weight, describes, negates, matches};
     })
     .map(heedNegation);

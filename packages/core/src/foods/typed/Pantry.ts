@@ -71,6 +71,11 @@ export class Pantry {
     );
   }
 
+  /** Whether the word is in the name of an own or recent food. */
+  isPersonal(word: string): boolean {
+    return this.personal.has(withoutArticle(word));
+  }
+
   /** Whether the word stands, just so, in a name or a word list. */
   isListed(word: string): boolean {
     const {vocabulary, lists} = this.matcher.index;

@@ -1,3 +1,4 @@
+import {flatMap} from '../matching/flatMap';
 import type {Joint} from './grammar';
 import type {Part, Phrase} from './phrases';
 import type {QuantityPiece} from './pieces';
@@ -107,15 +108,15 @@ export function readItems(allParts: Part[]): Item[] {
       if (near?.kind !== 'phrase') return near && beside(at + step, step);
       return !near.food && far?.kind === 'phrase' ? far : near;
     };
-    const added = parts.flatMap((part, at): Item | [] => {
-      if (part.kind === 'phrase') return part;
+    const added = flatMap(parts, (part, at): Item[] => {
+      if (part.kind === 'phrase') return [part];
       const [before, after] = [beside(at, -1), beside(at, 1)];
       const isGiven =
         (before ?? after)
           ? (amountsFollow && !part.leads && give(before, part)) ||
             give(after ?? before, part)
           : finish(items.at(-1), part, joint);
-      return isGiven ? [] : {words: [], start: part.start, end: part.end};
+      return isGiven ? [] : [{words: [], start: part.start, end: part.end}];
     });
     if (added[0]) added[0].joint = joint;
     items.push(...added);

@@ -29,6 +29,7 @@ const MOST_DRY_GRAMS = 100;
 const SPOONS = ['spoon', 'tbsp', 'tsp'];
 const COUNTED_SINGLY = ['one', 'medium', 'egg'];
 
+const misfitOf = ({fit}: Named) => COST.misfit * Math.max(0, 0.98 - fit);
 const wordsOf = (run: Run) => run.map(piece => piece.word);
 const saysAnd = (word: string) => word === 'and' || word.startsWith('و');
 const saysWith = (text: string) =>
@@ -48,6 +49,27 @@ class RunReader {
   ) {}
 
   read(): Part[] {
+    if (this.run.length === 0) return [];
+    const sole = this.soleFood();
+    return sole ? [sole] : this.cheapestReading();
+  }
+
+  /** Most runs name one food so nearly that no division of them could cost less. */
+  private soleFood(): Phrase | undefined {
+    const {run, pantry} = this;
+    const isPlain =
+      run.length <= LONGEST_PHRASE &&
+      run.every(
+        ({kind, word}) =>
+          kind === 'word' && !pantry.isChatter(word) && !pantry.isPersonal(word) && !WITHOUT.includes(word),
+      );
+    const named = isPlain ? this.identify(0, run.length) : undefined;
+    return named && misfitOf(named) < COST.food
+      ? this.phrase(0, run.length, named.food)
+      : undefined;
+  }
+
+  private cheapestReading(): Part[] {
     const best: {cost: number; parts: Part[]}[] = [{cost: 0, parts: []}];
     const offer = (from: number, to: number, cost: number, parts: Part[]) => {
       const total = best[from]!.cost + cost;
@@ -86,21 +108,22 @@ class RunReader {
           (to - from > 1 || this.run.length === 1);
         const cost = isOwnName
           ? 0
-          : COST.food + opening + COST.misfit * Math.max(0, 0.98 - named.fit);
+          : COST.food + opening + misfitOf(named);
         offer(from, to, cost, [
           ...(joint ? [joint] : []),
-          {...this.phrase(from, to), food: named.food},
+          this.phrase(from, to, named.food),
         ]);
       }
     });
     return best.at(-1)!.parts;
   }
 
-  private phrase(from: number, to: number): Phrase {
+  private phrase(from: number, to: number, food?: Named['food']): Phrase {
     const run = this.run.slice(from, to);
     return {
       kind: 'phrase',
       words: wordsOf(run),
+      food,
       start: run[0]!.start,
       end: run.at(-1)!.end,
     };
