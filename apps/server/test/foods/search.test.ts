@@ -47,6 +47,8 @@ test.each([
   ['Cracker Barrel, Extra Sharp Cheddar', 'cheddar-cheese'],
   ["Amy's, Bean & Cheese Burrito", 'burrito'],
   ['Larabar, Apple Pie', 'granola-bar'],
+  ['Pesto Sauce', 'pesto'],
+  ['ميلك شيك اوريو', 'milkshake'],
   ['نادك لبنة', 'labneh'],
   ['ابو كاس ارز بسمتي', 'white-rice'],
   ['عدس مطبوخ', 'lentils'],

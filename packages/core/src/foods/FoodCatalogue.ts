@@ -22,7 +22,10 @@ import {nameIn, unitOf} from './units';
 export class FoodCatalogue {
   private readonly foods: Map<string, CatalogueFood>;
   private readonly units: Map<string, Unit>;
-  private readonly portions: Record<Locale, Memo<Portion[]>> = {en: new Memo(), ar: new Memo()};
+  private readonly portions: Record<Locale, Memo<Portion[]>> = {
+    en: new Memo(),
+    ar: new Memo(),
+  };
   private byMark?: Map<string, CatalogueFood[]>;
   private built?: Matcher;
   readonly lexicon: Lexicon;

@@ -20,6 +20,7 @@ const GROUP_WORDS: Partial<Record<FoodGroup, string[]>> = {
   fish: ['fish', 'سمك'],
   nut: ['nuts', 'مكسرات'],
   drink: ['drink', 'مشروب', 'شراب'],
+  condiment: ['sauce', 'dip', 'صلصه'],
   salad: ['salad', 'سلطه'],
   soup: ['soup', 'شوربه'],
   bakery: ['pastry', 'معجنات'],

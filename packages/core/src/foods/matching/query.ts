@@ -141,7 +141,10 @@ export function matchTerms(terms: ReadTerm[], {uses}: Names): MatchedTerm[] {
     .map(({word, weight, describes, negates, readings}) => {
       let matches = matchesOf.get(readings);
       if (!matches) {
-        matches = [...readings].map(([meant, confidence]) => ({uses: uses.get(meant) ?? [], confidence}));
+        matches = [...readings].map(([meant, confidence]) => ({
+          uses: uses.get(meant) ?? [],
+          confidence,
+        }));
         matchesOf.set(readings, matches);
       }
       return {word, weight, describes, negates, matches};

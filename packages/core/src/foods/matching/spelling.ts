@@ -7,7 +7,7 @@ export function withoutArticle(word: string): string {
 /** What a word shares with its plural, dual and feminine. لبنة is no form of لبن. */
 export function stem(word: string): string {
   if (isArabic(word))
- return word.replace(/(?<=..)(ات|ه)$(?<!^لبنه)|(?<=...)(تين|تان)$/, '');
+    return word.replace(/(?<=..)(ات|ه)$(?<!^لبنه)|(?<=...)(تين|تان)$/, '');
   if (!/[esy]$/.test(word)) return word;
   return word
     .replace(/(?<=..)(ies|ie|y)$/, 'i')

@@ -61,7 +61,10 @@ class RunReader {
       run.length <= LONGEST_PHRASE &&
       run.every(
         ({kind, word}) =>
-          kind === 'word' && !pantry.isChatter(word) && !pantry.isPersonal(word) && !WITHOUT.includes(word),
+          kind === 'word' &&
+          !pantry.isChatter(word) &&
+          !pantry.isPersonal(word) &&
+          !WITHOUT.includes(word),
       );
     const named = isPlain ? this.identify(0, run.length) : undefined;
     return named && misfitOf(named) < COST.food
@@ -106,9 +109,7 @@ class RunReader {
           !inCatalogue(named.food) &&
           named.fit === 1 &&
           (to - from > 1 || this.run.length === 1);
-        const cost = isOwnName
-          ? 0
-          : COST.food + opening + misfitOf(named);
+        const cost = isOwnName ? 0 : COST.food + opening + misfitOf(named);
         offer(from, to, cost, [
           ...(joint ? [joint] : []),
           this.phrase(from, to, named.food),
