@@ -1,4 +1,5 @@
 import type {AsyncStorage} from '@react-native-async-storage/async-storage';
+import {letScreenDraw} from '#/lib/letScreenDraw';
 import {createTurns} from '#/lib/turns';
 import {Edit} from './Edit';
 import {
@@ -86,8 +87,7 @@ export class DiaryStore {
       const after = withPages({...before, head: edit.head}, edit.changedPages);
       const head = reindexed(after, Object.keys(edit.changedPages));
       this.show({...after, head});
-      // Lets the tap be drawn before its month is written out.
-      await new Promise(resolve => setTimeout(resolve, 0));
+      await letScreenDraw();
       const values = {[HEAD_KEY]: JSON.stringify(head)};
       for (const [name, page] of Object.entries(edit.changedPages)) {
         values[storageKey(name)] = JSON.stringify(page);

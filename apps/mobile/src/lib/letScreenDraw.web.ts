@@ -1,0 +1,3 @@
+export async function letScreenDraw(): Promise<void> {
+  if (!document.hidden) await new Promise(resolve => setTimeout(resolve, 0));
+}
