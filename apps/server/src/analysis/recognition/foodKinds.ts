@@ -59,8 +59,8 @@ export const isSandwichPart = (food: CatalogueFood) =>
   inGroup('bread', 'salad', 'meat', 'fish', 'dairy')(food) ||
   ['lettuce', 'tomato', 'onion', 'cabbage'].includes(food.id);
 
-/** Not worth a row of its own beside other food. */
-export const isTrimming = ({id}: CatalogueFood) =>
+/** Beside other food these are only offered: they count for little, or would offend if wrong. */
+export const isOnlyOffered = ({id}: CatalogueFood) =>
   [
     'lemon',
     'lime',
@@ -69,4 +69,6 @@ export const isTrimming = ({id}: CatalogueFood) =>
     'garlic',
     'spring-onion',
     'water',
+    'beer',
+    'red-wine',
   ].includes(id);

@@ -2,7 +2,7 @@ import {sum} from '@wellness/core';
 import {MOST_MAYBE} from '../analyser';
 import {dot, indexOfMax, maxOf, softmax, weightedSum} from '../model/vectors';
 import type {Find} from './finds';
-import {isDrink, isTrimming, kindOf} from './foodKinds';
+import {isDrink, isOnlyOffered, kindOf} from './foodKinds';
 import {union} from './grid';
 import type {Labels} from './labels';
 import type {Odds} from './odds';
@@ -24,7 +24,7 @@ export function chooseItems(finds: Find[], odds: Odds): Find[] {
   const sizes = finds.map(find => find.region.length);
   const isPlain = ({region, seen, food, chances, label}: Find, at: number) => {
     if (at === indexOfMax(sizes)) return true;
-    if (region.length < SMALLEST_DISH || isTrimming(food)) return false;
+    if (region.length < SMALLEST_DISH || isOnlyOffered(food)) return false;
     if (isDrink(food)) return seen.foodLead > LEAST_LEAD.drink;
     const standing = chances[label]! * Math.sqrt(region.length / maxOf(sizes));
     return seen.foodLead > LEAST_LEAD.food && standing > LEAST_STANDING;
