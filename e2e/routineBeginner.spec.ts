@@ -171,7 +171,7 @@ test('routine: an Arabic-speaking beginner over four weeks, with five days away'
     await expectSuggestion(phone, 'dailyCup');
   });
 
-  await test.step('day 15: a welcome and one easy step, with the best run kept', async () => {
+  await test.step('day 15: a welcome and one easy suggestion, with the longest streak kept', async () => {
     await liveThrough(8, 9, [9]);
     await wake(15);
     await expectSuggestion(phone, 'welcomeCup');
@@ -191,7 +191,7 @@ test('routine: an Arabic-speaking beginner over four weeks, with five days away'
     await expect(phone.id('guidance')).toHaveCount(0);
   });
 
-  await test.step('day 28: a routine, and the small steps have retired', async () => {
+  await test.step('day 28: a routine, and the suggestions have retired', async () => {
     await liveThrough(16, 26, [16, 19, 21, 23]);
     await wake(27);
     await expectSuggestion(phone, 'settled');
@@ -267,7 +267,9 @@ test('routine: 20 days logged, 1 missed and 1 logged is a streak of 1, a best of
   await expect(phone.id('streak-card')).toContainText('6 of the last 7 days');
   await phone.id('streak-card').click();
   await expect(phone.id('current-streak')).toHaveText('1 day');
-  await expect(phone.id('streak-water')).toContainText('Best run: 20 days');
+  await expect(phone.id('streak-water')).toContainText(
+    'Longest streak: 20 days',
+  );
   await phone.back();
   await phone.openTab('Progress');
   await phone.button('progress:achievements.title').click();

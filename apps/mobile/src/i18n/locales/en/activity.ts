@@ -32,8 +32,8 @@ export const activity = {
     removed: 'Deleted: {{sport}}, {{length}}',
   },
   active: {
-    title: 'Movement in the last seven days',
-    titleUpTo: 'Movement in the week to {{date}}',
+    title: 'Activity in the last seven days',
+    titleUpTo: 'Activity in the week to {{date}}',
     minutes: 'Active minutes',
     strengthDays: 'Strength days',
     of: 'of {{advised}}',
@@ -55,13 +55,13 @@ export const activity = {
   failed: {
     title: 'Your steps could not be read',
     message:
-      'Your phone’s health store did not answer just now. Your steps are still in it.',
+      'Your phone’s health app did not answer just now. Your steps are still in it.',
     action: 'Try again',
   },
   unasked: {
     title: 'See your steps here',
     message:
-      'Rifq reads your daily step count from your phone’s health store to show your progress. It reads nothing else and changes nothing, and your steps stay on this phone.',
+      'Rifq reads your daily step count from your phone’s health app to show your progress. It reads nothing else and changes nothing, and your steps stay on this phone.',
     action: 'Connect steps',
   },
   denied: {
@@ -91,12 +91,12 @@ export const activity = {
   unsupported: {
     title: 'Steps are not available on this device',
     message:
-      'It has no health store to read from. Everything else works as usual.',
+      'It has no health app to read from. Everything else works as usual.',
   },
   browser: {
     title: 'Steps are in the phone app',
     message:
-      'A browser cannot read your phone’s health store, and your steps never leave the phone.',
+      'A browser cannot read your phone’s health app, and your steps never leave the phone.',
   },
   guidance: {
     title: 'How much movement helps?',

@@ -1,5 +1,5 @@
 export const errors = {
-  offline: 'No connection right now. This part needs one.',
+  offline: 'You are offline, and this part needs a connection.',
   internal: 'Something went wrong on our side. Please try again.',
   invalid_email: 'That e-mail address does not look right.',
   invalid_code:
@@ -7,7 +7,7 @@ export const errors = {
   too_many_codes:
     'Several codes have gone to this mailbox. Use the latest, or ask again in a little while.',
   too_many_tries:
-    'That code has ended after too many wrong tries. Tap “Send again” for a new, longer one.',
+    'That code stopped working after too many wrong tries. Tap “Send again” for a new, longer one.',
   email_refused:
     'E-mail cannot be delivered to this address. Check its spelling, or use another.',
   mail_unavailable:
@@ -17,7 +17,7 @@ export const errors = {
   too_many_grants:
     'Consent was changed many times today. You can give it again tomorrow.',
   consent_changed:
-    'Consent was just withdrawn on another phone. Agree again if you want it on.',
+    'Consent was just revoked on another phone. Agree again if you want it on.',
   database_unavailable:
     'The service is not ready. Please try again in a little while.',
   disclosure_changed:

@@ -7,7 +7,7 @@ export const ideas = {
   accepted: 'It is on Today, and your next look back will say how it went.',
   declined: 'That’s fine. This idea won’t come back unless you ask for it.',
   reconsider: 'Change my answer',
-  none: 'Nothing to suggest this week. Ideas come only when your diary clearly shows something.',
+  none: 'No new idea this week. Ideas come only when your diary clearly shows something.',
   outcome: {
     title: 'Your small step: {{step}}',
     notSeen: 'It didn’t show in your diary, and that’s fine.',
@@ -43,7 +43,7 @@ export const ideas = {
     },
     lighterCooking: {
       evidence:
-        'You had “{{name}}” {{times}} in four weeks. With half the {{fat}}, the same helping is about {{kcal}} kcal less.',
+        'You had “{{name}}” {{times}} in four weeks. With half the {{fat}}, the same amount is about {{kcal}} kcal less.',
       step: '“{{name}}” with less {{fat}}',
       seen: 'You had it that way',
     },
@@ -133,13 +133,13 @@ export const ideas = {
     },
     moodAndWater: {
       evidence:
-        'In four weeks you noted a mood on {{days}} when you reached your water goal. It averaged {{mood}} out of {{top}}, and {{otherMood}} when you didn’t. That may be chance, but it is worth a try.',
+        'In four weeks you logged a mood on {{days}} when you reached your water goal. It averaged {{mood}} out of {{top}}, and {{otherMood}} when you didn’t. That may be chance, but it is worth a try.',
       step: '{{aim}} of water, and see how you feel',
       seen: 'You reached it',
     },
     moodAndExercise: {
       evidence:
-        'In four weeks you noted a mood on {{days}} with exercise. It averaged {{mood}} out of {{top}}, and {{otherMood}} on other days. That may be chance, but it is worth a try.',
+        'In four weeks you logged a mood on {{days}} with exercise. It averaged {{mood}} out of {{top}}, and {{otherMood}} on other days. That may be chance, but it is worth a try.',
       step: 'Some exercise, and see how you feel',
       seen: 'You were active',
     },
@@ -193,15 +193,15 @@ export const ideas = {
     },
     moodAndSteps: {
       evidence:
-        'In four weeks you noted a mood on {{days}} when you reached your step goal. It averaged {{mood}} out of {{top}}, and {{otherMood}} when you didn’t. That may be chance, but it is worth a try.',
+        'In four weeks you logged a mood on {{days}} when you reached your step goal. It averaged {{mood}} out of {{top}}, and {{otherMood}} when you didn’t. That may be chance, but it is worth a try.',
       step: '{{aim}}, and see how you feel',
       seen: 'You reached it',
     },
     gentleWeek: {
       evidence:
         'You felt low on {{days}}. This week needs no new goal, only a little time for yourself. If the feeling stays, talking to someone you trust, or to a doctor, can help.',
-      step: 'A quiet moment, then note how you feel',
-      seen: 'You noted your mood',
+      step: 'A quiet moment, then log how you feel',
+      seen: 'You logged your mood',
     },
     restDay: {
       evidence:
@@ -212,8 +212,8 @@ export const ideas = {
     heavyWeekday: {
       evidence:
         '{{weekday}}s have felt heavier lately: {{mood}} out of {{top}}, beside {{otherMood}} on other days. You could keep a little of that day for something you enjoy.',
-      step: 'A break on {{weekday}}, then note how you feel',
-      seen: 'You noted that day’s mood',
+      step: 'A break on {{weekday}}, then log how you feel',
+      seen: 'You logged that day’s mood',
     },
     lateCaffeine: {
       evidence:
@@ -295,15 +295,15 @@ export const ideas = {
     },
     goodDay: {
       evidence:
-        'By the moods you noted, {{weekday}} was one of your best days. If you remember what made it good, could this week hold a little of the same?',
+        'By the moods you logged, {{weekday}} was one of your best days. If you remember what made it good, could this week hold a little of the same?',
       step: 'A little of what made {{weekday}} good',
       seen: 'You felt good or great',
     },
     noteMood: {
       evidence:
-        'You kept your diary on {{days}}. A moment each evening to note how you feel would show, in time, what does you good.',
-      step: 'Pause in the evening, and note how you feel',
-      seen: 'You noted your mood',
+        'You kept your diary on {{days}}. A moment each evening to log how you feel would show, in time, what does you good.',
+      step: 'Pause in the evening, and log how you feel',
+      seen: 'You logged your mood',
     },
   },
 };

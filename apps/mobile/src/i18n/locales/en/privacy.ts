@@ -9,7 +9,7 @@ export const privacy = {
     why: 'An AI model estimates the calories. You check the result before anything is saved.',
     whyAgain:
       'Who receives photos, or how long they are kept, has changed since you agreed. So we are asking again.',
-    withdraw: 'You can withdraw this any time in Profile.',
+    withdraw: 'You can revoke this any time in Profile.',
     agree: 'I agree',
   },
   facts: {
@@ -29,7 +29,7 @@ export const privacy = {
     granted: 'You agreed on {{date}}.',
     outdated:
       'How photos are handled has changed since you agreed on {{date}}.',
-    revoked: 'You withdrew consent on {{date}}.',
+    revoked: 'You revoked consent on {{date}}.',
     unsent:
       'This phone has stopped sending photos. Your other phones will follow once it is back online.',
     revoke: 'Revoke AI consent',
@@ -39,10 +39,10 @@ export const privacy = {
     title: 'The rest of your data',
     phone: 'Stays on this phone',
     phoneDetail:
-      'Your steps. They are read from the health store, never changed and never uploaded.',
+      'Your steps. They are read from your phone’s health app, never changed and never sent.',
     synced: 'Syncs to your account',
     syncedDetail:
-      'Your e-mail, profile and weights, meals without their photos, water, mood, workouts, achievements, your routine, fasting and reminder settings, and the model of each signed-in phone.',
+      'Your e-mail, profile and weigh-ins, meals without their photos, water, mood, workouts, achievements, your routine, reminder and fasting settings (with the city chosen for fasting times), and the model of each signed-in phone.',
     search: 'Your search words',
     notToUsda: 'They go to this app’s server only, and not to USDA.',
     toUsda:

@@ -45,7 +45,7 @@ export const profile = {
     unsent_one: '{{count}} change has not synced, and would be lost.',
     unsent_other: '{{count}} changes have not synced, and would be lost.',
     revocationUnsent:
-      'Your withdrawal of photo consent has not reached your account yet. If you sign out now, withdraw it again next time.',
+      'You revoked photo consent, but that has not reached your account yet. If you sign out now, revoke it again next time.',
   },
   delete: {
     action: 'Delete account',

@@ -34,7 +34,7 @@ export const progress = {
     rule: 'One entry makes a day count. For steps, it is reaching your goal. Today stays open until midnight.',
     going_one: '{{habit}}, day {{count}}',
     going_other: '{{habit}}, {{count}} days in a row',
-    best: 'Best run: {{days}}',
+    best: 'Longest streak: {{days}}',
     recent: '{{done}} of the last {{total}} days',
     notYet: 'Starts whenever you do',
     first: 'Your streaks will grow here',
@@ -73,7 +73,7 @@ export const progress = {
     wentWell: {
       water: 'You logged water {{when}}.',
       meals: 'You logged meals {{when}}.',
-      mood: 'You noted your mood {{when}}.',
+      mood: 'You logged your mood {{when}}.',
       steps: 'You reached your step goal {{when}}.',
       workouts: 'You were active {{when}}.',
     },

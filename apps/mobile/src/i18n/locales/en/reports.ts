@@ -2,9 +2,9 @@ export const reports = {
   week: {title: 'Weekly report', empty: 'Nothing logged this week yet'},
   month: {title: 'Monthly summary', empty: 'Nothing logged in this month'},
   about:
-    'A dashed line marks your goal. Averages leave out blank days, and today until it ends.',
+    'A dashed line marks your target or goal. Averages leave out blank days, and today until it ends.',
   emptyHint: 'Your meals, water, steps, mood and workouts add up here.',
-  nothing: 'Nothing recorded',
+  nothing: 'Nothing logged',
   brief: {
     title: 'The last seven days',
     calories: 'a day, target {{goal}}',

@@ -7,7 +7,7 @@ export const routine = {
     skip: 'Skip',
     starting: {
       name: 'Just starting',
-      detail: 'One small step at a time, with nothing to catch up on.',
+      detail: 'One suggestion at a time, with nothing to catch up on.',
     },
     routine: {
       name: 'I have a routine',
@@ -17,9 +17,9 @@ export const routine = {
     broughtBack: 'They can appear again, on Today and in your look back.',
   },
   guidance: {
-    next: 'Next step',
-    noMore: 'That was today’s small step.',
-    oneMore: 'There is one more small step, if you feel like it.',
+    next: 'Next suggestion',
+    noMore: 'That is enough for today.',
+    oneMore: 'There is one more suggestion, if you feel like it.',
     makesARun_one: 'Today would start a new streak.',
     makesARun_other: 'Today would make it {{count}} days in a row.',
   },
@@ -43,10 +43,10 @@ export const routine = {
       done: 'Your first cup is in',
     },
     firstMood: {
-      title: 'Note how you feel',
+      title: 'Log how you feel',
       reason: 'One face a day shows, in time, what does you good.',
       action: 'Pick a face',
-      done: 'Your first mood is noted',
+      done: 'Your first mood is logged',
     },
     firstMeal: {
       title: 'Log your first meal',
@@ -92,12 +92,12 @@ export const routine = {
     },
     dailyMood: {
       title: 'A moment for your mood',
-      reason: 'Each day you note makes the picture clearer.',
+      reason: 'Each day you log makes the picture clearer.',
       action: 'Pick a face',
-      done: 'Today’s mood is noted',
+      done: 'Today’s mood is logged',
     },
     dailyMeal: {
-      title: 'Note one of today’s meals',
+      title: 'Log one of today’s meals',
       reason: 'Log a food twice, and from then on it takes a single tap.',
       action: 'Log a meal',
       done: 'Today counts for meals',
