@@ -90,6 +90,9 @@ test.each([
   ['typed-meals', 0],
   ['diary-names', 3],
   ['everyday', 1],
+  ['blind-typed-meals', 8],
+  ['blind-diary-names', 11],
+  ['blind-everyday', 8],
 ])('the %s tuning lines keep their score', (set, misses) => {
   const results = scoreSearch(
     packagePath(`tools/foods/queries/${set}-tuning.tsv`),

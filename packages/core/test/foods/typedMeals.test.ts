@@ -53,6 +53,7 @@ test.each([
   ['reghifen 3esh w taba2 ful', 'arabic-bread 130, ful-medames 230'],
   ['roz ma3 rob3 far5a', 'white-rice 180, roast-chicken 160'],
   ['3aseer manga', 'mango-juice 250'],
+  ['كورن فليكس ٣٠ جم بحليب خالي الدسم', 'corn-flakes 30, skimmed-milk 244'],
   ['eggs2', 'boiled-egg 100'],
   ['chicken rice broccoli', 'roast-chicken 160, white-rice 180, broccoli 90'],
   ['decaf latte with oat milk', 'latte 350'],

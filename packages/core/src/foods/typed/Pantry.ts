@@ -55,12 +55,14 @@ export class Pantry {
     return this.matcher.index.names.has(words) || this.isProperName(words);
   }
 
-  /** Whether the word stands by itself, as بسلة does, and is not ب with another. */
-  isWholeWord(word: string): boolean {
-    return (
-      this.matcher.index.vocabulary.hasSynonyms(word) ||
-      this.isWholeName([word])
-    );
+  /** The ب of "بزيت" means "with". That of "بيض" or "بسلة" does not. */
+  opensWithParticle(word: string): boolean {
+    if (!word.startsWith('ب') || word.length <= 3) return false;
+    const isWhole =
+      !word.startsWith('بال') &&
+      (this.matcher.index.vocabulary.hasSynonyms(word) ||
+        this.isWholeName([word]));
+    return !isWhole && this.confidence(word.slice(1)) > 0.9;
   }
 
   /** A brand's name, or an own food's. */

@@ -130,18 +130,11 @@ class RunReader {
     };
   }
 
-  /** The ب of "بزيت", which is not that of "بيض". */
   private attachedWith(
     {word, start}: Run[number],
     at: number,
   ): JointPiece | undefined {
-    const isAttached =
-      at > 0 &&
-      word.startsWith('ب') &&
-      (word.startsWith('بال') || !this.pantry.isWholeWord(word)) &&
-      word.length > 3 &&
-      this.pantry.confidence(word.slice(1)) > 0.9;
-    return isAttached
+    return at > 0 && this.pantry.opensWithParticle(word)
       ? {kind: 'joint', joint: 'with', word: 'ب', start, end: start}
       : undefined;
   }

@@ -153,6 +153,18 @@ class PieceReader {
         this.pieces.push({...token, kind: 'joint', joint});
       return;
     }
+    // The weight in "شوفان ٣٠ جم بحليب" is the oats'.
+    if (
+      this.followsWeighedFood() &&
+      this.pantry.opensWithParticle(token.word)
+    ) {
+      const {word, start, end} = token;
+      this.pieces.push(
+        {kind: 'joint', joint: 'with', word: 'ب', start, end: start + 1},
+        {kind: 'word', word: word.slice(1), start: start + 1, end},
+      );
+      return;
+    }
     const counted =
       this.pantry.confidence(token.word) === 1
         ? undefined
@@ -181,6 +193,13 @@ class PieceReader {
       start: token.start,
       end: token.end,
     });
+  }
+
+  private followsWeighedFood(): boolean {
+    return (
+      this.pieces.at(-1)?.kind === 'quantity' &&
+      this.pieces.at(-2)?.kind === 'word'
+    );
   }
 
   /** Nothing new starts in "eggs, boiled" or "tea and no sugar". */
