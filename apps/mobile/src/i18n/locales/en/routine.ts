@@ -17,7 +17,7 @@ export const routine = {
     broughtBack: 'They can appear again, on Today and in your look back.',
   },
   guidance: {
-    next: 'Next suggestion',
+    next: 'Next one',
     noMore: 'That is enough for today.',
     oneMore: 'There is one more suggestion, if you feel like it.',
     makesARun_one: 'Today would start a new streak.',
