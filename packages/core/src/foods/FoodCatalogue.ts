@@ -1,5 +1,5 @@
 import type {Locale} from '../account';
-import type {Digits} from '../numbers';
+import {roundTo, type Digits} from '../numbers';
 import {brandedFoods} from './branded';
 import type {
   CatalogueData,
@@ -7,6 +7,7 @@ import type {
   Unit,
   UnitWeight,
 } from './catalogueData';
+import type {CookedAs} from './cooking';
 import {describeCooking, type CookingOffer} from './cookingOffer';
 import type {Food, Portion, WeighedFood} from './food';
 import {FoodFinder, type Searcher} from './FoodFinder';
@@ -104,17 +105,22 @@ export class FoodCatalogue {
   ingredients(
     id: string,
     locale: Locale,
+    cooked?: CookedAs,
   ): {parts: WeighedFood[]; cookedGrams: number} | undefined {
     const food = this.entry(id);
-    return (
-      food?.recipe && {
-        cookedGrams: food.recipe.cookedGrams,
-        parts: this.partsOf(food).map(part => ({
-          ...this.present(part.food, locale),
-          grams: part.grams,
-        })),
-      }
-    );
+    if (!food?.recipe) return undefined;
+    const varied =
+      cooked && this.variation(food, cooked.servingGrams)?.recipe(cooked.cooking);
+    const {parts, cookedGrams} = varied ?? food.recipe;
+    return {
+      cookedGrams: roundTo(cookedGrams, 1),
+      parts: parts.map((part, place) => ({
+        ...this.present(this.foods.get(part.id)!, locale),
+        // An ingredient that is itself a recipe has more or less oil too.
+        ...(varied && {per100g: varied.parts[place]!.per100g}),
+        grams: roundTo(part.grams, 1),
+      })),
+    };
   }
 
   /** Spoons are counted in `servingGrams`: the amount of a dish that was eaten, or one glass of a drink. */

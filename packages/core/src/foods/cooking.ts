@@ -10,3 +10,9 @@ export const cookingSchema = z.union([
   numberWithin(SUGAR_SPOONS),
 ]);
 export type Cooking = z.infer<typeof cookingSchema>;
+
+export interface CookedAs {
+  cooking: Cooking;
+  /** The glass that a drink's spoons go into. */
+  servingGrams?: number;
+}

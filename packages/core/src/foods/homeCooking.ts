@@ -7,6 +7,11 @@ import {recipePer100g} from './recipes';
 export type Enricher = 'oil' | 'ghee' | 'butter' | 'sugar';
 type FoodById = (id: string) => CatalogueFood;
 
+interface CookedRecipe {
+  parts: {id: string; grams: number; per100g: Nutrients}[];
+  cookedGrams: number;
+}
+
 /** How one food varies between kitchens. */
 export interface Variation {
   /** What makes most of the difference. */
@@ -14,6 +19,8 @@ export interface Variation {
   usual: Cooking;
   choices: readonly Cooking[];
   per100g(cooking: Cooking): Nutrients;
+  /** Undefined where the catalogue's own recipe stands. */
+  recipe(cooking: Cooking): CookedRecipe | undefined;
   /** Of what varies, in one serving. */
   teaspoons(cooking: Cooking): number;
 }
@@ -51,7 +58,7 @@ function enriched(
   food: CatalogueFood,
   times: number,
   byId: FoodById,
-): {per100g: Nutrients; growth: number; shares: {id: string; share: number}[]} {
+): {per100g: Nutrients; growth: number; shares: {id: string; share: number}[]; recipe?: CookedRecipe} {
   const {id, per100g, recipe, group} = food;
   if (ENRICHERS[id]) return {per100g, growth: times, shares: [{id, share: 1}]};
   const isPackaged = group === 'sweet' && !food.region;
@@ -59,12 +66,13 @@ function enriched(
     return {per100g, growth: 1, shares: []};
   const parts = recipe.parts.map(part => {
     const made = enriched(byId(part.id), times, byId);
-    return {...made, grams: part.grams * made.growth, usualGrams: part.grams};
+    return {...made, id: part.id, grams: part.grams * made.growth, usualGrams: part.grams};
   });
   const cookedGrams =
     recipe.cookedGrams + sum(parts.map(part => part.grams - part.usualGrams));
   return {
     per100g: recipePer100g(parts, cookedGrams),
+    recipe: {parts, cookedGrams},
     growth: cookedGrams / recipe.cookedGrams,
     shares: parts.flatMap(({shares, grams}) =>
       shares.map(each => ({
@@ -97,6 +105,7 @@ function richness(
     usual: 'usual',
     choices: RICHNESS,
     per100g: cooking => made(cooking).per100g,
+    recipe: cooking => (cooking === 'usual' ? undefined : made(cooking).recipe),
     teaspoons(cooking) {
       const shares = made(cooking).shares.filter(
         ({id}) => ENRICHERS[id] === varies,
@@ -128,6 +137,16 @@ function sweetness(
   const usual = capped((sugar?.grams ?? 0) / gramsPerSpoon);
   const teaspoons = (cooking: Cooking) =>
     typeof cooking === 'number' ? cooking : usual;
+  function recipe(cooking: Cooking) {
+    if (teaspoons(cooking) === usual) return undefined;
+    const added = {id: 'sugar', grams: teaspoons(cooking) * gramsPerSpoon};
+    return {
+      parts: [...parts.filter(part => part !== sugar), added]
+        .filter(({grams}) => grams > 0)
+        .map(({id, grams}) => ({id, grams, per100g: byId(id).per100g})),
+      cookedGrams: Math.max(cookedGrams, 2 * added.grams),
+    };
+  }
   return {
     varies: 'sugar',
     usual,
@@ -136,16 +155,10 @@ function sweetness(
         ? [0, 1, 2, 3, 4]
         : [...new Set([0, usual / 2, usual, usual * 1.5].map(capped))],
     teaspoons,
+    recipe,
     per100g(cooking) {
-      if (teaspoons(cooking) === usual) return food.per100g;
-      const sweetened = [
-        ...parts.filter(part => part !== sugar),
-        {id: 'sugar', grams: teaspoons(cooking) * gramsPerSpoon},
-      ];
-      return recipePer100g(
-        sweetened.map(({id, grams}) => ({per100g: byId(id).per100g, grams})),
-        Math.max(cookedGrams, 2 * sweetened.at(-1)!.grams),
-      );
+      const made = recipe(cooking);
+      return made ? recipePer100g(made.parts, made.cookedGrams) : food.per100g;
     },
   };
 }

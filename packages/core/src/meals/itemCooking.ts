@@ -1,12 +1,18 @@
-import {GRAMS, type Cooking, type CookingOffer} from '../foods';
+import {GRAMS, type CookedAs, type Cooking, type CookingOffer} from '../foods';
 import type {PlateItem} from './plateItem';
-import {weightOf} from './typedAmount';
+import {weightOf, type TypedAmount} from './typedAmount';
 
 /** The catalogue's choices for a food, in the user's language. */
 export type Kitchen = (
   foodId: string,
   servingGrams?: number,
 ) => CookingOffer | undefined;
+
+const cupOf = ({unit, unitGrams}: TypedAmount) =>
+  unit === GRAMS ? undefined : unitGrams;
+
+export const howCooked = ({cooking, amount}: PlateItem): CookedAs | undefined =>
+  cooking === null ? undefined : {cooking, servingGrams: cupOf(amount)};
 
 /** A dish's spoons of oil are counted in all that was eaten, and a drink's sugar in one cup. */
 export function cookingOffer(
@@ -16,7 +22,7 @@ export function cookingOffer(
   if (!foodId) return undefined;
   const offer = kitchen(foodId, weightOf(amount));
   return typeof offer?.usual === 'number'
-    ? kitchen(foodId, amount.unit === GRAMS ? undefined : amount.unitGrams)
+    ? kitchen(foodId, cupOf(amount))
     : offer;
 }
 

@@ -4,6 +4,7 @@ import {
   PER_100G_RANGES,
   recipePer100g,
   totalNutrients,
+  type CookedAs,
   type Food,
   type FoodCatalogue,
   type UnitWeight,
@@ -66,22 +67,25 @@ export function recipeOfDish(
   catalogue: FoodCatalogue,
   locale: Locale,
   show: Show,
+  cooked?: CookedAs,
 ): RecipeDraft | undefined {
   const dish = catalogue.food(id, locale);
-  const recipe = catalogue.ingredients(id, locale);
+  const recipe = catalogue.ingredients(id, locale, cooked);
   if (!dish || !recipe) return undefined;
   const {unit, unitGrams} = typedAmount(dish);
   const servings = roundTo(recipe.cookedGrams / unitGrams, 1);
   const {min, max} = RECIPE_RANGES.servings;
+  const ingredients = recipe.parts.map(food => ({
+    food,
+    amount: inGrams(food.grams),
+  }));
+  const lightest = leastWeight(ingredients.map(asIngredient));
   return {
     name: dish.name,
     unit,
-    ingredients: recipe.parts.map(food => ({
-      food,
-      amount: inGrams(food.grams),
-    })),
+    ingredients,
     servings: servings >= min && servings <= max ? show(servings) : '',
-    cookedGrams: show(recipe.cookedGrams),
+    cookedGrams: show(Math.max(recipe.cookedGrams, lightest)),
   };
 }
 
@@ -125,7 +129,7 @@ function leastWeight(ingredients: readonly Ingredient[]): number {
     ingredients.map(({per100g, grams}) => nutrientsFor(per100g, 100 * grams)),
   );
   const asPureFat = (100 * kcal) / PER_100G_RANGES.kcal.max;
-  return Math.ceil(Math.max(100, asPureFat, proteinG + carbsG + fatG) / 100);
+  return Math.ceil(Math.max(100, asPureFat, proteinG + carbsG + fatG) / 10) / 10;
 }
 
 export const hasIngredients = ({ingredients: {length}}: RecipeDraft) =>

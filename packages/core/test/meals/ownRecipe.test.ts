@@ -63,6 +63,17 @@ test('each of our recipes, taken over unchanged, has our figures', () => {
   }
 });
 
+test('a recipe that is taken over keeps the oil or sugar that was chosen for it', () => {
+  for (const {id} of data.foods.filter(food => 'recipe' in food)) {
+    const offer = catalogue.cookingChoices(id, 'en', 'latin', 300);
+    for (const {cooking, per100g} of offer?.choices ?? []) {
+      const cooked = {cooking, servingGrams: 300};
+      const draft = recipeOfDish(id, catalogue, 'en', String, cooked)!;
+      expect(checkRecipe(draft).figures?.per100g.kcal, `${id} ${cooking}`).toBeCloseTo(per100g.kcal, -0.5);
+    }
+  }
+});
+
 test('whatever the form accepts can be stored, and reopens the same without its foods', () => {
   const anyIngredient = fc
     .tuple(fc.constantFrom(...data.foods), fc.integer({min: 1, max: 50_000}))

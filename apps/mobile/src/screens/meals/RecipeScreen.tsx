@@ -1,4 +1,4 @@
-import {recipeOfDish, reopenedRecipe, emptyRecipe} from '@wellness/core';
+import {recipeOfDish, reopenedRecipe, emptyRecipe, type CookedAs} from '@wellness/core';
 import {useTranslation} from 'react-i18next';
 import {Loading, Screen} from '#/components';
 import {useCatalogue} from '#/hooks/catalogue';
@@ -28,8 +28,9 @@ export function RecipeScreen({route}: ScreenProps<Params | undefined>) {
     );
   }
 
-  const ourRecipe = (foodId: string | null | undefined) => {
-    const draft = foodId && recipeOfDish(foodId, catalogue, locale, editable);
+  const given = handedOver(draftId);
+  const ourRecipe = (foodId: string | null | undefined, cooked?: CookedAs) => {
+    const draft = foodId && recipeOfDish(foodId, catalogue, locale, editable, cooked);
     return draft
       ? {...draft, name: t('recipe.myVersion', {name: draft.name})}
       : undefined;
@@ -44,8 +45,8 @@ export function RecipeScreen({route}: ScreenProps<Params | undefined>) {
       ourRecipe={ourRecipe}
       start={() =>
         (editing && reopenedRecipe(editing, foodOf, editable)) ??
-        ourRecipe(fromFoodId) ??
-        emptyRecipe(handedOver(draftId).name)
+        ourRecipe(fromFoodId, given.cooked) ??
+        emptyRecipe(given.name)
       }
     />
   );

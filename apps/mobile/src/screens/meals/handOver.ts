@@ -1,4 +1,4 @@
-import type {Picked} from '@wellness/core';
+import type {CookedAs, Picked} from '@wellness/core';
 import {v4 as uuid} from 'uuid';
 
 /** Without foods the form is Manual, which can start from a name. */
@@ -7,6 +7,8 @@ export interface FormStart {
   /** The parts of a typed meal that were not understood. */
   unknown?: string[];
   name?: string;
+  /** For a recipe that starts from one of ours. */
+  cooked?: CookedAs;
 }
 
 let latest: {id: string; start: FormStart} | undefined;

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {
   cookingOffer,
+  howCooked,
   pickedSpot,
   withCooking,
   type Cooking,
@@ -13,6 +14,7 @@ import {Card, Chips, Heading, Text} from '#/components';
 import {useFoodHabits, useKitchen} from '#/hooks/foodHabits';
 import {useFormats} from '#/hooks/language';
 import {useOwnFoods} from '#/hooks/ownFoods';
+import {handOver} from '../../handOver';
 import {TextButton} from './TextButton';
 import type {PlateEntry} from './usePlate';
 
@@ -32,7 +34,8 @@ function MakeItMine({entry: {item, swap}}: {entry: PlateEntry}) {
   const fromFoodId = item.foodId!;
   if (!habits.catalogue?.entry(fromFoodId)?.recipe) return null;
   function openRecipe() {
-    const params = {recipeId: uuid(), fromFoodId};
+    const draftId = handOver({cooked: howCooked(item)});
+    const params = {recipeId: uuid(), fromFoodId, draftId};
     setRecipeId(params.recipeId);
     navigation.navigate('Recipe', params);
   }
