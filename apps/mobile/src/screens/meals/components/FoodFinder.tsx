@@ -5,7 +5,7 @@ import {
   type MealMatches,
 } from '@wellness/core';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import {useMemo, useState, type ReactNode} from 'react';
+import {memo, useEffect, useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Button,
@@ -24,9 +24,23 @@ import type {Purpose} from './search/purpose';
 import {SearchResults} from './search/SearchResults';
 import {SearchStart} from './search/SearchStart';
 import {TypedMealCard} from './search/TypedMealCard';
+import {useSteady} from './search/useSteady';
 
 /** What was last eaten says nothing about how much goes into a pot. */
 const NO_MEALS: Meal[] = [];
+
+const ManualButton = memo(function ManualButton(props: {onPress: () => void}) {
+  const {t} = useTranslation('meals');
+  return (
+    <Button
+      {...props}
+      variant="soft"
+      icon={PencilLine}
+      label={t('ways.manual')}
+      className="border border-clay"
+    />
+  );
+});
 
 interface Props {
   title: string;
@@ -46,7 +60,7 @@ export function FoodFinder({
   onPick,
   ...header
 }: Props) {
-  const {t} = useTranslation(['foods', 'meals']);
+  const {t} = useTranslation('foods');
   const online = useOnline();
   const meals = useLoggedMeals();
   const forMeal = purpose === 'meal';
@@ -59,6 +73,12 @@ export function FoodFinder({
     () => (words && !tooLong ? search?.find(words, swaps) : undefined),
     [search, words, tooLong, swaps],
   );
+
+  // A first search builds the indexes. This one does so while the keyboard opens.
+  useEffect(() => {
+    const timer = setTimeout(() => search?.find(t('recipe.example')));
+    return () => clearTimeout(timer);
+  }, [search, t]);
 
   function pick({part, food, picked}: FoodOffer) {
     if (part) setSwaps(new Map(swaps).set(part, food.id));
@@ -87,15 +107,8 @@ export function FoodFinder({
       onPress={plate.onCheck}
     />
   );
-  const manualButton = forMeal && (
-    <Button
-      variant="soft"
-      icon={PencilLine}
-      label={t('meals:ways.manual')}
-      onPress={() => onPick({name: words})}
-      className="border border-clay"
-    />
-  );
+  const enterByHand = useSteady(() => onPick({name: words}));
+  const manualButton = forMeal && <ManualButton onPress={enterByHand} />;
   const newFood = (
     <NewFoodRow name={isOnlyAMeal ? '' : words} labelOnly={!forMeal} />
   );
@@ -128,10 +141,13 @@ export function FoodFinder({
           newFood={newFood}
         />
       )}
-      {plate && meal && <TypedMealCard {...plate} />}
+      {/* One key, so that the card moves when the reading changes, and is not built again. */}
+      {plate && meal && <TypedMealCard key="plate" {...plate} />}
       {found && <SearchResults found={found} onPick={pick} newFood={newFood} />}
       {plate && !meal && found.plate.length > 0 && (
-        <TypedMealCard {...plate}>{takeButton}</TypedMealCard>
+        <TypedMealCard key="plate" {...plate}>
+          {takeButton}
+        </TypedMealCard>
       )}
       {meal && !isOnlyAMeal && manualButton}
       {online && search && found && !isOnlyAMeal && (

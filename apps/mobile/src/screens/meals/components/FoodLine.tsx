@@ -1,8 +1,10 @@
-import {useTranslation} from 'react-i18next';
+import {memo} from 'react';
 import {View} from 'react-native';
+import {shallowEqual} from 'react-redux';
 import {Text, Touchable} from '#/components';
 import type {TouchableProps} from '#/components/Touchable';
 import {useFormats} from '#/hooks/language';
+import {i18n} from '#/i18n';
 
 interface Props extends TouchableProps {
   name: string;
@@ -10,15 +12,8 @@ interface Props extends TouchableProps {
   kcal: number;
 }
 
-/** A food's name over its amount, with its calories at the end. With `onPress` it is a button. */
-export function FoodLine({
-  name,
-  details,
-  kcal,
-  className = '',
-  ...rest
-}: Props) {
-  const {t} = useTranslation();
+function Line({name, details, kcal, className = '', ...rest}: Props) {
+  // The formats change with the language, and cost a new row less than `useTranslation`.
   const formats = useFormats();
   const line = `min-h-12 flex-row items-center gap-3 py-2 ${className}`;
   const content = (
@@ -31,7 +26,7 @@ export function FoodLine({
           </Text>
         )}
       </View>
-      <Text aria-label={rest.onPress && t('units.kcal', {value: kcal})}>
+      <Text aria-label={rest.onPress && i18n.t('units.kcal', {value: kcal})}>
         {formats.number(kcal)}
       </Text>
     </>
@@ -46,3 +41,10 @@ export function FoodLine({
     </View>
   );
 }
+
+/** A food's name over its amount, with its calories at the end. With `onPress` it is a button. */
+export const FoodLine = memo(
+  Line,
+  ({details: was, ...before}, {details, ...now}) =>
+    shallowEqual(before, now) && shallowEqual(was, details),
+);

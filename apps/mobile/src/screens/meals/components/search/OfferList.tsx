@@ -1,10 +1,11 @@
 import type {FoodOffer} from '@wellness/core';
-import type {ReactNode} from 'react';
+import type {ComponentProps, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Text} from '#/components';
 import {FoodLine} from '../FoodLine';
 import {ListCard} from '../ListCard';
 import {useOfferLine} from './useOfferLine';
+import {useSteady} from './useSteady';
 
 interface Props {
   title: string;
@@ -13,6 +14,14 @@ interface Props {
   /** Rows that follow the foods. */
   children?: ReactNode;
   testID: string;
+}
+
+function OfferRow(
+  line: ComponentProps<typeof FoodLine> & {onPress: () => void},
+) {
+  return (
+    <FoodLine {...line} testID="food-row" onPress={useSteady(line.onPress)} />
+  );
 }
 
 export function OfferList({offers, onPick, children, ...card}: Props) {
@@ -28,14 +37,16 @@ export function OfferList({offers, onPick, children, ...card}: Props) {
           </Text>
         }>
         {/* Keyed by place, so that a keystroke rewrites the rows and builds none. */}
-        {offers.map((offer, place) => (
-          <FoodLine
-            key={place}
-            testID="food-row"
-            {...lineOf(offer)}
-            onPress={() => onPick(offer)}
-          />
-        ))}
+        <>
+          {offers.map((offer, place) => (
+            <OfferRow
+              key={place}
+              className={place > 0 ? 'border-t border-tint' : ''}
+              {...lineOf(offer)}
+              onPress={() => onPick(offer)}
+            />
+          ))}
+        </>
         {children}
       </ListCard>
     )

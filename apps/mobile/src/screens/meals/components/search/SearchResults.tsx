@@ -5,8 +5,8 @@ import {Button, Text} from '#/components';
 import {ListCard} from '../ListCard';
 import {OfferList} from './OfferList';
 
-/** About a screenful, which keeps a keystroke quick. */
-const FIRST_ROWS = 8;
+/** More than fit above the keyboard, and few enough to keep a keystroke quick. */
+const FIRST_ROWS = 6;
 const ROWS_BESIDE_PLATE = 4;
 
 interface Props {
