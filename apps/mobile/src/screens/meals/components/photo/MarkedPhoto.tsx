@@ -1,5 +1,4 @@
 import {framePhoto} from '@wellness/core';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, View} from 'react-native';
 import {viewDirection} from '#/components/direction';
@@ -15,10 +14,8 @@ const down = (px: number) => `${(100 * px) / FRAME.height}%` as const;
 export function MarkedPhoto({photo, plate}: {photo: MealPhoto; plate: Plate}) {
   const {t} = useTranslation('meals');
   const size = useMarkSize();
-  // Framed for every food that it may come to show, so that it holds still.
-  const [places] = useState(() =>
-    [...plate.rows, ...plate.maybe].flatMap(spot => spot.at ?? []),
-  );
+  // Framed for the removed foods too, so that it holds still.
+  const places = plate.rows.flatMap(spot => spot.at ?? []);
   const framed = framePhoto(photo, FRAME, places, size);
   const source = {uri: photo.uri};
   // A photo does not mirror.
