@@ -130,6 +130,28 @@ test('saving with a mistake off the screen scrolls to it', async ({
   await phone.look('mistake');
 });
 
+test('a long plate stays scrolled to its place after a food’s page and after search', async ({
+  newDiner,
+}) => {
+  const {phone} = await newDiner();
+  await phone.page.setViewportSize({width: 320, height: 568});
+  await beginMeal(phone, 'search');
+  await phone
+    .id('food-search')
+    .fill('2 eggs, 1 apple, 3 dates, 1 banana, 1 orange, 1 tomato, 1 cucumber');
+  await phone.id('check-meal').click();
+  const lastFood = phone.id('open-food').nth(6);
+  await expect(lastFood).toBeVisible();
+  await expect(lastFood).not.toBeInViewport();
+  await lastFood.click();
+  await phone.id('food-done').click();
+  await expect(lastFood).toBeInViewport();
+  await phone.id('add-food').click();
+  await expect(lastFood).toBeHidden();
+  await phone.page.evaluate('history.back()');
+  await expect(lastFood).toBeInViewport();
+});
+
 test('a typed meal is not saved until its unknown part is settled, and its dish can become the user’s recipe', async ({
   newDiner,
 }) => {
@@ -148,9 +170,12 @@ test('a typed meal is not saved until its unknown part is settled, and its dish 
   await phone.id('food-row').first().click();
 
   await phone.id('open-food').first().click();
+  await phone.id('cooking').getByRole('radio').last().click();
+  const richKcal = await phone.id('meal-kcal').inputValue();
   await phone.button('meals:cooking.makeMine').click();
   await phone.id('save-food').click();
   await expect(phone.id('meal-name')).not.toHaveValue('Molokhia');
+  await expect(phone.id('meal-kcal')).toHaveValue(richKcal);
   await phone.id('food-done').click();
   await phone.id('save-meal').click();
   await expect(phone.id('save-meal')).toBeHidden();

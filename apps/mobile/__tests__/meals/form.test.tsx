@@ -1,10 +1,12 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {emptyRecipe} from '@wellness/core';
 import {Provider} from 'react-redux';
 import {Surface} from '../../src/components';
 import {diary} from '../../src/diary';
 import {storage} from '../../src/lib/storage';
+import {RecipeForm} from '../../src/screens/meals/components/own/RecipeForm';
 import {NewMealScreen} from '../../src/screens/meals/NewMealScreen';
 import {store} from '../../src/state/store';
 
@@ -23,21 +25,28 @@ const tapSave = () =>
     await diary.read(['2027-01']);
   });
 
-test('when the phone cannot store a meal the form keeps it, and Save works again', async () => {
-  await diary.open([]);
-  await diary.claimFor('owner');
+function show(Form: any) {
   render(
     <Provider store={store}>
       <Surface>
         <NavigationContainer initialState={{routes}}>
           <Stack.Navigator>
             <Stack.Screen name="Tabs" component={Home} />
-            <Stack.Screen name="NewMeal" component={NewMealScreen as any} />
+            <Stack.Screen name="NewMeal" component={Form} />
           </Stack.Navigator>
         </NavigationContainer>
       </Surface>
     </Provider>,
   );
+}
+
+beforeAll(async () => {
+  await diary.open([]);
+  await diary.claimFor('owner');
+});
+
+test('when the phone cannot store a meal the form keeps it, and Save works again', async () => {
+  show(NewMealScreen);
   fireEvent.changeText(screen.getByTestId('meal-name'), 'Ful');
   fireEvent.changeText(screen.getByTestId('meal-kcal'), '٣٠٠');
 
@@ -50,4 +59,23 @@ test('when the phone cannot store a meal the form keeps it, and Save works again
   await tapSave();
   expect(logged()).toMatchObject([{name: 'Ful', kcal: 300}]);
   expect(screen.queryByTestId('save-meal')).toBeNull();
+});
+
+test('the recipe form has no text outside a Text, which a phone cannot draw', () => {
+  show(() => (
+    <RecipeForm
+      title="Recipe"
+      id="new"
+      start={emptyRecipe}
+      ourRecipe={() => undefined}
+    />
+  ));
+  const strayIn = (node: any): string[] =>
+    typeof node === 'string'
+      ? [node]
+      : node.type === 'Text'
+        ? []
+        : (node.children ?? []).flatMap(strayIn);
+  expect(screen.getByTestId('add-ingredient')).toBeOnTheScreen();
+  expect([screen.toJSON()].flat().flatMap(strayIn)).toEqual([]);
 });

@@ -110,7 +110,8 @@ export class FoodCatalogue {
     const food = this.entry(id);
     if (!food?.recipe) return undefined;
     const varied =
-      cooked && this.variation(food, cooked.servingGrams)?.recipe(cooked.cooking);
+      cooked &&
+      this.variation(food, cooked.servingGrams)?.recipe(cooked.cooking);
     const {parts, cookedGrams} = varied ?? food.recipe;
     return {
       cookedGrams: roundTo(cookedGrams, 1),

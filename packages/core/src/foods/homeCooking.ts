@@ -58,7 +58,12 @@ function enriched(
   food: CatalogueFood,
   times: number,
   byId: FoodById,
-): {per100g: Nutrients; growth: number; shares: {id: string; share: number}[]; recipe?: CookedRecipe} {
+): {
+  per100g: Nutrients;
+  growth: number;
+  shares: {id: string; share: number}[];
+  recipe?: CookedRecipe;
+} {
   const {id, per100g, recipe, group} = food;
   if (ENRICHERS[id]) return {per100g, growth: times, shares: [{id, share: 1}]};
   const isPackaged = group === 'sweet' && !food.region;
@@ -66,7 +71,12 @@ function enriched(
     return {per100g, growth: 1, shares: []};
   const parts = recipe.parts.map(part => {
     const made = enriched(byId(part.id), times, byId);
-    return {...made, id: part.id, grams: part.grams * made.growth, usualGrams: part.grams};
+    return {
+      ...made,
+      id: part.id,
+      grams: part.grams * made.growth,
+      usualGrams: part.grams,
+    };
   });
   const cookedGrams =
     recipe.cookedGrams + sum(parts.map(part => part.grams - part.usualGrams));

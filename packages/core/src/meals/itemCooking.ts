@@ -11,7 +11,10 @@ export type Kitchen = (
 const cupOf = ({unit, unitGrams}: TypedAmount) =>
   unit === GRAMS ? undefined : unitGrams;
 
-export const howCooked = ({cooking, amount}: PlateItem): CookedAs | undefined =>
+export const howCooked = ({
+  cooking,
+  amount,
+}: PlateItem): CookedAs | undefined =>
   cooking === null ? undefined : {cooking, servingGrams: cupOf(amount)};
 
 /** A dish's spoons of oil are counted in all that was eaten, and a drink's sugar in one cup. */

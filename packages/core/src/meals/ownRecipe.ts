@@ -129,7 +129,9 @@ function leastWeight(ingredients: readonly Ingredient[]): number {
     ingredients.map(({per100g, grams}) => nutrientsFor(per100g, 100 * grams)),
   );
   const asPureFat = (100 * kcal) / PER_100G_RANGES.kcal.max;
-  return Math.ceil(Math.max(100, asPureFat, proteinG + carbsG + fatG) / 10) / 10;
+  return (
+    Math.ceil(Math.max(100, asPureFat, proteinG + carbsG + fatG) / 10) / 10
+  );
 }
 
 export const hasIngredients = ({ingredients: {length}}: RecipeDraft) =>

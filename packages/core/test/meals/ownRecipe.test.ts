@@ -69,7 +69,10 @@ test('a recipe that is taken over keeps the oil or sugar that was chosen for it'
     for (const {cooking, per100g} of offer?.choices ?? []) {
       const cooked = {cooking, servingGrams: 300};
       const draft = recipeOfDish(id, catalogue, 'en', String, cooked)!;
-      expect(checkRecipe(draft).figures?.per100g.kcal, `${id} ${cooking}`).toBeCloseTo(per100g.kcal, -0.5);
+      expect(
+        checkRecipe(draft).figures?.per100g.kcal,
+        `${id} ${cooking}`,
+      ).toBeCloseTo(per100g.kcal, -0.5);
     }
   }
 });

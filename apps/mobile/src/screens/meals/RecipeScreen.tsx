@@ -1,4 +1,9 @@
-import {recipeOfDish, reopenedRecipe, emptyRecipe, type CookedAs} from '@wellness/core';
+import {
+  recipeOfDish,
+  reopenedRecipe,
+  emptyRecipe,
+  type CookedAs,
+} from '@wellness/core';
 import {useTranslation} from 'react-i18next';
 import {Loading, Screen} from '#/components';
 import {useCatalogue} from '#/hooks/catalogue';
@@ -30,7 +35,8 @@ export function RecipeScreen({route}: ScreenProps<Params | undefined>) {
 
   const given = handedOver(draftId);
   const ourRecipe = (foodId: string | null | undefined, cooked?: CookedAs) => {
-    const draft = foodId && recipeOfDish(foodId, catalogue, locale, editable, cooked);
+    const draft =
+      foodId && recipeOfDish(foodId, catalogue, locale, editable, cooked);
     return draft
       ? {...draft, name: t('recipe.myVersion', {name: draft.name})}
       : undefined;

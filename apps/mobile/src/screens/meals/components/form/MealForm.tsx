@@ -11,7 +11,7 @@ import {FoodFinder} from '../FoodFinder';
 import {MarkedPhoto} from '../photo/MarkedPhoto';
 import {FoodCards} from './FoodCards';
 import {FoodPage} from './FoodPage';
-import {InnerPage} from './InnerPage';
+import {WithInnerPage} from './WithInnerPage';
 import {PlateCard, type Analysed} from './PlateCard';
 import {SaveButton} from './SaveButton';
 import {DayButton, MealTypeChips} from './SlotChoices';
@@ -42,8 +42,10 @@ export function MealForm({title, day, start, analysed, opened = []}: Props) {
   const {rows, entries} = plate;
   const insist = refusals > 0;
 
-  if (soughtPlace !== undefined) {
-    const replaced = rows[soughtPlace];
+  const hasRows = analysed || rows.length > 1 || rows[0]!.doubt;
+
+  function finderFor(place: number) {
+    const replaced = rows[place];
     const take = (picked: FormStart) => {
       const found = startingSpots(picked, plate.habits);
       replaced?.swap(found[0]!);
@@ -51,32 +53,30 @@ export function MealForm({title, day, start, analysed, opened = []}: Props) {
       setSoughtPlace(undefined);
       setRefusals(0);
       // Only a food that is to be entered by hand needs its own page now.
-      setOpenPlace(picked.name === undefined ? undefined : soughtPlace);
+      setOpenPlace(picked.name === undefined ? undefined : place);
     };
     return (
-      <InnerPage onBack={() => setSoughtPlace(undefined)}>
-        <FoodFinder
-          title={t(replaced ? 'plate.replace' : 'plate.add')}
-          initialText={replaced?.doubt === 'unknown' ? replaced.item.name : ''}
-          onPick={take}
-        />
-      </InnerPage>
+      <FoodFinder
+        title={t(replaced ? 'plate.replace' : 'plate.add')}
+        initialText={replaced?.doubt === 'unknown' ? replaced.item.name : ''}
+        onPick={take}
+      />
     );
   }
 
-  const hasRows = analysed || rows.length > 1 || rows[0]!.doubt;
-  if (hasRows && openPlace !== undefined) {
-    return (
-      <InnerPage onBack={() => setOpenPlace(undefined)}>
+  const seeking = soughtPlace !== undefined;
+  const page = seeking
+    ? finderFor(soughtPlace)
+    : hasRows &&
+      openPlace !== undefined && (
         <FoodPage
           entry={rows[openPlace]!}
           insist={insist}
           onSearch={() => setSoughtPlace(openPlace)}
           onDone={() => setOpenPlace(undefined)}
         />
-      </InnerPage>
-    );
-  }
+      );
+  const closePage = () => (seeking ? setSoughtPlace : setOpenPlace)(undefined);
 
   async function save() {
     const foods = plate.foodsToSave();
@@ -104,50 +104,52 @@ export function MealForm({title, day, start, analysed, opened = []}: Props) {
   // Large text needs the room that the meal types would take from the form.
   const typesInFooter = textScale <= 1.15;
   return (
-    <Screen
-      title={title}
-      headerEnd={<DayButton slot={slot} />}
-      failedSaves={refusals}
-      footer={
-        <>
-          {typesInFooter && <MealTypeChips slot={slot} onPage />}
-          <SaveButton
-            kcal={complete ? kcal : undefined}
-            onSave={save}
-            unsaved={plate.changed || slot.changed || !!analysed}
-          />
-        </>
-      }>
-      {analysed && <MarkedPhoto photo={analysed.photo} plate={plate} />}
-      {hasRows && (
-        <PlateCard
-          plate={plate}
-          kcal={kcal}
-          analysed={analysed}
-          insist={insist && !only}
-          onOpen={setOpenPlace}
-          onSearch={setSoughtPlace}>
-          {lastLine}
-        </PlateCard>
-      )}
-      {only && (
-        <FoodCards entry={only} insist={insist}>
-          {!hasRows && only.item.per100g && (
-            <View className="absolute end-4 top-3.5">
-              <TextButton
-                label={t('plate.change')}
-                onPress={() => setSoughtPlace(0)}
-              />
-            </View>
-          )}
-        </FoodCards>
-      )}
-      {!hasRows && <Card className="py-1">{lastLine}</Card>}
-      {!typesInFooter && (
-        <Card>
-          <MealTypeChips slot={slot} />
-        </Card>
-      )}
-    </Screen>
+    <WithInnerPage page={page} onBack={closePage}>
+      <Screen
+        title={title}
+        headerEnd={<DayButton slot={slot} />}
+        failedSaves={refusals}
+        footer={
+          <>
+            {typesInFooter && <MealTypeChips slot={slot} onPage />}
+            <SaveButton
+              kcal={complete ? kcal : undefined}
+              onSave={save}
+              unsaved={!page && (plate.changed || slot.changed || !!analysed)}
+            />
+          </>
+        }>
+        {analysed && <MarkedPhoto photo={analysed.photo} plate={plate} />}
+        {hasRows && (
+          <PlateCard
+            plate={plate}
+            kcal={kcal}
+            analysed={analysed}
+            insist={insist && !only}
+            onOpen={setOpenPlace}
+            onSearch={setSoughtPlace}>
+            {lastLine}
+          </PlateCard>
+        )}
+        {only && !page && (
+          <FoodCards entry={only} insist={insist}>
+            {!hasRows && only.item.per100g && (
+              <View className="absolute end-4 top-3.5">
+                <TextButton
+                  label={t('plate.change')}
+                  onPress={() => setSoughtPlace(0)}
+                />
+              </View>
+            )}
+          </FoodCards>
+        )}
+        {!hasRows && <Card className="py-1">{lastLine}</Card>}
+        {!typesInFooter && (
+          <Card>
+            <MealTypeChips slot={slot} />
+          </Card>
+        )}
+      </Screen>
+    </WithInnerPage>
   );
 }

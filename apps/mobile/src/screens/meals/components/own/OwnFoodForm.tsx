@@ -55,7 +55,9 @@ export function OwnFoodForm(props: Props) {
   const navigation = useNavigation();
   const roomy = useLook().textScale <= 1.15;
   const words = useAmountWords();
-  const [units] = useState([...new Set([...SERVING_UNITS, naming.unit])]);
+  // A dish brings its own unit, which stays on offer once another is chosen.
+  const [units, setUnits] = useState(SERVING_UNITS);
+  if (!units.includes(naming.unit)) setUnits([...units, naming.unit]);
   const [failedSaves, setFailedSaves] = useState(0);
   const [done, setDone] = useState(false);
   useEffect(() => {

@@ -12,7 +12,7 @@ import {ErrorText} from '#/components';
 import {showToast} from '#/hooks/feedback';
 import type {FormStart} from '../../handOver';
 import {FoodFinder} from '../FoodFinder';
-import {InnerPage} from '../form/InnerPage';
+import {WithInnerPage} from '../form/WithInnerPage';
 import {AddRow, ListCard} from '../ListCard';
 import {IngredientRow, UnknownIngredient} from './IngredientRow';
 import {OwnFoodForm} from './OwnFoodForm';
@@ -60,94 +60,91 @@ export function RecipeForm({start, ourRecipe, ...form}: Props) {
     setFinding(undefined);
   }
 
-  if (finding) {
-    return (
-      <InnerPage onBack={() => setFinding(undefined)}>
-        <FoodFinder
-          purpose={finding.goal === 'add' ? 'recipe' : 'dish'}
-          title={t(`recipe.${finding.goal}`)}
-          initialText={finding.words}
-          onPick={found => take(finding, found)}
-        />
-      </InnerPage>
-    );
-  }
+  const finder = finding && (
+    <FoodFinder
+      purpose={finding.goal === 'add' ? 'recipe' : 'dish'}
+      title={t(`recipe.${finding.goal}`)}
+      initialText={finding.words}
+      onPick={found => take(finding, found)}
+    />
+  );
 
   const checked = checkRecipe(draft);
   return (
-    <OwnFoodForm
-      {...form}
-      naming={{name, unit}}
-      onNaming={edit}
-      figures={unknown.length === 0 ? checked.figures : null}
-      changed={draft !== opened}
-      summary={<RecipeSummary checked={checked} unit={unit} />}>
-      {insist => (
-        <>
-          <ListCard title={t('recipe.found')}>
-            {ingredients.map((ingredient, place) => (
-              <IngredientRow
-                key={place}
-                ingredient={ingredient}
-                insist={insist}
-                open={place === openPlace}
-                onToggle={() =>
-                  setOpenPlace(place === openPlace ? undefined : place)
-                }
-                onChange={amount =>
-                  edit({
-                    ingredients: ingredients.map(each =>
-                      each === ingredient ? {...each, amount} : each,
-                    ),
-                  })
-                }
-                onRemove={() => {
-                  setOpenPlace(undefined);
-                  edit({
-                    ingredients: ingredients.filter(
-                      each => each !== ingredient,
-                    ),
-                  });
-                }}
-              />
-            ))}
-            {unknown.map((words, place) => (
-              <UnknownIngredient
-                key={place}
-                words={words}
-                insist={insist}
-                onFind={() => setFinding({goal: 'add', words})}
-                onRemove={() => setUnknown(without(words))}
-              />
-            ))}
-            <>
-              {' '}
-              <ErrorText>
-                {insist && !hasIngredients(draft)
-                  ? t('recipe.ingredientCount', {max: MOST_FOODS})
-                  : null}
-              </ErrorText>
-              <AddRow
-                testID="add-ingredient"
-                label={t('recipe.add')}
-                onPress={() => setFinding({goal: 'add'})}
-              />
-            </>
-            {ingredients.length === 0 && (
-              <AddRow
-                label={t('recipe.startFrom')}
-                onPress={() => setFinding({goal: 'startFrom'})}
-              />
-            )}
-          </ListCard>
-          <YieldCard
-            draft={draft}
-            problems={checked.problems}
-            insist={insist}
-            onChange={edit}
-          />
-        </>
-      )}
-    </OwnFoodForm>
+    <WithInnerPage page={finder} onBack={() => setFinding(undefined)}>
+      <OwnFoodForm
+        {...form}
+        naming={{name, unit}}
+        onNaming={edit}
+        figures={unknown.length === 0 ? checked.figures : null}
+        changed={!finding && draft !== opened}
+        summary={<RecipeSummary checked={checked} unit={unit} />}>
+        {insist => (
+          <>
+            <ListCard title={t('recipe.found')}>
+              {ingredients.map((ingredient, place) => (
+                <IngredientRow
+                  key={place}
+                  ingredient={ingredient}
+                  insist={insist}
+                  open={place === openPlace}
+                  onToggle={() =>
+                    setOpenPlace(place === openPlace ? undefined : place)
+                  }
+                  onChange={amount =>
+                    edit({
+                      ingredients: ingredients.map(each =>
+                        each === ingredient ? {...each, amount} : each,
+                      ),
+                    })
+                  }
+                  onRemove={() => {
+                    setOpenPlace(undefined);
+                    edit({
+                      ingredients: ingredients.filter(
+                        each => each !== ingredient,
+                      ),
+                    });
+                  }}
+                />
+              ))}
+              {unknown.map((words, place) => (
+                <UnknownIngredient
+                  key={place}
+                  words={words}
+                  insist={insist}
+                  onFind={() => setFinding({goal: 'add', words})}
+                  onRemove={() => setUnknown(without(words))}
+                />
+              ))}
+              <>
+                <ErrorText>
+                  {insist && !hasIngredients(draft)
+                    ? t('recipe.ingredientCount', {max: MOST_FOODS})
+                    : null}
+                </ErrorText>
+                <AddRow
+                  testID="add-ingredient"
+                  label={t('recipe.add')}
+                  onPress={() => setFinding({goal: 'add'})}
+                />
+              </>
+              {ingredients.length === 0 && (
+                <AddRow
+                  label={t('recipe.startFrom')}
+                  onPress={() => setFinding({goal: 'startFrom'})}
+                />
+              )}
+            </ListCard>
+            <YieldCard
+              draft={draft}
+              problems={checked.problems}
+              insist={insist}
+              onChange={edit}
+            />
+          </>
+        )}
+      </OwnFoodForm>
+    </WithInnerPage>
   );
 }
