@@ -80,7 +80,11 @@ const stayInFolder = {
   create: context => ({
     'Literal.source[value=/^\\.\\./]'(node) {
       const target = resolve(dirname(context.filename), node.value);
-      if (relative(context.options[0], target).startsWith('..'))
+      const isInside = folder => !relative(folder, target).startsWith('..');
+      if (
+        isInside(resolve(import.meta.dirname, app)) &&
+        !isInside(context.options[0])
+      )
         context.report({node, message: 'Import other folders through #/.'});
     },
   }),

@@ -2,7 +2,7 @@ import {addDays, LOCALES} from '@wellness/core';
 import {DEVICES, deviceTest, readDevice} from './support/deviceTest';
 import type {Phone} from './support/Phone';
 import {change, water} from './support/records';
-import {clockAt, eaten, expectSuggestion, reopenAt} from './support/routine';
+import {eaten, expectSuggestion, reopenAt} from './support/routine';
 import {expect, test} from './support/test';
 
 const ramadan = (day: number) => addDays('2027-02-08', day - 1);

@@ -49,7 +49,13 @@ export async function openApp(...drafts) {
   await diary.claimFor('member');
   await diary.edit([], ({head}) => (head.caughtUp = true));
   await saveDrafts(diary, [PROFILE, ...drafts], new Date());
-  store.dispatch(signedIn({id: 'member', disclaimerAcceptedAt: TODAY} as any));
+  store.dispatch(
+    signedIn({
+      id: 'member',
+      locale: store.getState().language.locale,
+      disclaimerAcceptedAt: TODAY,
+    } as any),
+  );
   render(<App />);
   await settle();
 }
