@@ -20,7 +20,7 @@ test('an Arabic phone starts in Arabic, and runs left to right once the app is s
   await press('حسابي');
   expect(directionAround(screen.getByText('المتجر'))).toBe('rtl');
 
-  await press('English');
+  await press(/English/);
   expect(directionAround(screen.getByText('Shop'))).toBe('ltr');
   expect(screen.getByText('Shop')).toHaveStyle({
     textAlign: 'left',

@@ -49,18 +49,12 @@ export async function openApp(...drafts) {
   await diary.claimFor('member');
   await diary.edit([], ({head}) => (head.caughtUp = true));
   await saveDrafts(diary, [PROFILE, ...drafts], new Date());
-  store.dispatch(
-    signedIn({
-      id: 'member',
-      locale: store.getState().language.locale,
-      disclaimerAcceptedAt: TODAY,
-    } as any),
-  );
+  store.dispatch(signedIn({id: 'member', disclaimerAcceptedAt: TODAY} as any));
   render(<App />);
   await settle();
 }
 
-export async function press(text: string) {
+export async function press(text: string | RegExp) {
   fireEvent.press(screen.getAllByText(text).at(-1));
   await settle();
 }
