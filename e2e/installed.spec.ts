@@ -93,11 +93,24 @@ test('a new release waits under an open form, and takes over at the next start',
   await expect.poll(() => phone.page.evaluate(isWaiting)).toBe(true);
   await expect(phone.id('meal-name')).toHaveValue('Ful');
 
-  await phone.page.goto(new URL('/', phone.page.url()).href, {
-    waitUntil: 'commit',
-  });
-  await expect(phone.page.locator('[name=next-release]')).toBeAttached();
+  const {page} = phone;
+  const {origin} = new URL(page.url());
+  await page.addInitScript(
+    "if (location.search === '?stuck') ServiceWorker.prototype.postMessage = () => {}",
+  );
+  await page.goto(`${origin}/?stuck`);
   await expect(phone.id('calorie-card')).toBeVisible();
+  await expect(page.locator('[name=next-release]')).toHaveCount(0);
+
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('ServiceWorker.enable');
+  await expect(async () => {
+    // Browsers stop an idle worker, except under automation.
+    await devtools.send('ServiceWorker.stopAllWorkers');
+    await page.goto(origin, {waitUntil: 'commit'});
+    await expect(phone.id('calorie-card')).toBeVisible();
+    expect(await page.locator('[name=next-release]').count()).toBe(1);
+  }).toPass();
   await rm(folder, {recursive: true});
 });
 
