@@ -114,7 +114,8 @@ export class ModelProcess {
     try {
       return await new Promise((resolve, reject) => {
         this.waiting = {resolve, reject};
-        child.send(message);
+        // A send fails only when the process has gone, which 'close' reports.
+        child.send(message, () => {});
       });
     } finally {
       clearTimeout(watchdog);
