@@ -14,6 +14,7 @@ import {v5 as namedUuid} from 'uuid';
 import type {DiaryStore} from './DiaryStore';
 import type {Edit} from './Edit';
 import {inheritedProfilePage, pageOf, type Head} from './layout';
+import type {DiaryView} from './view';
 
 /** The same on every phone, so that what two of them do alike gives one record. */
 const derivedId = (id: string, cause: string) =>
@@ -40,6 +41,16 @@ function write(edit: Edit, draft: Draft, now: Date): void {
   if (edit.find(draft)?.removedAt) edit.markRemoved(draft, undefined);
 }
 
+/** The first day whose profile the drafts can change. Days before the earliest weigh-in may borrow its weight. */
+function firstDayChanged({head, profiles}: DiaryView, drafts: Draft[]) {
+  const day = firstProfileDay(drafts as Change[]);
+  const [firstMonth] = head.profileMonths;
+  if (!day || !firstMonth || monthOf(day) < firstMonth) return day;
+  return profiles.some(({date, weighed}) => weighed && date < day)
+    ? day
+    : `${firstMonth}-01`;
+}
+
 /** The pages of the profile's versions from `day` on, and of the one before. */
 function profilePagesFrom(head: Head, day: Day | undefined): string[] {
   if (!day) return [];
@@ -54,7 +65,7 @@ export function saveDrafts(
   drafts: Draft[],
   now: Date,
 ): Promise<void> {
-  const firstDay = firstProfileDay(drafts as Change[]);
+  const firstDay = firstDayChanged(diary.view, drafts);
   const names = [
     ...new Set([
       ...drafts.map(pageOf),

@@ -235,6 +235,38 @@ test('when the first weigh-in is deleted, its days take the next weight', async 
   });
 });
 
+test('those days follow that weight when it is corrected, or deleted in turn', async () => {
+  const {a, b} = await phonesWith(
+    profile({date: '2026-11-01', weightKg: 179}),
+    weighIn('2026-11-01', 179),
+    profile({date: '2026-12-01', weightKg: 179, weighed: false, cupMl: 200}),
+    profile({date: '2027-01-01', weightKg: 179, weighed: false, cupMl: 300}),
+    weighIn('2027-02-06', 97),
+    weighIn('2027-02-08', 80),
+  );
+  await a.save({...weighIn('2026-11-01', 179), deleted: true});
+  await syncAll(a, b);
+  for (const [change, weightKg, calorieTarget] of [
+    [weighIn('2027-02-06', 79), 79, 2744],
+    [{...weighIn('2027-02-06', 79), deleted: true}, 80, 2759],
+  ] as const) {
+    const follows = async phone => {
+      for (const day of ['2026-11-02', '2027-02-05'])
+        expect(await profileAt(phone, day)).toMatchObject({
+          weightKg,
+          calorieTarget,
+        });
+    };
+    wait(1000);
+    await a.restart();
+    await a.save(change);
+    await follows(a);
+    await syncAll(a, b);
+    await follows(a);
+    await follows(b);
+  }
+});
+
 test('a field from a later release survives edits by this one and the first', async () => {
   const {a, old, email} = await phonesWith();
   const lunch = meal({
