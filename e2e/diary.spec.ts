@@ -52,7 +52,7 @@ for (const locale of LOCALES) {
       [5, 1],
     ]) {
       await expect(phone.id(`mood-count-${face}`)).toContainText(
-        phone.t('mood:days', {count}),
+        phone.t('days', {count}),
       );
     }
     await phone.look('mood');

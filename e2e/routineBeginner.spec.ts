@@ -177,7 +177,7 @@ test('routine: an Arabic-speaking beginner over four weeks, with five days away'
     await expectSuggestion(phone, 'welcomeCup');
     await expect(phone.id('streak-card')).toHaveText(
       t('progress:streaks.fresh') +
-        t('progress:streaks.best', {days: t('progress:days', {count: 10})}),
+        t('progress:streaks.best', {days: t('days', {count: 10})}),
     );
     await phone.look('day-15');
     await take();

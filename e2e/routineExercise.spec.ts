@@ -87,7 +87,7 @@ for (const locale of ['en', 'ar'] as const) {
       await phone.back();
       await phone.button('progress:streaks.title').click();
       await expect(phone.id('current-streak')).toHaveText(
-        t('progress:days', {count: 2}),
+        t('days', {count: 2}),
       );
       await phone.back();
       await phone.button('progress:achievements.title').click();

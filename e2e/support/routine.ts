@@ -78,11 +78,6 @@ export async function tapsUntil(
   return counter.evaluate(places => places.length);
 }
 
-export const caloriesAt = (phone: Phone, kcal: number) =>
-  phone
-    .id('eaten')
-    .filter({hasText: new RegExp(`^${phone.formats.number(kcal)}$`)});
-
 export async function lookAt(phone: Phone, testId: string, name: string) {
   await phone
     .id(testId)

@@ -16,13 +16,13 @@ export function useStreaks(): Streak[] {
 
 /** What stands beside a streak. An empty week goes unmentioned. */
 export function useStreakNote() {
-  const {t} = useTranslation('progress');
+  const {t} = useTranslation(['progress', 'common']);
   const formats = useFormats();
   return ({current, best, recent}: Streak) => {
     if (best === 0) return t('streaks.notYet');
     if ([current, best, recent].every(days => days === 1))
       return t('streaks.begun');
-    const bestRun = t('streaks.best', {days: t('days', {count: best})});
+    const bestRun = t('streaks.best', {days: t('common:days', {count: best})});
     const lately = t('streaks.recent', {done: recent, total: WEEK_DAYS});
     return recent > 0 ? formats.list([bestRun, lately]) : bestRun;
   };

@@ -71,7 +71,7 @@ function MoodHistory({title, logs}: {title: string; logs: DayLog[]}) {
                 <View className="flex-row flex-wrap justify-between">
                   <Text variant="label">{t(`common:moods.${mood}`)}</Text>
                   <Text variant="label" tone="quiet">
-                    {t('days', {count})}
+                    {t('common:days', {count})}
                   </Text>
                 </View>
                 <Bar share={count / STRIP_DAYS} tone="olive" />

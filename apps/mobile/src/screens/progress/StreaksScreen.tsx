@@ -5,7 +5,7 @@ import {useStreakNote, useStreaks} from '#/hooks/streaks';
 import {HABIT_MARKS} from '#/screens/routine/habitMarks';
 
 export function StreaksScreen() {
-  const {t} = useTranslation('progress');
+  const {t} = useTranslation(['progress', 'common']);
   const noteOn = useStreakNote();
   return (
     <Screen title={t('streaks.title')}>
@@ -20,7 +20,7 @@ export function StreaksScreen() {
               <Text>{t(`habits.${streak.habit}`)}</Text>
               {streak.current > 0 && (
                 <Text testID="current-streak" weight="medium" tone="olive">
-                  {t('days', {count: streak.current})}
+                  {t('common:days', {count: streak.current})}
                 </Text>
               )}
             </View>

@@ -16,6 +16,12 @@ export const common = {
   saveFailed:
     'تعذّر الحفظ. ربما امتلأ الهاتف، ويمكن إعادة المحاولة بعد توفير مساحة.',
   readFailed: 'تعذّرت قراءة يومياتك من هذا الهاتف. لم يُحذف شيء.',
+  days_zero: 'لا أيام',
+  days_one: 'يوم واحد',
+  days_two: 'يومان',
+  days_few: '{{count}} أيام',
+  days_many: '{{count}} يومًا',
+  days_other: '{{count}} يوم',
   tabs: {
     Today: 'اليوم',
     Workouts: 'التمارين',

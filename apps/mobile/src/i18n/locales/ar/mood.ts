@@ -8,10 +8,4 @@ export const mood = {
   clearLabel: 'مسح هذا المزاج',
   blank: 'غير مسجّل',
   counts: 'عدد الأيام',
-  days_zero: 'لا أيام',
-  days_one: 'يوم واحد',
-  days_two: 'يومان',
-  days_few: '{{count}} أيام',
-  days_many: '{{count}} يومًا',
-  days_other: '{{count}} يوم',
 };

@@ -6,12 +6,6 @@ export const progress = {
     steps: 'الخطوات',
     workouts: 'التمارين والرياضة',
   },
-  days_zero: 'لا أيام',
-  days_one: 'يوم واحد',
-  days_two: 'يومان',
-  days_few: '{{count}} أيام',
-  days_many: '{{count}} يومًا',
-  days_other: '{{count}} يوم',
   outOf: '{{done}} من {{total}}',
   stage: {
     place: 'المرحلة {{number}} من {{total}}',

@@ -17,6 +17,8 @@ export const common = {
     'That was not saved. Check that your phone has free space, then try again.',
   readFailed:
     'Your diary could not be read from this phone. Nothing has been erased.',
+  days_one: '{{count}} day',
+  days_other: '{{count}} days',
   tabs: {
     Today: 'Today',
     Workouts: 'Workouts',

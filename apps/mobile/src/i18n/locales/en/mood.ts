@@ -8,6 +8,4 @@ export const mood = {
   clearLabel: 'Clear this mood',
   blank: 'Not logged',
   counts: 'How often',
-  days_one: '{{count}} day',
-  days_other: '{{count}} days',
 };

@@ -6,8 +6,6 @@ export const progress = {
     steps: 'Steps',
     workouts: 'Workouts and exercise',
   },
-  days_one: '{{count}} day',
-  days_other: '{{count}} days',
   outOf: '{{done}} of {{total}}',
   stage: {
     place: 'Stage {{number}} of {{total}}',
