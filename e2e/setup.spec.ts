@@ -3,6 +3,22 @@ import {newEmail} from '../apps/server/test/client';
 import {acceptDisclaimer, answerSetup} from './support/onboarding';
 import {expect, test} from './support/test';
 
+// Only Android has the button, so the page asks its newest watcher to close as the browser would.
+const ANDROID_BACK = `{
+  const live = new Set();
+  window.CloseWatcher = class extends CloseWatcher {
+    constructor() {
+      live.add(super());
+      this.addEventListener('close', () => live.delete(this));
+    }
+    destroy() {
+      live.delete(this);
+      super.destroy();
+    }
+  };
+  window.pressAndroidBack = () => [...live].at(-1).requestClose();
+}`;
+
 for (const locale of LOCALES) {
   test(`acceptance 1: Continue waits for the disclaimer's tick (${locale})`, async ({
     newPhone,
@@ -88,9 +104,18 @@ test('setup names each range beside its field, and survives the app closing', as
   await expect
     .poll(async () => (await phone.stored())['draft/setup'])
     .toContain('93,5');
+  await phone.page.addInitScript(ANDROID_BACK);
   await phone.page.reload();
   await expect(phone.field('setup:fields.weightKg')).toHaveValue('93,5');
-  await phone.back();
+
+  // Android's Back closes a question first, then goes back a step.
+  await phone.button('continue').click();
+  await expect(phone.page.getByRole('dialog')).toBeVisible();
+  await phone.page.evaluate('pressAndroidBack()');
+  await expect(phone.page.getByRole('dialog')).toHaveCount(0);
+  await phone.page.keyboard.press('Escape');
+  await expect(phone.field('setup:fields.weightKg')).toBeVisible();
+  await phone.page.evaluate('pressAndroidBack()');
   await expect(phone.role('radio', 'setup:sex.female')).toBeChecked();
 
   // The first release's draft had bare text for these, and a fifth step.

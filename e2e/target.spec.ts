@@ -193,7 +193,11 @@ test('a mistyped weight saves nothing when either question is dismissed', async 
   await phone.page.keyboard.press('Escape');
   await phone.button('close').click();
   await expect(phone.id('weight-now')).toHaveText('85 kg');
-  await phone.openTab('Today');
+
+  // Back leaves the tab, and no part of its sheet stays to take the taps.
+  await phone.button('target:weight.weighIn').click();
+  await phone.page.goBack();
+  await expect(phone.field('setup:fields.weightKg')).toHaveCount(0);
   await showsTarget(phone, 2337);
 });
 

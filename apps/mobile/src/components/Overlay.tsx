@@ -1,9 +1,11 @@
+import {useIsFocused} from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import Animated from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useAndroidBack} from '#/hooks/androidBack';
 import {Button, IconButton, type Action} from './Button';
 import {KeyboardAvoidingView} from './keyboard';
 import {useEntrances} from './motion';
@@ -33,6 +35,10 @@ function Overlay({
 }: Props & {atBottom?: boolean}) {
   const insets = useSafeAreaInsets();
   const entrances = useEntrances();
+  const inFront = useIsFocused();
+  useAndroidBack(open ? onClose : null);
+  // A browser's Back can leave the tab, and a modal would stay and cover the next one.
+  if (open && !inFront) return null;
   return (
     <Modal
       visible={open}
@@ -134,12 +140,12 @@ export function ConfirmDialog({
           variant="soft"
           label={cancelLabel ?? t('cancel')}
           onPress={props.onClose}
-          className="grow basis-words-128"
+          className="shrink grow basis-words-128"
         />
         <Button
           {...confirm}
           variant={confirm.destructive ? 'danger' : 'primary'}
-          className="grow basis-words-128"
+          className="shrink grow basis-words-128"
         />
       </View>
     </Dialog>
