@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import type {ProfileChanges} from '@wellness/core';
 import {fetchAccountExport} from '#/api/account';
 import {requestSignInCode} from '#/api/auth';
 import {diary} from '#/diary';
@@ -6,8 +6,9 @@ import {saveJsonFile} from '#/lib/saveJsonFile';
 import {changeAccount} from '#/session/accountChanges';
 import {syncNow} from '#/session/syncing';
 import {store, useUiState} from '#/state/store';
-import {codeAbandoned, codeAwaited} from '#/state/welcome';
+import {codeAbandoned, codeAwaited, setupFinished} from '#/state/welcome';
 import {useDiary} from './diary';
+import {saveProfile} from './profile';
 import {currentDay} from './today';
 
 export {deleteAccount, signInWithCode, signOut} from '#/session/signInAndOut';
@@ -29,6 +30,11 @@ export const changeEmail = () => void store.dispatch(codeAbandoned());
 
 export const acceptDisclaimer = () => changeAccount({disclaimerAccepted: true});
 
+export function finishSetup(profile: ProfileChanges): Promise<boolean> {
+  store.dispatch(setupFinished());
+  return saveProfile(profile);
+}
+
 /** Where the app opens, by what is still missing. */
 export function useEntryStage() {
   const signedIn = useUiState(state => state.account.user !== null);
@@ -38,17 +44,13 @@ export function useEntryStage() {
   const caughtUp = useDiary(view => view.head.caughtUp);
   const hasProfile = useDiary(view => view.profiles.length > 0);
   const hasPace = useDiary(view => view.undated.pace !== undefined);
-  const [justSetUp, setJustSetUp] = useState(false);
-
-  const inSetup = signedIn && caughtUp && !hasProfile;
-  if (inSetup && !justSetUp) setJustSetUp(true);
-  if (!signedIn && justSetUp) setJustSetUp(false);
+  const setUpHere = useUiState(state => state.welcome.setUpHere);
 
   if (!signedIn) return 'welcome';
   if (!accepted) return 'disclaimer';
   if (!caughtUp) return 'fetching';
-  if (inSetup) return 'setup';
-  return justSetUp && !hasPace ? 'pace' : 'home';
+  if (!hasProfile) return 'setup';
+  return setUpHere && !hasPace ? 'pace' : 'home';
 }
 
 /** What the server does not have yet is added as `unsent`. Resolves to whether there was any. */

@@ -11,6 +11,8 @@ interface WelcomeStatus {
   delivery: CodeDelivery['delivery'] | null;
   /** Why the last sign-in is over, unless the user ended it here. */
   ending: 'expired' | WipeReason | null;
+  /** The profile was made on this phone, so the pace question follows. */
+  setUpHere?: boolean;
 }
 
 const initialState: WelcomeStatus = {email: '', delivery: null, ending: null};
@@ -27,6 +29,9 @@ export const welcome = createSlice({
     codeAbandoned(state) {
       state.delivery = null;
     },
+    setupFinished(state) {
+      state.setUpHere = true;
+    },
     phoneWiped: (_, {payload}: PayloadAction<WipeReason | null>) => ({
       ...initialState,
       ending: payload,
@@ -42,5 +47,10 @@ export const welcome = createSlice({
       })),
 });
 
-export const {welcomeRestored, codeAwaited, codeAbandoned, phoneWiped} =
-  welcome.actions;
+export const {
+  welcomeRestored,
+  codeAwaited,
+  codeAbandoned,
+  setupFinished,
+  phoneWiped,
+} = welcome.actions;

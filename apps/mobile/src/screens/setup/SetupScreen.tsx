@@ -3,10 +3,10 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Bar, Button, Screen} from '#/components';
+import {finishSetup} from '#/hooks/account';
 import {useAndroidBack} from '#/hooks/androidBack';
 import {useStoredDraft} from '#/hooks/drafts';
 import {useFormats} from '#/hooks/language';
-import {saveProfile} from '#/hooks/profile';
 import {useToday} from '#/hooks/today';
 import {useBodyUnits} from '#/hooks/weight';
 import {SignOutDialog} from '#/screens/profile/SignOutDialog';
@@ -99,7 +99,7 @@ function SetupSteps({draft}: {draft: ReturnType<typeof useSetupDraft>}) {
     else if (!(await form.trigger(step?.fields))) setRefusals(refusals + 1);
     else if (step) {
       if (await isConfirmed()) goTo(stepIndex + 1);
-    } else if (await saveProfile({...profileFormSchema.parse(typed), ...units}))
+    } else if (await finishSetup({...profileFormSchema.parse(typed), ...units}))
       draft.discard();
   }
 
