@@ -81,6 +81,9 @@ for (const locale of LOCALES) {
     await showSeason(2);
     await expect(phone.id('s2-warmup-1')).toBeEnabled();
     await expect(phone.id('s2-strength-1')).toBeDisabled();
+    const query = locale === 'en' ? '?workoutId=s2-strength-1' : '';
+    await phone.page.goto(`${server.url}/app/player${query}`);
+    await expect(phone.text('workouts:player.notOpen')).toBeVisible();
   });
 }
 

@@ -19,7 +19,11 @@ import {
 } from '#/components';
 import {useOnline} from '#/hooks/connection';
 import {usePlayback} from '#/hooks/playback';
-import {useWorkoutCatalogue, useWorkoutTitle} from '#/hooks/workouts';
+import {
+  useProgramme,
+  useWorkoutCatalogue,
+  useWorkoutTitle,
+} from '#/hooks/workouts';
 import {useMute, useSpoken} from '#/hooks/workoutSound';
 import type {ScreenProps} from '#/navigation/routes';
 import {MoveGuide} from './components/MoveGuide';
@@ -112,10 +116,15 @@ function Player({workout, moves}: {workout: Workout; moves: Move[]}) {
   );
 }
 
-export function PlayerScreen({route}: ScreenProps<{workoutId: string}>) {
+export function PlayerScreen({
+  route,
+}: ScreenProps<{workoutId: string} | undefined>) {
   const {t} = useTranslation(['workouts', 'common']);
   const {data, isFetching} = useWorkoutCatalogue();
-  const workout = data?.workouts.find(({id}) => id === route.params.workoutId);
+  // A browser's address can name any workout, or none.
+  const workout = useProgramme()
+    .levels.flatMap(({open, workouts}) => (open ? workouts : []))
+    .find(({id}) => id === route.params?.workoutId);
   return data && workout ? (
     <Player key={workout.id} workout={workout} moves={data.moves} />
   ) : (
@@ -125,7 +134,7 @@ export function PlayerScreen({route}: ScreenProps<{workoutId: string}>) {
       ) : (
         <EmptyState
           icon={VideoOff}
-          title={t(data ? 'player.gone' : 'unavailable')}
+          title={t(data ? 'player.notOpen' : 'unavailable')}
         />
       )}
     </Screen>

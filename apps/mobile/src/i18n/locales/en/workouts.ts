@@ -37,7 +37,7 @@ export const workouts = {
     playRest: 'Play what is left',
     failed: 'The video could not be played',
     progressKept: 'Your progress is saved.',
-    gone: 'This workout is no longer in the programme',
+    notOpen: 'This workout is not open yet, or is no longer in the programme',
   },
   voice: {
     rest: 'Rest. Next: {{move}}.',
@@ -53,7 +53,7 @@ export const workouts = {
     done: 'You have exercised today',
     rest: 'A rest day',
     nextOn: 'Your next workout day is {{weekday}}.',
-    noHurry: 'The next one will wait for you.',
+    noHurry: 'The next workout will wait for you.',
   },
   week: {
     title: 'Your workout week',
