@@ -157,6 +157,9 @@ test('routine: an Arabic-speaking beginner over four weeks, with five days away'
     await expect(phone.id('streak-card')).toContainText(
       t('progress:achievements.waterWeek', {total: 7}),
     );
+    await expect(phone.id('streak-card')).toContainText(
+      t('progress:streaks.longestYet'),
+    );
     await lookAt(phone, 'guidance', 'day-8');
     await take();
     await expect(phone.id('date-range')).toHaveText(/٤.+١٠ يناير/);
@@ -238,6 +241,9 @@ test('routine: the question can be skipped, and answered later in Profile', asyn
   await answerSetup(phone);
   await phone.button('setup:start').click();
   await phone.look('pace');
+  await phone.synced();
+  await phone.page.reload();
+  await phone.id('skip-pace').waitFor();
   await phone.setOffline(true);
   await phone.id('skip-pace').click();
   await expectSuggestion(phone, 'firstCup');

@@ -33,7 +33,7 @@ export function MetricCard({
   testID,
 }: Props) {
   return (
-    <View className="grow basis-words-144">
+    <View className="shrink grow basis-words-144">
       <Touchable
         testID={testID}
         onPress={onPress}

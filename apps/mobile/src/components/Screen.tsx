@@ -37,6 +37,8 @@ interface Props extends HeaderProps {
 function Header({title, onBack, headerEnd}: HeaderProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  // It never scrolls away, so with large text it must leave room for the screen.
+  const variant = useLook().textScale < 1.5 ? 'heading' : 'label';
   return (
     <View className="mx-3 mt-3 min-h-16 flex-row items-center gap-2.5 rounded-card bg-card p-2.5">
       {onBack !== null && (
@@ -47,7 +49,7 @@ function Header({title, onBack, headerEnd}: HeaderProps) {
           onPress={onBack ?? (() => navigation.goBack())}
         />
       )}
-      <Heading variant="heading" className="flex-1 px-1">
+      <Heading variant={variant} weight="medium" className="flex-1 px-1">
         {title}
       </Heading>
       {headerEnd}

@@ -14,16 +14,18 @@ export function useStreaks(): Streak[] {
   );
 }
 
-/** What stands beside a streak. An empty week goes unmentioned. */
+/** What stands beside a streak: only what its length does not already say. */
 export function useStreakNote() {
   const {t} = useTranslation(['progress', 'common']);
   const formats = useFormats();
   return ({current, best, recent}: Streak) => {
     if (best === 0) return t('streaks.notYet');
-    if ([current, best, recent].every(days => days === 1))
-      return t('streaks.begun');
-    const bestRun = t('streaks.best', {days: t('common:days', {count: best})});
-    const lately = t('streaks.recent', {done: recent, total: WEEK_DAYS});
-    return recent > 0 ? formats.list([bestRun, lately]) : bestRun;
+    const notes = [
+      best > current &&
+        t('streaks.best', {days: t('common:days', {count: best})}),
+      recent > current && t('streaks.recent', {done: recent, total: WEEK_DAYS}),
+    ].filter(note => note !== false);
+    if (notes.length > 0) return formats.list(notes);
+    return t(current === 1 ? 'streaks.begun' : 'streaks.longestYet');
   };
 }

@@ -19,10 +19,12 @@ function Towards({label, done, advised, testID}: TowardsProps) {
     <View accessible testID={testID} className="gap-1.5">
       <View className="flex-row flex-wrap items-baseline gap-x-2">
         <Text className="grow">{label}</Text>
-        <Text weight="medium">{useFormats().number(done)}</Text>
-        <Text variant="label" tone="quiet">
-          {t(done < advised ? 'active.of' : 'active.met', {advised})}
-        </Text>
+        <View className="shrink flex-row flex-wrap items-baseline gap-x-2">
+          <Text weight="medium">{useFormats().number(done)}</Text>
+          <Text variant="label" tone="quiet">
+            {t(done < advised ? 'active.of' : 'active.met', {advised})}
+          </Text>
+        </View>
       </View>
       <Bar share={done / advised} tone="olive" />
     </View>

@@ -69,7 +69,7 @@ export function ExerciseSheet({day, entry, onClose}: Props) {
             key={count}
             label={formats.number(count)}
             aria-label={t('reports:counts.minutes', {count})}
-            className="grow"
+            className="grow basis-1/4"
             onPress={() => {
               setValue('minutes', formats.editable(count));
               void submit();
@@ -91,13 +91,13 @@ export function ExerciseSheet({day, entry, onClose}: Props) {
             variant="soft"
             icon={Trash}
             label={t('common:delete')}
-            className="grow basis-words-128"
+            className="shrink grow basis-words-128"
             onPress={async () => (await removeExercise(entry)) && onClose()}
           />
         )}
         <Button
           label={t('common:save')}
-          className="grow basis-words-128"
+          className="shrink grow basis-words-128"
           onPress={submit}
         />
       </View>

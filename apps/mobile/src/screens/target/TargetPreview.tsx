@@ -32,15 +32,17 @@ export function TargetPreview({changes = {}}: {changes?: ProfileChanges}) {
       <Text variant="label" className="grow">
         {t('title')}
       </Text>
-      {next !== profile.calorieTarget && (
-        <>
-          <Text tone="quiet">{formats.number(profile.calorieTarget)}</Text>
-          <Icon of={ArrowRight} tone="quiet" size={16} mirror />
-        </>
-      )}
-      <Text weight="semibold" tone="clay">
-        {kcal}
-      </Text>
+      <View className="shrink flex-row flex-wrap items-center gap-x-2">
+        {next !== profile.calorieTarget && (
+          <>
+            <Text tone="quiet">{formats.number(profile.calorieTarget)}</Text>
+            <Icon of={ArrowRight} tone="quiet" size={16} mirror />
+          </>
+        )}
+        <Text weight="semibold" tone="clay">
+          {kcal}
+        </Text>
+      </View>
     </View>
   );
 }

@@ -40,6 +40,7 @@ export const progress = {
     going_many: '{{habit}}، {{count}} يومًا متتاليًا',
     going_other: '{{habit}}، {{count}} يوم على التوالي',
     best: 'أطول سلسلة: {{days}}',
+    longestYet: 'أطول سلسلة لك حتى الآن',
     recent: '{{done}} من آخر {{total}} أيام',
     notYet: 'البداية ممكنة في أي يوم',
     first: 'هنا تظهر سلاسل أيامك',

@@ -37,7 +37,7 @@ export const activity = {
     minutes: 'Active minutes',
     strengthDays: 'Strength days',
     of: 'of {{advised}}',
-    met: '{{advised}} advised',
+    met: '({{advised}} advised)',
     adult:
       'Beside WHO’s guidance for a week. The gym, or a workout beyond a warm-up, makes a strength day.',
     teen: 'Beside WHO’s guidance for your age: {{teenMinutes}} minutes a day, on average.',

@@ -33,6 +33,7 @@ export const progress = {
     going_one: '{{habit}}, day {{count}}',
     going_other: '{{habit}}, {{count}} days in a row',
     best: 'Longest streak: {{days}}',
+    longestYet: 'Your longest so far',
     recent: '{{done}} of the last {{total}} days',
     notYet: 'Starts whenever you do',
     first: 'Your streaks will grow here',

@@ -43,7 +43,8 @@ function useWords({phase, hours, minutesLeft}: FastNow) {
 export function Countdown({fast}: {fast: FastNow}) {
   const navigation = useNavigation();
   const {title, detail, left} = useWords(fast);
-  const showsBar = fast.phase !== 'before' && fast.hours.source !== 'unset';
+  const isTimed = fast.hours.source !== 'unset';
+  const showsBar = isTimed && fast.phase !== 'before';
   return (
     <Touchable onPress={() => navigation.navigate('Fasting')} className="gap-2">
       <View>
@@ -61,7 +62,7 @@ export function Countdown({fast}: {fast: FastNow}) {
             </Text>
           )}
         </View>
-        <Text variant="label" tone="quiet">
+        <Text variant="label" tone={isTimed ? 'quiet' : 'clay'}>
           {detail}
         </Text>
       </View>

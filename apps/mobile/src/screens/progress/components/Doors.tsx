@@ -24,7 +24,7 @@ export function Doors() {
         <Touchable
           key={route}
           onPress={() => navigation.navigate(route)}
-          className="grow basis-words-128 flex-row items-center gap-2 rounded-card bg-card py-3.5 pe-2 ps-4">
+          className="grow basis-words-128 flex-row items-center gap-2 rounded-card bg-card py-3.5 pe-1 ps-3">
           <Icon {...mark} size={20} />
           <Text variant="label" weight="medium" className="flex-1">
             {t(title)}

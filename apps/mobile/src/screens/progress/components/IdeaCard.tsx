@@ -29,13 +29,13 @@ function Offer({idea}: {idea: WeekIdea}) {
             variant="soft"
             label={t('decline')}
             onPress={decline}
-            className="grow basis-words-144"
+            className="shrink grow basis-words-144"
           />
           <Button
             variant="olive"
             label={t('accept')}
             onPress={accept}
-            className="grow basis-words-144"
+            className="shrink grow basis-words-144"
           />
         </View>
       </Card>

@@ -7,6 +7,7 @@ import type {SectionProps} from '../profileForm';
 import {Section} from './Section';
 
 const DATE_PARTS = ['date', 'month', 'year'] as const;
+const WIDTHS = {date: 'flex-1', month: 'flex-[1.2]', year: 'flex-[1.6]'};
 
 export function AboutSection({form: {control}}: SectionProps) {
   const {t} = useTranslation('setup');
@@ -37,7 +38,7 @@ export function AboutSection({form: {control}}: SectionProps) {
             onChangeText={text =>
               birth.field.onChange({...birth.field.value, [part]: text})
             }
-            className={part === 'year' ? 'flex-[1.5]' : 'flex-1'}
+            className={WIDTHS[part]}
           />
         ))}
       </View>

@@ -60,7 +60,8 @@ export function GoalSection({form, saved}: Props) {
           </>
         )
       )}
-      {typed.goal === 'lose' && typed.sex === 'female' && (
+      {/* Setup says this on its next screen, beside the target. */}
+      {saved && typed.goal === 'lose' && typed.sex === 'female' && (
         <Notice message={t('care.pregnancy')} />
       )}
       <QuestionDialog question={question} />

@@ -13,7 +13,7 @@ export function ProductCard({product}: {product: Product}) {
   const [pictureFailed, setPictureFailed] = useState(false);
   return (
     <Card testID="product">
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center gap-3">
         <View
           aria-hidden
           className="h-24 w-24 items-center justify-center overflow-hidden rounded-control bg-page">
@@ -27,7 +27,7 @@ export function ProductCard({product}: {product: Product}) {
             />
           )}
         </View>
-        <View className="flex-1 gap-0.5">
+        <View className="shrink grow basis-words-96 gap-0.5">
           <Heading>{name}</Heading>
           <Text weight="medium" tone="clay">
             {product.priceText}

@@ -88,14 +88,14 @@ function Offer({offer}: {offer: CheckInOffer & {evidence: EnergyEvidence}}) {
           variant="soft"
           label={t('common:notNow')}
           onPress={() => saveProfile({checkedInOn})}
-          className="grow basis-words-128"
+          className="shrink grow basis-words-128"
         />
         <Button
           testID="accept-check-in"
           variant="olive"
           label={t('checkIn.accept', {value})}
           onPress={accept}
-          className="grow basis-words-128"
+          className="shrink grow basis-words-128"
         />
       </View>
     </>
