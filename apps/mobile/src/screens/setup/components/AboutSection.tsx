@@ -7,7 +7,7 @@ import type {SectionProps} from '../profileForm';
 import {Section} from './Section';
 
 const DATE_PARTS = ['date', 'month', 'year'] as const;
-const WIDTHS = {date: 'flex-1', month: 'flex-[1.2]', year: 'flex-[1.6]'};
+const WIDTHS = {date: 'flex-1', month: 'flex-[1.05]', year: 'flex-[1.5]'};
 
 export function AboutSection({form: {control}}: SectionProps) {
   const {t} = useTranslation('setup');
@@ -27,7 +27,7 @@ export function AboutSection({form: {control}}: SectionProps) {
       <View
         role="group"
         aria-label={t('birth.label')}
-        className="flex-row gap-2">
+        className="flex-row gap-1.5">
         {DATE_PARTS.map(part => (
           <Field
             key={part}
