@@ -108,6 +108,34 @@ test('a part that is not understood is shown, and holds the meal back until it i
   await expect(phone.id('typed-unknown')).toHaveCount(0);
 });
 
+test('a typed plate asks before a reload but not before a newer tab takes over, and a toast leaves its meal types free', async ({
+  newDiner,
+}) => {
+  const {phone} = await newDiner();
+  const {page} = phone;
+  const asked: string[] = [];
+  page.on('dialog', dialog => {
+    asked.push(dialog.type());
+    void dialog.dismiss();
+  });
+  await beginMeal(phone, 'search');
+  await phone.id('food-search').fill(WORDS.en.line);
+  await phone.id('check-meal').click();
+  await page.evaluate('location.reload()');
+  await expect.poll(() => asked).toEqual(['beforeunload']);
+
+  await phone.id('favourite').click();
+  const toast = (await phone.id('toast').boundingBox())!;
+  const types = page.getByRole('radiogroup').last();
+  expect(toast.y + toast.height).toBeLessThan((await types.boundingBox())!.y);
+  await types.getByRole('radio').first().click({timeout: 1000});
+  await phone.look('toast-over-form');
+
+  await (await page.context().newPage()).goto(new URL(page.url()).origin);
+  await expect(phone.text('otherTab.title')).toBeVisible();
+  expect(asked).toHaveLength(1);
+});
+
 test('USDA’s results, or its failure, come last and move no row', async ({
   newDiner,
 }) => {

@@ -7,6 +7,7 @@ import {RefreshControl, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Backdrop} from './Backdrop';
 import {IconButton} from './Button';
+import {useKeepFooterRoom} from './footerRoom';
 import {KeyboardAvoidingView} from './keyboard';
 import {MistakesContext, useScrollToMistake} from './mistakes';
 import {useLook} from './Surface';
@@ -53,6 +54,17 @@ function Header({title, onBack, headerEnd}: HeaderProps) {
         {title}
       </Heading>
       {headerEnd}
+    </View>
+  );
+}
+
+function Footer(props: {bottomSpace: number; children: ReactNode}) {
+  return (
+    <View
+      className="gap-2 px-3 pt-2"
+      style={{paddingBottom: props.bottomSpace}}
+      onLayout={useKeepFooterRoom()}>
+      {props.children}
     </View>
   );
 }
@@ -108,13 +120,7 @@ export function Screen({
           }>
           <MistakesContext value={mistakes}>{children}</MistakesContext>
         </ScrollView>
-        {footer ? (
-          <View
-            className="gap-2 px-3 pt-2"
-            style={{paddingBottom: bottomSpace}}>
-            {footer}
-          </View>
-        ) : null}
+        {footer ? <Footer bottomSpace={bottomSpace}>{footer}</Footer> : null}
       </KeyboardAvoidingView>
     </View>
   );

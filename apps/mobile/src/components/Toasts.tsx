@@ -5,6 +5,7 @@ import Toast, {
   type ToastConfigParams,
 } from 'react-native-toast-message';
 import type {ToastNote} from '#/lib/toast';
+import {useFooterRoom} from './footerRoom';
 import {TAB_BAR_SPACE} from './Screen';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -33,20 +34,29 @@ function Note({text, action}: ToastNote) {
   );
 }
 
-function Notes({props, isVisible}: ToastConfigParams<{notes: ToastNote[]}>) {
-  // A hidden toast stays mounted. Newer notes go on top, so that none moves under a thumb.
+function Notes({notes}: {notes: ToastNote[]}) {
+  // The library's offset is fixed when a toast appears, and a toast may outlast its screen.
+  const marginBottom = Math.max(
+    useSafeAreaInsets().bottom + TAB_BAR_SPACE,
+    useFooterRoom(),
+  );
+  // Newer notes go on top, so that none moves under a thumb.
   return (
-    isVisible && (
-      <View className="mx-4 flex-col-reverse gap-1.5 self-stretch">
-        {props.notes.map(note => (
-          <Note key={note.id} {...note} />
-        ))}
-      </View>
-    )
+    <View
+      className="mx-4 flex-col-reverse gap-1.5 self-stretch"
+      style={{marginBottom}}>
+      {notes.map(note => (
+        <Note key={note.id} {...note} />
+      ))}
+    </View>
   );
 }
 
-const config: ToastConfig = {notes: params => <Notes {...params} />};
+const config: ToastConfig = {
+  // A hidden toast stays mounted.
+  notes: ({props, isVisible}: ToastConfigParams<{notes: ToastNote[]}>) =>
+    isVisible && <Notes notes={props.notes} />,
+};
 const AT_ONCE = {type: 'timing', duration: 0} as const;
 
 export function Toasts() {
@@ -56,7 +66,7 @@ export function Toasts() {
       position="bottom"
       swipeable={false}
       animationConfig={AT_ONCE}
-      bottomOffset={useSafeAreaInsets().bottom + TAB_BAR_SPACE}
+      bottomOffset={0}
     />
   );
 }

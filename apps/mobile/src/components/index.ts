@@ -2,6 +2,7 @@ export {Button, IconButton, type Action} from './Button';
 export {Card} from './Card';
 export {Chip, Chips} from './Chips';
 export {Checkbox, Choices} from './Choices';
+export {useCloseGuard} from './closeGuard';
 export {ErrorText, Field, FormField, useRuleMessage} from './Field';
 export {Icon} from './Icon';
 export {LanguageSwitch} from './LanguageSwitch';

@@ -1,5 +1,6 @@
 import {photoPlate, type Day} from '@wellness/core';
 import {useTranslation} from 'react-i18next';
+import {useCloseGuard} from '#/components';
 import {useFoodHabits} from '#/hooks/foodHabits';
 import {usePhotoAnalysis} from '#/hooks/photoAnalysis';
 import type {ScreenProps} from '#/navigation/routes';
@@ -19,6 +20,7 @@ export function PhotoMealScreen({
   const {analysis, analyse, discard} = usePhotoAnalysis();
   // Read while the camera is open, so that they are there when the answer comes.
   const habits = useFoodHabits();
+  useCloseGuard(Boolean(analysis));
   if (!analysis) {
     return (
       <CameraStep

@@ -14,6 +14,7 @@ import {
   Loading,
   OfflineBanner,
   Screen,
+  useCloseGuard,
 } from '#/components';
 import {useOnline} from '#/hooks/connection';
 import {useLoggedMeals, useMealSearch} from '#/hooks/foodSearch';
@@ -90,6 +91,8 @@ export function FoodFinder({
   }
 
   const meal = found?.isMeal ? found : undefined;
+  // This screen stays under the form that checks its meal, and so guards that too.
+  useCloseGuard(meal !== undefined);
   const isOnlyAMeal =
     meal &&
     meal.plate.length + meal.unknown.length > 1 &&

@@ -101,10 +101,11 @@ export function MealForm({title, day, start, analysed, opened = []}: Props) {
       {complete && <FavouriteButton servings={servings} />}
     </View>
   );
+  const unsaved = plate.changed || slot.changed || !!analysed;
   // Large text needs the room that the meal types would take from the form.
   const typesInFooter = textScale <= 1.15;
   return (
-    <WithInnerPage page={page} onBack={closePage}>
+    <WithInnerPage page={page} onBack={closePage} unsaved={unsaved}>
       <Screen
         title={title}
         headerEnd={<DayButton slot={slot} />}
@@ -115,7 +116,7 @@ export function MealForm({title, day, start, analysed, opened = []}: Props) {
             <SaveButton
               kcal={complete ? kcal : undefined}
               onSave={save}
-              unsaved={!page && (plate.changed || slot.changed || !!analysed)}
+              unsaved={!page && unsaved}
             />
           </>
         }>

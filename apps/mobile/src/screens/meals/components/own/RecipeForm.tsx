@@ -71,7 +71,10 @@ export function RecipeForm({start, ourRecipe, ...form}: Props) {
 
   const checked = checkRecipe(draft);
   return (
-    <WithInnerPage page={finder} onBack={() => setFinding(undefined)}>
+    <WithInnerPage
+      page={finder}
+      onBack={() => setFinding(undefined)}
+      unsaved={draft !== opened}>
       <OwnFoodForm
         {...form}
         naming={{name, unit}}
