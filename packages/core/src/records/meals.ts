@@ -76,7 +76,6 @@ const recipeSchema = z.looseObject({
   servings: numberWithin(RECIPE_RANGES.servings).nullable(),
   cookedGrams: numberWithin(RECIPE_RANGES.cookedGrams).nullable(),
 });
-export type OwnRecipe = z.infer<typeof recipeSchema>;
 
 /** A food from a label, or a recipe. */
 export const ownFoodSchema = z.object({
