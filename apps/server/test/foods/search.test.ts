@@ -90,9 +90,11 @@ test.each([
   ['typed-meals', 0],
   ['diary-names', 3],
   ['everyday', 1],
-  ['blind-typed-meals', 8],
-  ['blind-diary-names', 11],
+  ['blind-typed-meals', 7],
+  ['blind-diary-names', 10],
   ['blind-everyday', 8],
+  ['colloquial-typed-meals', 2],
+  ['colloquial-everyday', 3],
 ])('the %s tuning lines keep their score', (set, misses) => {
   const results = scoreSearch(
     packagePath(`tools/foods/queries/${set}-tuning.tsv`),

@@ -30,7 +30,16 @@ function partsOf(text: string, pieces: Piece[]): string[][] {
   for (const piece of pieces) {
     if (piece.kind === 'quantity') continue;
     const isStop = piece.kind === 'joint' && piece.joint === 'stop';
-    if (isStop || /[,(]| - /.test(text.slice(end, piece.start))) parts.push([]);
+    // "Spaghetti, with pesto" is one name.
+    if (piece.word === 'with' && parts.at(-1)!.length === 0 && parts.length > 1)
+      parts.pop();
+    // The shop of "muesli from Bread Corner" is no food.
+    if (
+      isStop ||
+      piece.word === 'from' ||
+      /[,(]| - /.test(text.slice(end, piece.start))
+    )
+      parts.push([]);
     if (!isStop) parts.at(-1)!.push(piece.word);
     end = piece.end;
   }
@@ -100,7 +109,7 @@ export class FoodFinder {
     const {catalogue, locale, pantry} = this;
     const text = typed.slice(0, LIMITS.queryLength);
     const pieces = readPieces(text, catalogue.lexicon, pantry);
-    const {plate, unknown, isClear} = readPlate(
+    const {plate, unknown, named, isClear} = readPlate(
       text,
       pieces,
       pantry,
@@ -121,8 +130,8 @@ export class FoodFinder {
       );
     const ours = distinct([
       ...(isMeal
-        ? plate
-            .map(({id}) => catalogue.entry(id))
+        ? named
+            .map(id => catalogue.entry(id))
             .filter(food => food !== undefined)
         : []),
       ...nearest,

@@ -33,6 +33,7 @@ export const WORD_ROLES = [
   'link',
   'category',
   'kind',
+  'form',
   'flavour',
   'flavoured',
   'restricted',

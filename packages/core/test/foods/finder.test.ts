@@ -64,6 +64,34 @@ test.each([
   ['tiger prawns', 'shrimp'],
 ])('%s is %s', (text, id) => expect(found(text)[0]).toBe(id));
 
+test.each([
+  ['Penne, with Carbonara Sauce', 'spaghetti-carbonara'],
+  ['Bowtie Pasta, Cooked in Salted Water', 'plain-pasta'],
+  ['Blorft, Good Morning Sun, Crackers', 'crackers'],
+  ['Blorft Tuna, Flakes in Oil', 'tuna-in-oil'],
+  ['Goose Breast', 'roast-goose'],
+  ['Blorft Cinnamon Powder', 'cinnamon'],
+  ['Pretzel Coated Cashews', 'cashews'],
+  ['Larabar Cherry Pie', 'larabar:granola-bar'],
+  ['سفن اب زيرو سكر', 'seven-up:diet-fruit-soda'],
+  ['سندوتش قرنبيط', 'cauliflower'],
+  ['oat milk latte', 'latte'],
+  ['ستيك مشوي', 'beef-steak'],
+  ['قهوة باللبن', 'coffee-with-milk'],
+  ['سنيكرز ايس كريم', 'vanilla-ice-cream'],
+  ['دونات سكر', 'doughnut'],
+  ['Brie Cheese', 'brie'],
+  ['Granola from Bread Corner', 'granola'],
+  ['موزاريلا مبشورة كاملة الدسم', 'mozzarella'],
+])('the name %j is read for its main food', (text, id) =>
+  expect(found(text)[0]).toBe(id),
+);
+
+test('what a name leaves out does not find it', () => {
+  expect(search('خبز شاورما').plate[0].id).not.toBe('chicken-shawarma-meat');
+  expect(found('شاورما دجاج بدون خبز')[0]).toBe('chicken-shawarma-meat');
+});
+
 const isRestricted = id =>
   /pork|^(ham|bacon|beer|spirits|cocktail|chorizo|blt-.*|croque-.*|.*-wine)$/.test(
     id,

@@ -8,7 +8,7 @@ import {Restrictions} from './Restrictions';
 import {Scoreboard, type MatchedTerm} from './Scoreboard';
 import {Scores} from './Scores';
 import {mendSpaces} from './spaces';
-import {withoutArticle} from './spelling';
+import {stem, withoutArticle} from './spelling';
 import {
   namesAFood,
   weighTerms,
@@ -71,7 +71,10 @@ export class FoodIndex {
     const spelt = inverted.length > 0 ? [] : this.speltApartFromFillers(words);
     const fits = this.fits(query, spelt);
     if (spelt.length === 0) {
-      const quoted = flatMap(parts, part => this.names.quotedIn(part));
+      const quoted =
+        parts.length === 1
+          ? this.quotedInOnePart(words, query)
+          : flatMap(parts, part => this.names.quotedIn(part));
       this.raiseNearNames(fits, words);
       this.raiseQuotedNames(fits, [...quoted, ...inverted], query);
     }
@@ -141,9 +144,11 @@ export class FoodIndex {
   /** Whether each term is in one of the food's names, or says what kind of food it is. */
   private hasAll(food: number, terms: ReadTerm[]): boolean {
     return terms.every(
-      ({readings}) =>
+      ({readings, isRuledOut}) =>
         this.names.ofFood[food]!.some(name =>
-          name.terms.some(({word}) => readings.has(word)),
+          name.terms.some(
+            term => readings.has(term.word) && (isRuledOut || !term.isRuledOut),
+          ),
         ) || groupWords(this.foods[food]!).some(word => readings.has(word)),
     );
   }
@@ -194,6 +199,20 @@ export class FoodIndex {
     const words = lacking.map(term => term.word);
     const fits = this.scoreboard.score(lacking, this.scores.passedOver);
     return this.restrictions.allowed(fits.best(CANDIDATES), words).slice(0, 1);
+  }
+
+  /** "Grilled steak" names a steak, whatever else is grilled. "Oat milk latte" does not name oat milk. */
+  private quotedInOnePart(words: string[], query: Term[]): Name[] {
+    const {descriptions, kinds} = this.lists;
+    const plain = words.filter(word => !descriptions.has(withoutArticle(word)));
+    const isKind = ({word}: Term) => kinds.has(stem(word));
+    const quoted = [
+      ...this.names.quotedIn(words),
+      ...(plain.length < words.length ? this.names.spelt(plain) : []),
+    ];
+    return query.some(term => term.weight > 1 && isKind(term))
+      ? quoted.filter(name => name.terms.some(isKind))
+      : quoted;
   }
 
   /** A name that stands whole in the query beats one whose words are scattered through it. */

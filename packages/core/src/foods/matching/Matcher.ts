@@ -10,6 +10,7 @@ import {readWordLists, weighTerms} from './terms';
 /** What a brand is known for beats a closer name: "المراعي برتقال" is a juice. */
 const BRAND_WORTH = 1.3;
 const RANKED_FOR_BRAND = 60;
+const NAMED_AFTER_DESSERTS = /protein|granola-bar/;
 const FIT_WITHOUT_FLAVOUR = 0.75;
 
 /** Matches words with foods, allowing for brands, flavours and the speaker's country. */
@@ -43,10 +44,12 @@ export class Matcher {
     }
     const ranked = foodsOf(this.favour(brand, found));
     const its = [...ranked.filter(food => food.brand), ...this.rangeOf(brand)];
-    // An Oreo cheesecake is a cheesecake, but "Larabar, Apple Pie" is a bar.
+    // An Oreo cheesecake is a cheesecake, but "Twix, Cookie Dough" and "Larabar Apple Pie" are bars.
     const namesTheFood =
       brand.kind === 'product' &&
-      (rest.length < parts.length || !this.hasFlavouredHead(flat(rest)));
+      (rest.length < parts.length ||
+        NAMED_AFTER_DESSERTS.test(brand.range[0]!.id) ||
+        !this.hasFlavouredHead(flat(rest)));
     return [
       ...new Set(namesTheFood ? [...its, ...ranked] : [...ranked, ...its]),
     ].slice(0, limit);
@@ -135,6 +138,10 @@ export class Matcher {
   private hasFlavouredHead(words: string[]): boolean {
     const {lists} = this.index;
     const [head] = weighTerms(words, lists).sort((a, b) => b.weight - a.weight);
-    return head !== undefined && lists.flavoured.has(stem(head.word));
+    // "Ice cream" is listed as one word.
+    const pairs = words.slice(1).map((word, at) => words[at] + word);
+    return [head?.word ?? '', ...pairs].some(word =>
+      lists.flavoured.has(stem(word)),
+    );
   }
 }

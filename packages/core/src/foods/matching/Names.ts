@@ -27,10 +27,11 @@ const GROUP_WORDS: Partial<Record<FoodGroup, string[]>> = {
   sweet: ['dessert', 'حلويات', 'حلي'],
 };
 
-export const groupWords = ({group, portions}: CatalogueFood) =>
-  portions[0]!.unit === 'sandwich'
-    ? ['sandwich', 'شطيره']
-    : (GROUP_WORDS[group] ?? []);
+export function groupWords({group, portions, nameAr}: CatalogueFood) {
+  if (portions[0]!.unit === 'sandwich') return ['sandwich', 'شطيره'];
+  if (group === 'dairy' && nameAr.startsWith('جبن')) return ['cheese'];
+  return GROUP_WORDS[group] ?? [];
+}
 
 export interface Name {
   food: number;
@@ -45,6 +46,8 @@ const keyOf = (words: string[]) => words.map(withoutArticle).join('');
 /** Every name and alias of the catalogue, whole and word by word. */
 export class Names {
   readonly uses = new Map<string, Use[]>();
+  /** The bread of "shawarma without bread", which only "without" finds. */
+  readonly ruledOut = new Map<string, Use[]>();
   readonly ofFood: Name[][];
   /** Each food's group words count as one more name. */
   count = 0;
@@ -107,8 +110,11 @@ export class Names {
     const {food, words, terms, isAlias} = added;
     const name = this.count++;
     const worth = (isAlias ? ALIAS_WORTH : 1) / weightOf(terms);
-    for (const {word, weight} of terms)
-      fileUnder(this.uses, word, {food, name, share: worth * weight});
+    for (const {word, weight, isRuledOut} of terms) {
+      const use = {food, name, share: worth * weight};
+      fileUnder(isRuledOut ? this.ruledOut : this.uses, word, use);
+      if (!this.uses.has(word)) this.uses.set(word, []);
+    }
     const key = keyOf(words);
     const letters = words.join('');
     fileUnder(this.byKey, key, added);

@@ -1,6 +1,7 @@
 import type {RegionalWord} from '../catalogueData';
 import {cuisineOf} from '../regions';
 import type {FoodIndex} from './FoodIndex';
+import type {Names} from './Names';
 import {withoutArticle} from './spelling';
 import {namesAFood} from './terms';
 
@@ -27,6 +28,19 @@ function meaningFor({region = '', eaten}: Speaker, meanings: RegionalWord[]) {
   );
 }
 
+/** The لبن of "قهوة باللبن" is milk in any country, since only that makes a name. */
+function asInAName(words: string[], regional: RegionalWord[], names: Names) {
+  for (const {word, means} of regional) {
+    const at = words.findIndex(each =>
+      [word, `ب${word}`].includes(withoutArticle(each)),
+    );
+    if (at < 0 || means.length > 1) continue;
+    const meant = words.map((each, place) => (place === at ? means[0]! : each));
+    if (names.has(meant) && !names.has(words)) return meant;
+  }
+  return words;
+}
+
 /** Rewords a food that goes by country, such as لبن, when no other word settles it. */
 export function inPlainTerms(
   words: string[],
@@ -38,7 +52,8 @@ export function inPlainTerms(
     .map(withoutArticle)
     .filter(each => namesAFood(each, lists));
   const meanings = regional.filter(meaning => meaning.word === word);
-  if (meanings.length === 0 || others.length > 0) return words;
+  if (others.length > 0) return asInAName(words, regional, names);
+  if (meanings.length === 0) return words;
   const said = words.filter(each => !lists.fillers.has(withoutArticle(each)));
   if (said.length > 1 && names.has(said)) return words;
   const {means} = meaningFor(speaker, meanings);

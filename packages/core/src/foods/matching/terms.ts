@@ -10,6 +10,7 @@ export interface Term {
   describes: boolean;
   /** It rules out the next word, as "without" does. */
   negates?: boolean;
+  isRuledOut?: boolean;
 }
 
 const WEIGHT = {head: 1.25, other: 1, description: 0.45, accompaniment: 0.5};
@@ -29,6 +30,7 @@ export function readWordLists(rows: CatalogueData['words']) {
     kinds: new Set(
       [...listed('kind'), ...listed('flavoured')].flat().map(stem),
     ),
+    forms: new Set(listed('form').flat().map(stem)),
     flavours: new Set(listed('flavour').flat().map(stem)),
     flavoured: new Set(listed('flavoured').flat().map(stem)),
     restricted: new Set(listed('restricted').flat()),
@@ -79,7 +81,8 @@ export function weighTerms(
     const weight =
       (describes ? WEIGHT.description : WEIGHT.other) *
       (accompanies ? WEIGHT.accompaniment : 1);
-    const term = {word, weight, describes, negates: links};
+    const isRuledOut = before?.negates;
+    const term = {word, weight, describes, negates: links, isRuledOut};
     terms.push(term);
     // English ends a compound with its main noun, and Arabic starts with it.
     if (!describes && !accompanies && (!head || !isArabic(word))) head = term;

@@ -24,6 +24,7 @@ export default [
 {"id":"splash","nameEn":"splash","nameAr":"سكبة","pluralEn":"splash","formsAr":[],"step":0.5,"sameAs":{"count":2,"unit":"tbsp"}},
 {"id":"ladle","nameEn":"ladle","nameAr":"مغرفة","pluralEn":"ladles","formsAr":["مغرفتان","مغارف"],"step":1},
 {"id":"handful","nameEn":"handful","nameAr":"حفنة","pluralEn":"handfuls","formsAr":["حفنتان","حفنات"],"step":0.5},
+{"id":"palm","nameEn":"palm-sized piece","nameAr":"قطعة بحجم الكف","pluralEn":"palm-sized pieces","formsAr":["قطعتان بحجم الكف","قطع بحجم الكف"],"step":0.5},
 {"id":"loaf","nameEn":"loaf","nameAr":"رغيف","pluralEn":"loaves","formsAr":["رغيفان","أرغفة","رغيفًا"],"step":0.5},
 {"id":"halfloaf","nameEn":"half loaf","nameAr":"نصف رغيف","pluralEn":"half loaf","formsAr":[],"step":0.5,"sameAs":{"count":0.5,"unit":"loaf"}},
 {"id":"sandwich","nameEn":"sandwich","nameAr":"شطيرة","pluralEn":"sandwiches","formsAr":["شطيرتان","شطائر"],"step":0.5},

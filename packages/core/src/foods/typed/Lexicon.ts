@@ -10,15 +10,16 @@ const ENDINGS: [ending: RegExp, singular: string, count: number][] = [
   [/(?<=..)(تين|تان|تي|تا)$/, 'ه', 2],
   [/(?<=..)(ين|ان)$/, '', 2],
   [/(?<=..)(ايتين|يتين|تين|تان)$/, '', 2],
-  // Egypt's "one of", as in طماطماية.
-  [/(?<=...)ايه$/, '', 1],
-  [/(?<=...)ايه$/, 'ه', 1],
-  [/(?<=...)ايه$/, 'ا', 1],
+  [/(?<=...)يتين$/, 'ي', 2],
+  // Egypt's "one of", as in طماطماية, and its plural, which follows a number.
+  [/(?<=...)اي(ه|ات)$/, '', 1],
+  [/(?<=...)اي(ه|ات)$/, 'ه', 1],
+  [/(?<=...)اي(ه|ات)$/, 'ا', 1],
 ];
 
 /** The words of which an Arabic word may be two, or one. */
 export function countedForms(word: string): {word: string; count: number}[] {
-  if (!/[نياه]$/.test(word)) return [];
+  if (!/[نياهت]$/.test(word)) return [];
   return ENDINGS.filter(([ending]) => ending.test(word)).map(
     ([ending, singular, count]) => ({
       word: word.replace(ending, singular),

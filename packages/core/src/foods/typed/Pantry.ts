@@ -42,7 +42,7 @@ export class Pantry {
     const found = this.remembered.get(words.join(' '), () => this.find(words));
     const tied = found.filter(({fit}) => fit >= found[0]!.fit * NEAR_TIE);
     return (
-      tied.find(({food}) => hasUnit(food, unit)) ??
+      tied.find(({food}) => hasUnit(food, unit === 'spoon' ? 'tsp' : unit)) ??
       (unit === 'slice' && tied[0] && this.isWholeName([SLICES, ...words])
         ? this.identify([SLICES, ...words])
         : undefined) ??

@@ -21,8 +21,15 @@ import {weigh} from './weigh';
 
 const SPLASH_OF_MILK = {count: 3, unit: 'tbsp'};
 const MADE_OF_MILK = /latte|cappuccino|mocha|frappe|hot-chocolate/;
+const CUT_OF_CHICKEN = /chicken-(breast|thigh|drumstick)$/;
+const WITH_TOUM = /chicken|shawarma|tawook/;
+/** A word's other meaning, when it comes in one of these units. */
+const BY_THE_PLATE = [
+  {word: 'عيش', id: 'white-rice', units: ['plate', 'bowl', 'ladle', 'spoon']},
+  {word: 'لبن', id: 'plain-yogurt', units: ['plate', 'bowl']},
+];
 const WITH_FRIES =
-  /burger|big-mac|whopper|sandwich|wrap|shawarma|pizza|fried-chicken|breaded|nuggets|strips/;
+  /toum|burger|big-mac|whopper|sandwich|wrap|shawarma|pizza|fried-chicken|breaded|nuggets|strips/;
 const WITH_CHIPS =
   /burger|steak$|chicken$|fish$|cod|egg$|sausage$|nuggets|kebab/;
 
@@ -47,6 +54,7 @@ export class Context {
       this.repeatOrder(said[at - 1], item);
       this.makeSandwich(item, said[at - 1], said[at + 1]);
     });
+    for (const item of said) this.heedServing(item, said);
     for (const item of said) {
       this.heedWording(item);
       this.fryPotatoes(item, said);
@@ -71,6 +79,7 @@ export class Context {
   }
 
   private heedWording(item: Item) {
+    this.quarterChicken(item);
     const {food, words} = item;
     const entry = inCatalogue(food);
     const size = words
@@ -85,9 +94,20 @@ export class Context {
       hasUnit(entry, 'one', 'egg') &&
       words.includes(`${plainWords(entry.nameAr)[0]}ه`);
     if (isOne) item.quantity ??= {count: 1};
-    if (says(item, WHOLE) && hasUnit(entry, 'half-chicken', 'large'))
-      item.quantity = {count: 1, unit: 'one', ...item.quantity};
+    const isChicken = hasUnit(entry, 'half-chicken');
+    if (says(item, WHOLE) && (isChicken || hasUnit(entry, 'large'))) {
+      const {unit = 'one'} = item.quantity ?? {};
+      item.quantity = {
+        count: 1,
+        ...item.quantity,
+        unit: isChicken && unit === 'one' ? 'chicken' : unit,
+      };
+    }
     const {count = 1} = item.quantity ?? {};
+    // "ربع مضغوط" is ordered by its chicken, and comes with its rice.
+    const isOrdered = isArabic(words[0]!) || says(item, ['chicken']);
+    if (isChicken && isOrdered && isBareCount(item) && count < 1)
+      item.quantity = {...item.quantity, unit: 'chicken'};
     if (isBareCount(item) && count < 1 && SOLD_BY_THE_KILO.includes(words[0]!))
       item.quantity = {exact: {scale: 'grams', value: 1000 * count}};
     // "An omelette" is not an omelette of one egg.
@@ -111,6 +131,36 @@ export class Context {
       (says(item, WITHOUT) && SUGAR.includes(words.at(-1)!));
     if (refusesSugar && usual !== undefined) item.spoons = 0;
     else if (namesSugar && usual) item.spoons = 'usual';
+  }
+
+  /** A plate of عيش is rice, and the garlic beside a chicken is toum. */
+  private heedServing(item: Item, items: Item[]) {
+    const {food, words, quantity} = item;
+    if (words.length !== 1 || !inCatalogue(food)) return;
+    const isToum =
+      food?.id === 'garlic' &&
+      isArabic(words[0]!) &&
+      !quantity &&
+      !words[0]!.startsWith('ب') &&
+      items.some(each => WITH_TOUM.test(each.food?.id ?? ''));
+    const meant = isToum
+      ? 'toum'
+      : BY_THE_PLATE.find(
+          ({word, units}) =>
+            says(item, [word]) && units.includes(quantity?.unit ?? ''),
+        )?.id;
+    if (meant) item.food = this.catalogue.entry(meant) ?? food;
+  }
+
+  /** "ربع فرخة صدر" says which quarter of a chicken, and is not a quarter of a breast. */
+  private quarterChicken(item: Item) {
+    if (
+      isBareCount(item) &&
+      item.quantity!.count === 1 / 4 &&
+      CUT_OF_CHICKEN.test(item.food?.id ?? '') &&
+      this.pantry.means(item.words[0]!, ['دجاج', 'chicken'])
+    )
+      item.food = this.catalogue.entry('roast-chicken') ?? item.food;
   }
 
   private isBareSandwich({food, words: [word = '', ...more]}: Item): boolean {
@@ -167,6 +217,7 @@ export class Context {
       isArabic(word) ? 'arabic-bread' : 'white-toast-bread',
     );
     item.quantity = {count: isArabic(word) ? count : 2 * count};
+    item.isImplied = true;
   }
 
   /** Beside a burger, بطاطس is fries. So are chips beside a steak, though not beside a sandwich. */

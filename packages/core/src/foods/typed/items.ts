@@ -9,6 +9,8 @@ export interface Item extends Omit<Phrase, 'kind'> {
   quantity?: Quantity;
   /** What stands between it and the item before. */
   joint?: Joint;
+  /** It was not named, as the bread of a sandwich is not. */
+  isImplied?: boolean;
   /** Teaspoons of sugar in each cup, where the text says. */
   spoons?: number | 'usual';
 }
@@ -55,7 +57,8 @@ function merge(
   if (first.unit === 'serving' && first.count === 1) return second;
   const isBareUnit = second.unit && (second.count ?? 1) === 1;
   if (first.exact) return isBareUnit ? first : undefined;
-  if (isBareUnit && !first.unit) return {...second, count: first.count};
+  if (isBareUnit && (!first.unit || second.isLikeness))
+    return {...second, count: first.count};
   return first.unit && (first.count ?? 1) === 1 && !second.unit
     ? {...first, count: second.count}
     : undefined;

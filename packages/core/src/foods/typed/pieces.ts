@@ -26,6 +26,7 @@ export interface QuantityPiece extends Span {
 export type Piece = WordPiece | JointPiece | QuantityPiece;
 
 const LONGEST_NAME = 6;
+const SANDWICH_WORD = 'شطيره';
 
 /** Sorts a text's words into amounts, joints such as "and", and the words of foods. */
 class PieceReader {
@@ -120,7 +121,8 @@ class PieceReader {
       quantity: lendsUnit ? {count: quantity.count} : quantity,
       leads: isBread,
     });
-    if (isBread) this.pieces.push({...span, kind: 'word', word: 'خبز'});
+    if (isBread)
+      this.pieces.push({...span, kind: 'word', word: this.loafWord()});
     return true;
   }
 
@@ -212,6 +214,16 @@ class PieceReader {
         words.every(word => this.pantry.describes(word)) &&
         !this.pantry.identify(words))
     );
+  }
+
+  /** "رغيف كبدة" is a liver sandwich. */
+  private loafWord(): string {
+    const filling = this.wordsFrom(this.at);
+    const food =
+      filling.some(
+        word => !this.pantry.describes(word) && !this.pantry.isChatter(word),
+      ) && this.pantry.identify([SANDWICH_WORD, ...filling])?.food;
+    return food && hasUnit(food, 'sandwich') ? SANDWICH_WORD : 'خبز';
   }
 
   private comesInLoaves(words: string[]): boolean {

@@ -80,6 +80,10 @@ export function readPlate(
   if (items.length === 0 && text.trim()) meal.unknown.push(text.trim());
   return {
     ...meal,
+    /** The ids of the foods that were named in so many words. */
+    named: items.flatMap(({food, isImplied}) =>
+      food && !isImplied ? [food.id] : [],
+    ),
     /** Every word was understood, and something stands between each food and the next. */
     isClear:
       meal.unknown.length === 0 &&

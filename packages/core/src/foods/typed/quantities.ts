@@ -7,6 +7,8 @@ export interface Quantity {
   count?: number;
   unit?: string;
   size?: Size;
+  /** The unit says how big each piece was: "a steak the size of my palm". */
+  isLikeness?: boolean;
   /** It settles the amount, whatever else was said. */
   exact?: {scale: Scale; value: number};
 }
@@ -24,6 +26,24 @@ const SPOON_KINDS = new Map<string, Size>([
   ['طعام', 'large'],
   ['اكل', 'large'],
 ]);
+/** Amounts by the hand or the matchbox, as they are worded, each with its unit. */
+const LIKENESSES = [
+  ['palm', 'palm|hand', 'كف|كفه|راحه'],
+  ['cup', 'fist', 'قبضه'],
+  ['piece', 'thumb|matchbox', 'ابهام|علبه (ال)?كبريت'],
+].map(([unit, english, arabic]) => ({
+  unit,
+  wording: new RegExp(
+    [
+      `^(${english}) (sized?( (piece|portion|serving|slice)s?)?|of) `,
+      `^(about )?(the )?size of (a |my |the |your )?(${english})( of my hand)? `,
+      `^(قد|اد|بقد|قدر|حجم|بحجم|مقدار|بمقدار) (ال)?(${arabic})( (ال)?(يد|ايد)ي?)? `,
+    ].join('|'),
+  ),
+}));
+const OPENS_LIKENESS =
+  /^(palm|hand|fist|thumb|matchbox|about|the|size|ب?(قد|حجم|مقدار)|اد|قدر)$/;
+const LONGEST_LIKENESS = 9;
 
 /** Two numbers in a row as one, or undefined if they are two amounts. */
 function combine(
@@ -63,7 +83,9 @@ export class QuantityReader {
       this.at++;
     const count = this.number();
     if (count !== undefined) while (this.skip('x', 'of', 'من', ...ARTICLES));
-    const quantity = this.measured(count) ?? this.packs(count) ?? {count};
+    const quantity = this.likeness(count) ??
+      this.measured(count) ??
+      this.packs(count) ?? {count};
     if (this.at === start) return undefined;
     this.skip('of');
     return quantity;
@@ -165,6 +187,21 @@ export class QuantityReader {
           ? undefined
           : (stated ?? 1) + this.oddFraction(),
     };
+  }
+
+  private likeness(count = 1): Quantity | undefined {
+    if (!OPENS_LIKENESS.test(this.word())) return undefined;
+    const ahead = this.tokens
+      .slice(this.at, this.at + LONGEST_LIKENESS)
+      .map(({word}) => `${word} `)
+      .join('');
+    for (const {unit, wording} of LIKENESSES) {
+      const [said] = wording.exec(ahead) ?? [];
+      if (!said) continue;
+      this.at += said.split(' ').length - 1;
+      return {count, unit, isLikeness: true};
+    }
+    return undefined;
   }
 
   /** "2 x 30 g". */

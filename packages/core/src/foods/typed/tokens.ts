@@ -20,8 +20,8 @@ const DIGIT = '[0-9٠-٩۰-۹０-９]';
 const UNSEEN = '\\u061c\\u200b-\\u200f\\u202a-\\u202e\\u2066-\\u2069\\ufeff';
 const LIST_NUMBER = `^ *${DIGIT}{1,2}[.)-] `;
 const CLOCK = `${DIGIT}{1,2}(?:[:.]${DIGIT}{2})?`;
-/** A time of day, or a pizza's width, counts nothing. */
-const NO_AMOUNT = `الساع[ةه] ${CLOCK}|${CLOCK}[ -]?(?:[ap]m|o['’]?clock|inch(?:es)?)\\b`;
+/** A time of day, a date or a pizza's width counts nothing. */
+const NO_AMOUNT = `الساع[ةه] ${CLOCK}|${CLOCK}[ -]?(?:[ap]m|o['’]?clock|inch(?:es)?)\\b|(?:\\d+(?:st|nd|rd|th)|(?:six|twelve)[ -]inch)\\b`;
 const NUMBER = `(?:${DIGIT}+|(?<![^\\s(+])[.٫]${DIGIT}+)(?:[.,٫٬،/⁄:–-]${DIGIT}+)*(?: ?[%٪])?|[¼½¾⅓⅔⅛]`;
 const MARK =
   '\\bw/o?(?![a-z])|(?<!\\b(?:[dm]r|oz|fl|lbs?|tb?sp))\\.|[,،;؛+\\n!?؟/|•&×*]';

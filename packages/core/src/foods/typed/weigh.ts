@@ -67,6 +67,14 @@ const PLATE_GRAMS: Partial<Record<FoodGroup, number>> = {
 const MOST_KCAL_BY_THE_PLATE = 250;
 /** "Rice 200" leaves the grams unsaid. */
 const LEAST_BARE_GRAMS = 30;
+/** A piece as wide as a palm, and as thick as such food is cut. */
+const PALM_GRAMS: Partial<Record<FoodGroup, number>> = {
+  meat: 100,
+  bread: 30,
+  bakery: 60,
+  dairy: 60,
+};
+const DRAINED_CAN_GRAMS = 240;
 const HANDFUL_ML = {dense: 50, light: 110};
 
 function exactly(food: Weighable, scale: Scale, value: number): Weighing {
@@ -108,6 +116,10 @@ function estimate(food: Weighable, unit: string): UnitWeight | undefined {
       ),
     };
   }
+  if (unit === 'palm')
+    return {unit, grams: (group && PALM_GRAMS[group]) || PALM_GRAMS.meat!};
+  if (unit === 'can' && group === 'legume')
+    return {unit, grams: DRAINED_CAN_GRAMS};
   if (unit === 'scoop') return volumeOf(food, 'ladle');
   const packed =
     (group === 'drink' || group === 'dairy') &&
@@ -126,6 +138,14 @@ function unitsMeant(food: Weighable, {count, unit, size}: Quantity): string[] {
   // A bowl of rice is smaller than a plate of it, and a glass of tea is not always the small one.
   if (unit === 'bowl' && usual === 'serving') return ['bowl', 'serving'];
   if (unit === 'glass' && usual === 'cup') return ['glass', 'cup'];
+  // "حبة شواية" is a whole chicken, but "حبتين بروستد" are pieces of one.
+  if (
+    unit === 'one' &&
+    food.portions.some(own => own.unit === 'half-chicken') &&
+    Number.isInteger(count) &&
+    (count! > 1 || usual === 'serving')
+  )
+    return ['piece', 'chicken'];
   if (unit)
     return [...(unit === 'one' ? sized : []), unit, ...(MEANT_BY[unit] ?? [])];
   if (count === undefined) return size === 'small' ? ['small', 'side'] : sized;
