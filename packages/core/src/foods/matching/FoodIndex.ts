@@ -203,8 +203,10 @@ export class FoodIndex {
 
   /** "Grilled steak" names a steak, whatever else is grilled. "Oat milk latte" does not name oat milk. */
   private quotedInOnePart(words: string[], query: Term[]): Name[] {
-    const {descriptions, kinds} = this.lists;
-    const plain = words.filter(word => !descriptions.has(withoutArticle(word)));
+    const {descriptions, links, kinds} = this.lists;
+    const plain = words.filter(
+      word => links.has(word) || !descriptions.has(withoutArticle(word)),
+    );
     const isKind = ({word}: Term) => kinds.has(stem(word));
     const quoted = [
       ...this.names.quotedIn(words),

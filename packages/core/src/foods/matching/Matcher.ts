@@ -10,8 +10,10 @@ import {readWordLists, weighTerms} from './terms';
 /** What a brand is known for beats a closer name: "المراعي برتقال" is a juice. */
 const BRAND_WORTH = 1.3;
 const RANKED_FOR_BRAND = 60;
-const NAMED_AFTER_DESSERTS = /protein|granola-bar/;
 const FIT_WITHOUT_FLAVOUR = 0.75;
+
+const isNamedAfterDesserts = ({kind, range}: Brand) =>
+  kind === 'product' && /protein|granola-bar/.test(range[0]!.id);
 
 /** Matches words with foods, allowing for brands, flavours and the speaker's country. */
 export class Matcher {
@@ -48,7 +50,7 @@ export class Matcher {
     const namesTheFood =
       brand.kind === 'product' &&
       (rest.length < parts.length ||
-        NAMED_AFTER_DESSERTS.test(brand.range[0]!.id) ||
+        isNamedAfterDesserts(brand) ||
         !this.hasFlavouredHead(flat(rest)));
     return [
       ...new Set(namesTheFood ? [...its, ...ranked] : [...ranked, ...its]),
@@ -79,7 +81,9 @@ export class Matcher {
     const favoured = this.favour(brand, found);
     const others = brand.kind === 'product' ? plain : rest;
     const [nearest] = this.search([words], speaker, 1);
-    if (nearest?.brand && this.index.mentions(nearest, others))
+    const isFlavour =
+      isNamedAfterDesserts(brand) && this.hasFlavouredHead(rest);
+    if (nearest?.brand && (isFlavour || this.index.mentions(nearest, others)))
       return [{food: nearest, fit: 1, name: words}];
     return brand.kind === 'maker' || this.hasFlavouredHead(rest)
       ? favoured
