@@ -121,6 +121,10 @@ export const test = base.extend<Fixtures, {server: Server; webDir: string}>({
       await member.call('PATCH', '/account', {locale: phone.locale});
       await phone.signIn(member.user.email);
       await expect(phone.id('calorie-card')).toBeVisible();
+      // Today shows a moment before the download is stored.
+      await expect
+        .poll(async () => (await phone.stored())['diary/head'])
+        .toContain('"caughtUp":true');
       return phone;
     });
   },
