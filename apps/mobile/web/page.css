@@ -34,8 +34,11 @@ body {
   outline-color: var(--clay);
 }
 
-/* The navigator leaves other tabs underneath, where they would be laid out and take the keyboard's focus. */
-[aria-hidden='true']:not([style*='display: none']) .screen {
+/*
+ * The navigator leaves other tabs underneath, where they would be laid out and take the keyboard's focus.
+ * No rule may test an ancestor's [style]: Chromium can then stop restyling it, and a screen stays blank.
+ */
+#root [style*='z-index: -1'] {
   content-visibility: hidden;
 }
 

@@ -89,7 +89,7 @@ export function Screen({
   const bottomSpace = insets.bottom + (isTab ? TAB_BAR_SPACE : 16);
 
   return (
-    <View className="screen flex-1 bg-page">
+    <View className="flex-1 bg-page">
       <Backdrop />
       <KeyboardAvoidingView
         behavior="padding"
