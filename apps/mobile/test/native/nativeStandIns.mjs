@@ -18,6 +18,7 @@ const INSETS = {top: 24, right: 0, bottom: 16, left: 0};
 const CONSTANTS = {
   AppState: {initialAppState: 'active'},
   DeviceInfo: {Dimensions: {window: SCREEN, screen: SCREEN}},
+  FileAccess: {CacheDir: '/app/Library/Caches', DocumentDir: '/app/Documents'},
   PlatformConstants: {
     Version: 36,
     osVersion: '26.0',
@@ -76,7 +77,10 @@ export function nativeGlobals(report) {
     RN$registerCallableModule: nothing,
     RN$handleException: report.error,
     __nativeComponentRegistry__hasComponent: () => true,
-    RN$LegacyInterop_UIManager_getConstants: () => ({ViewManagerNames: []}),
+    // Android is asked for each legacy view when it is first drawn. iOS lists them all here.
+    RN$LegacyInterop_UIManager_getConstants: () => ({
+      BVLinearGradient: {NativeProps: {}},
+    }),
     RN$LegacyInterop_UIManager_getDefaultEventTypes: () => ({}),
     RN$LegacyInterop_UIManager_getConstantsForViewManager: () => ({
       NativeProps: {},
