@@ -22,7 +22,11 @@ if (pausedIn) {
 } else {
   const tabs = new BroadcastChannel('rifq');
   tabs.postMessage('opened');
-  tabs.onmessage = () => location.replace(`/?paused=${i18n.language}`);
+  tabs.onmessage = () => {
+    // An open form would otherwise ask, and could refuse.
+    root.unmount();
+    location.replace(`/?paused=${i18n.language}`);
+  };
   if (!(await switchToNewRelease())) {
     root.render(<App />);
     setTimeout(() => void keepOfflineCopy(), AFTER_START_UP_MS);

@@ -5,16 +5,8 @@ export const useCloseGuard: typeof Native.useCloseGuard = unsaved =>
   useEffect(() => {
     if (!unsaved) return;
     const guard = new AbortController();
-    const {signal} = guard;
-    addEventListener('beforeunload', event => event.preventDefault(), {signal});
-    // The app replaces its own page when a newer tab takes over, which nobody may refuse.
-    window.navigation?.addEventListener(
-      'navigate',
-      ({navigationType, destination}) => {
-        if (navigationType === 'replace' && !destination.sameDocument)
-          guard.abort();
-      },
-      {signal},
-    );
+    addEventListener('beforeunload', event => event.preventDefault(), {
+      signal: guard.signal,
+    });
     return () => guard.abort();
   }, [unsaved]);

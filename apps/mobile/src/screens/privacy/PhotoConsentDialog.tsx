@@ -51,7 +51,7 @@ function Question({
           variant="soft"
           label={t('common:notNow')}
           onPress={onDecline}
-          className="grow basis-words-128"
+          className="grow basis-words-112"
         />
         <Button
           label={t('ask.agree')}
@@ -63,7 +63,7 @@ function Question({
               onSuccess: stands => stands && onAgreed(),
             });
           }}
-          className="grow basis-words-128"
+          className="grow basis-words-112"
         />
       </View>
     </>
