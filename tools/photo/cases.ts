@@ -94,8 +94,21 @@ const CASES: [rule: string, photo: string, holds: (reply: Reply) => boolean][] =
       showsOnly('kabsa'),
     ],
     [
+      'Another name for kabsa is no further food',
+      'arb_kabsa_0dad79.jpg',
+      reply =>
+        mealOf(reply)?.maybe.every(
+          ({id}) => !/mansaf|maqluba|mandi/.test(id),
+        ) === true,
+    ],
+    [
       'A family tray asks how much was eaten',
       'munaasib-app/halls and kitchens images/\u0645\u0646\u062f\u064a \u0648\u0645\u0637\u0628\u062e \u0627\u0644\u062a\u064a\u0633\u064a\u0631/2023-10-14 (1).jpg',
+      isShared,
+    ],
+    [
+      'So does a platter with a whole chicken',
+      'sau_kabsa_4203bc.jpg',
       isShared,
     ],
     ['So does a whole pizza', 'f101_pizza_02ab9d.jpg', isShared],
@@ -107,7 +120,7 @@ const CASES: [rule: string, photo: string, holds: (reply: Reply) => boolean][] =
     ],
   ];
 
-/** The model reads this lobster as two foods, and the kebab as kibbeh. */
+/** The model is sure that the fan of this lobster's tail is a plantain. */
 const KNOWN_MISS = 'nvr_dish_059.jpg';
 
 /** Returns whether every case that has its photo holds, the known miss aside. */

@@ -121,6 +121,21 @@ describe('each food once', () => {
     },
   );
 
+  test('a part that no name fits does not join a food that it barely touches', async () => {
+    const vague = Object.fromEntries(FOODS.slice(0, 9).map(id => [id, 7]));
+    const {items} = await read({
+      whole: {salmon: 14, falafel: 12},
+      heaps: [
+        {salmon: 20, box: [2, 2, 10, 3]},
+        {...vague, box: [2, 5, 10, 3]},
+        {falafel: 10, box: [10, 8, 4, 6]},
+      ],
+      together: {falafel: 11},
+    });
+    const falafel = items.find(item => item.id === 'falafel');
+    expect(falafel.at.y).toBeGreaterThan(0.6);
+  });
+
   test('a drink is found though the plate fit misses it, as one cup, with its unseen sugar on offer', async () => {
     const meal = await read({
       whole: {falafel: 14},
@@ -160,6 +175,29 @@ describe('each food once', () => {
       ['lemon', 6],
     ]);
     expect((await alone('apple')).maybe).toEqual([]);
+  });
+
+  test.each([
+    ['chicken-kabsa', 'maqluba'],
+    ['orange', 'mandarin'],
+  ])(
+    'beside %s, %s is another name for it, and no further food',
+    async (one, rival) => {
+      const meal = await read({whole: {[one]: 14, [rival]: 12.5}});
+      expect(meal.items[0].alternatives[0].id).toBe(rival);
+      expect(meal.maybe).toEqual([]);
+    },
+  );
+
+  test('a doubtful dish in a place of its own is still offered', async () => {
+    const meal = await read({
+      whole: {'chicken-kabsa': 14, maqluba: 8},
+      heaps: [{'chicken-kabsa': 14}, {maqluba: 9, table: 5, box: [2, 9, 4, 4]}],
+    });
+    expect([ids(meal.items), ids(meal.maybe)]).toEqual([
+      ['chicken-kabsa'],
+      ['maqluba'],
+    ]);
   });
 });
 
@@ -266,6 +304,17 @@ describe('amounts', () => {
       shared: false,
       items: [{wholeGrams: null}],
     });
+  });
+
+  test('a platter that only just looks like several servings asks too', async () => {
+    const meal = await read({
+      whole: {
+        'chicken-kabsa': 14,
+        'a huge communal tray of rice and meat for a whole family': 13,
+        'a single portion of rice and meat on a dinner plate': 11.5,
+      },
+    });
+    expect(meal.shared).toBe(true);
   });
 });
 

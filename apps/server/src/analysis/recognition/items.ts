@@ -2,8 +2,8 @@ import {sum} from '@wellness/core';
 import {MOST_MAYBE} from '../analyser';
 import {dot, indexOfMax, maxOf, softmax, weightedSum} from '../model/vectors';
 import type {Find} from './finds';
-import {isDrink, isOnlyOffered, kindOf} from './foodKinds';
-import {union} from './grid';
+import {isDrink, isOnlyOffered, isPrepared, kindOf} from './foodKinds';
+import {union, within} from './grid';
 import type {Labels} from './labels';
 import type {Odds} from './odds';
 import {SMALLEST_DISH} from './split';
@@ -40,6 +40,13 @@ export function chooseItems(finds: Find[], odds: Odds): Find[] {
   return [...items.values()].sort((a, b) => weight(b) - weight(a));
 }
 
+/** Another name for what the item already counts. A corner of a dish is still that dish. */
+function isRival({food, region}: Find, item: Find): boolean {
+  const overlap = within(region, item.region).length;
+  const compared = isPrepared(food) ? region : item.region;
+  return food.group === item.food.group && overlap > compared.length / 2;
+}
+
 /** The foods with the most evidence left over, each at the place that suggests it most. */
 export function chooseMaybe(
   items: Find[],
@@ -53,12 +60,17 @@ export function chooseMaybe(
     [softmax(odds.whole), ...hints.map(hint => hint.chances)],
     [MAYBE.wholePhoto, ...sizes],
   );
-  const likely = [...evidence.keys()].filter(
-    label => evidence[label]! > MAYBE.leastEvidence,
-  );
+  const suggested = (label: number): Find => {
+    const support = hints.map((hint, at) => hint.chances[label]! * sizes[at]!);
+    return {...hints[indexOfMax(support)]!, label, food: foods[label]!.food};
+  };
+  const likely = [...evidence.keys()]
+    .filter(label => evidence[label]! > MAYBE.leastEvidence)
+    .map(suggested)
+    .filter(find => !items.some(item => isRival(find, item)));
   const vectorOf = (label: number) => vectors[foods[label]!.rows[0]!]!;
   const named = [...items];
-  const worth = (label: number) =>
+  const worth = ({label}: Find) =>
     Math.log(evidence[label]!) -
     MAYBE.likeness *
       Math.max(
@@ -67,15 +79,9 @@ export function chooseMaybe(
 
   while (named.length < items.length + MOST_MAYBE) {
     const kinds = named.map(each => kindOf(each.food));
-    const open = likely.filter(
-      label => !kinds.includes(kindOf(foods[label]!.food)),
-    );
+    const open = likely.filter(({food}) => !kinds.includes(kindOf(food)));
     if (open.length === 0) break;
-    const label = open[indexOfMax(open.map(worth))]!;
-    const source = indexOfMax(
-      hints.map((hint, at) => hint.chances[label]! * sizes[at]!),
-    );
-    named.push({...hints[source]!, label, food: foods[label]!.food});
+    named.push(open[indexOfMax(open.map(worth))]!);
   }
   return named.slice(items.length);
 }

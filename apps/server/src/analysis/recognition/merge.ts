@@ -1,5 +1,5 @@
 import type {CatalogueFood} from '../../foods/catalogue';
-import {dot, indexOfMax, softmax, weightedSum} from '../model/vectors';
+import {dot, indexOfMax, maxOf, softmax, weightedSum} from '../model/vectors';
 import {
   isBuiltOf,
   isDrink,
@@ -34,6 +34,8 @@ const AGAINST = {any: 0.6, side: 1.3};
 const CONTACT = {apart: 0.08, close: 0.25};
 /** A side is foreign to a dish whose name fits it worse by this much. */
 const FOREIGN_LEAD = 4.5;
+/** Under this chance, a part's name says nothing of what it belongs to. */
+const VAGUE_CHANCE = 0.3;
 
 const bestScore = ({scores, label}: Part) => scores[label]!;
 
@@ -83,6 +85,15 @@ function gainOfJoining(a: Part, b: Part, both: Part, odds: Odds): number {
   );
 }
 
+/** A part that no name fits would gain by joining anything, so it may join only what it touches most. */
+function mayJoin(part: Part, other: Part, parts: Part[]): boolean {
+  const touch = ({region}: Part) => contact(part.region, region);
+  return (
+    maxOf(softmax(part.scores)) > VAGUE_CHANCE ||
+    touch(other) === maxOf(parts.map(touch))
+  );
+}
+
 /** Joins the pair that is best named together, until no pair gains by it. So kabsa is not rice and chicken. */
 export async function merge(
   sight: Sight,
@@ -91,7 +102,9 @@ export async function merge(
 ): Promise<Part[]> {
   const all = parts.flatMap((a, at) => parts.slice(0, at).map(b => ({a, b})));
   const namesakes = all.find(({a, b}) => a.food === b.food);
-  const pairs = namesakes ? [namesakes] : all;
+  const pairs = namesakes
+    ? [namesakes]
+    : all.filter(({a, b}) => mayJoin(a, b, parts) && mayJoin(b, a, parts));
   const unions = await nameParts(
     sight,
     odds,

@@ -51,7 +51,7 @@ const SPREADS: Spread[] = [
       "one person's plate of food",
       'a small bowl of food',
     ],
-    lead: 2.3,
+    lead: 1,
     servings: 4,
   },
   {
