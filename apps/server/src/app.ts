@@ -32,10 +32,8 @@ export async function createApp(services: Services): Promise<Express> {
     noStore,
   );
 
+  // The busiest routes come first.
   app.use(syncRoutes(services));
-  app.use(authRoutes(services));
-  app.use(accountRoutes(services));
-  app.use(mealRoutes(services));
   app.use('/foods', gate.membersOnly);
   app.use(
     foodRoutes({
@@ -45,6 +43,9 @@ export async function createApp(services: Services): Promise<Express> {
       log,
     }),
   );
+  app.use(authRoutes(services));
+  app.use(accountRoutes(services));
+  app.use(mealRoutes(services));
   app.use(
     workoutRoutes({
       catalogueFile: settings.WORKOUTS_FILE,

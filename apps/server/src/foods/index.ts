@@ -1,5 +1,12 @@
-import {LIMITS, localeSchema, type FoodSearchReply} from '@wellness/core';
+import {
+  LIMITS,
+  localeSchema,
+  type FoodFinder,
+  type FoodSearchReply,
+  type Searcher,
+} from '@wellness/core';
 import {Router, type Request} from 'express';
+import {LRUCache} from 'lru-cache';
 import {z} from 'zod';
 import {HttpError} from '../http/errors';
 import {parseInput} from '../http/input';
@@ -24,6 +31,11 @@ interface FoodOptions extends UsdaOptions {
 export function foodRoutes(options: FoodOptions): Router {
   const catalogue = openCatalogue();
   const searchUsda = createUsdaSearch(options);
+  // A finder remembers the words that it has read.
+  const finders = new LRUCache<string, FoodFinder, Searcher>({
+    max: 20,
+    memoMethod: (_key, _stale, {context}) => catalogue.finder(context),
+  });
 
   return Router().get('/foods/search', async (request, response) => {
     const {query, locale, region} = parseInput(searchSchema, request.query);
@@ -34,7 +46,9 @@ export function foodRoutes(options: FoodOptions): Router {
         `The limit for a query is ${LIMITS.queryLength} characters.`,
       );
     }
-    const finder = catalogue.finder({locale, region});
+    const finder = finders.memo(`${locale} ${region}`, {
+      context: {locale, region},
+    });
     const {foods, plate, unknown} = finder.search(query);
     // USDA wants every word in one food's name, so a meal would spend a look-up on nothing.
     const isMeal = plate.filter(food => food.stated).length > 1;
@@ -48,11 +62,13 @@ export function foodRoutes(options: FoodOptions): Router {
     const usda = english
       ? await searchUsda(english, () => options.mayAskUsda(request))
       : [];
-    response.json({
+    const reply: FoodSearchReply = {
       foods: joinUsda(foods, usda ?? [], locale),
       plate,
       unknown,
       usdaUnavailable: usda === null,
-    } satisfies FoodSearchReply);
+    };
+    // json() would hash each reply for an ETag, which nobody may store.
+    response.type('json').end(JSON.stringify(reply));
   });
 }
