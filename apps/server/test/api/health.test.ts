@@ -23,8 +23,11 @@ test('the server is unhealthy while its disk is full', async () => {
 
 test('the server is unhealthy while its database only reads', async () => {
   async function setReadOnly(state) {
+    // The pool is filled, or it could open a connection that still writes.
     const clients = await Promise.all(
-      Array.from({length: server.pool.totalCount}, () => server.pool.connect()),
+      Array.from({length: server.pool.options.max}, () =>
+        server.pool.connect(),
+      ),
     );
     for (const client of clients) {
       await client.query(`SET default_transaction_read_only = ${state}`);
