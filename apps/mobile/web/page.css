@@ -35,10 +35,11 @@ body {
 }
 
 /*
- * The navigator leaves other tabs underneath, where they would be laid out and take the keyboard's focus.
+ * Other tabs, and a form under its inner page, would be laid out and take the keyboard's focus.
  * No rule may test an ancestor's [style]: Chromium can then stop restyling it, and a screen stays blank.
  */
-#root [style*='z-index: -1'] {
+#root [style*='z-index: -1'],
+.under-page[aria-hidden='true'] {
   content-visibility: hidden;
 }
 

@@ -18,7 +18,7 @@ export function WithInnerPage({page, onBack, unsaved, children}: Props) {
   useCloseGuard(covered && unsaved);
   return (
     <View className="flex-1">
-      <View aria-hidden={covered} className="flex-1">
+      <View aria-hidden={covered} className="under-page flex-1">
         {children}
       </View>
       {covered && <View className="absolute inset-0">{page}</View>}
